@@ -1,0 +1,25 @@
+import { FREE_AREAS, type Area } from './areas';
+import type { Tier } from './entitlement';
+
+export const SETTINGS = ['indoors', 'outdoors', 'out-and-about', 'mealtime', 'bath', 'dressing', 'bedtime'] as const;
+export const ENERGIES = ['calm', 'lively'] as const;
+
+/** What the rules need to know of an activity. */
+export interface ActivityFacts {
+  id: number;
+  area: Area;
+  minAgeMonths: number;
+  maxAgeMonths: number;
+  isFree: boolean;
+  skillIds: readonly number[];
+  materials: readonly { key: string; minAgeMonths: number }[];
+}
+
+export const fitsAge = (activity: Pick<ActivityFacts, 'minAgeMonths' | 'maxAgeMonths'>, ageMonths: number) =>
+  activity.minAgeMonths <= ageMonths && ageMonths <= activity.maxAgeMonths;
+
+export const isUnlocked = (activity: Pick<ActivityFacts, 'area' | 'isFree'>, tier: Tier) =>
+  tier === 'premium' || (activity.isFree && FREE_AREAS.includes(activity.area));
+
+export const needsMissing = (activity: ActivityFacts, missing: ReadonlySet<string>) =>
+  missing.size > 0 && activity.materials.some(({ key }) => missing.has(key));
