@@ -501,7 +501,7 @@
   title: Rain on the Roof
   ages: [9, 17]
   minutes: 5
-  free: false
+  free: true
   strand: everyday-sounds
   needs: Sits steadily
   setting: bath
