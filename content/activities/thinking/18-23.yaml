@@ -32,7 +32,7 @@
   steps:
     - Roll up a sock for each hollow of a muffin tin, and sit on one of them.
     - Give your child the rest. "A bun for every hole."
-    - Say "One for you" on behalf of the baker as each goes in.
+    - Say "One for you" to each hollow as its bun goes in.
     - When the socks run out, wait for them to notice the gap.
     - Search together, shift your weight and discover a rather flat bun.
   tip: Roll them fat enough that two will not share a hollow.

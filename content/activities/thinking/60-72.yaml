@@ -790,7 +790,7 @@
   why: Your child keeps two totals going while a story does its best to distract them.
   steps:
     - Name one of your child's hands Cats and the other Dogs.
-    - Ramble about a rainy night when animals kept knocking to come in. They raise a finger on the right hand for each arrival.
+    - Ramble about a rainy night when animals kept knocking to come in. They raise a finger on the matching hand for each arrival.
     - Let in a cat, then two dogs, then a goat, who does not count, then another cat.
     - End with everybody asleep, and ask whether there are more cats or dogs.
     - Work out together how many breakfasts will be needed.
