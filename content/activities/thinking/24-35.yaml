@@ -1,5 +1,5 @@
 - id: 40501
-  title: The Lighthouse Keeper
+  title: Light the Boat Home
   ages: [24, 40]
   minutes: 6
   free: false
