@@ -1,5 +1,5 @@
 - id: 50401
-  title: The Lighthouse Keeper
+  title: Look Back for the Lighthouse
   ages: [18, 30]
   minutes: 8
   free: false
