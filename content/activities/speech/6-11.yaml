@@ -161,7 +161,7 @@
   harder: Move the toy for only as long as their sound lasts.
 - id: 30209
   title: All Gone Hands
-  ages: [8, 16]
+  ages: [8, 17]
   minutes: 5
   free: true
   strand: gestures
@@ -182,7 +182,7 @@
   harder: Ask, "Where's the banana?" and keep your own hands down.
 - id: 30210
   title: Bye-Bye, Foot
-  ages: [8, 16]
+  ages: [8, 17]
   minutes: 4
   free: true
   strand: gestures
