@@ -523,7 +523,7 @@
     - Run it again so that your child can try it. They might speak up, go and stand beside her, or fetch a grown-up.
     - Replay it with a different choice. Each time, Giraffe says how it felt to have company.
     - Let the bossy one ask to come back, and leave the terms to the other two.
-  tip: Keep the unkind lines between the toys, never aimed at your child, and count the quiet options as just as brave.
+  tip: Keep the unkind lines between the toys, and count the quiet options as just as brave.
   easier: Show it first with a third animal, and have your child join that one.
   harder: The bossy one adds, "If you play with her, you're not my friend."
 - id: 60828
