@@ -5,7 +5,12 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
-export function getOrMake<Key, Value>(map: Map<Key, Value>, key: Key, make: () => NoInfer<Value>) {
+interface Keyed<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
+export function getOrMake<Key, Value>(map: Keyed<Key, Value>, key: Key, make: () => NoInfer<Value>) {
   let value = map.get(key);
   if (value === undefined) map.set(key, (value = make()));
   return value;

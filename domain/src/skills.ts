@@ -22,8 +22,8 @@ export function untickedAreas(skills: readonly SkillFacts[], ticked: { has(id: n
 export const progressPercent = (ticked: number, total: number) => (total === 0 ? 0 : Math.floor((100 * ticked) / total));
 
 /** The running total of ticks at each month's end, from a month of zero up to today's. */
-export function ticksOverMonths(tickDates: readonly LocalDate[], today: LocalDate) {
-  const tickMonths = tickDates.map(monthOf);
+export function ticksOverMonths(dates: readonly LocalDate[], today: LocalDate) {
+  const tickMonths = dates.map(monthOf);
   const span = [...tickMonths, monthOf(today)];
   const first = span.reduce((a, b) => (a < b ? a : b));
   const last = span.reduce((a, b) => (a > b ? a : b));
@@ -33,3 +33,7 @@ export function ticksOverMonths(tickDates: readonly LocalDate[], today: LocalDat
   }
   return series;
 }
+
+/** The date of each tick, by skill id. */
+export const tickDates = (ticks: readonly { skillId: number; tickedAt: LocalDate }[]) =>
+  new Map(ticks.map((tick) => [tick.skillId, tick.tickedAt]));
