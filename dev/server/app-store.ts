@@ -17,7 +17,11 @@ export const TransactionFacts = z.object({
   bundleId: z.string().optional(),
 });
 
-export const NotificationFacts = z.object({ type: z.string(), transaction: TransactionFacts.optional(), graceUntil: instant.optional() });
+export const NotificationFacts = z.object({
+  type: z.string(),
+  transaction: TransactionFacts.optional(),
+  graceUntil: instant.optional(),
+});
 
 export type StandInAppStore = Awaited<ReturnType<typeof createStandInAppStore>>;
 
@@ -27,13 +31,23 @@ const ms = (text: string | null | undefined) => (text ? Date.parse(text) : undef
 export async function createStandInAppStore(app: { bundleId: string; appId: number }, clock: Clock) {
   const { root, signingKey, x5c } = await createCertificateChain();
   const sign = (payload: JWTPayload, signedAt?: string | null) =>
-    new SignJWT({ ...payload, signedDate: ms(signedAt) ?? clock.now().getTime() }).setProtectedHeader({ alg: 'ES256', x5c }).sign(signingKey);
+    new SignJWT({ ...payload, signedDate: ms(signedAt) ?? clock.now().getTime() })
+      .setProtectedHeader({ alg: 'ES256', x5c })
+      .sign(signingKey);
 
   function signTransaction(facts: z.infer<typeof TransactionFacts>) {
-    const { transactionId = randomUUID(), originalTransactionId = transactionId, environment = 'Sandbox', bundleId = app.bundleId } = facts;
+    const {
+      transactionId = randomUUID(),
+      originalTransactionId = transactionId,
+      environment = 'Sandbox',
+      bundleId = app.bundleId,
+    } = facts;
     const { productId, appAccountToken } = facts;
     const dates = { expiresDate: ms(facts.expiresAt), revocationDate: ms(facts.revokedAt) };
-    return sign({ transactionId, originalTransactionId, environment, bundleId, productId, appAccountToken, ...dates }, facts.signedAt);
+    return sign(
+      { transactionId, originalTransactionId, environment, bundleId, productId, appAccountToken, ...dates },
+      facts.signedAt,
+    );
   }
 
   async function signNotification({ type, transaction, graceUntil }: z.infer<typeof NotificationFacts>) {
@@ -43,7 +57,9 @@ export async function createStandInAppStore(app: { bundleId: string; appId: numb
       bundleId: app.bundleId,
       appAppleId: environment === 'Production' ? app.appId : undefined,
       signedTransactionInfo: transaction && (await signTransaction(transaction)),
-      signedRenewalInfo: transaction && (await sign({ environment, gracePeriodExpiresDate: ms(graceUntil) }, transaction.signedAt)),
+      signedRenewalInfo:
+        transaction &&
+        (await sign({ environment, gracePeriodExpiresDate: ms(graceUntil) }, transaction.signedAt)),
     };
     return sign({ notificationType: type, notificationUUID: randomUUID(), version: '2.0', data });
   }

@@ -14,7 +14,9 @@ const APP = { bundleId: 'dev.dailyplay.app', appId: 1 };
 const NEVER_BITES = 1e9;
 
 /** The real server and the real verifiers, trusting the stand-ins' keys in place of Apple's. */
-export async function buildDevServer(options: Pick<ServerOptions, 'databaseUrl' | 'logLevel'> & Partial<ServerOptions>) {
+export async function buildDevServer(
+  options: Pick<ServerOptions, 'databaseUrl' | 'logLevel'> & Partial<ServerOptions>,
+) {
   const clock = createDevClock();
   const issuer = await createStandInIssuer(APP.bundleId, clock);
   const appStore = await createStandInAppStore(APP, clock);
@@ -30,7 +32,13 @@ export async function buildDevServer(options: Pick<ServerOptions, 'databaseUrl' 
     {
       signingKeys: [generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey],
       encryptionKey: new Uint8Array(32),
-      limits: { ...LIMITS, perUserAMinute: NEVER_BITES, perAddressAMinute: NEVER_BITES, costlyPerUserAMinute: NEVER_BITES, guessesPerUserAnHour: NEVER_BITES },
+      limits: {
+        ...LIMITS,
+        perUserAMinute: NEVER_BITES,
+        perAddressAMinute: NEVER_BITES,
+        costlyPerUserAMinute: NEVER_BITES,
+        guessesPerUserAnHour: NEVER_BITES,
+      },
       ...options,
     },
   );

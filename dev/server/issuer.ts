@@ -12,7 +12,9 @@ export async function createStandInIssuer(bundleId: string, clock: Clock) {
     keys: createLocalJWKSet({ keys: [{ ...(await exportJWK(publicKey)), ...header }] }),
     sign(claims: JWTPayload) {
       const iat = Math.floor(clock.now().getTime() / 1000);
-      return new SignJWT({ iss: APPLE_ISSUER, aud: bundleId, iat, exp: iat + 600, ...claims }).setProtectedHeader(header).sign(privateKey);
+      return new SignJWT({ iss: APPLE_ISSUER, aud: bundleId, iat, exp: iat + 600, ...claims })
+        .setProtectedHeader(header)
+        .sign(privateKey);
     },
   };
 }

@@ -8,7 +8,10 @@ import { prepareDatabase } from './database';
 async function main() {
   const { conflicts } = await prepareDatabase(databaseUrl());
   for (const conflict of conflicts) console.warn(formatFinding(conflict));
-  const { app } = await buildDevServer({ databaseUrl: databaseUrl(), logLevel: process.env.LOG_LEVEL || 'warn' });
+  const { app } = await buildDevServer({
+    databaseUrl: databaseUrl(),
+    logLevel: process.env.LOG_LEVEL || 'warn',
+  });
   console.log(`The API is at ${await listen(app, '127.0.0.1', Number(process.env.PORT || 3000))}`);
 }
 

@@ -14,10 +14,20 @@ const HABIT = [2, 1, 3, 0, 2, 5, 1, 2, 0, 4, 1, 3, 2];
 
 /** A new parent with a toddler and four months of days, planned and ticked by the server's own code. Gives their subject. */
 export async function createSampleFamily({ db, catalogue }: Services, lastDay: LocalDate) {
-  const authSubject = `sample-${randomUUID()}`;
+  const authSubject = `sample-${randomUUID().slice(0, 8)}`;
   const createdAt = new Date(addDays(lastDay, -DAYS));
-  const { id: userId } = await upsertUser(db, { authSubject, email: 'sample@example.com', appleToken: null, createdAt });
-  const child = await insertChild(db, { userId, name: 'Mia', birthDate: addDays(addMonths(lastDay, -16), -9), createdAt });
+  const { id: userId } = await upsertUser(db, {
+    authSubject,
+    email: 'sample@example.com',
+    appleToken: null,
+    createdAt,
+  });
+  const child = await insertChild(db, {
+    userId,
+    name: 'Mia',
+    birthDate: addDays(addMonths(lastDay, -16), -9),
+    createdAt,
+  });
   const childId = child.id;
   const noticed = new Set<number>();
 
@@ -26,7 +36,14 @@ export async function createSampleFamily({ db, catalogue }: Services, lastDay: L
     const now = new Date(`${today}T10:00Z`);
     const { plan } = await getToday(db, catalogue(), { userId, now, today }, { childId });
     for (const item of plan?.items.slice(0, HABIT[ago % HABIT.length]) ?? []) {
-      await markItem(db, { userId, itemId: item.id, localDate: today, done: true, rating: ago % 4 === 0 ? 5 : null, writtenAt: now });
+      await markItem(db, {
+        userId,
+        itemId: item.id,
+        localDate: today,
+        done: true,
+        rating: ago % 4 === 0 ? 5 : null,
+        writtenAt: now,
+      });
     }
 
     const { skills, pools } = catalogue().atAge(ageOn(child, today).months);
@@ -37,7 +54,14 @@ export async function createSampleFamily({ db, catalogue }: Services, lastDay: L
       await writeIfNewest(db, 'skillTicks', { childId, skillId: skill.id, tickedAt: today, writtenAt: now });
     }
     const extra = ago % 9 === 2 && pools.free.get('motor')?.[ago % 7];
-    if (extra) await writeIfNewest(db, 'plays', { childId, date: today, activityId: extra.id, done: true, writtenAt: now });
+    if (extra)
+      await writeIfNewest(db, 'plays', {
+        childId,
+        date: today,
+        activityId: extra.id,
+        done: true,
+        writtenAt: now,
+      });
   }
   return authSubject;
 }

@@ -1,7 +1,15 @@
 import { FREE_AREAS, type Area } from './areas';
 import type { Tier } from './entitlement';
 
-export const SETTINGS = ['indoors', 'outdoors', 'out-and-about', 'mealtime', 'bath', 'dressing', 'bedtime'] as const;
+export const SETTINGS = [
+  'indoors',
+  'outdoors',
+  'out-and-about',
+  'mealtime',
+  'bath',
+  'dressing',
+  'bedtime',
+] as const;
 export const ENERGIES = ['calm', 'lively'] as const;
 
 /** What the rules need to know of an activity. */

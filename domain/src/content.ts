@@ -5,10 +5,18 @@ import { AREAS } from './areas';
 import { LOCALES } from './locales';
 
 const id = z.int32().positive();
-const key = z.string().max(40).regex(/^[a-z]+(-[a-z0-9]+)*$/, 'must be a key such as "laundry-basket"');
+const key = z
+  .string()
+  .max(40)
+  .regex(/^[a-z]+(-[a-z0-9]+)*$/, 'must be a key such as "laundry-basket"');
 const month = z.int().min(0).max(LAST_MONTH);
 const text = (limit: number) =>
-  z.string().trim().min(1, 'must not be empty').max(limit).regex(/^\P{Cc}*$/u, 'must be one line of text');
+  z
+    .string()
+    .trim()
+    .min(1, 'must not be empty')
+    .max(limit)
+    .regex(/^\P{Cc}*$/u, 'must be one line of text');
 
 const translated = {
   locale: z.enum(LOCALES),
@@ -22,7 +30,13 @@ export const contentRows = {
   cautionTexts: z.object({ cautionKey: key, ...translated, text: text(300) }),
   materials: z.object({ key, minAgeMonths: month, cautionKey: key.nullable() }),
   materialTexts: z.object({ materialKey: key, ...translated, name: text(80) }),
-  skills: z.object({ id, area: z.enum(AREAS), ageBandStartMonths: month, ageBandEndMonths: month, milestoneMonths: month.nullable() }),
+  skills: z.object({
+    id,
+    area: z.enum(AREAS),
+    ageBandStartMonths: month,
+    ageBandEndMonths: month,
+    milestoneMonths: month.nullable(),
+  }),
   skillTexts: z.object({ skillId: id, ...translated, label: text(200) }),
   activities: z.object({
     id,
@@ -59,5 +73,12 @@ export type Content = { [Table in ContentTable]: Row<Table>[] };
 export const CONTENT_TABLES = Object.keys(contentRows) as ContentTable[];
 
 export const emptyContent = (): Content => ({
-  cautions: [], cautionTexts: [], materials: [], materialTexts: [], skills: [], skillTexts: [], activities: [], activityTexts: [],
+  cautions: [],
+  cautionTexts: [],
+  materials: [],
+  materialTexts: [],
+  skills: [],
+  skillTexts: [],
+  activities: [],
+  activityTexts: [],
 });

@@ -44,6 +44,7 @@ export function weeksOfMonth(month: Month, firstWeekday: number): (LocalDate | n
 
 /** Clocks run from UTC−12 to UTC+14; an hour's slack is added at each end. */
 export function datesOnEarth(now: Date) {
-  const at = (hours: number) => new Date(now.getTime() + hours * millisecondsInHour).toISOString().slice(0, 10);
+  const at = (hours: number) =>
+    new Date(now.getTime() + hours * millisecondsInHour).toISOString().slice(0, 10);
   return { earliest: at(-13), latest: at(15) };
 }

@@ -18,7 +18,10 @@ export const isAllowed = (activity: ActivityFacts, ageMonths: number, tier: Tier
   fitsAge(activity, ageMonths) && isUnlocked(activity, tier);
 
 export const poolFor = (published: readonly ActivityFacts[], ageMonths: number, tier: Tier): Pool =>
-  groupBy(published.filter((activity) => isAllowed(activity, ageMonths, tier)), (activity) => activity.area);
+  groupBy(
+    published.filter((activity) => isAllowed(activity, ageMonths, tier)),
+    (activity) => activity.area,
+  );
 
 export interface Planning {
   pool: Pool;
@@ -99,7 +102,11 @@ const weightedAreas = ({ untickedSkills, random }: Planning) =>
     .sort((a, b) => b.key - a.key)
     .map(({ area }) => area);
 
-type Picker = (activities: readonly ActivityFacts[], taken: ReadonlySet<number>, planning: Planning) => Pick | null;
+type Picker = (
+  activities: readonly ActivityFacts[],
+  taken: ReadonlySet<number>,
+  planning: Planning,
+) => Pick | null;
 
 const pickFrom: Picker = (...choice) => pickFresh(...choice) ?? pickRelaxed(...choice);
 
@@ -126,10 +133,16 @@ const pickFresh: Picker = (activities, taken, planning) =>
 const pickRelaxed: Picker = (activities, taken, planning) =>
   pickHighest(activities, planning, (activity) => {
     if (taken.has(activity.id)) return RULED_OUT;
-    return daysSince(planning.done, activity) - (needsMissing(activity, planning.missingMaterials) ? 2 * NEVER : 0);
+    return (
+      daysSince(planning.done, activity) - (needsMissing(activity, planning.missingMaterials) ? 2 * NEVER : 0)
+    );
   });
 
-function pickHighest(activities: readonly ActivityFacts[], planning: Planning, scoreOf: (activity: ActivityFacts) => number): Pick | null {
+function pickHighest(
+  activities: readonly ActivityFacts[],
+  planning: Planning,
+  scoreOf: (activity: ActivityFacts) => number,
+): Pick | null {
   let highest = RULED_OUT;
   let tied: ActivityFacts[] = [];
   for (const activity of activities) {

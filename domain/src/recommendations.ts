@@ -13,15 +13,21 @@ interface Choice<A> {
 }
 
 /** An order that differs from day to day, with games that need a missing thing at the end. */
-function inDailyOrder<A extends ActivityFacts>({ activities, date, missingMaterials }: Choice<A>, keep: (activity: A) => boolean) {
+function inDailyOrder<A extends ActivityFacts>(
+  { activities, date, missingMaterials }: Choice<A>,
+  keep: (activity: A) => boolean,
+) {
   const day = Math.imul(dayNumber(date), 0x85ebca6b);
   const place = (activity: A) =>
-    (Math.imul(activity.id ^ day, 0x9e3779b1) >>> 0) + (needsMissing(activity, missingMaterials) ? 2 ** 32 : 0);
+    (Math.imul(activity.id ^ day, 0x9e3779b1) >>> 0) +
+    (needsMissing(activity, missingMaterials) ? 2 ** 32 : 0);
   return activities.filter(keep).sort((a, b) => place(a) - place(b));
 }
 
 /** Three games for three unticked skills, from different areas where it can. */
-export function recommend<A extends ActivityFacts>(choice: Choice<A> & { ageMonths: number; untickedSkills: ReadonlyMap<number, Area> }) {
+export function recommend<A extends ActivityFacts>(
+  choice: Choice<A> & { ageMonths: number; untickedSkills: ReadonlyMap<number, Area> },
+) {
   const { ageMonths, untickedSkills, missingMaterials } = choice;
   const candidates = inDailyOrder(choice, (activity) => fitsAge(activity, ageMonths));
   const picks: { activity: A; skillId: number }[] = [];
@@ -46,9 +52,12 @@ export const suggestWithoutPlan = <A extends ActivityFacts>(choice: Choice<A> & 
   inDailyOrder(choice, (activity) => fitsAge(activity, choice.ageMonths)).slice(0, SUGGESTIONS);
 
 /** One game within the ages of two or more children, using nothing unsafe for the family's youngest. */
-export function pickTogether<A extends ActivityFacts, C extends { ageMonths: number; archived: boolean }>(choice: Choice<A> & { children: readonly C[] }) {
+export function pickTogether<A extends ActivityFacts, C extends { ageMonths: number; archived: boolean }>(
+  choice: Choice<A> & { children: readonly C[] },
+) {
   const youngest = Math.min(...choice.children.map((child) => child.ageMonths));
-  const players = (activity: A) => choice.children.filter((child) => !child.archived && fitsAge(activity, child.ageMonths));
+  const players = (activity: A) =>
+    choice.children.filter((child) => !child.archived && fitsAge(activity, child.ageMonths));
   const isSafe = (activity: A) => activity.materials.every((material) => material.minAgeMonths <= youngest);
   const [activity] = inDailyOrder(
     choice,

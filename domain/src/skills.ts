@@ -19,7 +19,8 @@ export function untickedAreas(skills: readonly SkillFacts[], ticked: { has(id: n
   return areas;
 }
 
-export const progressPercent = (ticked: number, total: number) => (total === 0 ? 0 : Math.floor((100 * ticked) / total));
+export const progressPercent = (ticked: number, total: number) =>
+  total === 0 ? 0 : Math.floor((100 * ticked) / total);
 
 /** The running total of ticks at each month's end, from a month of zero up to today's. */
 export function ticksOverMonths(dates: readonly LocalDate[], today: LocalDate) {

@@ -7,7 +7,8 @@ export interface Finding {
   cause: string;
 }
 
-export const formatFinding = ({ place, subject, cause }: Finding) => [place, subject, cause].filter(Boolean).join(': ');
+export const formatFinding = ({ place, subject, cause }: Finding) =>
+  [place, subject, cause].filter(Boolean).join(': ');
 
 export const placed = (findings: readonly Finding[], places: ReadonlyMap<string, string>) =>
   findings.map((finding) => ({ place: places.get(finding.subject), ...finding }));
@@ -17,7 +18,10 @@ export const causesOf = (error: z.ZodError) =>
 
 /** Input that an editor has to mend. Commands print its message with no stack. */
 export class Refusal extends Error {
-  constructor(advice: string, readonly findings: readonly Finding[] = []) {
+  constructor(
+    advice: string,
+    readonly findings: readonly Finding[] = [],
+  ) {
     super([...findings.map(formatFinding), advice].join('\n'));
   }
 }

@@ -17,10 +17,20 @@ function retired(table: ContentTable, row: AnyRow | undefined) {
 }
 
 /** A three-way merge of one table: the files now, the database now, and the files at the last import. */
-function mergeTable(table: ContentTable, fileRows: readonly AnyRow[], tableRows: readonly AnyRow[], imported: Map<string, string>) {
+function mergeTable(
+  table: ContentTable,
+  fileRows: readonly AnyRow[],
+  tableRows: readonly AnyRow[],
+  imported: Map<string, string>,
+) {
   const [inFiles, inTable] = [bySubject(table, fileRows), bySubject(table, tableRows)];
   const digestOf = (row: AnyRow | undefined) => (row ? rowDigest(table, row) : ABSENT);
-  const merge = { save: [] as AnyRow[], remove: [] as AnyRow[], imports: [] as AnyRow[], conflicts: [] as Finding[] };
+  const merge = {
+    save: [] as AnyRow[],
+    remove: [] as AnyRow[],
+    imports: [] as AnyRow[],
+    conflicts: [] as Finding[],
+  };
 
   for (const subject of new Set([...inFiles.keys(), ...imported.keys()])) {
     const held = inTable.get(subject);
@@ -28,7 +38,10 @@ function mergeTable(table: ContentTable, fileRows: readonly AnyRow[], tableRows:
     const [before, now, digest] = [imported.get(subject) ?? ABSENT, digestOf(held), digestOf(wanted)];
     if (digest === before) continue;
     if (now !== before && now !== digest) {
-      merge.conflicts.push({ subject, cause: "changed both in the files and by an editor; the editor's version stays" });
+      merge.conflicts.push({
+        subject,
+        cause: "changed both in the files and by an editor; the editor's version stays",
+      });
       continue;
     }
     merge.imports.push({ tableName: table, subject, digest });
@@ -43,19 +56,31 @@ function mergeTable(table: ContentTable, fileRows: readonly AnyRow[], tableRows:
 export const importFiles = (db: Db, files: readonly ContentFile[]) =>
   editContent(db, async (tx, lastDigest) => {
     const result = { changedRows: 0, conflicts: [] as Finding[] };
-    const filesDigest = files.reduce((hash, { path, text }) => hash.update(`${path}\0${text}\0`), createHash('sha256')).digest('hex');
+    const filesDigest = files
+      .reduce((hash, { path, text }) => hash.update(`${path}\0${text}\0`), createHash('sha256'))
+      .digest('hex');
     if (filesDigest === lastDigest) return result;
 
     const { content, places, findings } = parseFiles(files);
     const faults = [...findings, ...checkEntries(content).faults];
     if (faults.length > 0) throw new Refusal('Nothing was imported.', placed(faults, places));
-    if (content.activities.length === 0) throw new Refusal('The folder holds no games. Nothing was imported.');
+    if (content.activities.length === 0)
+      throw new Refusal('The folder holds no games. Nothing was imported.');
 
     const held = await readContent(tx);
     const changes = emptyContent();
     for (const table of CONTENT_TABLES) {
-      const imported = await tx.selectFrom('contentImports').selectAll().where('tableName', '=', table).execute();
-      const { save, remove, imports, conflicts } = mergeTable(table, content[table], held[table], new Map(imported.map((row) => [row.subject, row.digest])));
+      const imported = await tx
+        .selectFrom('contentImports')
+        .selectAll()
+        .where('tableName', '=', table)
+        .execute();
+      const { save, remove, imports, conflicts } = mergeTable(
+        table,
+        content[table],
+        held[table],
+        new Map(imported.map((row) => [row.subject, row.digest])),
+      );
       Object.assign(changes, { [table]: save });
       await deleteRows(tx, table, remove);
       await upsert(tx, 'contentImports', ['tableName', 'subject'], ['digest'], imports);
@@ -64,6 +89,9 @@ export const importFiles = (db: Db, files: readonly ContentFile[]) =>
     }
     await saveRows(tx, changes);
     // While conflicts stand, each import reads the files again and lists them.
-    await tx.updateTable('contentState').set({ filesDigest: result.conflicts.length > 0 ? null : filesDigest }).execute();
+    await tx
+      .updateTable('contentState')
+      .set({ filesDigest: result.conflicts.length > 0 ? null : filesDigest })
+      .execute();
     return result;
   });

@@ -43,4 +43,5 @@ export const phrasesOf = (table: TextTable, row: AnyRow) =>
     .filter((phrase) => typeof phrase === 'string');
 
 /** What a translation records as its `source`. */
-export const fingerprint = (table: TextTable, english: AnyRow) => digest(phrasesOf(table, english)).slice(0, 8);
+export const fingerprint = (table: TextTable, english: AnyRow) =>
+  digest(phrasesOf(table, english)).slice(0, 8);

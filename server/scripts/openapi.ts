@@ -7,20 +7,36 @@ import { ErrorBody } from '@daily-play/domain/api/shapes';
 const json = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } });
 const localDate = z.object({ 'X-Local-Date': date.describe("Today's date on the device.") });
 
-const operation = ({ summary, access, params, query, body, response }: Endpoint): ZodOpenApiOperationObject => ({
+const operation = ({
+  summary,
+  access,
+  params,
+  query,
+  body,
+  response,
+}: Endpoint): ZodOpenApiOperationObject => ({
   summary,
   description: access === 'owner' ? "For the family's owner only." : undefined,
   security: access === 'open' ? [] : [{ accessToken: [] }],
-  requestParams: { ...(params && { path: params }), ...(query && { query }), ...(access !== 'open' && { header: localDate }) },
+  requestParams: {
+    ...(params && { path: params }),
+    ...(query && { query }),
+    ...(access !== 'open' && { header: localDate }),
+  },
   requestBody: body && { required: true, ...json(body) },
-  responses: { 200: { description: 'Done', ...json(response) }, default: { description: 'Refused', ...json(ErrorBody) } },
+  responses: {
+    200: { description: 'Done', ...json(response) },
+    default: { description: 'Refused', ...json(ErrorBody) },
+  },
 });
 
 export function openApiText() {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of Object.keys(endpoints) as Route[]) {
     const [method, path] = splitRoute(route);
-    Object.assign((paths[path.replace(':id', '{id}')] ??= {}), { [method.toLowerCase()]: operation(endpoints[route]) });
+    Object.assign((paths[path.replace(':id', '{id}')] ??= {}), {
+      [method.toLowerCase()]: operation(endpoints[route]),
+    });
   }
   const document = createDocument({
     openapi: '3.1.0',

@@ -32,7 +32,19 @@ export interface ServerOptions extends HttpOptions {
   limits: Limits;
 }
 
-const FEATURES = [authRoutes, accountRoutes, childRoutes, planRoutes, playRoutes, calendarRoutes, catalogueRoutes, skillRoutes, preferenceRoutes, entitlementRoutes, familyRoutes];
+const FEATURES = [
+  authRoutes,
+  accountRoutes,
+  childRoutes,
+  planRoutes,
+  playRoutes,
+  calendarRoutes,
+  catalogueRoutes,
+  skillRoutes,
+  preferenceRoutes,
+  entitlementRoutes,
+  familyRoutes,
+];
 
 /** The whole API on a migrated database, not yet listening. */
 export async function buildServer(ports: Ports, options: ServerOptions) {

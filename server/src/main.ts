@@ -18,8 +18,18 @@ async function main() {
     {
       clock: { now: () => new Date() },
       verifyIdentity: appleIdentityVerifier(appleKeys(), bundleId),
-      purchases: applePurchaseVerifier({ roots: [APPLE_ROOT_CA_G3], onlineChecks: true, bundleId, appId: settings.APPLE_APP_ID }),
-      revoker: appleTokenRevoker({ bundleId, teamId: settings.APPLE_TEAM_ID, keyId: settings.APPLE_KEY_ID, privateKey: settings.APPLE_PRIVATE_KEY }),
+      purchases: applePurchaseVerifier({
+        roots: [APPLE_ROOT_CA_G3],
+        onlineChecks: true,
+        bundleId,
+        appId: settings.APPLE_APP_ID,
+      }),
+      revoker: appleTokenRevoker({
+        bundleId,
+        teamId: settings.APPLE_TEAM_ID,
+        keyId: settings.APPLE_KEY_ID,
+        privateKey: settings.APPLE_PRIVATE_KEY,
+      }),
     },
     {
       databaseUrl: settings.DATABASE_URL,

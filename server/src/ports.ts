@@ -3,7 +3,10 @@ export interface Clock {
 }
 
 /** Rejects with `unauthorized` for a bad token, and with `unavailable` if the issuer's keys cannot be had. */
-export type IdentityVerifier = (identityToken: string, now: Date) => Promise<{ subject: string; email: string | null; nonce: string }>;
+export type IdentityVerifier = (
+  identityToken: string,
+  now: Date,
+) => Promise<{ subject: string; email: string | null; nonce: string }>;
 
 export interface StoreTransaction {
   environment: string;
@@ -26,7 +29,9 @@ export interface StoreRenewal {
 export interface PurchaseVerifier {
   transaction(signed: string): Promise<StoreTransaction>;
   /** Null for a notification that is about no transaction, such as a test. */
-  notification(signed: string): Promise<{ transaction: StoreTransaction; renewal: StoreRenewal | null } | null>;
+  notification(
+    signed: string,
+  ): Promise<{ transaction: StoreTransaction; renewal: StoreRenewal | null } | null>;
 }
 
 export interface TokenRevoker {

@@ -21,10 +21,13 @@ const Settings = z.object({
   ACCESS_TOKEN_KEYS: required
     .transform(privateKeysIn)
     .refine(
-      (keys) => keys.length > 0 && keys.every((key) => (key.asymmetricKeyDetails?.modulusLength ?? 0) >= 2048),
+      (keys) =>
+        keys.length > 0 && keys.every((key) => (key.asymmetricKeyDetails?.modulusLength ?? 0) >= 2048),
       'must hold one or more RSA private keys of 2048 bits or more, as PEM',
     ),
-  ENCRYPTION_KEY: required.transform((text) => Buffer.from(text, 'base64')).refine((key) => key.length === 32, 'must be 32 bytes, as base64'),
+  ENCRYPTION_KEY: required
+    .transform((text) => Buffer.from(text, 'base64'))
+    .refine((key) => key.length === 32, 'must be 32 bytes, as base64'),
   APPLE_BUNDLE_ID: required,
   APPLE_APP_ID: required.regex(/^\d+$/, "must be the app's numeric Apple ID").transform(Number),
   APPLE_TEAM_ID: required,
@@ -39,7 +42,9 @@ const Settings = z.object({
 
 /** Throws one error that names every missing or wrong setting. */
 export function readSettings(environment: NodeJS.ProcessEnv) {
-  const result = Settings.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  const result = Settings.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
   if (result.success) return result.data;
   throw new Error(result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'));
 }

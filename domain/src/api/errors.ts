@@ -30,11 +30,16 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly retryAfterSeconds: number | undefined;
 
-  constructor(code: ErrorCode, message: string, details: { retryAfterSeconds?: number; cause?: unknown } = {}) {
+  constructor(
+    code: ErrorCode,
+    message: string,
+    details: { retryAfterSeconds?: number; cause?: unknown } = {},
+  ) {
     super(message, { cause: details.cause });
     this.code = code;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }
 
-export const isApiError = (error: unknown, ...codes: ErrorCode[]) => error instanceof ApiError && codes.includes(error.code);
+export const isApiError = (error: unknown, ...codes: ErrorCode[]) =>
+  error instanceof ApiError && codes.includes(error.code);

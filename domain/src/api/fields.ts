@@ -7,7 +7,9 @@ const plausibleYear = (text: string) => /^(19|2\d)/.test(text);
 
 export const uuid = z.guid('must be a UUID').toLowerCase();
 export const contentId = z.int32().positive();
-export const date = z.iso.date('must be a real date, as YYYY-MM-DD').refine(plausibleYear, 'must be in the years 1900 to 2999');
+export const date = z.iso
+  .date('must be a real date, as YYYY-MM-DD')
+  .refine(plausibleYear, 'must be in the years 1900 to 2999');
 export const month = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'must be a month, as YYYY-MM');
 export const instant = z.iso
   .datetime({ offset: true, error: 'must be an ISO 8601 instant' })
@@ -23,5 +25,12 @@ export const avatarColor = z.string().regex(/^[#\w-]{1,20}$/, 'must be a colour,
 export const childName = z
   .string()
   .trim()
-  .refine((name) => nameProblem(name) === null, `must be 1 to ${NAME_LIMIT} characters, with no control characters`);
-export const token = (limit: number) => z.string().max(limit).regex(/^[ -~]+$/, 'must be plain ASCII, and not empty');
+  .refine(
+    (name) => nameProblem(name) === null,
+    `must be 1 to ${NAME_LIMIT} characters, with no control characters`,
+  );
+export const token = (limit: number) =>
+  z
+    .string()
+    .max(limit)
+    .regex(/^[ -~]+$/, 'must be plain ASCII, and not empty');

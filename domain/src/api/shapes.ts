@@ -4,10 +4,14 @@ import { ERROR_STATUS, type ErrorCode } from './errors';
 import { area, contentId, date, instant, locale, rating, tier, timeOfDay, uuid } from './fields';
 
 export const ErrorBody = z
-  .object({ error: z.object({ code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]), message: z.string() }) })
+  .object({
+    error: z.object({ code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]), message: z.string() }),
+  })
   .meta({ id: 'Error' });
 
-export const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string(), userId: uuid }).meta({ id: 'Tokens' });
+export const Tokens = z
+  .object({ accessToken: z.string(), refreshToken: z.string(), userId: uuid })
+  .meta({ id: 'Tokens' });
 export type Tokens = z.infer<typeof Tokens>;
 
 const User = z
@@ -33,7 +37,9 @@ export const Me = z
     mustChooseChild: z.boolean(),
     family: z.object({
       isOwner: z.boolean(),
-      adults: z.array(z.object({ id: uuid, email: z.string().nullable(), joinedAt: instant })).describe('Those who joined. Only the owner sees them.'),
+      adults: z
+        .array(z.object({ id: uuid, email: z.string().nullable(), joinedAt: instant }))
+        .describe('Those who joined. Only the owner sees them.'),
     }),
     missingMaterials: z.array(z.string()),
   })
@@ -41,7 +47,14 @@ export const Me = z
 export type Me = z.infer<typeof Me>;
 
 export const Child = z
-  .object({ id: uuid, name: z.string(), birthDate: date, dueDate: date.nullable(), avatarColor: z.string(), archived: z.boolean() })
+  .object({
+    id: uuid,
+    name: z.string(),
+    birthDate: date,
+    dueDate: date.nullable(),
+    avatarColor: z.string(),
+    archived: z.boolean(),
+  })
   .meta({ id: 'Child' });
 export type Child = z.infer<typeof Child>;
 
@@ -68,7 +81,9 @@ const OpenActivity = activityOutline.extend({
   easier: z.string(),
   harder: z.string(),
   skillIds: z.array(contentId),
-  materials: z.array(z.object({ key: z.string(), name: z.string(), caution: z.string().nullable(), minAgeMonths: z.int() })),
+  materials: z.array(
+    z.object({ key: z.string(), name: z.string(), caution: z.string().nullable(), minAgeMonths: z.int() }),
+  ),
 });
 export type OpenActivity = z.infer<typeof OpenActivity>;
 
@@ -86,7 +101,10 @@ export const PlanItem = z
     status,
     rating: rating.nullable(),
     activity: Activity,
-    skill: z.object({ id: contentId, label: z.string() }).nullable().describe('The skill that a premium plan chose it for.'),
+    skill: z
+      .object({ id: contentId, label: z.string() })
+      .nullable()
+      .describe('The skill that a premium plan chose it for.'),
   })
   .meta({ id: 'PlanItem' });
 export type PlanItem = z.infer<typeof PlanItem>;
@@ -121,7 +139,10 @@ export const Library = z
 export type Library = z.infer<typeof Library>;
 
 export const Progress = z
-  .object({ ticks: z.array(z.object({ skillId: contentId, tickedAt: date })), favourites: z.array(contentId) })
+  .object({
+    ticks: z.array(z.object({ skillId: contentId, tickedAt: date })),
+    favourites: z.array(contentId),
+  })
   .meta({ id: 'Progress' });
 export type Progress = z.infer<typeof Progress>;
 
@@ -136,6 +157,8 @@ const CalendarEntry = z.object({
 export type CalendarEntry = z.infer<typeof CalendarEntry>;
 
 export const Calendar = z
-  .object({ days: z.array(z.object({ date, done: z.int(), plays: z.int(), entries: z.array(CalendarEntry) })) })
+  .object({
+    days: z.array(z.object({ date, done: z.int(), plays: z.int(), entries: z.array(CalendarEntry) })),
+  })
   .meta({ id: 'Calendar' });
 export type Calendar = z.infer<typeof Calendar>;

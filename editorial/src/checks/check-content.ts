@@ -10,7 +10,11 @@ import { checkWording } from './wording';
 export function checkEntries(content: Content) {
   const games = gamesOf(content);
   const { faults, toTranslate } = checkTranslations(content);
-  return { games, toTranslate, faults: [...checkStructure(content, games), ...checkWording(games, 'block'), ...faults] };
+  return {
+    games,
+    toTranslate,
+    faults: [...checkStructure(content, games), ...checkWording(games, 'block'), ...faults],
+  };
 }
 
 /** Every rule: those for single entries, the variety limits and the library's floors. */

@@ -11,7 +11,20 @@ import type { Game } from './games';
 const LEAST_GAMES = 2100;
 const LEAST_SKILLS = 432;
 /** How many items the CDC's 2022 checklists have at each age. */
-const MILESTONES_BY_AGE = { 2: 11, 4: 13, 6: 12, 9: 13, 12: 10, 15: 13, 18: 15, 24: 13, 30: 15, 36: 12, 48: 17, 60: 15 };
+const MILESTONES_BY_AGE = {
+  2: 11,
+  4: 13,
+  6: 12,
+  9: 13,
+  12: 10,
+  15: 13,
+  18: 15,
+  24: 13,
+  30: 15,
+  36: 12,
+  48: 17,
+  60: 15,
+};
 
 const leastFitting = (month: number) => (month < 12 ? 8 : month < 24 ? 18 : 25);
 const leastFree = (month: number) => (month < 12 ? 14 : 25);
@@ -37,12 +50,23 @@ function* gameFloors(games: readonly Game[]) {
   for (const { month, areas } of coverage(games).slice(FIRST_PLAN_MONTH)) {
     for (const { area, all, free } of areas) {
       yield* atLeast(leastFitting(month), all, `${area}, month ${month}`, 'games fit');
-      if (FREE_AREAS.includes(area)) yield* atLeast(leastFree(month), free, `${area}, month ${month}`, 'free games fit');
+      if (FREE_AREAS.includes(area))
+        yield* atLeast(leastFree(month), free, `${area}, month ${month}`, 'free games fit');
     }
   }
   for (const [band, starting] of groupBy(games, (game) => `band ${bandKey(bandOf(game.minAgeMonths))}`)) {
-    yield* atLeast(starting.length / 4, starting.filter((game) => game.materials.length === 0).length, band, 'games need no items');
-    yield* atLeast(starting.length * 0.75, starting.filter((game) => game.minutes <= 10).length, band, 'games take 10 minutes or less');
+    yield* atLeast(
+      starting.length / 4,
+      starting.filter((game) => game.materials.length === 0).length,
+      band,
+      'games need no items',
+    );
+    yield* atLeast(
+      starting.length * 0.75,
+      starting.filter((game) => game.minutes <= 10).length,
+      band,
+      'games take 10 minutes or less',
+    );
   }
 }
 
@@ -50,19 +74,36 @@ function* skillFloors({ skills }: Content, games: readonly Game[]): Iterable<Fin
   yield* atLeast(LEAST_SKILLS, skills.length, 'library', 'skills');
   for (const area of AREAS) {
     for (const band of BANDS) {
-      const count = skills.filter((skill) => skill.area === area && skill.ageBandStartMonths === band.start).length;
-      if (count < 5 || count > 9) yield { subject: `${area}, band ${bandKey(band)}`, cause: `${count} skills; it takes 5 to 9` };
+      const count = skills.filter(
+        (skill) => skill.area === area && skill.ageBandStartMonths === band.start,
+      ).length;
+      if (count < 5 || count > 9)
+        yield { subject: `${area}, band ${bandKey(band)}`, cause: `${count} skills; it takes 5 to 9` };
     }
   }
   for (const [age, count] of Object.entries(MILESTONES_BY_AGE)) {
-    yield* atLeast(count, skills.filter((skill) => skill.milestoneMonths === Number(age)).length, `month ${age}`, 'milestones');
+    yield* atLeast(
+      count,
+      skills.filter((skill) => skill.milestoneMonths === Number(age)).length,
+      `month ${age}`,
+      'milestones',
+    );
   }
-  const uses = groupBy(games.flatMap((game) => game.skillIds.map((id) => ({ id, game }))), ({ id }) => id);
+  const uses = groupBy(
+    games.flatMap((game) => game.skillIds.map((id) => ({ id, game }))),
+    ({ id }) => id,
+  );
   for (const skill of skills) {
-    const practising = (uses.get(skill.id) ?? []).filter(({ game }) => game.minAgeMonths <= skill.ageBandEndMonths && game.maxAgeMonths >= skill.ageBandStartMonths);
+    const practising = (uses.get(skill.id) ?? []).filter(
+      ({ game }) =>
+        game.minAgeMonths <= skill.ageBandEndMonths && game.maxAgeMonths >= skill.ageBandStartMonths,
+    );
     yield* atLeast(2, practising.length, subjectOf('skills', skill), 'games of its ages practise it');
   }
 }
 
 /** What the published library as a whole must offer. */
-export const checkFloors = (content: Content, published: readonly Game[]) => [...gameFloors(published), ...skillFloors(content, published)];
+export const checkFloors = (content: Content, published: readonly Game[]) => [
+  ...gameFloors(published),
+  ...skillFloors(content, published),
+];

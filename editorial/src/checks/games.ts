@@ -5,11 +5,14 @@ export type Game = Row<'activities'> & { subject: string; text: Row<'activityTex
 
 /** Each activity that has an English text, with that text. */
 export function gamesOf({ activities, activityTexts }: Content): Game[] {
-  const english = new Map(activityTexts.filter((text) => text.locale === 'en').map((text) => [text.activityId, text]));
+  const english = new Map(
+    activityTexts.filter((text) => text.locale === 'en').map((text) => [text.activityId, text]),
+  );
   return activities.flatMap((activity) => {
     const text = english.get(activity.id);
     return text ? [{ ...activity, subject: subjectOf('activities', activity), text }] : [];
   });
 }
 
-export const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\p{N}]+(?:['’-][\p{L}\p{N}]+)*/gu) ?? [];
+export const wordsOf = (text: string) =>
+  text.toLowerCase().match(/[\p{L}\p{N}]+(?:['’-][\p{L}\p{N}]+)*/gu) ?? [];

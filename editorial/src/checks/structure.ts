@@ -12,13 +12,16 @@ const widestSpan = (firstMonth: number) => (firstMonth < 12 ? 9 : firstMonth < 2
 function* shapeProblems({ area, minAgeMonths, maxAgeMonths, text, ...game }: Game) {
   const span = maxAgeMonths - minAgeMonths;
   if (span < 0) yield 'its last month is before its first';
-  if (span > widestSpan(minAgeMonths)) yield `its ages span ${span} months; the limit is ${widestSpan(minAgeMonths)}`;
+  if (span > widestSpan(minAgeMonths))
+    yield `its ages span ${span} months; the limit is ${widestSpan(minAgeMonths)}`;
   if (game.isFree && !FREE_AREAS.includes(area)) yield `only ${FREE_AREAS.join(', ')} games can be free`;
-  if (!STRANDS[area].includes(game.strand)) yield `strand "${game.strand}" is not one of ${STRANDS[area].join(', ')}`;
+  if (!STRANDS[area].includes(game.strand))
+    yield `strand "${game.strand}" is not one of ${STRANDS[area].join(', ')}`;
   if (new Set(game.materials).size < game.materials.length) yield 'it lists an item twice';
   if (new Set(game.skillIds).size < game.skillIds.length) yield 'it lists a skill twice';
   const words = wordsOf([text.why, ...text.steps, text.tip, text.easier, text.harder].join(' ')).length;
-  if (words < WORDS.least || words > WORDS.most) yield `it has ${words} words; a game has ${WORDS.least} to ${WORDS.most}`;
+  if (words < WORDS.least || words > WORDS.most)
+    yield `it has ${words} words; a game has ${WORDS.least} to ${WORDS.most}`;
 }
 
 /** Each game's own limits, and that everything referred to exists and suits the age. */
@@ -30,16 +33,24 @@ export function* checkStructure(content: Content, games: readonly Game[]): Itera
   for (const game of games) {
     const { subject } = game;
     for (const cause of shapeProblems(game)) yield { subject, cause };
-    for (const id of game.skillIds) if (!skillIds.has(id)) yield { subject, cause: `skill ${id} does not exist` };
+    for (const id of game.skillIds)
+      if (!skillIds.has(id)) yield { subject, cause: `skill ${id} does not exist` };
     for (const key of game.materials) {
       const minAge = minAges.get(key);
       if (minAge === undefined) yield { subject, cause: `"${key}" is not on the list of household items` };
-      else if (minAge > game.minAgeMonths) yield { subject, cause: `"${key}" is safe from month ${minAge}, but the game starts at ${game.minAgeMonths}` };
+      else if (minAge > game.minAgeMonths)
+        yield {
+          subject,
+          cause: `"${key}" is safe from month ${minAge}, but the game starts at ${game.minAgeMonths}`,
+        };
     }
   }
   for (const material of content.materials) {
     if (material.cautionKey !== null && !cautionKeys.has(material.cautionKey)) {
-      yield { subject: subjectOf('materials', material), cause: `caution "${material.cautionKey}" does not exist` };
+      yield {
+        subject: subjectOf('materials', material),
+        cause: `caution "${material.cautionKey}" does not exist`,
+      };
     }
   }
   for (const skill of content.skills) {

@@ -1,7 +1,15 @@
 import type { Content } from '@daily-play/domain/content';
 import { LOCALES, type Locale } from '@daily-play/domain/locales';
 import type { Finding } from '../finding';
-import { bySubject, fingerprint, phrasesOf, subjectOf, TEXT_TABLES, type AnyRow, type TextTable } from '../rows';
+import {
+  bySubject,
+  fingerprint,
+  phrasesOf,
+  subjectOf,
+  TEXT_TABLES,
+  type AnyRow,
+  type TextTable,
+} from '../rows';
 
 /** Common English words that are no word in any of the other seven languages. */
 const ENGLISH_WORD = /(?<![\p{L}'’])(?:the|and|your|with|they|their|child|then|while)(?!\p{L})/iu;
@@ -10,19 +18,26 @@ function scriptProblem(phrase: string, locale: Locale) {
   const cyrillic = phrase.match(/\p{Script=Cyrillic}/gu)?.length ?? 0;
   if (locale !== 'uk') return cyrillic > 0 ? 'has Cyrillic letters' : null;
   if ((phrase.match(/[a-z]/gi)?.length ?? 0) > cyrillic) return 'is not in Cyrillic';
-  if (/[a-z]\p{Script=Cyrillic}|\p{Script=Cyrillic}[a-z]/iu.test(phrase)) return 'mixes Latin and Cyrillic letters in a word';
+  if (/[a-z]\p{Script=Cyrillic}|\p{Script=Cyrillic}[a-z]/iu.test(phrase))
+    return 'mixes Latin and Cyrillic letters in a word';
   return /[ыэъё]/i.test(phrase) ? 'has letters that Ukrainian lacks' : null;
 }
 
 function* problemsOf(table: TextTable, text: AnyRow & { locale: Locale }, english: AnyRow) {
-  if (Array.isArray(text.steps) && Array.isArray(english.steps) && text.steps.length !== english.steps.length) {
+  if (
+    Array.isArray(text.steps) &&
+    Array.isArray(english.steps) &&
+    text.steps.length !== english.steps.length
+  ) {
     yield `it has ${text.steps.length} steps, and the English has ${english.steps.length}`;
   }
-  if (Boolean(text.needs) !== Boolean(english.needs)) yield '"needs" must be there exactly when the English has it';
+  if (Boolean(text.needs) !== Boolean(english.needs))
+    yield '"needs" must be there exactly when the English has it';
   const englishPhrases = phrasesOf(table, english);
   for (const phrase of phrasesOf(table, text)) {
     const copied = englishPhrases.includes(phrase) && phrase.split(' ').length > 3;
-    const problem = copied || ENGLISH_WORD.test(phrase) ? 'has English left in it' : scriptProblem(phrase, text.locale);
+    const problem =
+      copied || ENGLISH_WORD.test(phrase) ? 'has English left in it' : scriptProblem(phrase, text.locale);
     if (problem) yield `"${phrase.slice(0, 60)}" ${problem}`;
   }
 }
@@ -31,13 +46,16 @@ function* problemsOf(table: TextTable, text: AnyRow & { locale: Locale }, englis
 export function checkTranslations(content: Content) {
   const faults: Finding[] = [];
   const toTranslate: Finding[] = [];
-  const free = new Set(content.activities.filter((one) => one.isFree && one.status === 'published').map(({ id }) => id));
+  const free = new Set(
+    content.activities.filter((one) => one.isFree && one.status === 'published').map(({ id }) => id),
+  );
 
   for (const table of TEXT_TABLES) {
     const texts = bySubject<Content[TextTable][number]>(table, content[table]);
     for (const [subject, text] of texts) {
       if (text.locale !== 'en') {
-        if (!texts.has(subjectOf(table, { ...text, locale: 'en' }))) faults.push({ subject, cause: 'it has no English original' });
+        if (!texts.has(subjectOf(table, { ...text, locale: 'en' })))
+          faults.push({ subject, cause: 'it has no English original' });
         continue;
       }
       const source = fingerprint(table, text);
@@ -45,11 +63,18 @@ export function checkTranslations(content: Content) {
         const name = subjectOf(table, { ...text, locale });
         const translation = texts.get(name);
         if (!translation) {
-          if (!('activityId' in text) || free.has(text.activityId)) toTranslate.push({ subject: name, cause: 'missing' });
+          if (!('activityId' in text) || free.has(text.activityId))
+            toTranslate.push({ subject: name, cause: 'missing' });
         } else if (translation.source === null) {
-          faults.push({ subject: name, cause: `it does not say which English it was made from; add source: '${source}'` });
+          faults.push({
+            subject: name,
+            cause: `it does not say which English it was made from; add source: '${source}'`,
+          });
         } else if (translation.source !== source) {
-          toTranslate.push({ subject: name, cause: `stale; once it matches the English again, set source: '${source}'` });
+          toTranslate.push({
+            subject: name,
+            cause: `stale; once it matches the English again, set source: '${source}'`,
+          });
         } else {
           for (const cause of problemsOf(table, translation, text)) faults.push({ subject: name, cause });
         }

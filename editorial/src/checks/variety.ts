@@ -16,7 +16,12 @@ function trigramsOf(game: Game) {
 
 /** For each game, the other whose steps share most word trigrams with it (Jaccard). */
 export function measureVariety(games: readonly Game[]) {
-  interface Entry { game: Game; size: number; nearest: Game | null; share: number }
+  interface Entry {
+    game: Game;
+    size: number;
+    nearest: Game | null;
+    share: number;
+  }
   const holders = new Map<string, Entry[]>();
   const neighbours = games.map((game) => {
     const trigrams = trigramsOf(game);
@@ -38,18 +43,32 @@ export function measureVariety(games: readonly Game[]) {
   return { neighbours, median: shares[shares.length >> 1] ?? 0, highest: shares.at(-1) ?? 0 };
 }
 
-export function* checkVariety(games: readonly Game[], { neighbours, median }: ReturnType<typeof measureVariety>): Iterable<Finding> {
+export function* checkVariety(
+  games: readonly Game[],
+  { neighbours, median }: ReturnType<typeof measureVariety>,
+): Iterable<Finding> {
   for (const { game, nearest, share } of neighbours) {
-    if (share > MOST_SHARED) yield { subject: game.subject, cause: `its steps share ${percent(share)} of their trigrams with ${nearest?.subject}` };
+    if (share > MOST_SHARED)
+      yield {
+        subject: game.subject,
+        cause: `its steps share ${percent(share)} of their trigrams with ${nearest?.subject}`,
+      };
   }
   if (median > MEDIAN_SHARED) {
-    yield { subject: 'library', cause: `the median game shares ${percent(median)} with its nearest; the limit is ${percent(MEDIAN_SHARED)}` };
+    yield {
+      subject: 'library',
+      cause: `the median game shares ${percent(median)} with its nearest; the limit is ${percent(MEDIAN_SHARED)}`,
+    };
   }
 
   for (const namesakes of groupBy(games, (game) => wordsOf(fold(game.text.title)).join(' ')).values()) {
     for (const game of namesakes) {
       const other = namesakes.find((namesake) => namesake !== game);
-      if (other) yield { subject: game.subject, cause: `its title "${game.text.title}" repeats that of ${other.subject}` };
+      if (other)
+        yield {
+          subject: game.subject,
+          cause: `its title "${game.text.title}" repeats that of ${other.subject}`,
+        };
     }
   }
 
@@ -62,6 +81,7 @@ export function* checkVariety(games: readonly Game[], { neighbours, median }: Re
   }
   for (const [sentence, using] of users) {
     if (using.size <= STOCK_SENTENCE.games) continue;
-    for (const { subject } of using) yield { subject, cause: `the sentence "${sentence}" stands in ${using.size} games` };
+    for (const { subject } of using)
+      yield { subject, cause: `the sentence "${sentence}" stands in ${using.size} games` };
   }
 }

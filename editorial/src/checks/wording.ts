@@ -19,12 +19,16 @@ function patternOf(words: readonly string[]) {
 const fullText = (game: Game) => phrasesOf('activityTexts', game.text).join('\n');
 
 export function* checkWording(games: readonly Game[], action: WordRule['action']): Iterable<Finding> {
-  const rules = WORD_RULES.filter((rule) => rule.action === action).map((rule) => ({ ...rule, pattern: patternOf(rule.words.split(',')) }));
+  const rules = WORD_RULES.filter((rule) => rule.action === action).map((rule) => ({
+    ...rule,
+    pattern: patternOf(rule.words.split(',')),
+  }));
   for (const game of games) {
     const text = fullText(game);
     for (const { under = Infinity, pattern, reason } of rules) {
       if (game.minAgeMonths >= under) continue;
-      for (const word of new Set(text.match(pattern))) yield { subject: game.subject, cause: `"${word}" ${reason}` };
+      for (const word of new Set(text.match(pattern)))
+        yield { subject: game.subject, cause: `"${word}" ${reason}` };
     }
   }
 }
@@ -34,9 +38,12 @@ export function* findUnlistedItems({ materials }: Content, games: readonly Game[
   const names = materials.map(({ key }) => key.replaceAll('-', ' ')).sort((a, b) => b.length - a.length);
   const pattern = patternOf(names);
   for (const game of games) {
-    const named = [...fullText(game).matchAll(pattern)].map(([, name = '']) => name.toLowerCase().replaceAll(' ', '-'));
+    const named = [...fullText(game).matchAll(pattern)].map(([, name = '']) =>
+      name.toLowerCase().replaceAll(' ', '-'),
+    );
     for (const key of new Set(named)) {
-      if (!game.materials.some((listed) => listed.includes(key))) yield { subject: game.subject, cause: `"${key}" is named but not listed` };
+      if (!game.materials.some((listed) => listed.includes(key)))
+        yield { subject: game.subject, cause: `"${key}" is named but not listed` };
     }
   }
 }

@@ -12,7 +12,12 @@ import { run, typedPath } from './run';
 function coverageTable(games: readonly Game[]) {
   const line = (first: string, cells: readonly string[]) =>
     first.padStart(5) + AREAS.map((area, i) => cells[i]?.padStart(Math.max(area.length, 8) + 2)).join('');
-  const rows = coverage(games).map(({ month, areas }) => line(String(month), areas.map(({ all, free }) => (free ? `${all} (${free})` : `${all}`))));
+  const rows = coverage(games).map(({ month, areas }) =>
+    line(
+      String(month),
+      areas.map(({ all, free }) => (free ? `${all} (${free})` : `${all}`)),
+    ),
+  );
   return ['Games that fit each month (free ones in brackets)', line('month', AREAS), ...rows, ''].join('\n');
 }
 
@@ -29,14 +34,20 @@ run(
       const stale = toTranslate.filter(({ cause }) => cause !== 'missing');
       const findings = [...malformed, ...faults, ...stale, ...shortfalls];
       const notes = [
-        ...(options.review ? [...checkWording(published, 'review'), ...findUnlistedItems(content, published)] : []),
+        ...(options.review
+          ? [...checkWording(published, 'review'), ...findUnlistedItems(content, published)]
+          : []),
         ...(options.missing ? missing : []),
       ];
 
       console.log(coverageTable(published));
       for (const finding of placed([...notes, ...findings], places)) console.log(formatFinding(finding));
-      console.log(`${published.length} games (${published.filter((game) => game.isFree).length} free), ${content.skills.length} skills, ${content.materials.length} household items.`);
-      console.log(`Trigrams shared with the nearest game: median ${percent(variety.median)}, highest ${percent(variety.highest)}.`);
+      console.log(
+        `${published.length} games (${published.filter((game) => game.isFree).length} free), ${content.skills.length} skills, ${content.materials.length} household items.`,
+      );
+      console.log(
+        `Trigrams shared with the nearest game: median ${percent(variety.median)}, highest ${percent(variety.highest)}.`,
+      );
       console.log(`Missing translations: ${missing.length}. Findings: ${findings.length}.`);
       if (findings.length > 0) process.exitCode = 1;
     }),

@@ -7,7 +7,9 @@ import { Refusal } from '../finding';
 export const typedPath = (path: string) => resolve(process.env.INIT_CWD ?? '.', path);
 
 export function fail(error: unknown) {
-  process.stderr.write(`${error instanceof Refusal ? error.message : inspect(error)}\n`, () => process.exit(1));
+  process.stderr.write(`${error instanceof Refusal ? error.message : inspect(error)}\n`, () =>
+    process.exit(1),
+  );
 }
 
 export const run = (command: Command) => void command.parseAsync().catch(fail);

@@ -23,25 +23,39 @@ const caution: Format = z.strictObject({ key, text, until: month.optional() }).t
   cautionTexts: [{ cautionKey: entry.key, ...ENGLISH, text: entry.text }],
 }));
 
-const material: Format = z.strictObject({ key, name, minAge: month, caution: key.optional() }).transform((entry) => ({
-  materials: [{ key: entry.key, minAgeMonths: entry.minAge, cautionKey: entry.caution ?? null }],
-  materialTexts: [{ materialKey: entry.key, ...ENGLISH, name: entry.name }],
-}));
+const material: Format = z
+  .strictObject({ key, name, minAge: month, caution: key.optional() })
+  .transform((entry) => ({
+    materials: [{ key: entry.key, minAgeMonths: entry.minAge, cautionKey: entry.caution ?? null }],
+    materialTexts: [{ materialKey: entry.key, ...ENGLISH, name: entry.name }],
+  }));
 
 const skill = (area: Area): Format =>
-  z.strictObject({ id, band: z.enum(BANDS.map(bandKey)), label, milestone: month.optional() }).transform((entry) => {
-    const { start, end } = bandOf(parseInt(entry.band));
-    return {
-      skills: [{ id: entry.id, area, ageBandStartMonths: start, ageBandEndMonths: end, milestoneMonths: entry.milestone ?? null }],
-      skillTexts: [{ skillId: entry.id, ...ENGLISH, label: entry.label }],
-    };
-  });
+  z
+    .strictObject({ id, band: z.enum(BANDS.map(bandKey)), label, milestone: month.optional() })
+    .transform((entry) => {
+      const { start, end } = bandOf(parseInt(entry.band));
+      return {
+        skills: [
+          {
+            id: entry.id,
+            area,
+            ageBandStartMonths: start,
+            ageBandEndMonths: end,
+            milestoneMonths: entry.milestone ?? null,
+          },
+        ],
+        skillTexts: [{ skillId: entry.id, ...ENGLISH, label: entry.label }],
+      };
+    });
 
 const game = (area: Area, band: Band): Format =>
   z
     .strictObject({
       id,
-      ages: z.tuple([month, month]).refine(([first]) => bandOf(first) === band, "the first month is outside this file's band"),
+      ages: z
+        .tuple([month, month])
+        .refine(([first]) => bandOf(first) === band, "the first month is outside this file's band"),
       minutes: activity.minutes,
       free: activity.isFree,
       status: activity.status.default('published'),
@@ -53,13 +67,46 @@ const game = (area: Area, band: Band): Format =>
       skills: activity.skillIds,
       ...activityWords,
     })
-    .transform(({ id, ages, minutes, free, status, strand, setting, energy, wordplay, materials, skills, ...words }) => ({
-      activities: [{ id, area, minAgeMonths: ages[0], maxAgeMonths: ages[1], minutes, isFree: free, status, strand, setting, energy, wordplay, materials, skillIds: skills }],
-      activityTexts: [{ activityId: id, ...ENGLISH, ...words }],
-    }));
+    .transform(
+      ({
+        id,
+        ages,
+        minutes,
+        free,
+        status,
+        strand,
+        setting,
+        energy,
+        wordplay,
+        materials,
+        skills,
+        ...words
+      }) => ({
+        activities: [
+          {
+            id,
+            area,
+            minAgeMonths: ages[0],
+            maxAgeMonths: ages[1],
+            minutes,
+            isFree: free,
+            status,
+            strand,
+            setting,
+            energy,
+            wordplay,
+            materials,
+            skillIds: skills,
+          },
+        ],
+        activityTexts: [{ activityId: id, ...ENGLISH, ...words }],
+      }),
+    );
 
 const gameFiles = (format: (area: Area, band: Band) => Format) =>
-  AREAS.flatMap((area) => BANDS.map((band): [string, Format] => [`activities/${area}/${bandKey(band)}.yaml`, format(area, band)]));
+  AREAS.flatMap((area) =>
+    BANDS.map((band): [string, Format] => [`activities/${area}/${bandKey(band)}.yaml`, format(area, band)]),
+  );
 
 function translationFiles(locale: Locale): [string, Format][] {
   const translatedGame: Format = z

@@ -14,12 +14,14 @@ export interface ContentFile {
 }
 
 export function readFiles(folder: string): ContentFile[] {
-  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory()) throw new Refusal(`${folder} is not a folder.`);
+  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory())
+    throw new Refusal(`${folder} is not a folder.`);
   return readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((path) => /\.ya?ml$/i.test(path) && !/(^|\/)\./.test(path))
     .sort()
     .map((path) => {
-      if (statSync(join(folder, path)).size > FILE_LIMIT_BYTES) throw new Refusal(`${path} is over the 2 MB limit.`);
+      if (statSync(join(folder, path)).size > FILE_LIMIT_BYTES)
+        throw new Refusal(`${path} is over the 2 MB limit.`);
       return { path, text: readFileSync(join(folder, path), 'utf8') };
     });
 }
@@ -62,10 +64,14 @@ export function parseFiles(files: readonly ContentFile[]) {
     }
     entries.forEach((entry, index) => {
       const parsed = format.safeParse(entry);
-      if (!parsed.success) return causesOf(parsed.error).forEach((cause) => report(nameOf(entry, index, path), cause));
-      const rows = CONTENT_TABLES.flatMap((table) => (parsed.data[table] ?? []).map((row) => ({ table, row, subject: subjectOf(table, row) })));
+      if (!parsed.success)
+        return causesOf(parsed.error).forEach((cause) => report(nameOf(entry, index, path), cause));
+      const rows = CONTENT_TABLES.flatMap((table) =>
+        (parsed.data[table] ?? []).map((row) => ({ table, row, subject: subjectOf(table, row) })),
+      );
       const repeated = rows.find(({ subject }) => places.has(subject));
-      if (repeated) return report(repeated.subject, `this id is already used in ${places.get(repeated.subject)}`);
+      if (repeated)
+        return report(repeated.subject, `this id is already used in ${places.get(repeated.subject)}`);
       for (const { table, row, subject } of rows) {
         (content[table] as AnyRow[]).push(row);
         places.set(subject, path);

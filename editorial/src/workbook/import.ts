@@ -12,10 +12,15 @@ import { readEdits } from './edits';
 function newFindings(held: Content, changes: Content) {
   const edited = emptyContent();
   for (const table of CONTENT_TABLES) {
-    Object.assign(edited, { [table]: [...bySubject<AnyRow>(table, [...held[table], ...changes[table]]).values()] });
+    Object.assign(edited, {
+      [table]: [...bySubject<AnyRow>(table, [...held[table], ...changes[table]]).values()],
+    });
   }
   const [before, after] = [checkContent(held), checkContent(edited)];
-  const known = new Set([...before.faults.map(formatFinding), ...before.shortfalls.map(({ subject }) => subject)]);
+  const known = new Set([
+    ...before.faults.map(formatFinding),
+    ...before.shortfalls.map(({ subject }) => subject),
+  ]);
   return [
     ...after.faults.filter((fault) => !known.has(formatFinding(fault))),
     ...after.shortfalls.filter(({ subject }) => !known.has(subject)),
@@ -31,7 +36,10 @@ export const importWorkbook = (db: Db, workbook: Workbook, apply: boolean) =>
 
     const changes = emptyContent();
     for (const { table, row } of edits.flatMap((edit) => edit.rows)) (changes[table] as AnyRow[]).push(row);
-    const findings = placed(newFindings(held, changes), new Map(edits.map((edit) => [edit.subject, edit.place])));
+    const findings = placed(
+      newFindings(held, changes),
+      new Map(edits.map((edit) => [edit.subject, edit.place])),
+    );
     if (findings.length > 0) throw new Refusal('Nothing was changed.', findings);
     if (apply) await saveRows(tx, changes);
     return edits;

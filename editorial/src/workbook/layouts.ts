@@ -8,14 +8,32 @@ export interface Field {
   read(cells: string[]): unknown;
 }
 
-const field = (read: (cell: string) => unknown, write = (value: unknown): string | number => String(value ?? '')) =>
-  (header: string, column: string): Field => ({ column, headers: [header], write: (value) => [write(value)], read: ([cell = '']) => read(cell) });
+const field =
+  (read: (cell: string) => unknown, write = (value: unknown): string | number => String(value ?? '')) =>
+  (header: string, column: string): Field => ({
+    column,
+    headers: [header],
+    write: (value) => [write(value)],
+    read: ([cell = '']) => read(cell),
+  });
 
 export const readNumber = (cell: string) => (/^\d+([.,]0{1,2})?$/.test(cell) ? parseInt(cell) : cell || null);
 const readKey = (cell: string) => cell.toLowerCase().replaceAll(' ', '-');
 const readList = (cell: string) => cell.split(/\s*[,;]\s*/).filter(Boolean);
 const writeList = (value: unknown) => (Array.isArray(value) ? value.join('; ') : '');
-const ANSWERS = new Map(Object.entries({ yes: true, y: true, true: true, 1: true, no: false, n: false, false: false, 0: false, '': false }));
+const ANSWERS = new Map(
+  Object.entries({
+    yes: true,
+    y: true,
+    true: true,
+    1: true,
+    no: false,
+    n: false,
+    false: false,
+    0: false,
+    '': false,
+  }),
+);
 export const readAnswer = (cell: string) => ANSWERS.get(cell.toLowerCase()) ?? cell;
 
 const text = field((cell) => cell);
@@ -54,14 +72,27 @@ export const LAYOUTS = {
       keys('Items', 'materials'),
       numbers('Skills', 'skillIds'),
     ],
-    words: [text('Title', 'title'), text('Why', 'why'), optionalText('Needs', 'needs'), steps, text('Tip', 'tip'), text('Easier', 'easier'), text('Harder', 'harder')],
+    words: [
+      text('Title', 'title'),
+      text('Why', 'why'),
+      optionalText('Needs', 'needs'),
+      steps,
+      text('Tip', 'tip'),
+      text('Easier', 'easier'),
+      text('Harder', 'harder'),
+    ],
   },
   skills: {
     sheet: 'Skills',
     table: 'skills',
     textTable: 'skillTexts',
     textId: 'skillId',
-    facts: [key('Area', 'area'), number('First month', 'ageBandStartMonths'), number('Last month', 'ageBandEndMonths'), number('Milestone', 'milestoneMonths')],
+    facts: [
+      key('Area', 'area'),
+      number('First month', 'ageBandStartMonths'),
+      number('Last month', 'ageBandEndMonths'),
+      number('Milestone', 'milestoneMonths'),
+    ],
     words: [text('Label', 'label')],
   },
 } as const;
@@ -70,6 +101,7 @@ export type Layout = (typeof LAYOUTS)[keyof typeof LAYOUTS];
 
 export const HEADERS = { id: 'Id', language: 'Language', upToDate: 'Up to date', version: 'Version' };
 
-export const cellsOf = (fields: readonly Field[], row: AnyRow | undefined) => fields.flatMap((one) => one.write(row?.[one.column]));
+export const cellsOf = (fields: readonly Field[], row: AnyRow | undefined) =>
+  fields.flatMap((one) => one.write(row?.[one.column]));
 
 export const headersOf = (fields: readonly Field[]) => fields.flatMap((one) => one.headers);

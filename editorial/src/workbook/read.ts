@@ -7,7 +7,10 @@ import { HEADERS } from './layouts';
 const FILE_LIMIT_MB = 20;
 const UNPACKED_LIMIT_MB = 100;
 
-const tooLarge = (limit: string) => new Refusal(`The workbook is over the limit of ${limit}. Export one area at a time, and leave out pictures.`);
+const tooLarge = (limit: string) =>
+  new Refusal(
+    `The workbook is over the limit of ${limit}. Export one area at a time, and leave out pictures.`,
+  );
 
 export async function openWorkbook(path: string) {
   const file = statSync(path, { throwIfNoEntry: false });
@@ -29,10 +32,16 @@ export async function openWorkbook(path: string) {
   } catch (error) {
     if (error instanceof Refusal) throw error;
   }
-  throw new Refusal('This is not an .xlsx workbook. Save it from your spreadsheet program as "Excel Workbook (.xlsx)", with no password.');
+  throw new Refusal(
+    'This is not an .xlsx workbook. Save it from your spreadsheet program as "Excel Workbook (.xlsx)", with no password.',
+  );
 }
 
-export const tidy = (text: string) => text.replace(/[ \t\r\n]+/g, ' ').trim().normalize();
+export const tidy = (text: string) =>
+  text
+    .replace(/[ \t\r\n]+/g, ' ')
+    .trim()
+    .normalize();
 
 const headerKey = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
 

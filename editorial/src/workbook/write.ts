@@ -12,13 +12,16 @@ export interface Selection {
   todo?: boolean;
 }
 
-const sideBySide = <T>(left: T[], right: T[]) => left.flatMap((cell, index) => [cell, ...right.slice(index, index + 1)]);
+const sideBySide = <T>(left: T[], right: T[]) =>
+  left.flatMap((cell, index) => [cell, ...right.slice(index, index + 1)]);
 
 export function buildWorkbook(content: Content, layout: Layout, { language, area, todo }: Selection) {
   const isEnglish = language === 'en';
   const wordHeaders = headersOf(layout.words);
   const englishHeaders = wordHeaders.map((header) => `English ${header.toLowerCase()}`);
-  const middle = isEnglish ? [...headersOf(layout.facts), ...wordHeaders] : [HEADERS.upToDate, ...sideBySide(englishHeaders, wordHeaders)];
+  const middle = isEnglish
+    ? [...headersOf(layout.facts), ...wordHeaders]
+    : [HEADERS.upToDate, ...sideBySide(englishHeaders, wordHeaders)];
 
   const workbook = new Workbook();
   const sheet = workbook.addWorksheet(layout.sheet, { views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }] });
@@ -43,7 +46,10 @@ export function buildWorkbook(content: Content, layout: Layout, { language, area
     if ((area && facts.area !== area) || (todo && isUpToDate)) continue;
     const cells = isEnglish
       ? [...cellsOf(layout.facts, facts), ...cellsOf(layout.words, text)]
-      : [isUpToDate ? 'yes' : 'no', ...sideBySide(cellsOf(layout.words, english), cellsOf(layout.words, text))];
+      : [
+          isUpToDate ? 'yes' : 'no',
+          ...sideBySide(cellsOf(layout.words, english), cellsOf(layout.words, text)),
+        ];
     sheet.addRow([facts.id, language, ...cells, version].map((cell) => (cell === '' ? null : cell)));
   }
   return { workbook, rows: sheet.rowCount - 1 };

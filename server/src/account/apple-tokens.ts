@@ -9,12 +9,19 @@ const REVOCATIONS_A_RUN = 50;
 export type AppleTokens = ReturnType<typeof createAppleTokens>;
 
 /** Holds each user's Apple token, encrypted, from sign-in until its revocation after the account's deletion. */
-export const createAppleTokens = (db: Db, revoker: TokenRevoker, key: Uint8Array, log: FastifyBaseLogger) => ({
+export const createAppleTokens = (
+  db: Db,
+  revoker: TokenRevoker,
+  key: Uint8Array,
+  log: FastifyBaseLogger,
+) => ({
   /** Null if Apple would not trade the code, which is no reason to refuse a sign-in. */
   async obtain(authorizationCode: string) {
     try {
       const token = await revoker.exchange(authorizationCode);
-      return await new CompactEncrypt(Buffer.from(token)).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(key);
+      return await new CompactEncrypt(Buffer.from(token))
+        .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+        .encrypt(key);
     } catch (error) {
       log.warn({ err: error }, 'trading an authorization code failed');
       return null;
@@ -24,7 +31,9 @@ export const createAppleTokens = (db: Db, revoker: TokenRevoker, key: Uint8Array
   /** Sends one waiting revocation, or a batch. One that fails waits for the next run. */
   async revokePending(onlyId?: string) {
     const waiting = db.selectFrom('pendingRevocations').selectAll();
-    const batch = onlyId ? waiting.where('id', '=', onlyId) : waiting.orderBy(sql`random()`).limit(REVOCATIONS_A_RUN);
+    const batch = onlyId
+      ? waiting.where('id', '=', onlyId)
+      : waiting.orderBy(sql`random()`).limit(REVOCATIONS_A_RUN);
     const sending = (await batch.execute()).map(async ({ id, appleToken }) => {
       try {
         const { plaintext } = await compactDecrypt(appleToken, key);

@@ -12,7 +12,12 @@ export async function exportAccount(db: Db, catalogue: Catalogue, account: Accou
     rows.map((row) => ({ ...row, title: edition.activity(row.activityId, 'free')?.title }));
 
   async function historyOf(childId: string) {
-    const plans = await db.selectFrom('dailyPlans').select(['id', 'date', 'generatedAt']).where('childId', '=', childId).orderBy('date').execute();
+    const plans = await db
+      .selectFrom('dailyPlans')
+      .select(['id', 'date', 'generatedAt'])
+      .where('childId', '=', childId)
+      .orderBy('date')
+      .execute();
     const items = await db
       .selectFrom('planItems')
       .select(['id', 'date', 'position', 'activityId', 'skillId', 'status', 'rating', 'doneAt'])
@@ -25,8 +30,18 @@ export async function exportAccount(db: Db, catalogue: Catalogue, account: Accou
       .where((where) => where.and({ childId, done: true }))
       .orderBy('date')
       .execute();
-    const ticks = await db.selectFrom('skillTicks').select(['skillId', 'tickedAt']).where('childId', '=', childId).where('tickedAt', 'is not', null).orderBy('tickedAt').execute();
-    const favourites = await db.selectFrom('favourites').select('activityId').where((where) => where.and({ childId, favourite: true })).execute();
+    const ticks = await db
+      .selectFrom('skillTicks')
+      .select(['skillId', 'tickedAt'])
+      .where('childId', '=', childId)
+      .where('tickedAt', 'is not', null)
+      .orderBy('tickedAt')
+      .execute();
+    const favourites = await db
+      .selectFrom('favourites')
+      .select('activityId')
+      .where((where) => where.and({ childId, favourite: true }))
+      .execute();
     const itemsByDate = groupBy(titled(items), (item) => item.date);
     return {
       plans: plans.map((plan) => ({ ...plan, items: itemsByDate.get(plan.date) ?? [] })),
@@ -41,10 +56,22 @@ export async function exportAccount(db: Db, catalogue: Catalogue, account: Accou
     children.push({ ...child, ...(await historyOf(child.id)) });
   }
   const { user, entitlement, family, missingMaterials } = await describeAccount(db, account);
-  const identity = await db.selectFrom('users').select(['authSubject', 'createdAt', 'joinedAt']).where('id', '=', userId).executeTakeFirst();
+  const identity = await db
+    .selectFrom('users')
+    .select(['authSubject', 'createdAt', 'joinedAt'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
   const purchases = await db
     .selectFrom('purchases')
-    .select(['environment', 'transactionId', 'originalTransactionId', 'productId', 'expiresAt', 'graceUntil', 'refunded'])
+    .select([
+      'environment',
+      'transactionId',
+      'originalTransactionId',
+      'productId',
+      'expiresAt',
+      'graceUntil',
+      'refunded',
+    ])
     .where('userId', '=', userId)
     .execute();
   return { user: { ...user, ...identity }, entitlement, purchases, family, missingMaterials, children };

@@ -22,7 +22,15 @@ export async function getAccount(db: Db, { userId, now }: { userId: string; now:
     expiresAt: premiumUntil?.toISOString() ?? null,
     lastVerifiedAt: now.toISOString(),
   };
-  return { user, entitlement, tier: entitlement.tier, familyId, isOwner: familyId === userId, activeChildIds, missingMaterials };
+  return {
+    user,
+    entitlement,
+    tier: entitlement.tier,
+    familyId,
+    isOwner: familyId === userId,
+    activeChildIds,
+    missingMaterials,
+  };
 }
 
 export function requireOwner(account: Account) {
@@ -34,7 +42,13 @@ export const lockUsers = (tx: Db, ...ids: string[]) =>
   tx.selectFrom('users').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
 
 export const joinedAdults = (db: Db, ownerId: string) =>
-  db.selectFrom('users').select(['id', 'email', 'joinedAt']).where('ownerId', '=', ownerId).orderBy('joinedAt').$narrowType<{ joinedAt: NotNull }>().execute();
+  db
+    .selectFrom('users')
+    .select(['id', 'email', 'joinedAt'])
+    .where('ownerId', '=', ownerId)
+    .orderBy('joinedAt')
+    .$narrowType<{ joinedAt: NotNull }>()
+    .execute();
 
 export async function describeAccount(db: Db, account: Account): Promise<Me> {
   const { user, entitlement, isOwner, missingMaterials } = account;
@@ -43,14 +57,21 @@ export async function describeAccount(db: Db, account: Account): Promise<Me> {
     user,
     entitlement,
     mustChooseChild: isOwner && mustChooseChild(account.tier, account.activeChildIds.length),
-    family: { isOwner, adults: adults.map((adult) => ({ ...adult, joinedAt: adult.joinedAt.toISOString() })) },
+    family: {
+      isOwner,
+      adults: adults.map((adult) => ({ ...adult, joinedAt: adult.joinedAt.toISOString() })),
+    },
     missingMaterials,
   };
 }
 
 export async function updateSettings(db: Db, userId: string, settings: BodyOf<'PATCH /me'>) {
   if (Object.keys(settings).length === 0) return;
-  await db.updateTable('users').set({ ...settings, localeChosen: settings.locale ? true : undefined }).where('id', '=', userId).execute();
+  await db
+    .updateTable('users')
+    .set({ ...settings, localeChosen: settings.locale ? true : undefined })
+    .where('id', '=', userId)
+    .execute();
 }
 
 /** Everything else of the user's goes by cascade. Gives the id of the revocation to send, if there is one. */
@@ -59,6 +80,8 @@ export const deleteUser = (db: Db, userId: string) =>
     .with('deleted', (query) => query.deleteFrom('users').where('id', '=', userId).returning('appleToken'))
     .insertInto('pendingRevocations')
     .columns(['appleToken'])
-    .expression((query) => query.selectFrom('deleted').select('deleted.appleToken').where('deleted.appleToken', 'is not', null))
+    .expression((query) =>
+      query.selectFrom('deleted').select('deleted.appleToken').where('deleted.appleToken', 'is not', null),
+    )
     .returning('id')
     .executeTakeFirst();

@@ -19,7 +19,10 @@ export function accountRoutes(router: Router, { db, catalogue, appleTokens }: Se
 
   router.signedIn(
     'GET /me/export',
-    async ({ account, now }) => ({ exportedAt: now.toISOString(), ...(await exportAccount(db, catalogue(), account)) }),
+    async ({ account, now }) => ({
+      exportedAt: now.toISOString(),
+      ...(await exportAccount(db, catalogue(), account)),
+    }),
     'costly',
   );
 }

@@ -11,7 +11,11 @@ export const appleKeys = () => createRemoteJWKSet(new URL('/auth/keys', APPLE_IS
 const Claims = z.object({
   sub: token(255),
   nonce: token(200),
-  email: z.string().regex(/^\P{Cc}{1,320}$/u).nullable().catch(null),
+  email: z
+    .string()
+    .regex(/^\P{Cc}{1,320}$/u)
+    .nullable()
+    .catch(null),
 });
 
 export function appleIdentityVerifier(keys: JWTVerifyGetKey, bundleId: string): IdentityVerifier {
@@ -19,7 +23,8 @@ export function appleIdentityVerifier(keys: JWTVerifyGetKey, bundleId: string): 
     try {
       return await keys(header, input);
     } catch (cause) {
-      if (cause instanceof errors.JWKSNoMatchingKey || cause instanceof errors.JWKSMultipleMatchingKeys) throw cause;
+      if (cause instanceof errors.JWKSNoMatchingKey || cause instanceof errors.JWKSMultipleMatchingKeys)
+        throw cause;
       throw new ApiError('unavailable', "Apple's keys cannot be fetched. Try again shortly.", { cause });
     }
   };
@@ -36,7 +41,9 @@ export function appleIdentityVerifier(keys: JWTVerifyGetKey, bundleId: string): 
       const { sub, nonce, email } = Claims.parse(payload);
       return { subject: sub, nonce, email };
     } catch (error) {
-      throw error instanceof ApiError ? error : new ApiError('unauthorized', 'The identity token was refused.');
+      throw error instanceof ApiError
+        ? error
+        : new ApiError('unauthorized', 'The identity token was refused.');
     }
   };
 }

@@ -1,4 +1,9 @@
-import { Environment, SignedDataVerifier, VerificationException, VerificationStatus } from '@apple/app-store-server-library';
+import {
+  Environment,
+  SignedDataVerifier,
+  VerificationException,
+  VerificationStatus,
+} from '@apple/app-store-server-library';
 import { z } from 'zod';
 import { ApiError } from '@daily-play/domain/api/errors';
 import { token, uuid } from '@daily-play/domain/api/fields';
@@ -13,7 +18,11 @@ interface Trust {
   appId: number;
 }
 
-const instant = z.number().min(0).max(Date.UTC(9999, 0)).transform((ms) => new Date(ms));
+const instant = z
+  .number()
+  .min(0)
+  .max(Date.UTC(9999, 0))
+  .transform((ms) => new Date(ms));
 
 // The library types every field as optional and checks none of these.
 const Transaction = z
@@ -37,7 +46,10 @@ const Transaction = z
 
 const Renewal = z
   .object({ gracePeriodExpiresDate: instant.optional(), signedDate: instant })
-  .transform((renewal) => ({ graceUntil: renewal.gracePeriodExpiresDate ?? null, signedAt: renewal.signedDate }));
+  .transform((renewal) => ({
+    graceUntil: renewal.gracePeriodExpiresDate ?? null,
+    signedAt: renewal.signedDate,
+  }));
 
 const OTHER_ENVIRONMENT = [VerificationStatus.INVALID_ENVIRONMENT, VerificationStatus.INVALID_APP_IDENTIFIER];
 
@@ -50,30 +62,38 @@ export function applePurchaseVerifier({ roots, onlineChecks, bundleId, appId }: 
   const inEitherEnvironment = <T>(field: string, verify: (verifier: SignedDataVerifier) => Promise<T>) =>
     verify(production)
       .catch((error: unknown) => {
-        if (error instanceof VerificationException && OTHER_ENVIRONMENT.includes(error.status)) return verify(sandbox);
+        if (error instanceof VerificationException && OTHER_ENVIRONMENT.includes(error.status))
+          return verify(sandbox);
         throw error;
       })
       .catch((error: unknown) => {
         if (!(error instanceof VerificationException)) throw error;
         throw error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
           ? new ApiError('unavailable', 'Apple cannot be reached. Try again shortly.', { cause: error })
-          : invalid(field, `was not signed by the App Store for this app (${VerificationStatus[error.status]})`);
+          : invalid(
+              field,
+              `was not signed by the App Store for this app (${VerificationStatus[error.status]})`,
+            );
       });
 
   const readTransaction = async (verifier: SignedDataVerifier, signed: string) =>
     parse(Transaction, await verifier.verifyAndDecodeTransaction(signed), 'transaction');
 
   return {
-    transaction: (signed) => inEitherEnvironment('signedTransaction', (verifier) => readTransaction(verifier, signed)),
+    transaction: (signed) =>
+      inEitherEnvironment('signedTransaction', (verifier) => readTransaction(verifier, signed)),
 
     notification: (signed) =>
       inEitherEnvironment('signedPayload', async (verifier) => {
         // The outer signature does not vouch for the two inner ones.
-        const { signedTransactionInfo, signedRenewalInfo } = (await verifier.verifyAndDecodeNotification(signed)).data ?? {};
+        const { signedTransactionInfo, signedRenewalInfo } =
+          (await verifier.verifyAndDecodeNotification(signed)).data ?? {};
         if (!signedTransactionInfo) return null;
         return {
           transaction: await readTransaction(verifier, signedTransactionInfo),
-          renewal: signedRenewalInfo ? parse(Renewal, await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo), 'renewal') : null,
+          renewal: signedRenewalInfo
+            ? parse(Renewal, await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo), 'renewal')
+            : null,
         };
       }),
   };

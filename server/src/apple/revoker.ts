@@ -28,7 +28,8 @@ export function appleTokenRevoker({ bundleId, teamId, keyId, privateKey }: Apple
       body: new URLSearchParams({ client_id: bundleId, client_secret: secret, ...fields }),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    if (!response.ok) throw Object.assign(new Error(`Apple refused ${path}`), { code: `HTTP_${response.status}` });
+    if (!response.ok)
+      throw Object.assign(new Error(`Apple refused ${path}`), { code: `HTTP_${response.status}` });
     return response;
   }
 

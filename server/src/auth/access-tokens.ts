@@ -24,12 +24,16 @@ export async function createAccessTokens(privateKeys: KeyObject[]) {
   const verified = new LRUCache<string, { sub: string; exp: number }>({ max: 10_000 });
 
   async function verify(authorization: string, now: Date) {
-    const { payload } = await jwtVerify<{ sub: string; exp: number }>(/^Bearer (.+)/i.exec(authorization)?.[1] ?? '', publicKeys, {
-      issuer: ISSUER,
-      algorithms: ['RS256'],
-      requiredClaims: ['sub', 'exp'],
-      currentDate: now,
-    }).catch(() => Promise.reject(refused()));
+    const { payload } = await jwtVerify<{ sub: string; exp: number }>(
+      /^Bearer (.+)/i.exec(authorization)?.[1] ?? '',
+      publicKeys,
+      {
+        issuer: ISSUER,
+        algorithms: ['RS256'],
+        requiredClaims: ['sub', 'exp'],
+        currentDate: now,
+      },
+    ).catch(() => Promise.reject(refused()));
     verified.set(authorization, payload);
     return payload;
   }

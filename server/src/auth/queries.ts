@@ -8,17 +8,27 @@ const UNUSED_SUCCESSORS = 20;
 
 export async function createNonce(db: Db, now: Date) {
   const nonce = newSecret();
-  await db.insertInto('nonces').values({ nonce, expiresAt: new Date(now.getTime() + NONCE_MS) }).execute();
+  await db
+    .insertInto('nonces')
+    .values({ nonce, expiresAt: new Date(now.getTime() + NONCE_MS) })
+    .execute();
   return nonce;
 }
 
 export async function spendNonce(db: Db, nonce: string, now: Date) {
-  const { numDeletedRows } = await db.deleteFrom('nonces').where('nonce', '=', nonce).where('expiresAt', '>', now).executeTakeFirstOrThrow();
+  const { numDeletedRows } = await db
+    .deleteFrom('nonces')
+    .where('nonce', '=', nonce)
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow();
   return numDeletedRows > 0;
 }
 
 /** Apple may leave the e-mail out of later sign-ins, so nothing stored is overwritten with null. */
-export const upsertUser = (db: Db, user: { authSubject: string; email: string | null; appleToken: string | null; createdAt: Date }) =>
+export const upsertUser = (
+  db: Db,
+  user: { authSubject: string; email: string | null; appleToken: string | null; createdAt: Date },
+) =>
   db
     .insertInto('users')
     .values(user)
@@ -31,14 +41,23 @@ export const upsertUser = (db: Db, user: { authSubject: string; email: string | 
     .returning('id')
     .executeTakeFirstOrThrow();
 
-async function issue(db: Db, session: { userId: string; sessionId: string }, parentHash: string | null, now: Date) {
+async function issue(
+  db: Db,
+  session: { userId: string; sessionId: string },
+  parentHash: string | null,
+  now: Date,
+) {
   const refreshToken = newSecret();
   const expiresAt = new Date(now.getTime() + REFRESH_MS);
-  await db.insertInto('refreshTokens').values({ hash: hashOf(refreshToken), ...session, parentHash, expiresAt }).execute();
+  await db
+    .insertInto('refreshTokens')
+    .values({ hash: hashOf(refreshToken), ...session, parentHash, expiresAt })
+    .execute();
   return { userId: session.userId, refreshToken };
 }
 
-export const startSession = (db: Db, userId: string, now: Date) => issue(db, { userId, sessionId: randomUUID() }, null, now);
+export const startSession = (db: Db, userId: string, now: Date) =>
+  issue(db, { userId, sessionId: randomUUID() }, null, now);
 
 /** A token stays valid until one of its successors is used, so a lost reply signs nobody out. */
 export const rotateRefreshToken = (db: Db, token: string, now: Date) =>
@@ -59,7 +78,12 @@ export const rotateRefreshToken = (db: Db, token: string, now: Date) =>
       .where((where) => where.and({ ...session, parentHash: hash }))
       .orderBy('expiresAt', 'desc')
       .limit(UNUSED_SUCCESSORS);
-    await tx.deleteFrom('refreshTokens').where((where) => where.and(session)).where('hash', '<>', hash).where('hash', 'not in', successors).execute();
+    await tx
+      .deleteFrom('refreshTokens')
+      .where((where) => where.and(session))
+      .where('hash', '<>', hash)
+      .where('hash', 'not in', successors)
+      .execute();
     return issue(tx, session, hash, now);
   });
 

@@ -4,10 +4,19 @@ import type { LocalDate } from '@daily-play/domain/dates';
 import type { Locale } from '@daily-play/domain/locales';
 import { statement } from '../db/statement';
 
-type Entry = [date: LocalDate, itemId: string | null, activityId: number, status: CalendarEntry['status'], rating: number | null];
+type Entry = [
+  date: LocalDate,
+  itemId: string | null,
+  activityId: number,
+  status: CalendarEntry['status'],
+  rating: number | null,
+];
 
 /** A month's plan items in their places, then its plays. Gives no row for a child that is not the caller's. */
-export const selectMonth = statement<{ userId: string; childId: string; first: LocalDate }, { locale: Locale; entries: Entry[] | null }>(
+export const selectMonth = statement<
+  { userId: string; childId: string; first: LocalDate },
+  { locale: Locale; entries: Entry[] | null }
+>(
   ({ userId, childId, first }) => sql`
     select adult.locale, (
       select json_agg(json_build_array(date, id, activity_id, status, rating) order by place, written_at)

@@ -15,7 +15,10 @@ export function calendarRoutes(router: Router, { db, catalogue }: Services) {
     const days = new Map(datesOfMonth(query.month).map((date) => [date, [] as CalendarEntry[]]));
     for (const [date, itemId, activityId, status, rating] of month.entries ?? []) {
       const activity = edition.activity(activityId, 'free');
-      if (activity) days.get(date)?.push({ itemId, activityId, area: activity.area, title: activity.title, status, rating });
+      if (activity)
+        days
+          .get(date)
+          ?.push({ itemId, activityId, area: activity.area, title: activity.title, status, rating });
     }
     return { days: [...days].map(([date, entries]) => calendarDay(date, entries)) };
   });

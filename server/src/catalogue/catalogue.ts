@@ -24,7 +24,10 @@ export function buildCatalogue(content: Content) {
     published: new Map(published.map((activity) => [activity.id, activity])),
     materialKeys: new Set(content.materials.map(({ key }) => key)),
     atAge: remembered((ageMonths: number) => ({
-      pools: { free: poolFor(published, ageMonths, 'free'), premium: poolFor(published, ageMonths, 'premium') },
+      pools: {
+        free: poolFor(published, ageMonths, 'free'),
+        premium: poolFor(published, ageMonths, 'premium'),
+      },
       skills: skillsOfBand([...english.skills.values()], ageMonths),
     })),
     babyList: remembered((ageMonths: number) => babyList(published, ageMonths)),

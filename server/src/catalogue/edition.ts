@@ -11,7 +11,11 @@ const byId = (a: { id: number }, b: { id: number }) => a.id - b.id;
 /** The content as one language's readers get it. A text that is not translated is English as a whole. */
 export function buildEdition(content: Content, locale: Locale) {
   const inLanguage = <Text extends { locale: Locale }, Key>(texts: Text[], keyOf: (text: Text) => Key) =>
-    new Map(['en', locale].flatMap((wanted) => texts.filter((text) => text.locale === wanted)).map((text) => [keyOf(text), text]));
+    new Map(
+      ['en', locale]
+        .flatMap((wanted) => texts.filter((text) => text.locale === wanted))
+        .map((text) => [keyOf(text), text]),
+    );
   const cautionTexts = inLanguage(content.cautionTexts, (text) => text.cautionKey);
   const materialTexts = inLanguage(content.materialTexts, (text) => text.materialKey);
   const skillTexts = inLanguage(content.skillTexts, (text) => text.skillId);
@@ -38,8 +42,31 @@ export function buildEdition(content: Content, locale: Locale) {
     if (!text || items.length < row.materials.length) continue;
     const { id, area, minAgeMonths, maxAgeMonths, minutes, isFree, setting, energy, skillIds } = row;
     const { title, why, needs, steps, tip, easier, harder } = text;
-    const outline = { id, area, minAgeMonths, maxAgeMonths, minutes, isFree, setting, energy, usesItems: items.length > 0, locale: text.locale, title };
-    const open: OpenActivity = { ...outline, locked: false, why, needs, steps, tip, easier, harder, skillIds, materials: items };
+    const outline = {
+      id,
+      area,
+      minAgeMonths,
+      maxAgeMonths,
+      minutes,
+      isFree,
+      setting,
+      energy,
+      usesItems: items.length > 0,
+      locale: text.locale,
+      title,
+    };
+    const open: OpenActivity = {
+      ...outline,
+      locked: false,
+      why,
+      needs,
+      steps,
+      tip,
+      easier,
+      harder,
+      skillIds,
+      materials: items,
+    };
     activities.set(id, { open, locked: { ...outline, locked: true } });
     if (row.status === 'published') published.push(open);
   }
@@ -59,8 +86,11 @@ export function buildEdition(content: Content, locale: Locale) {
   return {
     published,
     skills,
-    materials: [...materialTexts].map(([key, { name }]) => ({ key, name })).sort((a, b) => (a.key < b.key ? -1 : 1)),
+    materials: [...materialTexts]
+      .map(([key, { name }]) => ({ key, name }))
+      .sort((a, b) => (a.key < b.key ? -1 : 1)),
     activity,
-    activities: (chosen: readonly { id: number }[], tier: Tier) => chosen.flatMap(({ id }) => activity(id, tier) ?? []),
+    activities: (chosen: readonly { id: number }[], tier: Tier) =>
+      chosen.flatMap(({ id }) => activity(id, tier) ?? []),
   };
 }

@@ -7,11 +7,18 @@ import { contentVersion, inSnapshot, readContent } from './queries';
 /** The catalogue in memory, and the step that brings it up to date with the content tables. */
 export async function liveCatalogue(db: Db, log: FastifyBaseLogger) {
   async function load() {
-    const { version, content } = await inSnapshot(db, async (tx) => ({ version: await contentVersion(tx), content: await readContent(tx) }));
+    const { version, content } = await inSnapshot(db, async (tx) => ({
+      version: await contentVersion(tx),
+      content: await readContent(tx),
+    }));
     for (const table of CONTENT_TABLES) {
       const sound = content[table].filter((row) => {
         const { error } = contentRows[table].safeParse(row);
-        if (error) log.warn({ table, row: Object.values(row).slice(0, 2), column: error.issues[0]?.path }, 'left out a bad content row');
+        if (error)
+          log.warn(
+            { table, row: Object.values(row).slice(0, 2), column: error.issues[0]?.path },
+            'left out a bad content row',
+          );
         return !error;
       });
       Object.assign(content, { [table]: sound });

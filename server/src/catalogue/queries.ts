@@ -7,8 +7,10 @@ export const contentVersion = async (db: Db) =>
 /** Every content table. Call it in a transaction that sees one state of them. */
 export async function readContent(tx: Db) {
   const content = emptyContent();
-  for (const table of CONTENT_TABLES) Object.assign(content, { [table]: await tx.selectFrom(table).selectAll().execute() });
+  for (const table of CONTENT_TABLES)
+    Object.assign(content, { [table]: await tx.selectFrom(table).selectAll().execute() });
   return content;
 }
 
-export const inSnapshot = <T>(db: Db, read: (tx: Db) => Promise<T>) => db.transaction().setIsolationLevel('repeatable read').execute(read);
+export const inSnapshot = <T>(db: Db, read: (tx: Db) => Promise<T>) =>
+  db.transaction().setIsolationLevel('repeatable read').execute(read);

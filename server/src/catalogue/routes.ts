@@ -16,10 +16,15 @@ async function packLibrary(catalogue: Catalogue, locale: Locale, tier: Tier, are
   const edition = catalogue.in(locale);
   const inArea = (one: { area: Area }) => !area || one.area === area;
   const activities = [...catalogue.published.values()].filter(inArea);
-  const uses = groupBy(activities.flatMap(({ id, skillIds }) => skillIds.map((skillId) => ({ id, skillId }))), (use) => use.skillId);
+  const uses = groupBy(
+    activities.flatMap(({ id, skillIds }) => skillIds.map((skillId) => ({ id, skillId }))),
+    (use) => use.skillId,
+  );
   const library: Library = {
     activities: edition.activities(activities, tier),
-    skills: [...edition.skills.values()].filter(inArea).map((skill) => ({ ...skill, activityIds: uses.get(skill.id)?.map(({ id }) => id) ?? [] })),
+    skills: [...edition.skills.values()]
+      .filter(inArea)
+      .map((skill) => ({ ...skill, activityIds: uses.get(skill.id)?.map(({ id }) => id) ?? [] })),
     materials: edition.materials,
   };
   const json = Buffer.from(JSON.stringify(library));
@@ -38,7 +43,8 @@ export function catalogueRoutes(router: Router, { catalogue }: Services) {
     reply.headers({ etag: `W/${etag}`, vary: 'accept-encoding' });
     if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send();
     reply.type('application/json; charset=utf-8');
-    if (new Negotiator(request).encoding(['gzip'])) return reply.header('content-encoding', 'gzip').send(gzipped);
+    if (new Negotiator(request).encoding(['gzip']))
+      return reply.header('content-encoding', 'gzip').send(gzipped);
     return reply.send(Readable.from(gzipped).pipe(createGunzip()));
   });
 }

@@ -10,15 +10,26 @@ export const childrenOf = (db: Db, adultId: string) =>
 
 /** Another family's child is the same as one that does not exist. */
 export const getChild = (db: Db, adultId: string, id: string) =>
-  childrenOf(db, adultId).where('id', '=', id).executeTakeFirstOrThrow(() => notFound('child'));
+  childrenOf(db, adultId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('child'));
 
 export const insertChild = (db: Db, child: Insertable<Tables['children']>) =>
   db.insertInto('children').values(child).returning(CHILD).executeTakeFirstOrThrow();
 
 export const updateChild = (db: Db, id: string, changes: Updateable<Tables['children']>) =>
-  db.updateTable('children').set(changes).where('id', '=', id).returning(CHILD).executeTakeFirstOrThrow(() => notFound('child'));
+  db
+    .updateTable('children')
+    .set(changes)
+    .where('id', '=', id)
+    .returning(CHILD)
+    .executeTakeFirstOrThrow(() => notFound('child'));
 
 export const deleteChild = (db: Db, id: string) => db.deleteFrom('children').where('id', '=', id).execute();
 
 export const archiveOthers = (db: Db, ownerId: string, keptId: string) =>
-  db.updateTable('children').set((child) => ({ archived: child('id', '<>', keptId).$castTo<boolean>() })).where('userId', '=', ownerId).execute();
+  db
+    .updateTable('children')
+    .set((child) => ({ archived: child('id', '<>', keptId).$castTo<boolean>() }))
+    .where('userId', '=', ownerId)
+    .execute();

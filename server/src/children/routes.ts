@@ -34,7 +34,9 @@ export function childRoutes(router: Router, { db }: Services) {
       return change(tx, account);
     });
 
-  router.signedIn('GET /children', async ({ userId }) => ({ children: await childrenOf(db, userId).execute() }));
+  router.signedIn('GET /children', async ({ userId }) => ({
+    children: await childrenOf(db, userId).execute(),
+  }));
 
   router.signedIn('POST /children', (call) => {
     const child = { ...call.body, dueDate: call.body.dueDate ?? null };

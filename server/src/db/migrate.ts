@@ -6,7 +6,9 @@ import children from './migrations/003-children';
 import purchases from './migrations/004-purchases';
 import access from './migrations/005-access';
 
-const running = (script: string): Migration => ({ up: async (db) => void (await sql.raw(script).execute(db)) });
+const running = (script: string): Migration => ({
+  up: async (db) => void (await sql.raw(script).execute(db)),
+});
 
 const MIGRATIONS = {
   '001-content': running(content),

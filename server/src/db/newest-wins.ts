@@ -10,7 +10,11 @@ const PRIMARY_KEYS = {
 };
 
 /** Stores the row unless a newer write holds its place. On a tie the later arrival wins. */
-export async function writeIfNewest<Table extends keyof typeof PRIMARY_KEYS>(db: Db, table: Table, row: Insertable<Tables[Table]>) {
+export async function writeIfNewest<Table extends keyof typeof PRIMARY_KEYS>(
+  db: Db,
+  table: Table,
+  row: Insertable<Tables[Table]>,
+) {
   const columns = Object.keys(row);
   await sql`
     insert into ${sql.table(table)} as held (${sql.join(columns.map(sql.ref))})

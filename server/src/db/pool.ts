@@ -9,7 +9,8 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 /** SQLSTATEs that say "not now": connection, conflict, resources, shutdown or time-out, read-only standby. */
 const TRANSIENT = /^(08|40|53|57|25006|25P03)/;
 
-const unavailable = (cause: unknown) => new ApiError('unavailable', 'The database is unreachable. Try again shortly.', { cause });
+const unavailable = (cause: unknown) =>
+  new ApiError('unavailable', 'The database is unreachable. Try again shortly.', { cause });
 
 export interface Patience {
   connectMs: number;
@@ -50,7 +51,10 @@ export function createPool(connectionString: string, { connectMs, queryMs }: Pat
         }
       };
       // The cast leaves out Kysely's overload for cursors, which nothing here uses.
-      return { query, release: (destroy?: boolean) => client.release(failure ?? destroy) } as unknown as PostgresPoolClient;
+      return {
+        query,
+        release: (destroy?: boolean) => client.release(failure ?? destroy),
+      } as unknown as PostgresPoolClient;
     },
   };
 }

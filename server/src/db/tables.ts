@@ -44,7 +44,13 @@ export type Tables = { [Table in ContentTable]: Row<Table> } & {
 
   users: Users;
   nonces: { nonce: string; expiresAt: Date };
-  refreshTokens: { hash: string; userId: string; sessionId: string; parentHash: string | null; expiresAt: Date };
+  refreshTokens: {
+    hash: string;
+    userId: string;
+    sessionId: string;
+    parentHash: string | null;
+    expiresAt: Date;
+  };
   pendingRevocations: { id: Generated<string>; appleToken: string };
   invites: { codeHash: string; userId: string; expiresAt: Date };
   missingMaterials: Written & { userId: string; materialKey: string; missing: boolean };
@@ -65,17 +71,47 @@ export type Tables = { [Table in ContentTable]: Row<Table> } & {
     writtenAt: Date | null;
     doneAt: GeneratedAlways<Date | null>;
   };
-  plays: Written & { childId: string; date: LocalDate; activityId: number; done: boolean; rating: number | null };
+  plays: Written & {
+    childId: string;
+    date: LocalDate;
+    activityId: number;
+    done: boolean;
+    rating: number | null;
+  };
   skillTicks: Written & { childId: string; skillId: number; tickedAt: LocalDate | null };
   favourites: Written & { childId: string; activityId: number; favourite: boolean };
 
-  entitlements: { userId: string; tier: Tier; productId: ProductId | null; expiresAt: Date | null; lastVerifiedAt: Date };
-  subscriptions: { environment: string; originalTransactionId: string; userId: string; graceUntil: Date | null; renewalSignedAt: Date | null };
-  storeTransactions: { environment: string; transactionId: string; originalTransactionId: string; productId: ProductId; expiresAt: Date; signedAt: Date };
+  entitlements: {
+    userId: string;
+    tier: Tier;
+    productId: ProductId | null;
+    expiresAt: Date | null;
+    lastVerifiedAt: Date;
+  };
+  subscriptions: {
+    environment: string;
+    originalTransactionId: string;
+    userId: string;
+    graceUntil: Date | null;
+    renewalSignedAt: Date | null;
+  };
+  storeTransactions: {
+    environment: string;
+    transactionId: string;
+    originalTransactionId: string;
+    productId: ProductId;
+    expiresAt: Date;
+    signedAt: Date;
+  };
   refunds: { environment: string; transactionId: string; signedAt: Date };
 
   // Views
   purchases: Tables['storeTransactions'] & { userId: string; graceUntil: Date | null; refunded: boolean };
-  accounts: Selectable<Users> & { premiumUntil: Date | null; productId: ProductId | null; activeChildIds: string[]; missingMaterials: string[] };
+  accounts: Selectable<Users> & {
+    premiumUntil: Date | null;
+    productId: ProductId | null;
+    activeChildIds: string[];
+    missingMaterials: string[];
+  };
   reachableChildren: Selectable<Children> & { adultId: string };
 };

@@ -2,23 +2,40 @@ import { longestAccess, tierAt, type ProductId } from '@daily-play/domain/entitl
 import type { Db } from '../db/connection';
 import type { StoreRenewal, StoreTransaction } from '../ports';
 
-const subscriptionKey = ({ environment, originalTransactionId }: StoreTransaction) => ({ environment, originalTransactionId });
+const subscriptionKey = ({ environment, originalTransactionId }: StoreTransaction) => ({
+  environment,
+  originalTransactionId,
+});
 
 /** Who holds the subscription; or else who bought it, as long as that account exists. */
 export async function ownerOf(db: Db, transaction: StoreTransaction) {
-  const held = await db.selectFrom('subscriptions').select('userId').where((where) => where.and(subscriptionKey(transaction))).executeTakeFirst();
+  const held = await db
+    .selectFrom('subscriptions')
+    .select('userId')
+    .where((where) => where.and(subscriptionKey(transaction)))
+    .executeTakeFirst();
   if (held || !transaction.buyerId) return held?.userId;
-  return (await db.selectFrom('users').select('id').where('id', '=', transaction.buyerId).executeTakeFirst())?.id;
+  return (await db.selectFrom('users').select('id').where('id', '=', transaction.buyerId).executeTakeFirst())
+    ?.id;
 }
 
 export const claimSubscription = (db: Db, transaction: StoreTransaction, userId: string) =>
-  db.insertInto('subscriptions').values({ ...subscriptionKey(transaction), userId }).onConflict((conflict) => conflict.doNothing()).execute();
+  db
+    .insertInto('subscriptions')
+    .values({ ...subscriptionKey(transaction), userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 
 export const saveRefund = (db: Db, { environment, transactionId, signedAt }: StoreTransaction) =>
   db
     .insertInto('refunds')
     .values({ environment, transactionId, signedAt })
-    .onConflict((conflict) => conflict.columns(['environment', 'transactionId']).doUpdateSet({ signedAt }).where('refunds.signedAt', '<', signedAt))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['environment', 'transactionId'])
+        .doUpdateSet({ signedAt })
+        .where('refunds.signedAt', '<', signedAt),
+    )
     .execute();
 
 /** Of several copies of one transaction, the one that was signed last stands. */
@@ -28,7 +45,10 @@ export function saveTransaction(db: Db, transaction: StoreTransaction, productId
     .insertInto('storeTransactions')
     .values({ ...subscriptionKey(transaction), transactionId, productId, expiresAt, signedAt })
     .onConflict((conflict) =>
-      conflict.columns(['environment', 'transactionId']).doUpdateSet({ productId, expiresAt, signedAt }).where('storeTransactions.signedAt', '<=', signedAt),
+      conflict
+        .columns(['environment', 'transactionId'])
+        .doUpdateSet({ productId, expiresAt, signedAt })
+        .where('storeTransactions.signedAt', '<=', signedAt),
     )
     .execute();
 }
@@ -53,6 +73,15 @@ export async function recomputeEntitlement(db: Db, userId: string, now: Date) {
     })),
   );
   const expiresAt = access && new Date(access.until);
-  const entitlement = { tier: tierAt(expiresAt, now), productId: access?.productId ?? null, expiresAt, lastVerifiedAt: now };
-  await db.insertInto('entitlements').values({ userId, ...entitlement }).onConflict((conflict) => conflict.column('userId').doUpdateSet(entitlement)).execute();
+  const entitlement = {
+    tier: tierAt(expiresAt, now),
+    productId: access?.productId ?? null,
+    expiresAt,
+    lastVerifiedAt: now,
+  };
+  await db
+    .insertInto('entitlements')
+    .values({ userId, ...entitlement })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(entitlement))
+    .execute();
 }

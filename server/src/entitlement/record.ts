@@ -4,7 +4,14 @@ import { lockUsers } from '../account/queries';
 import type { Db } from '../db/connection';
 import { invalid } from '../http/input';
 import type { StoreRenewal, StoreTransaction } from '../ports';
-import { claimSubscription, ownerOf, recomputeEntitlement, saveRefund, saveRenewal, saveTransaction } from './queries';
+import {
+  claimSubscription,
+  ownerOf,
+  recomputeEntitlement,
+  saveRefund,
+  saveRenewal,
+  saveTransaction,
+} from './queries';
 
 interface Purchase {
   transaction: StoreTransaction;
@@ -14,13 +21,15 @@ interface Purchase {
 /** Stores what the App Store signed as this user's. Copies may come in any order, any number of times. */
 export async function recordPurchase(db: Db, userId: string, { transaction, renewal }: Purchase, now: Date) {
   const { productId } = transaction;
-  if (!isProductId(productId)) throw invalid('signedTransaction', 'is for a product that this app does not sell');
+  if (!isProductId(productId))
+    throw invalid('signedTransaction', 'is for a product that this app does not sell');
 
   await db.transaction().execute(async (tx) => {
     await lockUsers(tx, userId);
     await claimSubscription(tx, transaction, (await ownerOf(tx, transaction)) ?? userId);
     // Read again, since a simultaneous claim may have won.
-    if ((await ownerOf(tx, transaction)) !== userId) throw new ApiError('purchase_in_use', 'This subscription belongs to another account.');
+    if ((await ownerOf(tx, transaction)) !== userId)
+      throw new ApiError('purchase_in_use', 'This subscription belongs to another account.');
     if (transaction.revokedAt) await saveRefund(tx, transaction);
     await saveTransaction(tx, transaction, productId);
     if (renewal) await saveRenewal(tx, transaction, renewal);

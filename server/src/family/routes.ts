@@ -30,7 +30,11 @@ async function join(tx: Db, { userId, now }: Caller, code: string) {
 }
 
 export function familyRoutes(router: Router, { db }: Services) {
-  router.signedIn('POST /family/invites', async ({ userId, now }) => ({ code: await createInvite(db, userId, now) }), 'costly');
+  router.signedIn(
+    'POST /family/invites',
+    async ({ userId, now }) => ({ code: await createInvite(db, userId, now) }),
+    'costly',
+  );
 
   router.signedIn(
     'POST /family/join',
@@ -43,7 +47,8 @@ export function familyRoutes(router: Router, { db }: Services) {
 
   router.signedIn('DELETE /family/adults/:id', async (call) => {
     const { account, params } = call;
-    if (!(await joinedAdults(db, account.familyId)).some(({ id }) => id === params.id)) throw notFound('adult');
+    if (!(await joinedAdults(db, account.familyId)).some(({ id }) => id === params.id))
+      throw notFound('adult');
     if (params.id !== call.userId) requireOwner(account);
     await leaveFamily(db, params.id, account.familyId);
     return describeAccount(db, await getAccount(db, call));

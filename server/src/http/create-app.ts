@@ -13,7 +13,10 @@ export interface HttpOptions {
 const withoutValues = (error: FastifyError) => ({
   type: error.name,
   message: String(error.code ?? ''),
-  stack: (error.stack ?? '').split('\n').filter((line) => line.startsWith('    at ')).join('\n'),
+  stack: (error.stack ?? '')
+    .split('\n')
+    .filter((line) => line.startsWith('    at '))
+    .join('\n'),
 });
 
 export function createApp({ logLevel, trustedProxies }: HttpOptions) {
@@ -42,7 +45,10 @@ export function createApp({ logLevel, trustedProxies }: HttpOptions) {
   });
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
-    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'request');
+    request.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
     done();
   });
   return app;

@@ -10,7 +10,8 @@ export const notFound = (what: string) => new ApiError('not_found', `There is no
 function toApiError(error: FastifyError | ApiError) {
   if (error instanceof ApiError) return error;
   if (error.code === FOREIGN_KEY_VIOLATION) return notFound('child, game or skill');
-  if (error.statusCode === 413) return new ApiError('too_large', `A body may have ${BODY_LIMIT_BYTES} bytes at most.`);
+  if (error.statusCode === 413)
+    return new ApiError('too_large', `A body may have ${BODY_LIMIT_BYTES} bytes at most.`);
   if (error.statusCode && error.statusCode < 500) return new ApiError('invalid', error.message);
   return new ApiError('internal', 'Something went wrong on our side.', { cause: error });
 }

@@ -15,7 +15,8 @@ export function parse<T>(schema: z.ZodType<T>, value: unknown, name: string) {
 }
 
 /** `?area=` means the same as leaving it out. */
-const withoutBlanks = (query: unknown) => Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+const withoutBlanks = (query: unknown) =>
+  Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
 
 export const parseParts = ({ params, query, body }: Endpoint, request: FastifyRequest) => ({
   params: params && parse(params, request.params, 'path'),
@@ -26,7 +27,8 @@ export const parseParts = ({ params, query, body }: Endpoint, request: FastifyRe
 export function deviceDate(request: FastifyRequest, now: Date) {
   const today = parse(date, request.headers['x-local-date'], 'X-Local-Date');
   const { earliest, latest } = datesOnEarth(now);
-  if (today < earliest || today > latest) throw new ApiError('wrong_date', "X-Local-Date is today nowhere on Earth. Check the device's clock.");
+  if (today < earliest || today > latest)
+    throw new ApiError('wrong_date', "X-Local-Date is today nowhere on Earth. Check the device's clock.");
   return today;
 }
 

@@ -23,7 +23,9 @@ export async function rateLimiters(app: FastifyInstance, limits: Limits) {
     return async (request: FastifyRequest) => {
       const result = await count(request);
       if (!result.isAllowed && result.isExceeded) {
-        throw new ApiError('rate_limited', `The limit is ${max} such requests in ${timeWindow}.`, { retryAfterSeconds: result.ttlInSeconds });
+        throw new ApiError('rate_limited', `The limit is ${max} such requests in ${timeWindow}.`, {
+          retryAfterSeconds: result.ttlInSeconds,
+        });
       }
     };
   };

@@ -1,5 +1,12 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { endpoints, splitRoute, type Endpoint, type RequestOf, type ResponseOf, type Route } from '@daily-play/domain/api/endpoints';
+import {
+  endpoints,
+  splitRoute,
+  type Endpoint,
+  type RequestOf,
+  type ResponseOf,
+  type Route,
+} from '@daily-play/domain/api/endpoints';
 import { ApiError, isApiError } from '@daily-play/domain/api/errors';
 import type { LocalDate } from '@daily-play/domain/dates';
 import { getAccount, requireOwner, type Account } from '../account/queries';
@@ -27,7 +34,9 @@ export interface Caller {
   today: LocalDate;
 }
 
-type Handler<R extends Route, Extra> = (call: RequestOf<R> & Exchange & Extra) => Promise<ResponseOf<R> | FastifyReply>;
+type Handler<R extends Route, Extra> = (
+  call: RequestOf<R> & Exchange & Extra,
+) => Promise<ResponseOf<R> | FastifyReply>;
 type OpenRoute = { [R in Route]: (typeof endpoints)[R] extends { access: 'open' } ? R : never }[Route];
 type AdultRoute = { [R in Route]: (typeof endpoints)[R] extends { access: string } ? never : R }[Route];
 
@@ -36,7 +45,11 @@ export const OK = { ok: true } as const;
 export type Router = Awaited<ReturnType<typeof createRouter>>;
 
 /** Puts handlers behind the checks that their entries in `endpoints` call for. */
-export async function createRouter(app: FastifyInstance, { db, clock, accessTokens }: Services, limits: Limits) {
+export async function createRouter(
+  app: FastifyInstance,
+  { db, clock, accessTokens }: Services,
+  limits: Limits,
+) {
   const limiters = await rateLimiters(app, limits);
   type Rate = keyof typeof limiters;
   let inFlight = 0;
@@ -54,7 +67,8 @@ export async function createRouter(app: FastifyInstance, { db, clock, accessToke
         await limiters[rate](request);
       },
       async handler(request, reply) {
-        if (inFlight >= limits.inFlight) throw new ApiError('unavailable', 'The server is busy. Try again shortly.');
+        if (inFlight >= limits.inFlight)
+          throw new ApiError('unavailable', 'The server is busy. Try again shortly.');
         inFlight++;
         try {
           const now = clock.now();
@@ -72,7 +86,11 @@ export async function createRouter(app: FastifyInstance, { db, clock, accessToke
     open: <R extends OpenRoute>(route: R, handler: Handler<R, unknown>) => add(route, 'address', handler),
 
     /** Reads the caller's account first, so deletion, expiry and removal from a family take effect at once. */
-    signedIn: <R extends Exclude<Route, OpenRoute>>(route: R, handler: Handler<R, Caller & { account: Account }>, rate: Rate = 'user') =>
+    signedIn: <R extends Exclude<Route, OpenRoute>>(
+      route: R,
+      handler: Handler<R, Caller & { account: Account }>,
+      rate: Rate = 'user',
+    ) =>
       add(route, rate, async (call) => {
         const account = await getAccount(db, call);
         const { access }: Endpoint = endpoints[route];

@@ -16,21 +16,37 @@ import { lockPlan, selectDay, type Item } from './queries';
 export type Day = Awaited<ReturnType<typeof readDay>>;
 
 /** A child's day as the caller may have it, or the reason why they may not. */
-export async function readDay(db: Db, { userId, now, today: date }: Caller, childId: string, withHistory = false) {
+export async function readDay(
+  db: Db,
+  { userId, now, today: date }: Caller,
+  childId: string,
+  withHistory = false,
+) {
   const [row] = await selectDay(db, { userId, childId, date, withHistory });
   if (!row) throw notFound('child');
   if (row.archived) throw new ApiError('archived', 'This child is archived.');
   const tier = tierAt(row.premiumUntil, now);
   // Until the owner has chosen, the other adults carry on with the first child.
-  if (mustChooseChild(tier, row.activeChildIds.length) && (row.isOwner || row.activeChildIds[0] !== childId)) {
-    throw new ApiError('choose_child', "Premium has ended. The family's owner must choose which child stays.");
+  if (
+    mustChooseChild(tier, row.activeChildIds.length) &&
+    (row.isOwner || row.activeChildIds[0] !== childId)
+  ) {
+    throw new ApiError(
+      'choose_child',
+      "Premium has ended. The family's owner must choose which child stays.",
+    );
   }
   const { locale, planId, history } = row;
   return { childId, date, tier, age: ageOn(row, date), locale, planId, items: row.items ?? [], history };
 }
 
 /** Runs a change to today's plan on a reading of it that nothing else can outdate. */
-export const changeDay = <T>(db: Db, caller: Caller, childId: string, change: (tx: Db, day: Day) => Promise<T>) =>
+export const changeDay = <T>(
+  db: Db,
+  caller: Caller,
+  childId: string,
+  change: (tx: Db, day: Day) => Promise<T>,
+) =>
   db.transaction().execute(async (tx) => {
     await lockPlan(tx, { childId, date: caller.today });
     return change(tx, await readDay(tx, caller, childId, true));
@@ -65,10 +81,24 @@ export const isCurrent = ({ status }: Item) => status === 'pending' || status ==
 
 export const activityIdsOf = (items: Item[]) => new Set(items.map((item) => item.activityId));
 
-export const swapsLeft = (items: Item[]) => SWAP_LIMIT - items.filter((item) => item.status === 'swapped').length;
+export const swapsLeft = (items: Item[]) =>
+  SWAP_LIMIT - items.filter((item) => item.status === 'swapped').length;
 
-export function presentItem({ id, position, status, rating, activityId, skillId }: Item, edition: Edition, { tier }: Day): PlanItem | undefined {
+export function presentItem(
+  { id, position, status, rating, activityId, skillId }: Item,
+  edition: Edition,
+  { tier }: Day,
+): PlanItem | undefined {
   const activity = edition.activity(activityId, tier);
   const skill = tier === 'premium' && skillId !== null ? edition.skills.get(skillId) : undefined;
-  return activity && { id, position, status: status === 'replaced' ? 'swapped' : status, rating, activity, skill: skill ? { id: skill.id, label: skill.label } : null };
+  return (
+    activity && {
+      id,
+      position,
+      status: status === 'replaced' ? 'swapped' : status,
+      rating,
+      activity,
+      skill: skill ? { id: skill.id, label: skill.label } : null,
+    }
+  );
 }

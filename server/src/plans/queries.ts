@@ -79,7 +79,10 @@ export const selectDay = statement<DayKey & { userId: string; withHistory: boole
 );
 
 /** Gives no rows if another request made the plan first. */
-export const insertPlan = statement<DayKey & { id: string; now: Date; itemsJson: string }, { position: number }>(
+export const insertPlan = statement<
+  DayKey & { id: string; now: Date; itemsJson: string },
+  { position: number }
+>(
   ({ id, childId, date, now, itemsJson }) => sql`
     with plan as (
       insert into daily_plans (id, child_id, date, generated_at) values (${id}, ${childId}, ${date}, ${now})
@@ -103,7 +106,13 @@ export const getItem = (db: Db, userId: string, id: string) =>
 /** Holds off other swaps and ticks on this plan until the transaction ends. */
 export async function lockPlan(tx: Db, { childId, date }: DayKey) {
   for (const table of ['dailyPlans', 'planItems'] as const) {
-    await tx.selectFrom(table).select('id').where('childId', '=', childId).where('date', '=', date).forNoKeyUpdate().execute();
+    await tx
+      .selectFrom(table)
+      .select('id')
+      .where('childId', '=', childId)
+      .where('date', '=', date)
+      .forNoKeyUpdate()
+      .execute();
   }
 }
 

@@ -8,7 +8,13 @@ import type { Caller } from '../http/router';
 import { activityIdsOf, changeDay, newItem, planningFor, presentItem, swapsLeft, type Day } from './day';
 import { getItem, insertItem, retireItem } from './queries';
 
-export async function swapItem(db: Db, catalogue: Catalogue, caller: Caller, itemId: string, locale?: Locale) {
+export async function swapItem(
+  db: Db,
+  catalogue: Catalogue,
+  caller: Caller,
+  itemId: string,
+  locale?: Locale,
+) {
   const { childId, date } = await getItem(db, caller.userId, itemId);
   if (date !== caller.today) throw new ApiError('day_closed', "Only today's games can be swapped.");
 

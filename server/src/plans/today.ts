@@ -6,27 +6,59 @@ import { isAllowed, pickPlan, pickReplacement, PLAN_SIZE } from '@daily-play/dom
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Db } from '../db/connection';
 import type { Caller } from '../http/router';
-import { activityIdsOf, changeDay, isCurrent, newItem, planningFor, presentItem, readDay, swapsLeft, type Day } from './day';
+import {
+  activityIdsOf,
+  changeDay,
+  isCurrent,
+  newItem,
+  planningFor,
+  presentItem,
+  readDay,
+  swapsLeft,
+  type Day,
+} from './day';
 import { insertItem, insertPlan, retireItem, type Item } from './queries';
 
-export async function getToday(db: Db, catalogue: Catalogue, caller: Caller, query: { childId: string; locale?: Locale }): Promise<Today> {
+export async function getToday(
+  db: Db,
+  catalogue: Catalogue,
+  caller: Caller,
+  query: { childId: string; locale?: Locale },
+): Promise<Today> {
   const day = await readDay(db, caller, query.childId);
   const { date, age, tier } = day;
   const edition = catalogue.in(query.locale ?? day.locale);
-  const today: Today = { date, ageMonths: age.months, outgrown: age.outgrown, plan: null, babyActivities: [] };
-  if (age.months < FIRST_PLAN_MONTH) return { ...today, babyActivities: edition.activities(catalogue.babyList(age.months), tier) };
+  const today: Today = {
+    date,
+    ageMonths: age.months,
+    outgrown: age.outgrown,
+    plan: null,
+    babyActivities: [],
+  };
+  if (age.months < FIRST_PLAN_MONTH)
+    return { ...today, babyActivities: edition.activities(catalogue.babyList(age.months), tier) };
 
   let { planId: id, items } = day;
   if (id === null) {
     id = randomUUID();
     items = pickPlan(planningFor(day, catalogue)).map((pick, index) => newItem(pick, index + 1));
-    const inserted = await insertPlan(db, { id, childId: day.childId, date, now: caller.now, itemsJson: JSON.stringify(items) });
+    const inserted = await insertPlan(db, {
+      id,
+      childId: day.childId,
+      date,
+      now: caller.now,
+      itemsJson: JSON.stringify(items),
+    });
     // Another request made the plan first; theirs stands.
     if (inserted.length === 0) return getToday(db, catalogue, caller, query);
   } else if (soundItems(day, catalogue).length < PLAN_SIZE) {
     items = await changeDay(db, caller, day.childId, (tx, fresh) => mendPlan(tx, catalogue, fresh));
   }
-  today.plan = { id, swapsLeft: swapsLeft(items), items: items.filter(isCurrent).flatMap((item) => presentItem(item, edition, day) ?? []) };
+  today.plan = {
+    id,
+    swapsLeft: swapsLeft(items),
+    items: items.filter(isCurrent).flatMap((item) => presentItem(item, edition, day) ?? []),
+  };
   return today;
 }
 
@@ -34,7 +66,10 @@ export async function getToday(db: Db, catalogue: Catalogue, caller: Caller, que
 const soundItems = ({ items, age, tier }: Day, catalogue: Catalogue) =>
   items.filter(({ status, activityId }) => {
     const activity = catalogue.published.get(activityId);
-    return status === 'done' || (status === 'pending' && activity !== undefined && isAllowed(activity, age.months, tier));
+    return (
+      status === 'done' ||
+      (status === 'pending' && activity !== undefined && isAllowed(activity, age.months, tier))
+    );
   });
 
 /** Fills each place that has no sound item, at no cost in swaps. */

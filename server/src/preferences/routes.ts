@@ -25,7 +25,12 @@ export function preferenceRoutes(router: Router, { db, catalogue }: Services) {
 
   router.signedIn('POST /missing-materials', async ({ account, body: { key, missing, at }, now }) => {
     checkKnown('key', [key]);
-    await writeIfNewest(db, 'missingMaterials', { userId: account.familyId, materialKey: key, missing, writtenAt: notAfter(now, at) });
+    await writeIfNewest(db, 'missingMaterials', {
+      userId: account.familyId,
+      materialKey: key,
+      missing,
+      writtenAt: notAfter(now, at),
+    });
     return OK;
   });
 }

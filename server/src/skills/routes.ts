@@ -19,12 +19,21 @@ export function skillRoutes(router: Router, { db, catalogue }: Services) {
     const dates = tickDates(child.ticks);
     const translated = catalogue().in(query.locale ?? account.user.locale).skills;
     const { skills } = catalogue().atAge(query.band ?? ageOn(child, today).months);
-    return { skills: skills.map((skill) => ({ ...(translated.get(skill.id) ?? skill), tickedAt: dates.get(skill.id) ?? null })) };
+    return {
+      skills: skills.map((skill) => ({
+        ...(translated.get(skill.id) ?? skill),
+        tickedAt: dates.get(skill.id) ?? null,
+      })),
+    };
   });
 
   router.selfChecking('POST /skill-ticks', async (call) => {
     const { skillId, ticked, localDate } = call.body;
-    await writeIfNewest(db, 'skillTicks', { ...(await checkedStamp(db, call)), skillId, tickedAt: ticked ? localDate : null });
+    await writeIfNewest(db, 'skillTicks', {
+      ...(await checkedStamp(db, call)),
+      skillId,
+      tickedAt: ticked ? localDate : null,
+    });
     return OK;
   });
 
@@ -41,6 +50,11 @@ export function skillRoutes(router: Router, { db, catalogue }: Services) {
       missingMaterials: new Set(account.missingMaterials),
     });
     const edition = catalogue().in(query.locale ?? account.user.locale);
-    return { activities: edition.activities(picks.map((pick) => pick.activity), account.tier) };
+    return {
+      activities: edition.activities(
+        picks.map((pick) => pick.activity),
+        account.tier,
+      ),
+    };
   });
 }

@@ -1,0 +1,1 @@
+export { ChooseChildScreen as default } from '../../features/paywall/choose-child-screen';

@@ -1,0 +1,38 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useFamily } from '../../data/family';
+import { useLanguage } from '../../i18n/language';
+import { SearchIcon } from '../../ui/icons';
+import { Screen } from '../../ui/screen';
+import { Awaiting, Message } from '../../ui/states';
+import { isOpen, useLibrary } from '../library/use-library';
+import { useToday } from '../today/use-today';
+import { LockedGame } from './locked-game';
+import { OpenGame } from './open-game';
+
+export function ActivityScreen() {
+  const { t } = useLanguage();
+  const params = useLocalSearchParams<{ id: string; together?: string }>();
+  const { tier } = useFamily();
+  const { day } = useToday();
+  const isWanted = ({ id }: { id: number }) => id === Number(params.id);
+  const onHome = (day?.plan?.items.map((item) => item.activity) ?? day?.babyActivities)?.find(isWanted);
+  const { library, resource } = useLibrary(!onHome);
+  const activity = onHome ?? library?.activities.find(isWanted);
+
+  if (!activity) {
+    return (
+      <Screen leave="back">
+        {library ? (
+          <Message icon={SearchIcon} title={t('activity.gone')} />
+        ) : (
+          <Awaiting resource={resource} />
+        )}
+      </Screen>
+    );
+  }
+  return isOpen(activity, tier) ? (
+    <OpenGame key={activity.id} activity={activity} together={params.together?.split(',')} />
+  ) : (
+    <LockedGame activity={activity} />
+  );
+}

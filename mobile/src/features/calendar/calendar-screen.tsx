@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { monthOf, shiftMonth, type LocalDate } from '@daily-play/domain/dates';
+import { useOnline } from '../../data/contexts';
+import { useChild, useFamily } from '../../data/family';
+import * as resources from '../../data/resources';
+import { useFreshResource } from '../../data/use-resource';
+import { useLanguage } from '../../i18n/language';
+import { capitalised } from '../../i18n/translator';
+import { Card } from '../../ui/layout';
+import { Pager } from '../../ui/pager';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { TabScreen } from '../shell/tab-screen';
+import { DayList } from './day-list';
+import { MonthGrid } from './month-grid';
+
+export function CalendarScreen() {
+  const { t } = useLanguage();
+  return (
+    <TabScreen title={t('tabs.calendar')}>
+      <Calendar key={useChild().id + useFamily().today} />
+    </TabScreen>
+  );
+}
+
+function Calendar() {
+  const { t, formatDate } = useLanguage();
+  const { today } = useFamily();
+  const child = useChild();
+  const isOnline = useOnline();
+  const [selected, select] = useState<LocalDate>(today);
+  const month = monthOf(selected);
+  const { data, isKnown, error } = useFreshResource(resources.calendar(child.id, month));
+  const days = data?.days ?? [];
+  const day = days.find(({ date }) => date === selected);
+
+  function page(by: number) {
+    const next = shiftMonth(month, by);
+    select(next === monthOf(today) ? today : `${next}-01`);
+  }
+  function summary() {
+    if (!isKnown) return t(isOnline && !error ? 'common.loading' : 'calendar.notSaved');
+    const count = days.filter(({ done, plays }) => done + plays > 0).length;
+    return count > 0 ? t('calendar.playedDays', { count }) : t('calendar.fresh');
+  }
+
+  return (
+    <>
+      <Card gap="s" style={{ padding: space.xs, paddingBottom: space.l }}>
+        <Pager
+          title={capitalised(formatDate(selected, 'month'))}
+          previous={{
+            label: t('calendar.previous'),
+            disabled: month <= monthOf(child.birthDate),
+            onPress: () => page(-1),
+          }}
+          next={{ label: t('calendar.next'), disabled: month > monthOf(today), onPress: () => page(1) }}
+        />
+        <MonthGrid days={days} selected={selected} onSelect={select} />
+        <Text kind="small" color="muted" centred>
+          {summary()}
+        </Text>
+      </Card>
+      {day && (isKnown || day.entries.length > 0) && <DayList day={day} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import { useRefreshAll } from '../../data/sync';
+import { useAction } from '../../data/use-action';
+import { useLanguage } from '../../i18n/language';
+import { TextButton } from '../../ui/button';
+import { RefreshCwIcon } from '../../ui/icons';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { ChildSwitcher } from '../children/child-switcher';
+
+/** A tab that is about the selected child. The button does what pulling down does, for those who cannot pull. */
+export function TabScreen({
+  title,
+  above,
+  children,
+}: {
+  title: string;
+  above?: string;
+  children: ReactNode;
+}) {
+  const { t } = useLanguage();
+  const { run: refresh, isBusy } = useAction(useRefreshAll());
+  return (
+    <Screen inTabs refreshControl={<RefreshControl refreshing={isBusy} onRefresh={refresh} />}>
+      <Column>
+        {above !== undefined && (
+          <Text kind="small" color="muted">
+            {above}
+          </Text>
+        )}
+        <Row gap="s" apart wrap>
+          <Text kind="display" heading={1}>
+            {title}
+          </Text>
+          <ChildSwitcher />
+        </Row>
+      </Column>
+      {children}
+      <TextButton
+        color="muted"
+        icon={RefreshCwIcon}
+        label={t('common.refresh')}
+        aria-busy={isBusy}
+        onPress={refresh}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import { fitsAge, isUnlocked } from '@daily-play/domain/activities';
+import type { Activity } from '@daily-play/domain/api/shapes';
+import { useChild, useFamily } from '../../data/family';
+import { useLanguage } from '../../i18n/language';
+import { AreaTile } from '../../ui/area-tile';
+import { Column, Row } from '../../ui/layout';
+import { Section } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { GameCard } from '../activity/game-card';
+import { useLibrary } from '../library/use-library';
+import { NotFoundScreen } from '../shell/trouble';
+import { kindOfSkill } from './area-skills';
+
+export function SkillScreen() {
+  const { t } = useLanguage();
+  const params = useLocalSearchParams<{ id: string }>();
+  const { library } = useLibrary();
+  const { tier } = useFamily();
+  const { age } = useChild();
+  const skill = library?.skills.find(({ id }) => id === Number(params.id));
+  if (!library || !skill) return <NotFoundScreen />;
+
+  const rank = (activity: Activity) =>
+    (isUnlocked(activity, tier) ? 0 : 2) + (fitsAge(activity, age.months) ? 0 : 1);
+  const games = library.activities
+    .filter(({ id }) => skill.activityIds.includes(id))
+    .sort((a, b) => rank(a) - rank(b));
+  return (
+    <Screen leave="back">
+      <Row>
+        <AreaTile area={skill.area} />
+        <Column fill>
+          <Text kind="title" heading={1}>
+            {skill.label}
+          </Text>
+          <Text kind="small" color="muted">
+            {kindOfSkill(skill, t)}
+          </Text>
+        </Column>
+      </Row>
+      <Section title={t('stages.games')}>
+        {games.map((activity) => (
+          <GameCard key={activity.id} activity={activity} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../data/contexts';
+import { problemOf } from '../data/notices';
+import { useAction } from '../data/use-action';
+import { useLanguage } from '../i18n/language';
+import { Button } from './button';
+import { CloudOffIcon, InfoIcon, type Icon } from './icons';
+import { Card, Column, layout } from './layout';
+import { Text } from './text';
+import { radius, space, useTheme } from './theme';
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', paddingVertical: space.xl },
+  bone: { height: 82, borderRadius: radius.card },
+  note: { paddingVertical: space.m },
+});
+
+export function Message({
+  icon: Glyph,
+  title,
+  body,
+  children,
+}: {
+  icon: Icon;
+  title: string;
+  body?: string;
+  children?: ReactNode;
+}) {
+  const { colors } = useTheme();
+  return (
+    <Card note style={styles.message}>
+      <Glyph size={32} color={colors.muted} />
+      <Text kind="strong" centred>
+        {title}
+      </Text>
+      {body !== undefined && (
+        <Text kind="small" color="muted" centred>
+          {body}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+export function Note({
+  icon: Glyph = InfoIcon,
+  text,
+  kind = 'small',
+}: {
+  icon?: Icon;
+  text: string;
+  kind?: 'small' | 'body' | 'label';
+}) {
+  const { colors } = useTheme();
+  return (
+    <Card note style={[layout.row, styles.note]}>
+      <Glyph size={20} color={colors.ink} />
+      <Text kind={kind} style={layout.fill}>
+        {text}
+      </Text>
+    </Card>
+  );
+}
+
+export function Skeleton() {
+  const { colors } = useTheme();
+  const { t } = useLanguage();
+  return (
+    <Column gap="m" accessible role="progressbar" aria-label={t('common.loading')}>
+      {[1, 0.85, 0.7, 0.55, 0.4].map((opacity) => (
+        <View key={opacity} style={[styles.bone, { opacity, backgroundColor: colors.note }]} />
+      ))}
+    </Column>
+  );
+}
+
+interface AwaitingProps {
+  resource: { error: unknown; refresh(): Promise<unknown> };
+  title?: string;
+  /** Shown under the failure, as something to do meanwhile. */
+  children?: ReactNode;
+}
+
+/** In place of something that the device does not have yet: a skeleton while it may come, then why it did not. */
+export function Awaiting({ resource, title, children }: AwaitingProps) {
+  const isOnline = useOnline();
+  const { t } = useLanguage();
+  const { run, isBusy } = useAction(resource.refresh);
+  const { error } = resource;
+  if (isOnline && !error) return <Skeleton />;
+  return (
+    <>
+      <Message
+        icon={CloudOffIcon}
+        title={title ?? t('trouble.notLoaded')}
+        body={t(`problem.${isOnline ? problemOf(error) : 'offline'}`)}
+      >
+        <Button label={t('common.tryAgain')} busy={isBusy} onPress={run} />
+      </Message>
+      {children}
+    </>
+  );
+}

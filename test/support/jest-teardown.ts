@@ -1,0 +1,1 @@
+export { dropScratchDatabases as default } from './database';
