@@ -33,7 +33,7 @@
   milestone: 9
 - id: 5024
   band: 6-11
-  label: Looks, reaches or cries when you go
+  label: Looks, reaches or cries when you go away
   milestone: 9
 - id: 5025
   band: 6-11
@@ -92,7 +92,7 @@
   label: Responds when your expression changes
 - id: 5051
   band: 24-35
-  label: Notices when someone is hurt or unhappy
+  label: Shows they have noticed that someone is hurt or unhappy
   milestone: 24
 - id: 5052
   band: 24-35

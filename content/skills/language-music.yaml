@@ -154,7 +154,7 @@
   milestone: 60
 - id: 9083
   band: 60-72
-  label: Writes some of the letters of their own name
+  label: Manages to write some letters of their own name
   milestone: 60
 - id: 9084
   band: 60-72

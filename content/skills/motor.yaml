@@ -4,7 +4,7 @@
   milestone: 2
 - id: 2012
   band: 0-5
-  label: Waves and kicks with both arms and both legs
+  label: Waves both arms and kicks both legs
   milestone: 2
 - id: 2013
   band: 0-5
@@ -65,7 +65,7 @@
   label: Pushes with their feet or takes weight on their legs
 - id: 2031
   band: 12-17
-  label: Takes a few steps alone
+  label: Manages a few steps without help
   milestone: 15
 - id: 2032
   band: 12-17
@@ -130,11 +130,11 @@
   milestone: 24
 - id: 2053
   band: 24-35
-  label: Gets about at a run
+  label: Breaks into a run
   milestone: 24
 - id: 2054
   band: 24-35
-  label: Goes up a few stairs on foot, helped or not
+  label: Goes up a few stairs upright, with help or without
   milestone: 24
 - id: 2055
   band: 24-35
@@ -188,7 +188,7 @@
   milestone: 48
 - id: 2072
   band: 48-59
-  label: Grips a crayon or pencil with thumb and fingers, not fist
+  label: Grips a crayon or pencil with thumb and fingers, not a fist
   milestone: 48
 - id: 2073
   band: 48-59
@@ -213,7 +213,7 @@
   label: Carries or steers something wobbly with steady hands
 - id: 2081
   band: 60-72
-  label: Hops along on one leg
+  label: Manages to hop on one leg
   milestone: 60
 - id: 2082
   band: 60-72

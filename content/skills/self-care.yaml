@@ -1,6 +1,6 @@
 - id: 8011
   band: 0-5
-  label: Opens up at the sight of breast or bottle when hungry
+  label: Greets breast or bottle with an open mouth when hungry
   milestone: 4
 - id: 8012
   band: 0-5
@@ -148,7 +148,7 @@
   label: Remembers a simple safety rule during play
 - id: 8071
   band: 48-59
-  label: Steers clear of danger, such as jumping from high playground equipment
+  label: Steers clear of danger, such as big drops at the playground
   milestone: 48
 - id: 8072
   band: 48-59

@@ -55,7 +55,7 @@
   milestone: 15
 - id: 6033
   band: 12-17
-  label: Holds up a favourite thing for you to see
+  label: Holds up something they like for you to see
   milestone: 15
 - id: 6034
   band: 12-17

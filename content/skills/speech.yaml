@@ -111,7 +111,7 @@
   milestone: 24
 - id: 3053
   band: 24-35
-  label: Has gestures beyond waving and pointing, such as nodding
+  label: Makes gestures besides waving and pointing, such as nodding
   milestone: 24
 - id: 3054
   band: 24-35
@@ -119,7 +119,7 @@
   milestone: 30
 - id: 3055
   band: 24-35
-  label: Joins an action word to other words, such as "teddy jump"
+  label: Joins an action word to another word, such as "teddy jump"
   milestone: 30
 - id: 3056
   band: 24-35
@@ -157,7 +157,7 @@
   milestone: 36
 - id: 3066
   band: 36-47
-  label: Says where things are, with words such as "behind"
+  label: Says where things are, with words such as "next to"
 - id: 3067
   band: 36-47
   label: Describes a thing by its size, look or feel

@@ -186,7 +186,7 @@
   milestone: 60
 - id: 4084
   band: 60-72
-  label: Stays with an activity for 5 to 10 minutes, screens aside
+  label: Stays with a screen-free activity for 5 to 10 minutes
   milestone: 60
 - id: 4085
   band: 60-72
@@ -196,7 +196,7 @@
   label: Finds the rule behind a group or a pattern
 - id: 4087
   band: 60-72
-  label: Makes a prediction and tests it
+  label: Makes a prediction and checks it
 - id: 4088
   band: 60-72
   label: Reasons a step ahead in a game or puzzle
