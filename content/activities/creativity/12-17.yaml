@@ -140,7 +140,7 @@
   easier: Snore as soon as a single piece is on.
   harder: Stay quiet until something is two storeys high.
 - id: 70308
-  title: The Smallest Hatmaker
+  title: This Hat Needs Some Work
   ages: [12, 22]
   minutes: 5
   free: false

@@ -120,7 +120,7 @@
   easier: Sit them within arm's reach of the waiting shoe.
   harder: Hand over both shoes and ask where they sleep.
 - id: 80307
-  title: The Doormat Shuffle
+  title: Scuff, Scuff, Stamp
   ages: [12, 22]
   minutes: 3
   free: false
