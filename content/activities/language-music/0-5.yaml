@@ -34,7 +34,7 @@
     - Go round again with your lips closed, so they feel the hum through you.
     - The third time, sing it only in your head and keep the pats going.
     - If they drop off, lay them on their back in their own empty cot.
-  tip: Any song you know by heart turns into a lullaby at half speed. Stay on your feet if you feel drowsy yourself.
+  tip: Any song you know by heart turns into a lullaby at half speed. If you feel drowsy yourself, put your baby in their cot and finish the song from beside it.
   easier: Use just two lines, over and over.
   harder: With a wakeful baby, bring the layers back one by one and watch for a reaction to the words.
 - id: 90103

@@ -10,13 +10,13 @@
   skills: [1012, 1014]
   why: A bold pattern close by is one of the few things a new baby can see clearly.
   steps:
-    - Pull your stripiest or darkest sock over one hand and lay your baby on their back.
+    - Lay your baby on their back on the floor and slip your stripiest or darkest sock over one hand.
     - Hold it still, a forearm's length from their face, until their eyes settle on it.
-    - Turn your wrist as slowly as a clock hand, so the pattern tips sideways.
-    - Drift a little to one side and wait there for their gaze to catch up.
-  tip: A frown with very still legs usually means they are fascinated. Looking away means they have had enough.
-  easier: Keep the sock in one place, against a plain wall.
-  harder: Travel all the way from one shoulder to the other.
+    - Spread your fingers very slowly inside, so that the pattern stretches wide, and let it shrink again.
+    - When the stare wears off, turn your wrist until the stripes lie the other way, and see whether it comes back.
+  tip: A frown with very still legs usually means they are fascinated. Turning away means they have had enough.
+  easier: Keep the sock quite still, against a plain wall.
+  harder: Hold your bare hand beside it and see which gets the longer look.
 - id: 10102
   title: Long Strokes, Little Legs
   ages: [0, 8]
@@ -147,8 +147,8 @@
   why: Lips and gums tell a baby more about a texture than fingers can yet.
   steps:
     - Dampen one corner of a clean washcloth with cool water and wring it out hard.
-    - Hold your baby upright on your lap and let them bring a dry corner to their mouth.
-    - Read out the verdict on their face. "Fluffy. A little dull."
+    - Hold your baby upright on your lap and keep hold of the cloth as they bring a dry corner to their mouth.
+    - Watch their face and say what it tells you. "Fluffy. A little dull."
     - Offer the cool corner for a second opinion.
     - Put the cloth away, show them the smooth rattle, and let them review that.
   tip: A shudder is often only surprise. See whether they go back for more.
@@ -174,7 +174,7 @@
   easier: Cup only the feet.
   harder: Leave your palm just beyond their toes for a stretch to find.
 - id: 10110
-  title: What Is in My Palm?
+  title: Three Soft Visitors
   ages: [0, 6]
   minutes: 3
   free: false
@@ -183,14 +183,14 @@
   energy: calm
   materials: [soft-hairbrush, washcloth]
   skills: [1016, 1011]
-  why: Hands that spend most of the day closed get three very different visitors.
+  why: One small patch of skin gets three very different callers, and the last is the best.
   steps:
-    - Stroke the back of your baby's fist until the fingers loosen.
-    - Sweep the soft bristles once across the open palm, and wait.
-    - Lay a fold of washcloth there and let the fingers close on its little loops.
-    - Last of all, slip in your own finger. "And this one is me."
-  tip: Fists tend to be most relaxed just after a feed.
-  easier: Brush the knuckles and leave the hand closed.
+    - Lay your baby on their back on the floor and push up one sleeve.
+    - Sweep the soft bristles slowly from elbow to fingers. "This one is whispery." Wait and watch their face.
+    - Follow the same path with the dry washcloth. "This one is bumpy."
+    - Last of all, use your own warm fingertips, and leave one in their palm to hold. "And this one is me."
+  tip: Leave a few breaths between visitors. A young baby's answer often comes after the touch has ended.
+  easier: Rest each thing on their arm without moving it.
   harder: Send the same three visitors to the sole of a foot.
 - id: 10111
   title: A Very Small Breeze
@@ -226,7 +226,7 @@
     - Dim the room and lay the torch on the floor, pointing at a nearby wall.
     - Sit behind it with your baby reclining against you, head supported, facing the bright patch.
     - Put your fist in the beam and wait until they spot its shadow.
-    - Open your fingers one by one, then draw your hand towards the torch so the shadow swells.
+    - Open your fingers one by one, then draw your hand towards the torch so the shadow swells. Keep your other arm round your baby.
   tip: Sit closer to the wall than seems natural. An arm's length is about right.
   easier: Hold one spread hand perfectly still.
   harder: Let the shadow drift out of the light and back.

@@ -88,7 +88,7 @@
   skills: [4015, 4011]
   why: A steady left, right, left gives your baby something to expect.
   steps:
-    - With your baby lying on the floor, stand a book on your knees where they can see it, and hide a toy behind it.
+    - Kneel beside your baby as they lie on the floor. Hold a book upright on your knees where they can see it, with a toy behind it.
     - Peep the toy out on the left, leaning that way yourself, then do the same on the right.
     - Keep swapping sides to a slow, even beat, about eight times.
     - Hold the toy back for a moment. If their eyes go to the next side first, pop it out there at once.
