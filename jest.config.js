@@ -11,6 +11,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: ['/node_modules/(?!(.*/)?(jose|cookie|get-port)/)'],
+  setupFiles: ['./test/support/seed.ts'],
   globalSetup: './test/support/jest-setup.ts',
   globalTeardown: './test/support/jest-teardown.ts',
   testTimeout: 120_000,

@@ -30,7 +30,7 @@ export const DevMenu = () => (
 );
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', top: 0, alignSelf: 'center' },
+  place: { position: 'absolute', top: 0, left: '50%', marginLeft: -24 },
   tab: {
     paddingHorizontal: 14,
     paddingVertical: 3,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fastify, { type FastifyError } from 'fastify';
+import fastify, { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { notFound, sendError } from './errors';
 import { BODY_LIMIT_BYTES } from './limits';
 
@@ -19,10 +19,20 @@ const withoutValues = (error: FastifyError) => ({
     .join('\n'),
 });
 
+/** One line for a request, naming its route and not its address, which holds ids. */
+class RequestLog extends LogController {
+  override incomingRequest() {}
+
+  override requestCompleted(err: Error | null | undefined, { method, routeOptions }: FastifyRequest, reply: FastifyReply) {
+    const [status, ms] = [reply.statusCode, Math.round(reply.elapsedTime)];
+    reply.log.info({ method, route: routeOptions.url, status, ms, ...(err && { err }) }, 'request');
+  }
+}
+
 export function createApp({ logLevel, trustedProxies }: HttpOptions) {
   const app = fastify({
     logger: { level: logLevel, serializers: { err: withoutValues } },
-    disableRequestLogging: true,
+    logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
@@ -41,14 +51,6 @@ export function createApp({ logLevel, trustedProxies }: HttpOptions) {
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id).header('cache-control', 'no-store');
-    done();
-  });
-  app.addHook('onResponse', (request, reply, done) => {
-    const { method, routeOptions } = request;
-    request.log.info(
-      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
-      'request',
-    );
     done();
   });
   return app;

@@ -5,17 +5,17 @@ import type { ticksOverMonths } from '@daily-play/domain/skills';
 
 export interface ChartProps {
   series: ReturnType<typeof ticksOverMonths>;
-  color: string;
+  color: string; height: number;
 }
 
-export default function Chart({ series, color }: ChartProps) {
+export default function Chart({ series, color, height }: ChartProps) {
   const points = useMemo(
     () => series.map(({ month, total }) => ({ date: new Date(`${month}-01`), value: total })),
     [series],
   );
   const fill = useMemo(() => [`${color}40`, `${color}08`], [color]);
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureHandlerRootView style={{ height }}>
       <LineGraph
         animated
         points={points}

@@ -74,7 +74,7 @@ export function ProgressCard({ skills }: { skills: Skill[] }) {
         <Column>
           <View role="figure" aria-label={t('stages.chart')} style={styles.chart}>
             <Suspense>
-              <Figure series={series} color={colors.accent} />
+              <Figure height={CHART_HEIGHT} series={series} color={colors.accent} />
             </Suspense>
           </View>
           <Row gap="xs" apart wrap>
