@@ -70,11 +70,11 @@
   skills: [2014]
   why: Being upright against you is the gentlest place to practise balancing a wobbly head.
   steps:
-    - Sit with your back to a window and hold your baby high on your shoulder.
+    - Sit with your back to a shaded window and hold your baby high on your shoulder.
     - Keep one hand cupped behind their head and neck.
     - When you feel the head lift, murmur "Periscope up," and let your hand travel with it, barely touching.
     - Make a soft submarine "ping" for as long as they look about.
-    - As they tire, say "Periscope down," and settle them into your neck.
+    - As they tire, say "Periscope down," and rest their cheek on your shoulder, nose and mouth clear.
   tip: Heads come down suddenly, so keep your chin and collarbone out of the landing place.
   easier: Lean back a little and give full support throughout.
   harder: Once their head is steady, turn your shoulders slowly to change the view.
@@ -138,7 +138,7 @@
   easier: Brush their heels with the paper to start things off.
   harder: Hold the sheet a little higher, so the legs have to lift.
 - id: 20108
-  title: Biff the Bear
+  title: Swipe at the Bear
   ages: [2, 6]
   minutes: 4
   free: true
@@ -192,7 +192,7 @@
     - Lie facing them. "Elbows on the table, please. We insist."
     - Present the soft toy on your palm as the dish of the day, just at eye level.
     - Raise it a touch, then set it down where a hand could swipe it.
-    - Serve the rattle for pudding, and close the cafe when the customer's head droops.
+    - Serve the rattle for dessert, and close the cafe when the customer's head droops.
   tip: A hand resting on their bottom shifts the weight back and makes the chest easier to lift.
   easier: Slide your forearm under their chest.
   harder: Serve from one side, so they lean on a single elbow.
@@ -214,7 +214,7 @@
     - Waggle one foot and give it a tiny voice. "Yoo-hoo! Up here!"
     - Wait for the hands to come after it. When they catch hold, squeak, "You got me!"
     - Lower their bottom for a rest before the other foot starts calling.
-  tip: Curling up is much easier with the nappy off, and much less wise just after milk.
+  tip: Curling up is easier with the nappy off. Wait a while after a feed, as it presses on the tummy.
   easier: Let a knee do the calling, since knees get caught first.
   harder: Take your hand away and see whether they can catch both feet at once.
 - id: 20112

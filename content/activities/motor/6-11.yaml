@@ -16,7 +16,7 @@
     - As they walk their hands towards it, move it a little further round the circle.
     - After a quarter turn, chime "Bong!" and let them have it.
     - Wind the clock back the other way when they are ready.
-  tip: Keep the rattle close to their side. Out in front, it only makes them swim.
+  tip: Keep the rattle close to their side. Out in front, it only makes them flap their arms and legs.
   easier: Move it just one hand's width.
   harder: Go for a half turn before the chime.
 - id: 20202
@@ -54,9 +54,9 @@
   why: With you as the destination, rolling becomes a way to travel.
   steps:
     - Put your baby on their tummy on the rug and lie alongside, one roll away.
-    - Pat the space between you. "There's a cuddle going spare over here."
+    - Pat the space between you. "There's a cuddle waiting over here."
     - Roll onto your own back to show the way, and wait.
-    - When they tumble up against you, say "Bump!" and pay up.
+    - When they tumble up against you, say "Bump!" and give them the cuddle.
     - Shuffle away by one more roll.
   tip: Lie with your face a little above the level of theirs, since looking up and back starts the turn.
   easier: Begin with them already on one side.
@@ -138,7 +138,7 @@
   steps:
     - With your baby lying on the floor, offer a corner of a dry washcloth down by their hand, away from their face.
     - Once they have it, take up the slack with two fingers, lightly enough that their shoulders stay on the floor.
-    - Grunt and strain as though you were landing a whale.
+    - Grunt and strain as though you were hauling in a whale.
     - At their first real tug, let go. "You win again!"
     - Let the champion pass the prize from hand to hand, then ask for a rematch.
   tip: If the cloth is in their mouth, the match is paused. Tug only against hands.
@@ -177,7 +177,7 @@
   skills: [2029]
   why: A slow, firm press is a different job for the legs from a quick kick.
   steps:
-    - Kneel at your baby's feet as they lie on their back, with your head drooping and your lips shut.
+    - Kneel at your baby's feet as they lie on their back, with your head drooping. You are a bin that opens with a foot pedal.
     - Put your palms to their soles and let their knees bend.
     - When they press, lift your head like a bin lid and open wide. "Aaah!"
     - Stay open for as long as the legs stay straight.
@@ -326,7 +326,7 @@
     - Offer a light plastic lid, edge on, until they have a hand on each side.
     - Start your engine with a low rumble.
     - Whichever way the lid tips, lean gently that way together.
-    - If the driver eats the wheel, pull over and wait.
+    - If the driver chews the wheel, stop the car and wait.
   tip: A lid with a raised rim gives small fingers something to hook onto.
   easier: Hold the top of the wheel with them.
   harder: Give it a quarter turn, so their hands have to move along the rim.
@@ -594,9 +594,9 @@
   steps:
     - Sit on the ground in the shade with your baby perched on your thigh, held round the middle.
     - Place a light ball against their toes.
-    - Build the tension in a hushed voice until a leg twitches.
-    - However far the ball rolls, it is a goal.
-    - Hook it back with your foot for the next penalty.
+    - Whisper like a football commentator, "Will they score?" and wait for a leg to twitch.
+    - If the ball moves at all, call "Goal!"
+    - Hook it back with your foot for the next kick.
   tip: Face a wall or tree close by and the ball will often return on its own.
   easier: Hold the ball so that it presses lightly on their soles.
   harder: Leave a small gap between toes and ball.

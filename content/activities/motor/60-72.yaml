@@ -99,7 +99,7 @@
   easier: Let it bounce once before the catch.
   harder: Make one of the claps behind the back.
 - id: 20806
-  title: Wall Ball Fivesies
+  title: Wall Ball Countdown
   ages: [60, 72]
   minutes: 10
   free: true
@@ -159,7 +159,7 @@
   easier: Catch it on the plate, then toss it back.
   harder: Tap it up once to yourself before each return.
 - id: 20809
-  title: Rolled-Up Rounders
+  title: Hit the Sock and Run
   ages: [60, 72]
   minutes: 12
   free: true
@@ -175,11 +175,11 @@
     - Lob a balled sock at waist height from four steps away, as often as it takes.
     - On a hit, they drop the bat and race to the tree and back.
     - You try to fetch the sock and get home first.
-  tip: Watch where their bat usually passes, and bowl at that.
+  tip: Watch where their bat usually passes, and aim your throw there.
   easier: Open the magazine flat for a wider bat.
   harder: Have them aim for the side where you are not.
 - id: 20810
-  title: Drop and Boot
+  title: Drop It and Kick It
   ages: [60, 72]
   minutes: 10
   free: true
@@ -572,7 +572,7 @@
   steps:
     - Dot six upturned cups about a clear floor as mushrooms.
     - Your child hops out from you, picks one and stacks it in their hand.
-    - They may hop home to bank it, or risk going on for more.
+    - They may hop back and give it to you to keep safe, or risk going on for more.
     - If the other foot comes down, the ones in hand are replanted.
     - Change legs for every trip until the field is picked.
   tip: Bare feet are best. A leg is usually spent after eight or ten hops.
@@ -610,7 +610,7 @@
   skills: [2083, 2082]
   why: Crossing one foot over the other without tangling takes some planning from the hips.
   steps:
-    - Stand with your backs near a long wall and look shifty.
+    - Stand with your backs near a long wall and glance about like two spies.
     - Step sideways, then cross the trailing foot in front.
     - Step again, and this time cross it behind.
     - Whenever you hiss "Guard!" both stop dead, however your legs are twisted.
@@ -651,7 +651,7 @@
   why: A good fake and a fast turn matter more here than top speed.
   steps:
     - Drop a sock on the grass and pick a home for each of you, yours twice as far away.
-    - Hover on either side of it, an arm's length back.
+    - Hover on either side of it, an arm's length back. Reach in side on with your head up, so that heads stay well apart.
     - Either player may grab it and run for home.
     - The other can tag them only once they have touched it.
     - Getting home scores, and so does a tag. Play to three.
@@ -691,7 +691,7 @@
   why: One foot has to stay level while the whole body turns beneath it.
   steps:
     - Have your child lie on their back on the floor, with one sole facing the ceiling.
-    - Lay a sock on it and say it has just dropped off to sleep.
+    - Lay a sock on it and say it has just fallen asleep.
     - They ease over onto their side, keeping that sole flat.
     - Bending the knee, they carry on round to their tummy.
     - Snore gently throughout, with a snort whenever it starts to slide.
@@ -713,7 +713,7 @@
     - Jump your feet apart, then jump them crossed.
     - Rise on your toes and swivel until your legs come undone. You are facing backwards.
     - Let your child work it out slowly, finding the only way that unwinds.
-    - Chant "Out, cross, twizzle" as it speeds up.
+    - Chant "Out, cross, twirl" as it speeds up.
     - Have them finish each one with a pose and a new expression.
   tip: They should turn towards the foot that is behind.
   easier: Step into the cross instead of jumping.
@@ -795,7 +795,7 @@
     - Your child taps up under the overhang with one fingertip.
     - Give marks for every crash, with comments on style.
     - When it lands properly, the whole table applauds.
-  tip: Only the finger should move. If the arm joins in, the acrobat leaves the building.
+  tip: Only the finger should move. If the arm joins in, the cup flies right off the table.
   easier: Let it land in your cupped hands.
   harder: Try for two perfect landings in a row.
 - id: 20841
@@ -954,7 +954,7 @@
     - They hold a light ball just above it, let go and bump it back into their hands.
     - Try the other leg.
     - Each clean catch earns one step towards you, from five steps away.
-    - When they arrive, sign them for your team.
+    - When they arrive, shake hands and welcome them to your team.
   tip: A ball that shoots forward has hit the kneecap. Aim for the soft part of the thigh.
   easier: Keep the leg still and let the ball bounce off it.
   harder: Get two bumps in before the catch.
