@@ -13,7 +13,7 @@
   steps:
     - Sit down together with a splash of water in two cups. Support the base of your child's while they hold the sides.
     - Bump yours gently against it. "Cheers!" Both take a sip.
-    - See what they look or point at next, and drink to that. "To the fridge!"
+    - See what they look or point at next, and raise your cups to it. "Cheers, fridge!"
     - Carry on honouring the lamp, the window and somebody's foot until the cups are dry.
   tip: Bump from above, lightly. A sideways clink teaches a swing that empties the cup.
   easier: Hold their cup yourself and let them just watch the bump.
@@ -52,9 +52,9 @@
   why: Your voice follows the spoon, so your child can hear the long journey from bowl to mouth.
   steps:
     - Set down a bowl of thick, cooled porridge and steady it with one hand.
-    - As your child's spoon rises, hum a note that slides up with it. If the spoon stalls, so do you.
+    - The spoon is a lift, and their mouth is the top floor. As it rises, hum a note that slides up too. If it stops, so do you.
     - Give a soft "Ping!" when it reaches their mouth, and slide your hum back down to the bowl.
-    - Porridge that travels by fingers has taken the other lift, and gets a ping too.
+    - Porridge that goes up on fingers gets a ping too.
   tip: Make it stiff enough to cling to an upturned spoon, since most toddlers flip it just before the top floor.
   easier: Load the spoon and leave it standing in the bowl.
   harder: Let go of the bowl so that their spare hand has to hold it.
@@ -237,7 +237,7 @@
     - Let them rip open a tab of the old nappy, and whisk it away.
     - Clean them up and fit the new one, with a whirr for each fastening.
     - Check the tyres by tapping one foot, then the other, for them to lift.
-    - Beep their tummy and flag them off.
+    - Beep their tummy and wave them back into the race.
   tip: Open out the clean nappy before you call them in. Dirty ones are still easier lying down.
   easier: Have them lean on your shoulders, and skip the tyres.
   harder: Ask the driver to bring the fresh nappy to the pit.

@@ -263,7 +263,7 @@
     - Ask your child to put that one in the box, then unroll the arm with enormous relief.
     - Bump into something with the other arm, and then each leg.
     - When the floor is clear, invite a small starfish to spread out beside you.
-  tip: Quietly clear most of the floor yourself first. Six toys is a full shift at this age.
+  tip: Quietly clear most of the floor yourself first. Six toys is plenty at this age.
   easier: Sit up, hold the box out and make room for just your legs.
   harder: Have them take each toy to the place where it really lives.
 - id: 80415
@@ -355,7 +355,7 @@
   skills: [8048]
   why: Looking up is your child's own way of keeping the rinse water off their face.
   steps:
-    - With your child sitting steadily in the bath, fly a toy slowly up until it hovers above their head.
+    - Kneel close, with your child sitting steadily in the bath. Fly a toy slowly up, keeping it a little in front of them so that only their head tips back.
     - Ask, "Can you see its tummy?" Have it quack for as long as they are looking.
     - Say "Water coming" and, with your other hand, pour a little from the hairline backwards.
     - Bring the toy down to peck their nose and check. "Still dry!" Fly it up for the next cupful.

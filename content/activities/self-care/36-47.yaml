@@ -70,7 +70,7 @@
   why: Getting a second piece on without losing the first takes a well-controlled fork.
   steps:
     - Sit down to a plate of thin, soft pieces of banana and another fruit, with a fork each.
-    - Spear one piece, then a different one beneath it. "Banana upstairs, peach downstairs. All aboard!"
+    - The fork is a bus with two floors. Spear one piece, then a different one beneath it. "Banana upstairs, peach downstairs. All aboard!"
     - Eat it and describe the ride.
     - Let your child build their own and tell you who is on each deck. Does it taste different the other way up?
   tip: Cut the pieces small enough that two together still make an easy mouthful.
@@ -89,7 +89,7 @@
   why: A burst of moving between garments suits a child who cannot stand still for a whole outfit.
   steps:
     - Drop the T-shirt, trousers, jumper and socks in four different parts of the room.
-    - Call the first leg of the journey. "Waddle to T-shirt Station!"
+    - Call out where to go first, and how. "Waddle to T-shirt Station!"
     - Your child sits down there, puts it on and comes to slap your hand for the next instruction.
     - Send them jumping to the trousers and crawling to the jumper. Leave the socks until last, as they are slippery.
   tip: Stay in the middle of the room. From there you are less tempted to take over.
@@ -105,10 +105,10 @@
   energy: calm
   materials: [trousers]
   skills: [8062]
-  why: Both legs down one hole is the classic trouser trouble, and here it is only a signalling problem.
+  why: Both legs down one hole is the classic trouser trouble, and here it is only a train on the wrong track.
   steps:
     - Have your child sit on the floor with their trousers laid out in front, waistband nearest.
-    - Announce, "The train on this side may now enter its tunnel." They hold the waist and drive one foot in.
+    - Their feet are trains. Announce, "The first train may now enter its tunnel." They hold the waist and drive one foot in.
     - Keep up a muffled chuffing until the toes come right out, then whistle.
     - Call the second train. If it heads down the same hole, cry, "Tunnel busy! Please reverse."
     - With both feet in daylight, the driver stands and pulls up.
@@ -148,7 +148,7 @@
   steps:
     - Put teddy inside one of your shirts and do up three buttons over him.
     - Call out in a muffled voice, "I was only trying it on!"
-    - Show your child how to tip a button on its edge and post it back through the slit.
+    - Show your child how to tip a button on its edge and push it back through the hole.
     - With each one undone, poke out a bit more of teddy, a paw, an ear, a grateful nose.
     - Once free, he promises never to do it again, and climbs straight back in.
   tip: An old shirt with big buttons and worn holes is much kinder than a new one.
@@ -378,9 +378,9 @@
   why: Dusting is a treasure hunt when the creature on your hand lives on the stuff.
   steps:
     - Pull an old sock over your child's hand and explain that this animal eats only dust.
-    - Lead it to a skirting board and make munching noises as it slides along.
-    - Turn it over to see how grey its tummy is. "Still peckish, I think."
-    - Let your child find new grazing, keeping both feet on the floor and away from sockets.
+    - Lead it to a low, dusty ledge and make munching noises as it slides along.
+    - Turn it over to see how grey its tummy is. "Still hungry, I think."
+    - Let your child find more dust, keeping both feet on the floor and staying clear of sockets, wires and heaters.
     - When it is full, peel it off into the wash and clean your hands.
   tip: A slightly damp sock holds on to dust and causes fewer sneezes.
   easier: Keep to one long ledge.
@@ -533,10 +533,10 @@
   skills: [8065]
   why: To vanish completely, your child has to wash every part, including the ones they usually leave.
   steps:
-    - Soap a cloth and mention that you may have picked up the invisible paint by mistake.
+    - Kneel beside your seated child. Soap a cloth and mention that you may have picked up the invisible paint by mistake.
     - When your child rubs an arm, stare. "Where has your arm gone?"
     - Tell them what you can still see. "Just two knees and a neck, floating about." Use plain water for the face.
-    - Once they have all gone, stay right there and wonder who is doing the splashing.
+    - Once every part has vanished, stay right there and wonder who is doing the splashing.
     - Rinsing brings them back a piece at a time.
   tip: Name the leftover parts from the top down, and they pick up a sensible order for washing.
   easier: Touch each part that is still showing, and paint their back for them.

@@ -134,7 +134,7 @@
     - Show them a soft baby toothbrush and call, "Bottom tooth, are you here?"
     - When their mouth opens, brush that spot in tiny circles and squeak, "Here!"
     - Call a tooth that has not come through yet. Touch the gum lightly and report, "Still on its way."
-    - Close the register by announcing the total, even if it is none.
+    - Finish by announcing how many teeth answered, even if it is none.
   tip: Open your own mouth wide as you call. They are more likely to copy than to obey.
   easier: Call just one tooth, and stop at the lips if gums are sore.
   harder: Let them hold the handle with you for the last name on the list.
@@ -208,7 +208,7 @@
   energy: calm
   materials: [high-chair, cooked-vegetable, yoghurt]
   skills: [8022, 8032]
-  why: Dipping comes before scooping, and with a vegetable your baby can eat the cutlery too.
+  why: Dipping comes before scooping, and a strip of vegetable is a spoon that your baby can eat.
   steps:
     - Drop a blob of plain yoghurt on the tray, with a few soft, thin vegetable strips beside it.
     - Take a strip and bob it in the blob. "Dip, dip, dip." Hold it up to admire its white hat, then eat it.

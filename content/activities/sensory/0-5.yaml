@@ -72,7 +72,7 @@
     - Kneel by your baby in a quiet room, holding the cardboard an arm's length from them.
     - Scratch it softly with your nails, in short bursts, until they lose interest.
     - Leave a silence, then tap it with one fingertip. Look for a blink or wide eyes.
-    - When tapping is old news, swish your whole palm across it.
+    - When they stop noticing the tapping too, swish your whole palm across it.
   tip: A baby who is sucking a fist will often stop sucking to listen.
   easier: Stay with scratching and silence.
   harder: Make the new sound from their other side.
@@ -149,8 +149,8 @@
     - Dampen one corner of a clean washcloth with cool water and wring it out hard.
     - Hold your baby upright on your lap and keep hold of the cloth as they bring a dry corner to their mouth.
     - Watch their face and say what it tells you. "Fluffy. A little dull."
-    - Offer the cool corner for a second opinion.
-    - Put the cloth away, show them the smooth rattle, and let them review that.
+    - Offer the cool, damp corner and see what they make of that.
+    - Put the cloth away and let them try the smooth rattle.
   tip: A shudder is often only surprise. See whether they go back for more.
   easier: Steady each thing while they hold it.
   harder: Hold out cloth and rattle together for them to pick.
@@ -183,7 +183,7 @@
   energy: calm
   materials: [soft-hairbrush, washcloth]
   skills: [1016, 1011]
-  why: One small patch of skin gets three very different callers, and the last is the best.
+  why: One small patch of skin gets three very different touches, and the last is the best.
   steps:
     - Lay your baby on their back on the floor and push up one sleeve.
     - Sweep the soft bristles slowly from elbow to fingers. "This one is whispery." Wait and watch their face.

@@ -12,7 +12,7 @@
   why: Bare soles get a surprise every couple of steps.
   steps:
     - Lay a towel, flat cardboard and a jumper end to end on a carpet, where they will not slide.
-    - Steady your barefoot child round the chest and set off along the lane.
+    - Hold your barefoot child round the chest for the whole walk, in case anything slips, and set off along the lane.
     - Give every footfall its surface's noise, such as "fuff, fuff", "tok, tok" and "mmm, mmm".
     - Stop whenever they stop to stare at their feet, then turn round at the end for the trip home.
   tip: Many children step back and forth over one join again and again. That is the best part, so let them.
@@ -132,9 +132,9 @@
   why: Gliding along while lying still is a rare feeling, with the ceiling sliding by to match.
   steps:
     - Spread a thick blanket on a smooth, clear floor and lay your child on their back in the middle.
-    - Gather the corners by their feet, keeping the rest flat on the ground, and sound a low horn.
-    - Shuffle backwards at a crawl. Stop at once if they roll or sit up.
-    - Moor after a few steps and wait for a kick or a hoot before you cast off again.
+    - Gather the corners by their feet, keeping the rest flat on the ground, and hoot like a boat.
+    - Shuffle backwards very slowly, towing them along. Stop at once if they roll or sit up.
+    - Halt after a few steps and wait for a kick or a hoot before you set off again.
   tip: Keep your face where they can see it for the first voyage.
   easier: Slide just a hand's length, to and fro.
   harder: Steer round a wide, slow bend.
@@ -152,9 +152,9 @@
   why: One finger is all it takes to divide the world into things that give and things that do not.
   steps:
     - Hold up a finger and sink it into your own tummy. "Squiiish."
-    - Try it on the floor. "Bonk."
+    - Try it on the hard floor. "Tok."
     - Follow your child about as they poke whatever they like, and supply the right noise every time.
-    - End on your face, which has a squishy cheek and a bonk of a forehead. Guide the finger clear of your eyes.
+    - End on your face, where the cheek goes "squish" and the forehead goes "tok". Guide the finger clear of your eyes.
   tip: Make "squish" last exactly as long as they press, and they will start pressing longer on purpose.
   easier: Let them pat with a whole hand.
   harder: Hold back your noise and see whether they make one.
@@ -239,7 +239,7 @@
   easier: Visit one hum and stay there.
   harder: Let their pointing lead you to the sound.
 - id: 10313
-  title: Lather Gloves
+  title: The Soapy Escape
   ages: [14, 26]
   minutes: 4
   free: true
@@ -252,10 +252,10 @@
   why: Your child feels grip vanish and come back, all in the space of a rinse.
   steps:
     - Offer your seated child two fingers to grip, and pretend you cannot get free.
-    - Soap your hand until it wears a white glove.
+    - Soap your hand until it is white with foam.
     - Offer the fingers again and let them slither out. "Sloop!"
-    - After a few escapes, swish all the hands clean and get caught once more.
-  tip: Rinse their palms as soon as a hand heads for their face.
+    - Rinse all the hands before theirs can reach their eyes or mouth, and get caught once more.
+  tip: Struggle hard while your fingers are clean, so that the easy escape comes as a surprise.
   easier: Let them stroke the foam on the back of your hand.
   harder: Soap only one of your hands and offer both.
 - id: 10314
@@ -313,7 +313,7 @@
   why: Lying on top of you, your child feels breath and voice as movement.
   steps:
     - Lie on your back on the floor with your child tummy down on your chest, your arms round them.
-    - Breathe deeply, so the hill lifts and lowers them.
+    - You are a hill. Breathe deeply, so that they rise and sink with you.
     - Let out your deepest rumble and feel them stop to take it in.
     - Add a slow "Ho, ho, ho" for a small earthquake.
     - Go quiet until they pat the hill awake.
@@ -395,7 +395,7 @@
     - Blow on the dressed foot. "Nothing." Blow on the bare one. "Ooh!"
     - Try each foot against the cool floor, then your hair, then your warm palm.
     - Let them pull the sock off. Put it on their other foot and begin again.
-  tip: Always do the dressed foot first, so the bare one is the punchline.
+  tip: Always do the dressed foot first, so the bare one brings the surprise.
   easier: Stick to blowing.
   harder: Ask which foot wants a turn and wait for one to be stuck out.
 - id: 10321

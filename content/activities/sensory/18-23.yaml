@@ -91,7 +91,7 @@
     - Wet two socks, wring them out and mix them with four dry ones.
     - Explain that some of these socks have been jumping in puddles.
     - Let your child squeeze each in turn. Say "Dry" cosily and "Wet!" with a shiver.
-    - Have them fling the culprits into the bowl, where they land with a slap.
+    - Have them fling the wet ones into the bowl, where they land with a slap.
   tip: Black or white socks hide the wet best. Grey ones give it away.
   easier: Use one dripping sock and one dry.
   harder: Wet only the toe, so they must feel right along.
@@ -111,7 +111,7 @@
     - Sit them down and help them rest it gently below an eyebrow.
     - Put your smile at the far end, so there is something to find.
     - Back away a little at a time, waving, while they keep you in the circle.
-    - Send them searching for the door handle or their own foot.
+    - Still sitting down, they can aim it at the door handle or their own foot. Take it back before they get up.
   tip: Toddlers often plant the tube between their eyes. Slide it across without comment.
   easier: Look at each other from the two ends.
   harder: Creep sideways so the telescope has to follow.
@@ -127,7 +127,7 @@
   skills: [1041]
   why: The edge of a shadow is a line your child can feel as well as see.
   steps:
-    - On a mild morning, find where a wall's shadow crosses the ground. Check that the sunny side is only warm.
+    - On a mild morning, away from traffic, find where a wall's shadow crosses the ground. Check that the sunny side is only warm.
     - Squat and put your palms on the bright part together. "Waaarm."
     - Shuffle over the line and press again. "Cool!"
     - Call one of the two words and hurry there with them to check it is still true.
@@ -146,7 +146,7 @@
   skills: [1043]
   why: When footsteps stop, all the sounds they were covering come forward.
   steps:
-    - At the start of a path, give your earlobes a little twist to switch them on. Let your child do theirs.
+    - On a path away from traffic and water, give your earlobes a little twist to switch them on. Let your child do theirs.
     - Walk until you hear something, then halt with a hand behind your ear.
     - Ask "Where?" and let them point.
     - Copy the noise together and take a few steps towards it.
@@ -228,7 +228,7 @@
     - Tap it with the toe of a boot and repeat what it says. "Plip."
     - Drag a foot through. "Shloosh."
     - Ask whether it can shout, and let them stamp.
-    - Try the muddy edge, which says something much ruder.
+    - Try the muddy edge, which has a voice of its own. "Squelch!"
   tip: Walk through first yourself, since puddles can hide a hole. Save stamping for last or you will hear nothing else.
   easier: You make the sounds while they hold your hand and listen.
   harder: Say one of the noises and see if their foot can find it.
@@ -284,7 +284,7 @@
   skills: [1042]
   why: Ground that looks empty starts to move once you have stared at it for a while.
   steps:
-    - Squat together by a crack in a path, hands on knees. That is the patrol position.
+    - Squat together by a crack in a park path, hands on knees. That is the patrol position.
     - Whisper, "Is anybody there?" and wait.
     - When one of you sees an ant or a trembling speck, point from a little way off.
     - Shuffle after it until it goes out of sight, and wish it a good day.
@@ -382,7 +382,7 @@
   why: A small movement of your child's hands sets a whole ceiling moving far away.
   steps:
     - Lie side by side on the floor of a darkened room.
-    - Hold the colander over the torch, aimed upwards, until stars spread overhead.
+    - Hold a light plastic colander over the torch, above your own tummy and clear of faces. Aim upwards until stars spread overhead.
     - Move the torch nearer and further so they swell and shrink.
     - Let your child turn the colander and wheel the sky round.
     - Cover the holes with your hands, a few at a time, until all the stars have gone to sleep.
@@ -442,11 +442,11 @@
   why: Your child starts to expect a sound from the way a thing feels in the hand.
   steps:
     - Sit with the pan between you and let your child drop in the block, then the spoon.
-    - Hand over the sock, hunch your shoulders and brace for a terrible crash.
-    - Open one eye. Nothing! Ask them to try it harder.
-    - From now on, have them squeeze each thing first and tell you whether to brace.
+    - Hand over the sock, hunch your shoulders and cover your ears, ready for a terrible crash.
+    - It lands without a sound. Look baffled, and ask them to try again.
+    - From now on, have them squeeze each thing first. Ask "Noisy or quiet?" before it drops.
   tip: Stand the pan on carpet to keep the clang comfortable.
-  easier: Use just the block and the sock, turn about.
+  easier: Use just the block and the sock, one after the other.
   harder: Push the block inside the sock and listen to what it says now.
 - id: 10424
   title: The Invisible Fish

@@ -112,10 +112,10 @@
   skills: [1024]
   why: Two flavours side by side are easier to tell apart than two flavours a day apart.
   steps:
-    - Tip one spoon with mashed banana and another with plain yoghurt.
+    - Put a little mashed banana on one spoon and a little plain yoghurt on another.
     - Offer the banana to your seated baby and wait for an open mouth. "Sweet."
     - Once it is swallowed, offer the yoghurt and enjoy the face. "Tangy!"
-    - Hold up both spoons and serve whichever they lean towards. Closed lips end the tasting.
+    - Refill both spoons, hold them up and serve whichever they lean towards. Closed lips end the tasting.
   tip: A screwed-up face followed by an open mouth means yes.
   easier: Dab a little on their own fingers to suck.
   harder: Put both flavours on one spoon and watch them puzzle over it.
@@ -210,7 +210,7 @@
   skills: [1025]
   why: Your baby feels the start and stop of a drop, and gets a new view each time.
   steps:
-    - Hold your baby facing outwards against you, one arm under their bottom and one across their chest.
+    - Be a lift in a tall building. Hold your baby facing outwards against you, one arm under their bottom and one across their chest.
     - Say "Going down" and bend your knees smoothly. Stop with a "Ding!"
     - Announce what is on this floor. "Door handles and table tops."
     - Sink to kneeling for "Feet and fluff", then ride slowly back to the top.
@@ -391,8 +391,8 @@
   why: A smell that comes just before a taste becomes a clue to what is on its way.
   steps:
     - Mash some ripe fruit in the bowl while your baby watches from the high chair.
-    - Sail the bowl under your own nose with a long, blissful sniff.
-    - Sail it under theirs and moor it there for two or three breaths.
+    - Pass the bowl under your own nose with a long, blissful sniff.
+    - Hold it just below theirs for two or three breaths.
     - When lips smack or arms flap, deliver a spoonful. "That is what you smelled!"
   tip: Babies cannot sniff on purpose yet. Ordinary breathing does the job if you give it time.
   easier: Pause each loaded spoon briefly below their nose.
@@ -418,7 +418,7 @@
   easier: Let their hand ride on top of yours.
   harder: Stand between two surfaces and go to the one they reach for.
 - id: 10222
-  title: Rumble Strip
+  title: Here Comes the Rumble
   ages: [7, 16]
   minutes: 5
   free: false
@@ -479,7 +479,7 @@
   easier: Turn your knees so that their whole body follows.
   harder: Stay silent and see whether footsteps alone make them look.
 - id: 10225
-  title: Ball on a Back Road
+  title: The Ball Goes for a Drive
   ages: [6, 14]
   minutes: 3
   free: true
@@ -493,7 +493,7 @@
   steps:
     - While your baby is awake on their tummy on the floor, show them the ball.
     - Set it on one heel and roll it lightly up the leg, purring like an engine.
-    - Drive over the nappy hill, across the back and down one arm.
+    - Drive over the hill of their bottom, across the back and down one arm.
     - Park it by their hand for inspection before the next trip starts from the other heel.
   tip: Keep the ball touching all the way, so they can follow the journey.
   easier: Lay them across your thighs.
