@@ -108,7 +108,7 @@
     - Once your baby is dressed and lying on the floor, raise one finger and buzz softly until they spot it.
     - Circle it slowly downwards, with your eyebrows rising as it comes.
     - Land lightly on their tummy. "Bzzz... bop!"
-    - Tell them what you see. "Look at those happy legs!" Pedalling or a chuckle sends the bee up again.
+    - Tell them what you see. "Look at those happy legs!" If they kick or chuckle, fly the bee again.
     - When the wriggles fade or they look away, finish with a cuddle.
   tip: Fly the same route every time. The giggle usually comes on the third or fourth trip.
   easier: Start low, and land with your whole warm palm.

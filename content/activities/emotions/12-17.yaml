@@ -130,8 +130,8 @@
   skills: [5033, 5034]
   why: Your child finds out which sort of affection they like, and how to order it.
   steps:
-    - With your child on your lap, offer a sample of bear squeeze, with a low growl.
-    - Follow it with a mouse nose rub and a squeak.
+    - With your child on your lap, show them a gentle bear hug, with a low growl.
+    - Then show a mouse cuddle, rubbing noses with a squeak.
     - Ask "Bear?" with your arms out, then "Mouse?" with your nose forward.
     - Serve whichever they lean towards. If they turn away, say "None just now" and smile.
   tip: The noises give them a way to ask. A growl at breakfast may be an order.
@@ -213,7 +213,7 @@
     - When your child comes close, hold them firmly against you and let them cling.
     - Sway smoothly, whooshing. The tighter they hug, the softer the wind gets.
     - Grow quite still and whisper, "All quiet. I've got you." Stay until the koala gets down.
-  tip: After a few happy goes, try holding out your branches during a real wobble.
+  tip: After a few happy goes, try holding out your branches when they are really upset.
   easier: Begin with them already in your arms.
   harder: Plant yourself across the room and signal with just a whoosh.
 - id: 50312
@@ -353,6 +353,6 @@
     - For a reach or a nod, lean in and hug them, straps and all.
     - For a head shake, salute and say "Drive on!"
     - Pull in again at the next bench.
-  tip: Start before the grizzling does, and use the same stops each trip.
+  tip: Start before they get restless, and use the same stops each trip.
   easier: Keep talking as you walk round, so they know which side to look.
   harder: Stop only when the passenger says "Ding."

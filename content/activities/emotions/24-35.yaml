@@ -151,7 +151,7 @@
   steps:
     - Sneeze, and look up with a straight mouth. "My smile's fallen off! Can you see it?"
     - Let your child hunt about and bring it back in their fingers.
-    - When they press it on, wear it the wrong way up. "Is that happy?"
+    - When they press it on, turn your mouth down, as if the smile were the wrong way up. "Is that happy?"
     - Have them twist it round until it is right, and beam at them.
   tip: Play only when you really are cheerful. Your true low moods are not theirs to mend.
   easier: Point to where it landed, and let it work first time.
@@ -251,12 +251,12 @@
     - Have your child brush it off, and let that arm go loose.
     - Find more behind an ear and under a foot, softening a bit each time.
     - Ask whether they have any, and sweep them away with long, firm strokes.
-    - Scoop up the heap and blow it off for a walk.
+    - Scoop up all the invisible grumps and blow them away together.
   tip: If they want to keep one, let them. Ask where it would like to sit.
   easier: Only you have grumps.
   harder: Hold one to your ear and ask your child what it is grumpy about.
 - id: 50514
-  title: Whoops-a-Daisy Club
+  title: The Whoops Club
   ages: [24, 40]
   minutes: 5
   free: false
@@ -268,8 +268,8 @@
   why: When every topple earns a salute, trying again is part of the fun.
   steps:
     - Try to stand the animal on a plump cushion, and let it fall.
-    - Tap your head, throw out your hand and sing, "Whoops-a-daisy, go again!"
-    - Tell your child that anyone who has a whoops can join the club.
+    - Give a big salute and sing, "Whoops, try again!"
+    - Tell your child that anyone whose animal falls over can join the Whoops Club.
     - Take turns, saluting every tumble together.
     - When it finally stays up, have them call you to look.
   tip: Give the salute the next time you really spill something, and see who joins in.
@@ -330,7 +330,7 @@
     - Show your child how to hold one hand behind them as a tail. Practise wagging and drooping.
     - Give the puppy some news. "We're going to the swings!"
     - Read the tail aloud. "That's a happy puppy."
-    - Try hair washing, pasta, and time to go home. Give a sympathetic pat for any droop.
+    - Give other news, such as hair washing tonight or pasta for dinner. Give a sympathetic pat for any droop.
   tip: Slip in one thing that you truly wonder about, such as nursery, and just accept the answer.
   easier: Wag your own tail alongside.
   harder: Ask the puppy to bark the feeling word too.
@@ -462,7 +462,7 @@
   skills: [5052, 5053]
   why: An unfamiliar place gets explored three steps at a time, with your nod to go on.
   steps:
-    - Just inside somewhere new and safe, such as a library or a friend's room, appoint your child scout.
+    - Just inside somewhere new and safe, such as a library or a friend's room, appoint your child scout. Choose a way with no steps or doors.
     - They go three steps ahead, stop and look back at you.
     - Smile and nod if all is well. They wave you forward, and you tiptoe up to join them.
     - Ask what the scout can see from here, then send them on again.
@@ -504,7 +504,7 @@
     - When they roar, pop the lid on and stagger under the weight.
     - Take a peek. "That's a very cross noise. I can carry it, though."
     - Collect more until they are coming out small and light.
-    - Tip the lot out at the door, and dust off your hands.
+    - Carry the pan to a corner, tip out all the noises and dust off your hands.
   tip: Cupped hands make a good travelling pan once they know the game.
   easier: Put in a modest growl of your own to begin.
   harder: Ask what each roar is about before the lid goes on.

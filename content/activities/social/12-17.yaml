@@ -31,7 +31,7 @@
   skills: [6033, 6034]
   why: When holding a thing up gets this much interest, your child will want to show you more.
   steps:
-    - Scatter the things on the floor and sit nearby, doing nothing much.
+    - Scatter a sock, a block and a cup on the floor and sit nearby, doing nothing much.
     - When your child lifts one and glances over, gasp. "May I see?"
     - Inspect it through a ring of finger and thumb, sniff it and give your verdict. "A very rare sock."
     - Return it on both palms, and wait for the next treasure.
@@ -242,7 +242,7 @@
   easier: Leave yourself out, so that it only goes between child and teddy.
   harder: Ask "Who's next?" and let them show you.
 - id: 60313
-  title: Everyone Round to Ours
+  title: The Photos Come to Visit
   ages: [15, 28]
   minutes: 6
   free: false
@@ -275,8 +275,8 @@
   skills: [6031]
   why: A first hide-and-seek is all about the moment of finding each other.
   steps:
-    - With your child watching, crawl round the end of the sofa and leave both legs sticking out.
-    - Call "Come and find me!" and keep chatting.
+    - In a room that is safe to roam, let your child watch you crawl round the end of the sofa. Leave both legs sticking out.
+    - Call "Come and find me!" and keep chatting, peeping out so that you can always see them.
     - Waggle your feet as they get near.
     - When their face appears, cheer and scoop them in. Let them watch you go to the next place in the same room.
   tip: Using the same spot five times is no problem. Being sure where you are is what makes it funny.
@@ -324,7 +324,7 @@
   easier: They keep hold of the book and just lift it up to be seen.
   harder: Add a wave to the same person on each visit.
 - id: 60317
-  title: Just Between Us
+  title: The Head-Pat Signal
   ages: [12, 24]
   minutes: 3
   free: false
@@ -344,7 +344,7 @@
   easier: Make the signal out of something they have just done.
   harder: Send it from the other side of the room at home, or change it to a tug on your ear.
 - id: 60318
-  title: Sole Mates
+  title: Feet Come Visiting
   ages: [12, 24]
   minutes: 3
   free: false
@@ -359,7 +359,7 @@
     - Before socks go on, sit opposite your child with your soles almost touching theirs.
     - Tap one small foot twice with your big toe. "Knock, knock."
     - Keep still until that foot nudges back, then wiggle all your toes in welcome.
-    - Call next door at the other foot.
+    - Now knock on their other foot.
   tip: Sit them with their back to a wall, since lifting a foot can tip a toddler over.
   easier: Knock with your finger, and take any toe curl as a reply.
   harder: Draw your feet back a little and wait for theirs to come visiting.

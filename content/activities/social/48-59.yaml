@@ -48,7 +48,7 @@
   skills: [6073, 6078]
   why: No two customers want the same thing, so the waiter has to ask and adapt.
   steps:
-    - Have your child lay one place on the floor and open for business.
+    - Have your child lay a plate and cup on the floor, with a cushion for the seat, and open the cafe.
     - Come in as a very old tortoise with no teeth. Let them seat you and suggest something you could manage.
     - Enjoy your invisible meal, and say exactly what made you feel looked after.
     - Return as a giraffe who cannot reach the plate, then as a parent whose baby has just dropped off.
@@ -290,7 +290,7 @@
   easier: Give them a beckoning finger and the words "Psst, your coat."
   harder: Ask for something to make you feel better, such as "I do that too."
 - id: 60716
-  title: Is It Still Fun?
+  title: The Tiger Who Asks
   ages: [48, 70]
   minutes: 8
   free: false
@@ -304,7 +304,7 @@
     - On open grass, make your child a tiger. The tiger's one rule is to chase only someone who is having fun.
     - Jog off laughing, and let them come roaring after you.
     - After a while, slow down and let your smile go. The tiger stops and asks, "Is it still fun?"
-    - Ask for one change, such as a smaller roar or no grabbing, and set off happily again. Sometimes say, "Yes, I'm only puffed!"
+    - Ask for one change, such as a smaller roar or no grabbing, and set off happily again. Sometimes say, "Yes, I'm only tired!"
     - Become the tiger yourself, and make whatever changes they ask for.
   tip: Get the chase going again quickly, so they find that asking does not end the game.
   easier: Hold up a hand as a clear sign to stop and ask.
@@ -379,7 +379,7 @@
   skills: [6078, 6086]
   why: A game that you once played is a piece of family history that your child can join in with.
   steps:
-    - Think of a chasing, clapping or counting-out game from your childhood. Say where you played it and who taught you.
+    - Think of a gentle chasing, clapping or counting game from your childhood that needs no equipment. Say where you played it and who taught you.
     - Give only its name, and let them guess how it might go. Try their version first.
     - Teach it just as you knew it, with the odd words and local rules.
     - After a few rounds, ask what children play these days, and have a go at that.
@@ -419,7 +419,7 @@
   why: This has turns, rules and suspense, and you win or lose on the same side.
   steps:
     - Heap up eight blocks as eggs. Lay five scraps of paper in a path to them, with a sock snake at the far end.
-    - Take turns with the dice. On a one or two, the snake slides a step closer.
+    - Take turns with the dice. On a one or two, the snake slides to the next scrap.
     - On anything else, the roller carries one egg to safety.
     - Save them all before the snake reaches the last scrap and you both win. If it gets there first, shake your fists at it together and demand a rematch.
   tip: Roll badly yourself and say, "Sorry, team." They will enjoy telling you that it is not your fault.
@@ -597,8 +597,8 @@
     - Hire your child to guide you across the park. Explain that you have never been in a jungle and cannot spot its dangers.
     - They go a few steps ahead, calling out swamps and low branches and showing you how to pass.
     - If they forget to warn you, blunder in and need helping out.
-    - Lag behind, or get a stitch, so the guide has to set the pace by you.
+    - Lag behind, or stop for a rest, so the guide has to set the pace by you.
     - On the way back, you lead and they are the visitor.
-  tip: Tell them that a real guide can always see the party's faces. It keeps them close without nagging.
+  tip: Tell them that a real guide always stays near enough to see your face. It keeps them close without nagging.
   easier: Point at things and ask, "Is that safe? What do I do?"
   harder: Be unable to jump, so every crossing needs another way.

@@ -130,13 +130,13 @@
   skills: [6027, 6025]
   why: With one thing held between you, your baby can feel that somebody is on the other end.
   steps:
-    - Offer the plate as your baby lies or sits on the floor, and keep hold of your edge.
+    - Offer a light plate at tummy height as your baby lies or sits on the floor, and keep hold of your edge.
     - Look at it, give it a tiny jiggle, then look at your baby with round eyes.
     - Hold it loosely until they push or waggle it.
     - Stare at the plate, then at them. "That was you!" Send the same waggle back.
   tip: Move your whole head when you look. At this age they follow heads more easily than eyes.
   easier: Hold it just below your chin, so that plate and face are in one view.
-  harder: Let go, look away at something else, and see whether they look too.
+  harder: Keep holding the plate, look away at something else, and see whether they look too.
 - id: 60208
   title: A Bite for the Big One
   ages: [9, 17]
@@ -174,7 +174,7 @@
     - Slide the lid halfway across, tap it and wonder aloud who is there.
     - Help them swipe it aside.
     - Point to the face and greet your baby just as that person does, with the same tune and pet name.
-  tip: Keep one finger on the corner of the photo, or the relative will be eaten.
+  tip: Keep one finger on the corner of the photo, so that it stays out of their mouth.
   easier: Use a picture of yourself.
   harder: Change the photo under the lid, so that somebody different is at home.
 - id: 60210
@@ -253,7 +253,7 @@
     - Open them once with a creak, to show who lives there.
     - Close them and call, "They're stuck! Can anyone help?"
     - At the first touch, let that hand creak open. Wait for them to do the other, then say a delighted good morning.
-  tip: Shut your eyes behind your hands, as small rescuers have sharp nails.
+  tip: Watch them through your fingers, and draw your face back as each hand opens, since small nails are sharp.
   easier: Leave a gap with your nose poking through.
   harder: Let one shutter drift closed while they are opening the other.
 - id: 60214
@@ -272,6 +272,6 @@
     - Point and call "Teddy!" When your baby looks across, rub its tummy in three circles. "Squeak, squeak, squeak."
     - Call your baby's name, wait for their eyes to meet yours and polish their tummy just as gently.
     - Go back and forth, with a new treatment now and then, such as a foot rub. Teddy always tries it first.
-  tip: Keep teddy's turns to a few seconds. That is a long queue for a baby.
+  tip: Keep teddy's turns to a few seconds. That is a long wait for a baby.
   easier: Hold teddy up beside your face for its turn.
   harder: Ask "Who's next?" and wait for a wriggle, or let them help with teddy.
