@@ -33,7 +33,7 @@
   steps:
     - Scatter six or seven blocks round a light bowl and drop one in.
     - As your child adds more, say "Fuller..." in a voice that climbs with each block.
-    - When the last is in, announce "Full!" and sit on your hands.
+    - When the last is in, announce "Full!" and wait without helping.
     - See how they get them out. If it is one by one, show a single glorious tip-over next time.
     - Drop to your deepest voice for "Empty."
   tip: Many toddlers cannot bear to wait for full. Three blocks and a crash is a complete game.

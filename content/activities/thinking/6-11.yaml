@@ -32,10 +32,10 @@
   why: Things that go over the side are still somewhere, and here a look is what brings them back.
   steps:
     - After the meal, with your baby still strapped in, sit on the floor beside the high chair with a bowl.
-    - Hand up a baby spoon and wait for the inevitable.
+    - Hand up a baby spoon and wait for them to drop it.
     - Ask "Where did it go?" and keep your own eyes on your baby.
     - When they look down, put the spoon in the bowl and raise it slowly, humming. "Ding! Is this yours?"
-    - Try a dry washcloth, which lands with no clue at all.
+    - Try a dry washcloth, which lands without a sound to help them.
   tip: The bowl marks this out as a game. When it goes away, so does the fetching service.
   easier: Lower the spoon by hand while they follow it.
   harder: Drop it yourself, on the other side.
@@ -159,7 +159,7 @@
     - Let it give way with a creak, and surrender the finger.
   tip: Keep the wall floppy. The puzzle is thinking of the push, and it should need no muscle.
   easier: Spread the wall's fingers so they can see through.
-  harder: Duck the wiggler right out of sight.
+  harder: Hide the wiggling finger completely behind the wall.
 - id: 40209
   title: The Colander Dome
   ages: [8, 15]
@@ -235,7 +235,7 @@
   why: A small push with a big, dependable result is something a baby wants to test again and again.
   steps:
     - Hold your baby on your lap and stand your free forearm upright in front of them, elbow on your knee.
-    - At their lightest touch, let it keel right over.
+    - At their lightest touch, let it topple sideways.
     - Count two, then bring it wobbling back up with a "Boing."
     - Freeze there until they push again.
   tip: Come back up slowly and well clear of their face, since they often lean in after it.
@@ -258,7 +258,7 @@
     - Squeeze the lump together, then hand the whole thing over.
     - Hold a tub underneath while they tug, dig and flap.
     - When the block clatters out, peer into the sock in amazement and feed it in again.
-  tip: Choose a sock whose elastic has given up. A tight cuff makes the puzzle impossible.
+  tip: Choose a sock with loose, worn elastic. A tight cuff makes the puzzle impossible.
   easier: Fold the cuff back so a corner of the block shows.
   harder: Push the block down as far as the heel.
 - id: 40214

@@ -14,7 +14,7 @@
     - One of you collects five stones and the other five leaves.
     - Take turns placing one, trying for three in a line, across, down or corner to corner.
     - Before each of their moves, ask "Where do you think I want to go next?"
-    - The winner sweeps the board, and the other player starts.
+    - The winner clears the spaces, and the other player starts.
   tip: Rub your hands and cackle whenever you have two in a row. Drop the warning as they get sharper.
   easier: Let them begin in the middle every time.
   harder: Have only three pieces each, and move one per turn once they are all down.
@@ -153,7 +153,7 @@
     - Study the teams and guess the rule out loud.
     - Stir them together and declare that there cannot possibly be another way.
     - Be proved wrong, and stagger a little.
-    - See how many different ways they can find before you have to lie down.
+    - See how many different ways they can find before you pretend to faint with surprise.
   tip: When ideas dry up, hand them two socks from the same team and ask how they differ.
   easier: You sort, and they guess.
   harder: Split each team again, to make four.
@@ -667,7 +667,7 @@
   energy: calm
   materials: [sock, toy-brick, paper, crayon]
   skills: [4087, 4081]
-  why: One peep proves little, but ten give your child good grounds for a guess.
+  why: One peep proves little, but ten give your child enough clues for a good guess.
   steps:
     - Secretly put five bricks of one colour and one of another in a big sock.
     - Name the two colours, and ask which there is more of. Looking in is forbidden.
@@ -709,7 +709,7 @@
   skills: [4087]
   why: Making something smaller and lighter ought to help it float, so this result calls for a new idea.
   steps:
-    - Stand a wide jug of water in the sink. Let your child weigh an orange in one hand and predict what it will do.
+    - Stand a wide jug of water on a wipeable floor. Let your child weigh an orange in one hand and predict what it will do.
     - Lower it in, and let them try poking it under.
     - Peel it together, and ask again now that it is lighter.
     - Drop it in and watch. Most go straight to the bottom.
@@ -849,7 +849,7 @@
   skills: [4083, 4086]
   why: Placed in a loop on your child's body, the days can be seen to come round again.
   steps:
-    - Tap out a circle together, a day for each place. Go knee, hip, shoulder, head, other shoulder, hip and knee.
+    - Each tap up one side of your body and down the other. Knee is Monday, hip Tuesday, shoulder Wednesday, head Thursday, and so on down to Sunday at the other knee.
     - Chant it twice from Monday, hopping from the Sunday knee straight across to start again.
     - Have your child hold on to today and wiggle tomorrow.
     - Set a journey. "You fall asleep on Saturday for two nights. Where do you wake up?"
@@ -951,7 +951,7 @@
   steps:
     - Stroll through a park or square as a new mayor who is full of plans.
     - Stop at something ordinary. "These gaps in the bench are a waste. I shall have them closed up."
-    - Ask your adviser whether anything could go wrong. What about when it rains?
+    - Ask your child, the mayor's adviser, whether anything could go wrong. What about when it rains?
     - Give in gracefully, then propose knee-high lamp posts, square wheels or a bumpy slide.
     - Invite them to find something that really could be made better.
   tip: When neither of you knows the reason, say so, and make a guess each to ask someone about later.
