@@ -149,11 +149,11 @@
   skills: [3014]
   why: Speech has puffs and buzzes in it, and a small hand can catch them.
   steps:
-    - Hold your baby in the crook of your arm and bend until their fingers meet your lips.
+    - Play only when you are well and have no cold sore. Cradle your baby, head supported, and bend until their fingers meet your lips.
     - Say "pa, pa, pa" softly, so that each puff lands in their palm.
     - Change to a slow, buzzy "mmma".
     - Rest your lips. When the fingers move, start talking into them again.
-  tip: Those fingers go in their mouth next, so save this for another day if you have a cold sore or feel unwell.
+  tip: A closed fist often opens if you stroke the back of it.
   easier: Speak against the back of a closed fist.
   harder: Hover just out of reach, so they stretch for the next sound.
 - id: 30109

@@ -74,10 +74,10 @@
   why: One small finger gets to steer a whole grown-up.
   steps:
     - Stand in the middle of a room with your child on your hip and ask, "Where to?"
-    - Idle, chugging gently, until they point or lean.
+    - Stay on the spot, humming like an engine, until they point or lean.
     - Drive straight there and announce the stop. "The coats!"
     - Let them touch it if it is safe, or admire it from a distance if not.
-    - Turn to face the room and wait for the next fare.
+    - Turn to face the room and ask, "Where next?"
   tip: Go to slightly the wrong place once. The second point is usually much firmer, and often comes with a sound.
   easier: Drive wherever they are looking.
   harder: Stop between two things and ask, "Clock or coats?"
@@ -94,7 +94,7 @@
   skills: [3031, 3036]
   why: Handing over each toy and waving it off gives the end of bath time a ceremony.
   steps:
-    - Kneel by the bath, hold out your palm and say, "Give me the duck, please."
+    - Kneel within reach of your seated child, hold out your palm and say, "Give me the duck, please."
     - Sail it on a last lap round your child, tooting like a ship.
     - Pause on the rim. It cannot leave until somebody waves.
     - Once it has had its wave, drop it out of sight and ask for the next.
@@ -243,7 +243,7 @@
     - Ask again and wait. When their arms go up, lean back to take in the sheer size of them.
     - Now ask, "How big is an ant?" Pinch your finger and thumb together and squeak, "So small."
     - Go back to the first question for a big finish.
-  tip: Once it is well known, this question gets arms up for taking off a vest.
+  tip: Once it is well known, this question gets arms up for taking off a top.
   easier: Hold your palms above their head for them to reach.
   harder: Ask about a bus, a crumb and an elephant, and let them answer first.
 - id: 30313
@@ -489,8 +489,8 @@
   skills: [3046, 3053]
   why: Hands can say "crocodile" a year or so before mouths can.
   steps:
-    - Clap your straight arms like jaws and say, "Crocodile." Then be one, and softly nibble your child's foot with your fingers.
-    - Dangle an arm from your nose for "elephant", and snuffle their hair with it.
+    - Clap your straight arms like jaws and say, "Crocodile." If your child offers a foot, softly nibble it with your fingers.
+    - Dangle an arm from your nose for "elephant", and snuffle their hair with it. Stop if they turn away.
     - Show both signs again and ask, "Who next?"
     - Watch their hands closely, and become whichever animal the movement most resembles.
   tip: Their version may look nothing like yours. If they do it the same way twice, it is a sign, so tell other carers.

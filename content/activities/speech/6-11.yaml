@@ -293,14 +293,14 @@
   skills: [3023, 3025, 3032]
   why: Your baby reels you in using nothing but their voice.
   steps:
-    - While your baby is happy on the floor, kneel three shuffles away in full view.
+    - While your baby is happy on the floor, kneel facing them and lean well back, still within reach.
     - Cup your ear. "Did somebody call me?"
-    - At each sound they make, repeat it and shuffle once towards them.
-    - Arrive with a nuzzle and "You called, and here I am!"
-    - Scoot back to be called again.
-  tip: This is for cheerful shouts. If the calling turns to fretting, go straight over.
-  easier: Start a single shuffle away.
-  harder: Take an extra-large shuffle for anything that sounds like your name.
+    - At each sound they make, repeat it and bring your face a little nearer.
+    - On the third sound, arrive with a nuzzle and "You called, and here I am!"
+    - Lean back to be called again.
+  tip: This is for cheerful shouts. If the calling turns to fretting, pick them up straight away.
+  easier: Come all the way at the first sound.
+  harder: Swoop straight in for anything that sounds like your name.
 - id: 30216
   title: Woof, Went the Dog
   ages: [6, 14]
