@@ -30,7 +30,12 @@ test('a month is complete on the birth day-of-month, or on the last day of a sho
 
 test.each([
   ['21 days early is not corrected', '2026-07-22', '2027-01-01', { actual: 6, corrected: null, months: 6 }],
-  ['22 days early counts from the due date', '2026-07-23', '2027-01-01', { actual: 6, corrected: 5, months: 5 }],
+  [
+    '22 days early counts from the due date',
+    '2026-07-23',
+    '2027-01-01',
+    { actual: 6, corrected: 5, months: 5 },
+  ],
   ['corrected age is not below 0', '2026-10-01', '2026-08-01', { actual: 1, corrected: 0, months: 0 }],
   ['correction lasts to the eve of the second birthday', '2026-09-01', '2028-06-30', { corrected: 21 }],
   ['correction ends on the second birthday', '2026-09-01', '2028-07-01', { corrected: null, months: 24 }],
@@ -41,14 +46,20 @@ test.each([
 });
 
 test('a birth date lies between six years ago and today', () => {
-  const problems = ['2021-01-07', '2021-01-08', '2027-01-08', '2027-01-09'].map((date) => birthDateProblem(date, '2027-01-08'));
+  const problems = ['2021-01-07', '2021-01-08', '2027-01-08', '2027-01-09'].map((date) =>
+    birthDateProblem(date, '2027-01-08'),
+  );
   expect(problems).toEqual(['tooOld', null, null, 'future']);
 });
 
 test('a due date is at most 18 weeks after the birth', () => {
-  expect(['2026-05-07', '2026-05-08'].map((dueDate) => isDueDateTooLate({ birthDate: '2026-01-01', dueDate }))).toEqual([false, true]);
+  expect(
+    ['2026-05-07', '2026-05-08'].map((dueDate) => isDueDateTooLate({ birthDate: '2026-01-01', dueDate })),
+  ).toEqual([false, true]);
 });
 
 test('bands change at 6, 12, 18, 24, 36, 48 and 60 months, and the last has no end', () => {
-  expect([0, 5, 6, 11, 12, 17, 18, 23, 24, 35, 36, 47, 48, 59, 60, 72, 90].map((age) => bandOf(age).start)).toEqual([0, 0, 6, 6, 12, 12, 18, 18, 24, 24, 36, 36, 48, 48, 60, 60, 60]);
+  expect(
+    [0, 5, 6, 11, 12, 17, 18, 23, 24, 35, 36, 47, 48, 59, 60, 72, 90].map((age) => bandOf(age).start),
+  ).toEqual([0, 0, 6, 6, 12, 12, 18, 18, 24, 24, 36, 36, 48, 48, 60, 60, 60]);
 });

@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { addDays, datesOfMonth, datesOnEarth, daysBetween, localDateOf, shiftMonth, weeksOfMonth } from './dates';
+import {
+  addDays,
+  datesOfMonth,
+  datesOnEarth,
+  daysBetween,
+  localDateOf,
+  shiftMonth,
+  weeksOfMonth,
+} from './dates';
 
 test('the local date is that of the device, here in Warsaw, and not of UTC', () => {
   expect(localDateOf(new Date('2027-01-08T23:30:00Z'))).toBe('2027-01-09');
@@ -24,11 +32,25 @@ test('any month grid holds each day once, under its weekday', () => {
 });
 
 test('adding days and counting them agree', () => {
-  fc.assert(fc.property(fc.integer({ min: -3000, max: 3000 }), (days) => void expect(daysBetween('2027-03-28', addDays('2027-03-28', days))).toBe(days)));
+  fc.assert(
+    fc.property(
+      fc.integer({ min: -3000, max: 3000 }),
+      (days) => void expect(daysBetween('2027-03-28', addDays('2027-03-28', days))).toBe(days),
+    ),
+  );
 });
 
 test("the dates on Earth run from UTC−12 to UTC+14, with an hour's slack", () => {
-  expect(datesOnEarth(new Date('2027-01-08T08:59:00Z'))).toEqual({ earliest: '2027-01-07', latest: '2027-01-08' });
-  expect(datesOnEarth(new Date('2027-01-08T09:00:00Z'))).toEqual({ earliest: '2027-01-07', latest: '2027-01-09' });
-  expect(datesOnEarth(new Date('2027-01-08T13:00:00Z'))).toEqual({ earliest: '2027-01-08', latest: '2027-01-09' });
+  expect(datesOnEarth(new Date('2027-01-08T08:59:00Z'))).toEqual({
+    earliest: '2027-01-07',
+    latest: '2027-01-08',
+  });
+  expect(datesOnEarth(new Date('2027-01-08T09:00:00Z'))).toEqual({
+    earliest: '2027-01-07',
+    latest: '2027-01-09',
+  });
+  expect(datesOnEarth(new Date('2027-01-08T13:00:00Z'))).toEqual({
+    earliest: '2027-01-08',
+    latest: '2027-01-09',
+  });
 });

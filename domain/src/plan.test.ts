@@ -2,11 +2,23 @@ import fc from 'fast-check';
 import { AREAS, FREE_AREAS } from './areas';
 import { areaWeights, pickPlan, pickReplacement, pickSwap, poolFor } from './plan';
 
-const game = (id, area = 'motor', more = {}) => ({ id, area, minAgeMonths: 12, maxAgeMonths: 24, isFree: true, skillIds: [], materials: [], ...more });
+const game = (id, area = 'motor', more = {}) => ({
+  id,
+  area,
+  minAgeMonths: 12,
+  maxAgeMonths: 24,
+  isFree: true,
+  skillIds: [],
+  materials: [],
+  ...more,
+});
 const library = AREAS.flatMap((area, a) => [1, 2, 3, 4, 5, 6].map((n) => game(10 * a + n, area)));
 const byId = (entries = {}) => new Map(Object.entries(entries).map(([id, value]) => [Number(id), value]));
 
-function planning(games, { tier = 'free', date = '2027-01-08', age = 14, offered, done, disliked, unticked, missing, seed = 1 } = {}) {
+function planning(
+  games,
+  { tier = 'free', date = '2027-01-08', age = 14, offered, done, disliked, unticked, missing, seed = 1 } = {},
+) {
   const draws = fc.sample(fc.noBias(fc.nat(999_999)), { seed, numRuns: 60 });
   return {
     pool: poolFor(games, age, tier),
@@ -25,17 +37,27 @@ const areas = (games, options) => pickPlan(planning(games, options)).map(({ acti
 const motor = (count) => Array.from({ length: count }, (_, index) => game(index + 1));
 
 test('a free plan splits 2-2-1, and the single rotates by date', () => {
-  const plans = ['2027-01-08', '2027-01-09', '2027-01-10'].map((date) => areas(library, { date }).sort().join(' '));
-  expect(plans.sort()).toEqual(['motor motor sensory sensory speech', 'motor motor sensory speech speech', 'motor sensory sensory speech speech']);
+  const plans = ['2027-01-08', '2027-01-09', '2027-01-10'].map((date) =>
+    areas(library, { date }).sort().join(' '),
+  );
+  expect(plans.sort()).toEqual([
+    'motor motor sensory sensory speech',
+    'motor motor sensory speech speech',
+    'motor sensory sensory speech speech',
+  ]);
 });
 
 test('an area weighs 1 + 2 × its share of the highest unticked count, or 1 when all are ticked', () => {
-  expect(areaWeights(byId({ 1: 'sensory', 2: 'motor', 3: 'motor' })).map(({ weight }) => weight)).toEqual([2, 3, 1, 1, 1, 1, 1, 1, 1]);
+  expect(areaWeights(byId({ 1: 'sensory', 2: 'motor', 3: 'motor' })).map(({ weight }) => weight)).toEqual([
+    2, 3, 1, 1, 1, 1, 1, 1, 1,
+  ]);
   expect(areaWeights(byId()).map(({ weight }) => weight)).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 1]);
 });
 
 test('a premium plan has five different areas, and an area of weight 3 in 11 leads that share of plans', () => {
-  const plans = Array.from({ length: 2000 }, (_, seed) => areas(library, { tier: 'premium', unticked: { 1: 'social' }, seed }));
+  const plans = Array.from({ length: 2000 }, (_, seed) =>
+    areas(library, { tier: 'premium', unticked: { 1: 'social' }, seed }),
+  );
   expect(new Set(plans.map((plan) => new Set(plan).size))).toEqual(new Set([5]));
   expect(plans.filter(([first]) => first === 'social').length / 2000).toBeCloseTo(0.273, 1);
 });
@@ -45,12 +67,15 @@ test('the game longest without being offered comes first, and one rated 1 or 2 l
 });
 
 test('ties are random', () => {
-  expect(new Set(Array.from({ length: 60 }, (_, seed) => ids(motor(3), { seed })[0]))).toEqual(new Set([1, 2, 3]));
+  expect(new Set(Array.from({ length: 60 }, (_, seed) => ids(motor(3), { seed })[0]))).toEqual(
+    new Set([1, 2, 3]),
+  );
 });
 
 test('for premium, a game for an unticked skill comes first once it has rested 30 days, and names the skill', () => {
   const games = [game(1), game(2, 'motor', { skillIds: [7, 8] })];
-  const first = (tier, rested) => pickPlan(planning(games, { tier, unticked: { 8: 'motor' }, offered: { 2: rested } }))[0];
+  const first = (tier, rested) =>
+    pickPlan(planning(games, { tier, unticked: { 8: 'motor' }, offered: { 2: rested } }))[0];
   expect(first('premium', 31)).toMatchObject({ activity: { id: 2 }, skillId: 8 });
   expect(first('premium', 30)).toMatchObject({ activity: { id: 1 }, skillId: null });
   expect(first('free', 31)).toMatchObject({ activity: { id: 1 }, skillId: null });
@@ -74,13 +99,26 @@ test('a swap stays in its area, gives up the 14 days if it must, and never bring
 });
 
 test('a replacement comes from the area that the plan has least of', () => {
-  expect(pickReplacement(planning(library), ['motor', 'sensory', 'motor'], new Set()).activity.area).toBe('speech');
+  expect(pickReplacement(planning(library), ['motor', 'sensory', 'motor'], new Set()).activity.area).toBe(
+    'speech',
+  );
 });
 
 test('whatever the library and history, a plan is as full as it can be and breaks no firm rule', () => {
-  const anyGame = fc.record({ area: fc.constantFrom(...AREAS), minAgeMonths: fc.nat(16), maxAgeMonths: fc.integer({ min: 12, max: 30 }), isFree: fc.boolean() });
+  const anyGame = fc.record({
+    area: fc.constantFrom(...AREAS),
+    minAgeMonths: fc.nat(16),
+    maxAgeMonths: fc.integer({ min: 12, max: 30 }),
+    isFree: fc.boolean(),
+  });
   const history = fc.dictionary(fc.nat(60).map(String), fc.integer({ min: 1, max: 30 }), { size: 'medium' });
-  const options = fc.record({ tier: fc.constantFrom('free', 'premium'), offered: history, done: history, disliked: fc.array(fc.nat(60)), seed: fc.nat() });
+  const options = fc.record({
+    tier: fc.constantFrom('free', 'premium'),
+    offered: history,
+    done: history,
+    disliked: fc.array(fc.nat(60)),
+    seed: fc.nat(),
+  });
   fc.assert(
     fc.property(fc.array(anyGame, { maxLength: 60, size: 'max' }), options, (facts, day) => {
       const games = facts.map((one, id) => game(id, one.area, one));

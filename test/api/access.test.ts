@@ -58,24 +58,31 @@ test.each(Object.entries(STATUSES))(`%s answers ${ROLES.join(', ')} with %j`, as
   for (const role of ROLES) {
     const { requests, child, ...users } = await familyAndRequests(server);
     if (role === 'deleted') await users.adult.must('DELETE /me');
-    const { status, body } = await { ...users, deleted: users.adult, nobody: server }[role].call(route, requests[route]);
+    const { status, body } = await { ...users, deleted: users.adult, nobody: server }[role].call(
+      route,
+      requests[route],
+    );
     statuses.push(status);
     if (role !== 'owner' && role !== 'adult') expect(JSON.stringify(body)).not.toContain(child.id);
   }
   expect(statuses).toEqual(expected);
 });
 
-test.each([['a toddler', { premium: false }], ['a baby', { premium: false, months: 3 }], ['a lapsed subscription', { premium: true }]])(
-  'no route gives locked text to a free parent with %s',
-  async (_, options) => {
-    const { owner, requests } = await familyAndRequests(server, options);
-    await owner.subscribe('2027-01-01T00:00:00Z');
-    const seen = new Set();
-    for (const [route, request] of Object.entries(requests)) JSON.stringify((await owner.call(route, request)).body, (_, value) => seen.add(value) && value);
+test.each([
+  ['a toddler', { premium: false }],
+  ['a baby', { premium: false, months: 3 }],
+  ['a lapsed subscription', { premium: true }],
+])('no route gives locked text to a free parent with %s', async (_, options) => {
+  const { owner, requests } = await familyAndRequests(server, options);
+  await owner.subscribe('2027-01-01T00:00:00Z');
+  const seen = new Set();
+  for (const [route, request] of Object.entries(requests))
+    JSON.stringify((await owner.call(route, request)).body, (_, value) => seen.add(value) && value);
 
-    const phrases = await server.sql(`
+  const phrases = await server.sql(`
       select phrase, bool_or(is_free) as is_free
       from activities join activity_texts on activity_id = id, unnest(steps || array[why, tip, easier, harder]) phrase group by 1`);
-    expect(new Set(phrases.filter(({ phrase }) => seen.has(phrase)).map((row) => row.is_free))).toEqual(new Set([true]));
-  },
-);
+  expect(new Set(phrases.filter(({ phrase }) => seen.has(phrase)).map((row) => row.is_free))).toEqual(
+    new Set([true]),
+  );
+});

@@ -24,8 +24,11 @@ async function livedInAccount() {
 
 async function tablesHolding(traces) {
   const found = [];
-  for (const { tablename } of await server.sql(`select tablename from pg_tables where schemaname = 'public' order by 1`)) {
-    if ((await server.sql(`select from ${tablename} t where t::text ~ '${traces.join('|')}'`)).length > 0) found.push(tablename);
+  for (const { tablename } of await server.sql(
+    `select tablename from pg_tables where schemaname = 'public' order by 1`,
+  )) {
+    if ((await server.sql(`select from ${tablename} t where t::text ~ '${traces.join('|')}'`)).length > 0)
+      found.push(tablename);
   }
   return found;
 }
@@ -39,7 +42,9 @@ test('after deletion no table holds anything that identifies the account', async
   expect(await tablesHolding(traces)).toEqual(expect.arrayContaining(personal.map((row) => row.tablename)));
   await parent.must('DELETE /me');
   expect(await tablesHolding(traces)).toEqual([]);
-  expect((await server.call('POST /auth/refresh', { body: { refreshToken: parent.refreshToken } })).status).toBe(401);
+  expect(
+    (await server.call('POST /auth/refresh', { body: { refreshToken: parent.refreshToken } })).status,
+  ).toBe(401);
 });
 
 test('deletion revokes the Apple token, which is kept encrypted and retried while Apple is down', async () => {
@@ -63,7 +68,11 @@ test("the export holds an archived child's whole history on the free tier, and n
   await parent.subscribe('2027-01-01T00:00:00Z');
   await parent.must('POST /children/:id/keep', { id: kept.id });
   const data = await parent.must('GET /me/export');
-  expect(data).toMatchObject({ user: { authSubject: parent.sub }, purchases: [{ productId: 'premium.monthly' }], missingMaterials: ['ball'] });
+  expect(data).toMatchObject({
+    user: { authSubject: parent.sub },
+    purchases: [{ productId: 'premium.monthly' }],
+    missingMaterials: ['ball'],
+  });
   expect(data.children[0]).toMatchObject({
     id: child.id,
     archived: true,

@@ -12,16 +12,31 @@ async function credentials(claims = {}, issuer = server.issuer) {
 const statusOf = async (body) => (await server.call('POST /auth/apple', { body })).status;
 
 test('a token with no e-mail signs in, and an e-mail already stored is kept', async () => {
-  const emailOf = async (claims) => (await (await server.signIn({ sub: 'anna', ...claims })).must('GET /me')).user.email;
-  expect([await emailOf(), await emailOf({ email: 'a@example.com' }), await emailOf()]).toEqual([null, 'a@example.com', 'a@example.com']);
+  const emailOf = async (claims) =>
+    (await (await server.signIn({ sub: 'anna', ...claims })).must('GET /me')).user.email;
+  expect([await emailOf(), await emailOf({ email: 'a@example.com' }), await emailOf()]).toEqual([
+    null,
+    'a@example.com',
+    'a@example.com',
+  ]);
 });
 
-test.each([{ aud: 'another.app' }, { iss: 'https://example.com' }, { exp: 1 }, { exp: undefined }, { nonce: 'other' }, { nonce: undefined }, { sub: undefined }])('an identity token with %p is refused', async (claims) => {
+test.each([
+  { aud: 'another.app' },
+  { iss: 'https://example.com' },
+  { exp: 1 },
+  { exp: undefined },
+  { nonce: 'other' },
+  { nonce: undefined },
+  { sub: undefined },
+])('an identity token with %p is refused', async (claims) => {
   expect(await statusOf(await credentials(claims))).toBe(401);
 });
 
 test('an identity token signed with another key is refused', async () => {
-  expect(await statusOf(await credentials({}, await createStandInIssuer('dev.dailyplay.app', server.clock)))).toBe(401);
+  expect(
+    await statusOf(await credentials({}, await createStandInIssuer('dev.dailyplay.app', server.clock))),
+  ).toBe(401);
 });
 
 test('a nonce works once, even when sent several times at the same moment', async () => {
@@ -48,7 +63,9 @@ test('a refresh token stays valid until a successor is used, and is stored hashe
   const kept = (await refresh(first)).body.refreshToken;
   const lost = (await refresh(first)).body.refreshToken;
   expect(JSON.stringify(await server.sql('select * from refresh_tokens'))).not.toContain(kept);
-  expect([await refresh(kept), await refresh(first), await refresh(lost)].map(({ status }) => status)).toEqual([200, 401, 401]);
+  expect(
+    [await refresh(kept), await refresh(first), await refresh(lost)].map(({ status }) => status),
+  ).toEqual([200, 401, 401]);
 });
 
 test('a refresh token lasts a year from its last use', async () => {
@@ -56,21 +73,36 @@ test('a refresh token lasts a year from its last use', async () => {
   server.clock.set('2027-12-01T09:00:00Z');
   await refresh(used.refreshToken);
   server.clock.set('2028-02-01T09:00:00Z');
-  expect([(await refresh(used.refreshToken)).status, (await refresh(idle.refreshToken)).status]).toEqual([200, 401]);
+  expect([(await refresh(used.refreshToken)).status, (await refresh(idle.refreshToken)).status]).toEqual([
+    200, 401,
+  ]);
 });
 
 test("signing out ends this device's session and no other", async () => {
-  const [phone, other] = [await server.signIn({ sub: 'two-phones' }), await server.signIn({ sub: 'two-phones' })];
+  const [phone, other] = [
+    await server.signIn({ sub: 'two-phones' }),
+    await server.signIn({ sub: 'two-phones' }),
+  ];
   await server.must('POST /auth/sign-out', { body: (await refresh(phone.refreshToken)).body });
-  expect([(await refresh(phone.refreshToken)).status, (await refresh(other.refreshToken)).status]).toEqual([401, 200]);
+  expect([(await refresh(phone.refreshToken)).status, (await refresh(other.refreshToken)).status]).toEqual([
+    401, 200,
+  ]);
 });
 
 test('rotating the signing key signs nobody out', async () => {
   const [old, next] = [1, 2].map(() => generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey);
-  const [before, during, after] = await Promise.all([[old], [next, old], [next]].map((signingKeys) => startServer({ databaseUrl: server.databaseUrl, signingKeys })));
+  const [before, during, after] = await Promise.all(
+    [[old], [next, old], [next]].map((signingKeys) =>
+      startServer({ databaseUrl: server.databaseUrl, signingKeys }),
+    ),
+  );
   const { accessToken: token, refreshToken } = await before.signIn();
   const renewed = await after.must('POST /auth/refresh', { body: { refreshToken } });
-  const answers = [await during.call('GET /me', { token }), await after.call('GET /me', { token }), await after.call('GET /me', { token: renewed.accessToken })];
+  const answers = [
+    await during.call('GET /me', { token }),
+    await after.call('GET /me', { token }),
+    await after.call('GET /me', { token: renewed.accessToken }),
+  ];
   await Promise.all([before, during, after].map(({ app }) => app.close()));
   expect(answers.map(({ status }) => status)).toEqual([200, 401, 200]);
 });

@@ -6,8 +6,31 @@ import { serverForFile, startServer } from '../support/server';
 const server = serverForFile();
 
 const AWKWARD = [
-  null, true, -1, 0, 1.5, 2 ** 31, 1e308, '', ' ', '\u0000', 'a'.repeat(5000), [], [[]], {}, "'; drop table users; --", '%', '__proto__',
-  '0000-00-00', '0000-01-01', '2027-02-30', '9999-12-31', '2999-12', '1900-01-01T00:00:00+23:59', '2027-01-11T24:00:60Z', '00000000-0000-0000-0000-000000000000',
+  null,
+  true,
+  -1,
+  0,
+  1.5,
+  2 ** 31,
+  1e308,
+  '',
+  ' ',
+  '\u0000',
+  'a'.repeat(5000),
+  [],
+  [[]],
+  {},
+  "'; drop table users; --",
+  '%',
+  '__proto__',
+  '0000-00-00',
+  '0000-01-01',
+  '2027-02-30',
+  '9999-12-31',
+  '2999-12',
+  '1900-01-01T00:00:00+23:59',
+  '2027-01-11T24:00:60Z',
+  '00000000-0000-0000-0000-000000000000',
 ];
 
 test('no value in any field of any route gives a 500', async () => {
@@ -39,25 +62,36 @@ test.each([
   ['cut short', '{"name":', 'application/json', 400],
   ['that is not JSON', '<child/>', 'application/xml', 400],
 ])('a body %s is refused', async (_, body, type, status) => {
-  expect((await (await server.signIn()).call('POST /children', { body, headers: { 'content-type': type } })).status).toBe(status);
+  expect(
+    (await (await server.signIn()).call('POST /children', { body, headers: { 'content-type': type } }))
+      .status,
+  ).toBe(status);
 });
 
 describe('with the production limits', () => {
   let limited;
-  beforeAll(async () => (limited = await startServer({ databaseUrl: server.databaseUrl, limits: { ...LIMITS, inFlight: 4 } })));
+  beforeAll(
+    async () =>
+      (limited = await startServer({ databaseUrl: server.databaseUrl, limits: { ...LIMITS, inFlight: 4 } })),
+  );
   afterAll(() => limited.app.close());
 
   test('the eleventh guess at a code is refused, and a neighbour on the same address is not', async () => {
     const guess = (user) => user.call('POST /family/join', { body: { code: 'AAAAA-AAAAA' } });
     const guesser = await limited.signIn();
     for (let tries = 0; tries < 10; tries++) expect((await guess(guesser)).status).toBe(404);
-    expect(await guess(guesser)).toMatchObject({ status: 429, headers: { 'retry-after': expect.stringMatching(/^\d{4}$/) } });
+    expect(await guess(guesser)).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': expect.stringMatching(/^\d{4}$/) },
+    });
     expect((await guess(await limited.signIn())).status).toBe(404);
   });
 
   test('past capacity a request is turned away with Retry-After, not queued', async () => {
     const answers = await Promise.all(Array.from({ length: 40 }, () => limited.call('GET /health')));
-    expect(new Set(answers.map(({ status, headers }) => `${status} ${headers['retry-after']}`))).toEqual(new Set(['200 undefined', '503 2']));
+    expect(new Set(answers.map(({ status, headers }) => `${status} ${headers['retry-after']}`))).toEqual(
+      new Set(['200 undefined', '503 2']),
+    );
     expect((await limited.call('GET /health')).status).toBe(200);
   });
 });

@@ -5,7 +5,8 @@ const server = serverForFile();
 
 async function withPlan(options) {
   const { parent, child } = await server.family(options);
-  const skills = async (query) => (await parent.must('GET /skills', { query: { childId: child.id, ...query } })).skills;
+  const skills = async (query) =>
+    (await parent.must('GET /skills', { query: { childId: child.id, ...query } })).skills;
   return { parent, child, skills, item: (await parent.plan(child)).items[0] };
 }
 
@@ -15,12 +16,20 @@ test('a game done on Monday and sent on Wednesday is done on Monday, and can no 
   server.clock.set('2027-01-13T09:00:00Z');
   await parent.mark(item, { ...monday, rating: 4 });
   expect((await parent.mark(item, { done: false })).code).toBe('day_closed');
-  expect(await parent.day(child, '2027-01-11')).toMatchObject({ done: 1, plays: 0, entries: { 0: { status: 'done', rating: 4 } } });
+  expect(await parent.day(child, '2027-01-11')).toMatchObject({
+    done: 1,
+    plays: 0,
+    entries: { 0: { status: 'done', rating: 4 } },
+  });
   expect(await parent.day(child)).toMatchObject({ done: 0, entries: [] });
 });
 
 test('the newest write wins in any order of arrival, with any repeats', async () => {
-  const writes = fc.uniqueArray(fc.record({ minute: fc.integer({ min: 10, max: 59 }), on: fc.boolean() }), { selector: ({ minute }) => minute, minLength: 1, maxLength: 4 });
+  const writes = fc.uniqueArray(fc.record({ minute: fc.integer({ min: 10, max: 59 }), on: fc.boolean() }), {
+    selector: ({ minute }) => minute,
+    minLength: 1,
+    maxLength: 4,
+  });
   await fc.assert(
     fc.asyncProperty(writes, async (arrivals) => {
       const { parent, child, item } = await withPlan();
@@ -33,7 +42,10 @@ test('the newest write wins in any order of arrival, with any repeats', async ()
       }
       const count = Number(arrivals.toSorted((a, b) => b.minute - a.minute)[0].on);
       expect(await parent.day(child)).toMatchObject({ done: count, plays: count });
-      expect(await parent.must('GET /progress', { query: { childId: child.id } })).toMatchObject({ ticks: { length: count }, favourites: { length: count } });
+      expect(await parent.must('GET /progress', { query: { childId: child.id } })).toMatchObject({
+        ticks: { length: count },
+        favourites: { length: count },
+      });
     }),
     { numRuns: 15 },
   );
@@ -50,11 +62,20 @@ test.each([
   expect(await parent.day(child)).toMatchObject({ done: 0 });
 });
 
-test.each([['localDate', '2027-01-13'], ['localDate', '2025-01-01'], ['rating', 6], ['rating', 2.5], ['at', 'now'], ['done', 'yes']])('a %s of %j is refused by name', async (field, value) => {
+test.each([
+  ['localDate', '2027-01-13'],
+  ['localDate', '2025-01-01'],
+  ['rating', 6],
+  ['rating', 2.5],
+  ['at', 'now'],
+  ['done', 'yes'],
+])('a %s of %j is refused by name', async (field, value) => {
   const { parent, child, item } = await withPlan();
   const refusal = { code: 'invalid', message: expect.stringMatching(`^${field}: `) };
   expect(await parent.mark(item, { [field]: value })).toMatchObject(refusal);
-  expect(await parent.write('POST /plays', child, { activityId: 20301, done: true, [field]: value })).toMatchObject(refusal);
+  expect(
+    await parent.write('POST /plays', child, { activityId: 20301, done: true, [field]: value }),
+  ).toMatchObject(refusal);
 });
 
 test('a done for an item that was swapped meanwhile is kept as a play', async () => {
@@ -67,7 +88,10 @@ test('a done for an item that was swapped meanwhile is kept as a play', async ()
 test('a done that races a swap is never lost', async () => {
   for (let round = 0; round < 15; round++) {
     const { parent, child, item } = await withPlan();
-    await Promise.all([parent.swap(item), new Promise((resolve) => setTimeout(resolve, round)).then(() => parent.mark(item))]);
+    await Promise.all([
+      parent.swap(item),
+      new Promise((resolve) => setTimeout(resolve, round)).then(() => parent.mark(item)),
+    ]);
     const { done, plays } = await parent.day(child);
     expect(done + plays).toBe(1);
   }
@@ -76,7 +100,9 @@ test('a done that races a swap is never lost', async () => {
 test('a game or skill that does not exist is not found', async () => {
   const { parent, child } = await withPlan();
   expect((await parent.write('POST /plays', child, { activityId: 1, done: true })).code).toBe('not_found');
-  expect((await parent.write('POST /skill-ticks', child, { skillId: 1, ticked: true })).code).toBe('not_found');
+  expect((await parent.write('POST /skill-ticks', child, { skillId: 1, ticked: true })).code).toBe(
+    'not_found',
+  );
 });
 
 test('a tick keeps its date, and stays when the child moves to the next band', async () => {
@@ -84,14 +110,18 @@ test('a tick keeps its date, and stays when the child moves to the next band', a
   await parent.write('POST /skill-ticks', child, { skillId: 2031, ticked: true, localDate: '2027-01-03' });
   server.clock.set('2027-07-01T09:00:00Z');
   expect((await skills()).filter((skill) => skill.tickedAt)).toEqual([]);
-  expect((await skills({ band: 12 })).filter((skill) => skill.tickedAt)).toMatchObject([{ id: 2031, tickedAt: '2027-01-03' }]);
+  expect((await skills({ band: 12 })).filter((skill) => skill.tickedAt)).toMatchObject([
+    { id: 2031, tickedAt: '2027-01-03' },
+  ]);
 });
 
 test('recommendations are three games from three areas, and change as their skills are ticked', async () => {
   const { parent, child } = await withPlan({ premium: true });
-  const recommended = async () => (await parent.must('GET /recommendations', { query: { childId: child.id } })).activities;
+  const recommended = async () =>
+    (await parent.must('GET /recommendations', { query: { childId: child.id } })).activities;
   const before = await recommended();
   expect(new Set(before.map(({ area }) => area)).size).toBe(3);
-  for (const skillId of before[0].skillIds) await parent.write('POST /skill-ticks', child, { skillId, ticked: true });
+  for (const skillId of before[0].skillIds)
+    await parent.write('POST /skill-ticks', child, { skillId, ticked: true });
   expect((await recommended()).filter(({ id }) => id !== before[0].id)).toHaveLength(3);
 });

@@ -1,7 +1,12 @@
 /** A family with some history, and a well-formed request for each route that aims at it. */
 export async function familyAndRequests(server, { premium = true, months = 14 } = {}) {
   const { parent: owner, child } = await server.family({ premium, months });
-  const [adult, removed, stranger, third] = [await server.signIn(), await server.signIn(), await server.signIn(), await server.signIn()];
+  const [adult, removed, stranger, third] = [
+    await server.signIn(),
+    await server.signIn(),
+    await server.signIn(),
+    await server.signIn(),
+  ];
   for (const joiner of [adult, removed, third]) await owner.invite(joiner);
   await owner.must('DELETE /family/adults/:id', { id: removed.userId });
 
@@ -13,15 +18,28 @@ export async function familyAndRequests(server, { premium = true, months = 14 } 
   const requests = {
     'GET /health': {},
     'POST /auth/nonce': {},
-    'POST /auth/apple': { body: { nonce, identityToken: await server.issuer.sign({ sub: 'new', nonce }), authorizationCode: 'code' } },
+    'POST /auth/apple': {
+      body: {
+        nonce,
+        identityToken: await server.issuer.sign({ sub: 'new', nonce }),
+        authorizationCode: 'code',
+      },
+    },
     'POST /auth/refresh': { body: { refreshToken: third.refreshToken } },
     'POST /auth/sign-out': { body: { refreshToken: third.refreshToken } },
-    'POST /app-store/notifications': { body: { signedPayload: await server.appStore.signNotification({ type: 'TEST' }) } },
+    'POST /app-store/notifications': {
+      body: { signedPayload: await server.appStore.signNotification({ type: 'TEST' }) },
+    },
     'GET /me': {},
     'PATCH /me': { body: { locale: 'en', reminderEnabled: true, reminderTime: '07:30' } },
     'GET /children': {},
-    'POST /children': { body: { name: 'Leo', birthDate: '2026-01-01', dueDate: '2026-02-01', avatarColor: 'blue' } },
-    'PATCH /children/:id': { id: child.id, body: { name: 'Maria', birthDate: child.birthDate, dueDate: null } },
+    'POST /children': {
+      body: { name: 'Leo', birthDate: '2026-01-01', dueDate: '2026-02-01', avatarColor: 'blue' },
+    },
+    'PATCH /children/:id': {
+      id: child.id,
+      body: { name: 'Maria', birthDate: child.birthDate, dueDate: null },
+    },
     'POST /children/:id/keep': { id: child.id },
     'POST /children/:id/restore': { id: child.id },
     'POST /plan-items/:id/done': { id: first.id, body: { done: true, rating: 3, ...owner.stamp() } },

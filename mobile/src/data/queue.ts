@@ -55,18 +55,18 @@ export function createQueue(shelf: Shelf, api: Api, clock: Clock, notify: Notify
       } catch (error) {
         state.setState({ isStalled: true });
         if (listeners) backoff.retry(error);
-        return;
+        return 'failed';
       }
     }
     listeners?.onEmptied(finished);
+    return 'ended';
   });
 
   /** Settles when the queue is empty or has met a failure. */
   async function flush(): Promise<void> {
-    await sendAll();
-    const { pending, isStalled } = state.getState();
+    const outcome = await sendAll();
     // A write may have come just as the last pass was ending.
-    if (listeners && pending.length > 0 && !isStalled) await flush();
+    if (outcome === 'ended' && listeners && state.getState().pending.length > 0) await flush();
   }
   const backoff = createBackoff(flush);
 

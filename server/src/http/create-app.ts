@@ -23,7 +23,11 @@ const withoutValues = (error: FastifyError) => ({
 class RequestLog extends LogController {
   override incomingRequest() {}
 
-  override requestCompleted(err: Error | null | undefined, { method, routeOptions }: FastifyRequest, reply: FastifyReply) {
+  override requestCompleted(
+    err: Error | null | undefined,
+    { method, routeOptions }: FastifyRequest,
+    reply: FastifyReply,
+  ) {
     const [status, ms] = [reply.statusCode, Math.round(reply.elapsedTime)];
     reply.log.info({ method, route: routeOptions.url, status, ms, ...(err && { err }) }, 'request');
   }

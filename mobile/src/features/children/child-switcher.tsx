@@ -49,9 +49,11 @@ export function ChildSwitcher() {
   }
   return (
     <>
-      <Touchable aria-label={`${t('child.switch')}: ${label}`} onPress={() => setOpen(true)} style={style}>
+      <Touchable onPress={() => setOpen(true)} style={style}>
         {content}
-        <ChevronDownIcon size={18} color={colors.ink} />
+        <View role="img" aria-label={t('child.switch')}>
+          <ChevronDownIcon size={18} color={colors.ink} />
+        </View>
       </Touchable>
       {isOpen && (
         <Sheet title={t('child.switch')} onClose={close}>

@@ -37,7 +37,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={layout.row}>
         {TABS.map(({ route, word, Glyph }) => {
           const isSelected = state.routes[state.index]?.name === route;
-          const color = isSelected ? 'accent' : 'muted';
+          const color = isSelected ? colors.accent : colors.muted;
           return (
             <Touchable
               key={route}
@@ -49,9 +49,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[layout.centre, styles.tab]}
             >
               <View style={[layout.centre, styles.pill, isSelected && { backgroundColor: shades[1] }]}>
-                <Glyph size={22} color={colors[color]} />
+                <Glyph size={22} color={color} />
               </View>
-              <Text kind="tab" color={color} allowFontScaling={false}>
+              <Text kind="tab" style={{ color }} allowFontScaling={false}>
                 {t(`tabs.${word}`)}
               </Text>
             </Touchable>

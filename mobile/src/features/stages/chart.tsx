@@ -5,7 +5,8 @@ import type { ticksOverMonths } from '@daily-play/domain/skills';
 
 export interface ChartProps {
   series: ReturnType<typeof ticksOverMonths>;
-  color: string; height: number;
+  color: string;
+  height: number;
 }
 
 export default function Chart({ series, color, height }: ChartProps) {
