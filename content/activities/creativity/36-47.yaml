@@ -467,7 +467,7 @@
   steps:
     - Turn a smooth tray over and let your child spread a thin layer of paint on it with one hand.
     - Draw a circle in the paint with your finger, then rub it away. Leave them to draw and rub out their own ideas.
-    - When they have one to keep, wipe their hands and lay a sheet of paper on top.
+    - When they have one to keep, wipe their hands on a damp washcloth and lay paper on top.
     - They stroke it all over, then peel it up by a corner. The picture has moved onto the paper!
     - Ask about it, and smooth the paint for another.
   tip: A teaspoonful of paint is plenty. If it starts to dry, pat it with the damp cloth.

@@ -293,7 +293,7 @@
     - Sit together and have your child make a few tiny balls and worms from two or three colours of dough.
     - They bunch these up, wrap them in a flat piece and roll it gently into a planet.
     - Land a finger on it. "It seems very quiet here. Is there anything underground?"
-    - Let them saw it in half and open it slowly.
+    - Let them saw it in half with the butter knife and open it slowly.
     - Point to the spots and swirls, and ask what they are. Rivers? Caves? Somebody's eggs?
   tip: Use small amounts, as the colours will not come apart again. Light sawing keeps the pattern clear.
   easier: Wrap one ball in a second colour, and cut it for them.

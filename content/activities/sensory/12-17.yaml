@@ -251,13 +251,13 @@
   skills: [1031, 1041]
   why: Your child feels grip vanish and come back, all in the space of a rinse.
   steps:
-    - Offer your seated child two fingers to grip, and pretend you cannot get free.
-    - Soap your hand until it is white with foam.
+    - Keep one hand behind your seated child's back throughout. Offer two fingers of the other to grip, and pretend you cannot get free.
+    - Rub those fingers on the soap until they are slippery.
     - Offer the fingers again and let them slither out. "Sloop!"
     - Rinse all the hands before theirs can reach their eyes or mouth, and get caught once more.
-  tip: Struggle hard while your fingers are clean, so that the easy escape comes as a surprise.
-  easier: Let them stroke the foam on the back of your hand.
-  harder: Soap only one of your hands and offer both.
+  tip: Do all the struggling with your face and voice, so that your child is never tugged off balance.
+  easier: Let them just stroke your soapy fingers.
+  harder: Soap one finger and keep your thumb clean, then let them try each.
 - id: 10314
   title: Ripples from One Finger
   ages: [12, 22]

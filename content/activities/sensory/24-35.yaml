@@ -310,7 +310,7 @@
     - Stroke the top of the table together and wonder what it looks like to an ant on the floor.
     - Lie on your backs and slide underneath, head first.
     - Take turns pointing out what is up there, such as screws, labels and unpainted wood.
-    - Check for splinters, then let them feel whether it matches the top.
+    - Check for splinters, staples and sharp screws, then let them feel whether it matches the top.
     - Wriggle on to see under a chair. Slide right out before anyone sits up, with your hand shielding their forehead.
   tip: Choose a bright time of day, as it is surprisingly dark under there.
   easier: Lay the chair on its side and look at it that way.

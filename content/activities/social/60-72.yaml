@@ -206,7 +206,7 @@
   skills: [6082, 6084]
   why: Laws get fairer very quickly when the lawmaker does not know which side they will be on.
   steps:
-    - Your child rules a land of cats and mice, and makes one law for each. Perhaps cats lie about and mice must hop everywhere.
+    - Your child rules a land of cats and mice, and makes one law for each. Perhaps cats may rest all day and mice must hop everywhere.
     - Now find out which they will be. Hide your fists behind you, with the thumb tucked inside one, and let them pick. The tucked thumb means mouse.
     - You are the other animal. Both obey the laws for a minute.
     - Ask if they would like to change any laws before they pick a fist again.

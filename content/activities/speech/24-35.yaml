@@ -830,7 +830,7 @@
     - Hold up one fist, then the other. "Did he ride a bus, or ride a duck?"
     - When your child says which, open that hand and act it out on your knee, with noises.
     - Offer two more choices. Did he eat a cake or a hat? Did he sleep in a boot or in a tree?
-    - Open the last fist that was not chosen. It yawns, says it missed everything, and asks your child, "What did the pig do?"
+    - After the last choice, open your other fist. It yawns, says it missed everything, and asks your child, "What did the pig do?"
   tip: If they only tap a fist, forget what was in it and ask them to remind you.
   easier: Stop after two choices, and make the noises again to help them remember.
   harder: Fill one fist yourself, and let them say what is in the other.
