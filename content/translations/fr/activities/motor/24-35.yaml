@@ -427,7 +427,7 @@
     - Place au lâcher. Fais « gloup » si le ver tombe dedans, et « slurp » s’il pend sur le bord.
     - Piaille pour en avoir encore.
   tip: Ton enfant va se pencher de plus en plus. Rappelle-lui que les parents oiseaux donnent à manger depuis le ciel.
-  easier: Laisse ton enfant descendre le ver jusqu’à ce que sa queue soit dedans.
+  easier: Laisse ton enfant descendre le ver jusqu’à ce que le bout soit dans le pichet.
   harder: Avant chaque lâcher, on fait le tour de la pièce en volant et on s’arrête au-dessus du bec.
 - id: 20547
   source: '01e218bd'
