@@ -267,7 +267,7 @@
     - Explique que tu es un faucon myope, qui ne remarque que les fesses qui dépassent.
     - Bats des ailes pendant que le lézard traverse en rampant.
     - 'Si le lézard se soulève, plisse les yeux. « C’est un lézard, ça ? » Quand il s’aplatit, soupire : « Juste une bûche. »'
-    - Quand il atteint le rocher, n’en reviens pas.
+    - Quand il atteint le rocher, prends un air ahuri.
   tip: Des manches longues protègent les coudes, et les orteils nus poussent mieux.
   easier: Rapproche le rocher à deux longueurs de corps.
   harder: Le lézard rentre à reculons.
