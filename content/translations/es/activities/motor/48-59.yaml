@@ -407,7 +407,7 @@
   title: Pies pegados con caramelo
   why: Pasando el peso de los talones a las puntas, tu peque avanza sin dar un paso.
   steps:
-    - Poneos de lado en un suelo liso, a poca distancia, y descubrid que no podéis levantar los pies.
+    - Poneos en paralelo en un suelo liso, a poca distancia, y descubrid que no podéis levantar los pies.
     - Resulta que los talones sí giran hacia un lado.
     - Y que las puntas pueden seguirlos.
     - Canturread «Talón, punta, talón, punta» mientras os acercáis.
