@@ -374,7 +374,7 @@
     - Chi viene preso riceve un buffetto di pinna e torna a nuotare.
   tip: Fai uno squalo sorridente e un po’ tonto. Se è ancora troppo, fai la papera.
   easier: Fai lunghi pisolini dando le spalle.
-  harder: Prova a toccare tutte e tre le basi senza riposare.
+  harder: Deve provare a toccare tutte e tre le basi senza riposare.
 - id: 20642
   source: '5dccde31'
   title: Il super rimbalzo

@@ -5,7 +5,7 @@
   steps:
     - Su un tappeto spesso o sull’erba, con spazio libero dietro, il bambino si siede abbracciando le ginocchia, con il mento sul petto.
     - Inginocchiati accanto, con una mano pronta dietro la sua testa. «È ora di sdraiarsi, pupazzetto.»
-    - Dondola indietro fino alle scapole e torna subito a sedere.
+    - Il bambino dondola indietro fino alle scapole e torna subito a sedere.
     - Sbalordisci e prova a chiederlo per favore, poi con una ninna nanna. Torna su ogni volta.
     - Dopo cinque o sei dondolii, guarda se il pupazzo sa fermarsi in cima con i piedi sollevati.
   tip: Guardandosi la pancia tiene la schiena tonda e la testa staccata da terra.
@@ -122,7 +122,7 @@
   steps:
     - Metti il bambino in uno spazio libero e scegliete una cosa da guardare su ogni parete.
     - Chiamane una. «Finestra!»
-    - Salta e atterra in quella direzione, con le braccia puntate come un ago.
+    - Il bambino salta e atterra in quella direzione, con le braccia puntate come un ago.
     - Comincia con le pareti vicine, poi chiama quella alle sue spalle.
     - Ogni tanto chiama quella che ha già davanti.
   tip: Se prima guarda il bersaglio, di solito il corpo lo segue.
@@ -200,7 +200,7 @@
   why: Sedersi sul niente è un bel trucco, e richiede gambe ben salde.
   steps:
     - Accogli nel tuo negozio il bambino a piedi nudi e indica con orgoglio una parete vuota. «La nostra sedia migliore. La provi pure.»
-    - Appoggia la schiena al muro, porta i piedi avanti di un passo e scivola giù finché sembra seduto.
+    - Il bambino appoggia la schiena al muro, porta i piedi avanti di un passo e scivola giù finché sembra seduto.
     - 'Posa un peluche sulle sue gambe: è il gatto del negozio, e fa le fusa finché resta su.'
     - Dopo aver contato più o meno fino a cinque, si rialza o scivola piano a terra.
     - Mostra una sedia più alta e una più bassa, poi prova tu la sua preferita.
