@@ -12,7 +12,7 @@
   text: Reprends l’objet si ton enfant le mâchouille.
 - key: unbroken-and-wide
   source: 'f45f80df'
-  text: Prends des objets intacts, de plus de 5 cm de large.
+  text: Prends des objets intacts, de plus de 5 cm de large.
 - key: safe-mirror
   source: 'c518dd00'
   text: Utilise un miroir fixé ou incassable.
@@ -27,7 +27,7 @@
   text: Garde le son bas et l’appareil hors de portée.
 - key: steady-furniture
   source: '2485a3b7'
-  text: Vérifie que le meuble est stable. On ne s’y met pas debout ; n’y laisse jamais un bébé.
+  text: Vérifie que le meuble est stable. On ne s’y met pas debout ; n’y laisse jamais un bébé.
 - key: straps
   source: 'f07b4469'
   text: Attache le harnais et reste tout près.
@@ -84,7 +84,7 @@
   text: Prends un produit vendu pour l’âge de ton enfant. Évite les yeux et la bouche.
 - key: shop-bought-dough
   source: 'df82317e'
-  text: Uniquement du commerce ; ça ne se mange pas. Elle contient en général du blé.
+  text: Uniquement du commerce ; ça ne se mange pas. Elle contient en général du blé.
 - key: small-pieces
   source: 'c5c8c2a6'
   text: Tiens les petits éléments loin de la bouche, du nez et des oreilles, et hors de portée des moins de 3 ans.
@@ -93,7 +93,7 @@
   text: Jamais autour du cou ni en travers d’une pièce. À ranger après le jeu.
 - key: no-throwing
   source: '5dfcf475'
-  text: Choisis-en de plus de 5 cm de large. On ne lance pas, et on se lave les mains.
+  text: Choisis-en de plus de 5 cm de large. On ne lance pas, et on se lave les mains.
 - key: round-ended
   source: 'c1d62976'
   text: Prends un modèle à bout rond. Ton enfant s’assoit à côté de toi pour s’en servir.

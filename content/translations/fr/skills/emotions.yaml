@@ -90,7 +90,7 @@
   label: T’appelle pour te montrer ses exploits
 - id: 5054
   source: '5a20beac'
-  label: Emploie un premier mot d’émotion, comme « content » ou « triste »
+  label: Emploie un premier mot d’émotion, comme « content » ou « triste »
 - id: 5055
   source: '4634a227'
   label: Suit avec toi un moyen simple de se calmer
@@ -159,7 +159,7 @@
   label: Surmonte une défaite ou une déception, avec du soutien
 - id: 5084
   source: '5d5c5080'
-  label: Emploie des mots d’émotion plus précis, comme « inquiet » ou « fier »
+  label: Emploie des mots d’émotion plus précis, comme « inquiet » ou « fier »
 - id: 5085
   source: '25ab1c88'
   label: Utilise son propre truc pour se calmer

@@ -144,7 +144,7 @@
   label: Chante, danse ou joue la comédie pour toi
 - id: 9082
   source: 'c2ebbd56'
-  label: Trouve ou repère des rimes simples, comme « chat » et « rat »
+  label: Trouve ou repère des rimes simples, comme « chat » et « rat »
 - id: 9083
   source: '9c50984b'
   label: Arrive à écrire quelques lettres de son prénom

@@ -114,7 +114,7 @@
   label: Dit à quel endroit de son corps se trouve une sensation
 - id: 1067
   source: 'f563de5b'
-  label: Emploie des mots comme « rugueux », « lisse », « chaud » et « lourd »
+  label: Emploie des mots comme « rugueux », « lisse », « chaud » et « lourd »
 - id: 1068
   source: '4d4e69e6'
   label: Signale les changements de couleur et de lumière

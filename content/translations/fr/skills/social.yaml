@@ -39,7 +39,7 @@
   label: Regarde ce que tu regardes ou montres du doigt
 - id: 6031
   source: 'c1bcc2a2'
-  label: Participe à des jeux avec toi, comme « Tape, tape, petites mains »
+  label: Participe à des jeux avec toi, comme « Tape, tape, petites mains »
 - id: 6032
   source: '734abf7b'
   label: Imite un autre enfant en jouant

@@ -3,7 +3,7 @@
   label: Fait de petits bruits autres que des pleurs
 - id: 3012
   source: 'ac2df51d'
-  label: Gazouille avec de longs sons ouverts, comme « aaah »
+  label: Gazouille avec de longs sons ouverts, comme « aaah »
 - id: 3013
   source: '4150429b'
   label: Répond par des sons quand tu lui parles
@@ -21,10 +21,10 @@
   label: Échange des sons avec toi, à tour de rôle
 - id: 3022
   source: '6ba291eb'
-  label: Tire la langue et souffle en faisant « prrr »
+  label: Tire la langue et souffle en faisant « prrr »
 - id: 3023
   source: 'ae4ece3b'
-  label: Babille différentes suites de sons, comme « bababa » et « mamama »
+  label: Babille différentes suites de sons, comme « bababa » et « mamama »
 - id: 3024
   source: 'cb8e9c77'
   label: Lève les bras pour demander à venir dans les tiens
@@ -42,10 +42,10 @@
   label: Fait au revoir de la main
 - id: 3032
   source: '0ac7e09c'
-  label: Appelle un parent par un nom bien à lui, comme « mama » ou « papa »
+  label: Appelle un parent par un nom bien à lui, comme « mama » ou « papa »
 - id: 3033
   source: '9c5ea3b6'
-  label: S’arrête, ou marque une pause, en entendant « non »
+  label: S’arrête, ou marque une pause, en entendant « non »
 - id: 3034
   source: '47df5978'
   label: Essaie de dire un ou deux mots en plus du nom de ses parents
@@ -60,7 +60,7 @@
   label: Montre du doigt pour demander un objet ou de l’aide
 - id: 3038
   source: '17b2475d'
-  label: Utilise des bruits comme « meuh » ou « oh oh » pour dire quelque chose
+  label: Utilise des bruits comme « meuh » ou « oh oh » pour dire quelque chose
 - id: 3039
   source: '3d39bf19'
   label: Jargonne avec l’intonation d’une vraie conversation
@@ -90,7 +90,7 @@
   label: Trouve et montre une image dans un livre quand tu le demandes
 - id: 3052
   source: '6a2e689e'
-  label: Associe au moins deux mots, comme « gros bus »
+  label: Associe au moins deux mots, comme « gros bus »
 - id: 3053
   source: 'ab8b5ab1'
   label: Fait d’autres gestes que coucou et montrer du doigt, comme hocher la tête
@@ -99,25 +99,25 @@
   label: Emploie environ 50 mots différents
 - id: 3055
   source: 'ecbf7e12'
-  label: Associe un verbe d’action à un autre mot, comme « nounours saute »
+  label: Associe un verbe d’action à un autre mot, comme « nounours saute »
 - id: 3056
   source: '1410baaa'
   label: Nomme une image d’un livre quand tu la montres en demandant ce que c’est
 - id: 3057
   source: '24542341'
-  label: Emploie « je », « moi », « nous » ou des mots semblables
+  label: Emploie « je », « moi », « nous » ou des mots semblables
 - id: 3058
   source: 'e5ac8af9'
-  label: Comprend de petits mots comme « dans », « sous » et « pas »
+  label: Comprend de petits mots comme « dans », « sous » et « pas »
 - id: 3059
   source: 'c6588417'
-  label: Ajoute un mot qui décrit, comme « mouillé » ou « petit »
+  label: Ajoute un mot qui décrit, comme « mouillé » ou « petit »
 - id: 3061
   source: '86745fc9'
   label: Discute avec toi pendant au moins deux échanges
 - id: 3062
   source: 'efd742f9'
-  label: Pose des questions avec « qui », « quoi », « où » ou « pourquoi »
+  label: Pose des questions avec « qui », « quoi », « où » ou « pourquoi »
 - id: 3063
   source: 'bc52d73f'
   label: Dit ce que fait quelqu’un sur une image quand tu le demandes
@@ -129,7 +129,7 @@
   label: Parle assez bien pour que les autres comprennent, la plupart du temps
 - id: 3066
   source: '11f70f1a'
-  label: Dit où sont les choses, avec des mots comme « à côté de »
+  label: Dit où sont les choses, avec des mots comme « à côté de »
 - id: 3067
   source: 'aa4d248c'
   label: Décrit un objet par sa taille, son aspect ou son toucher
@@ -150,7 +150,7 @@
   label: Répond à des questions simples, comme à quoi sert une cuillère
 - id: 3074
   source: '20acaefe'
-  label: Donne une raison avec « parce que »
+  label: Donne une raison avec « parce que »
 - id: 3075
   source: '667176b0'
   label: Décrit une chose assez bien pour que tu l’imagines
@@ -192,4 +192,4 @@
   label: Adapte sa voix, ses gestes ou ses mots à son message
 - id: 3089
   source: '13996894'
-  label: Construit de longues phrases avec des mots comme « si » et « mais »
+  label: Construit de longues phrases avec des mots comme « si » et « mais »

@@ -165,7 +165,7 @@
   label: Nomme certains chiffres de 1 à 5 quand tu les montres
 - id: 4083
   source: '15f9c426'
-  label: Parle du temps avec des mots comme « matin », « hier » ou « demain »
+  label: Parle du temps avec des mots comme « matin », « hier » ou « demain »
 - id: 4084
   source: '3895ac12'
   label: Se concentre 5 à 10 minutes sur une activité sans écran

@@ -5,11 +5,11 @@
   steps:
     - À un moment où ni toi ni ton bébé n’avez sommeil, assieds-toi par terre et adosse-toi au mur, bien en arrière.
     - Pose ton bébé à plat ventre sur ta poitrine, nez et bouche dégagés, une main sous ses fesses et l’autre derrière ses épaules, prête à retenir sa tête.
-    - 'Appelle doucement : « Il y a quelqu’un là-haut ? Qu’est-ce que tu vois ? »'
-    - Si la tête se soulève, décris le paysage. « Un menton ! Et un nez ! »
+    - 'Appelle doucement : « Il y a quelqu’un là-haut ? Qu’est-ce que tu vois ? »'
+    - Si la tête se soulève, décris le paysage. « Un menton ! Et un nez ! »
     - Laisse ton bébé redescendre pour se reposer, la joue sur le côté.
   tip: Une ou deux secondes, c’est déjà un tour complet. Si le sommeil vous gagne, toi ou ton bébé, arrête et couche-le sur le dos dans son propre lit, sans rien dedans.
-  easier: 'Redresse-toi presque à la verticale : l’effort sera moins grand.'
+  easier: 'Redresse-toi presque à la verticale : l’effort sera moins grand.'
   harder: Allonge-toi à plat par terre en tenant ton bébé à deux mains, et ramène ses coudes sous ses épaules.
 - id: 20102
   source: '1786b1b9'
@@ -17,9 +17,9 @@
   why: Une petite balade guidée fait sentir à ton bébé chaque jambe qui se plie et se tend, avant d’essayer à sa façon.
   steps:
     - Après le change, allonge ton bébé sur le dos, par terre, et prends ses mollets dans tes mains sans serrer.
-    - Pédale lentement, sans aller plus loin que ce que les jambes font facilement. « On monte la côte. »
+    - Pédale lentement, sans aller plus loin que ce que les jambes font facilement. « On monte la côte. »
     - Pédale un peu plus vite dans la descente.
-    - Dis « Dring dring, on y est ! » et ouvre les mains.
+    - Dis « Dring dring, on y est ! » et ouvre les mains.
     - Regarde les jambes continuer toutes seules, puis rentrez à la maison.
   tip: Les genoux des tout-petits ne se tendent pas complètement. Si une jambe te résiste, laisse-la gagner.
   easier: Place tes paumes sous ses pieds et suis simplement leurs mouvements.
@@ -30,11 +30,11 @@
   why: Les mains d’un nouveau-né restent fermées presque toute la journée, et une caresse légère invite les doigts à s’écarter.
   steps:
     - Prends ton bébé au creux de ton bras, la tête soutenue et un bras libre.
-    - 'Chuchote : « Qu’est-ce que tu caches là-dedans ? »'
+    - 'Chuchote : « Qu’est-ce que tu caches là-dedans ? »'
     - Caresse plusieurs fois le dos de son poing, du poignet vers les doigts, et attends.
     - Quand les doigts se desserrent, jette un œil et admire le trésor, même s’il n’y a rien du tout.
     - Laisse la main se refermer, puis rends visite à l’autre.
-  tip: 'Toucher la paume la fait se serrer davantage : reste sur le dos de la main. C’est après la tétée ou le biberon que les mains sont le plus détendues.'
+  tip: 'Toucher la paume la fait se serrer davantage : reste sur le dos de la main. C’est après la tétée ou le biberon que les mains sont le plus détendues.'
   easier: Caresse tout le bras et observe simplement la main.
   harder: Fais glisser la main ouverte sur ta joue avant qu’elle se referme.
 - id: 20104
@@ -44,10 +44,10 @@
   steps:
     - Assieds-toi dos à une fenêtre à l’ombre et tiens ton bébé bien haut contre ton épaule.
     - Garde une main en creux derrière sa tête et sa nuque.
-    - Quand tu sens la tête se lever, murmure « Sortez le périscope » et accompagne-la de la main, en l’effleurant à peine.
-    - Fais un doux « bip » de sous-marin tant que ton bébé regarde autour de lui.
-    - Dès qu’il fatigue, dis « Rentrez le périscope » et repose sa joue sur ton épaule, nez et bouche dégagés.
-  tip: 'La tête retombe d’un coup : écarte ton menton et ta clavicule de la zone d’atterrissage.'
+    - Quand tu sens la tête se lever, murmure « Sortez le périscope » et accompagne-la de la main, en l’effleurant à peine.
+    - Fais un doux « bip » de sous-marin tant que ton bébé regarde autour de lui.
+    - Dès qu’il fatigue, dis « Rentrez le périscope » et repose sa joue sur ton épaule, nez et bouche dégagés.
+  tip: 'La tête retombe d’un coup : écarte ton menton et ta clavicule de la zone d’atterrissage.'
   easier: Penche-toi un peu en arrière et soutiens sa tête du début à la fin.
   harder: Quand sa tête tient bien, tourne lentement les épaules pour changer de paysage.
 - id: 20106
@@ -57,7 +57,7 @@
   steps:
     - Quand ton bébé est bien éveillé, allonge-le par terre sur le côté, ta main derrière son dos.
     - Amène doucement ses deux bras vers l’avant, jusqu’à ce que les mains se touchent.
-    - Fais les présentations. « Main gauche, voici Main droite. Je crois que vous êtes voisines. »
+    - Fais les présentations. « Main gauche, voici Main droite. Je crois que vous êtes voisines. »
     - Laisse les doigts s’emmêler et monter jusqu’à la bouche pour se faire suçoter.
     - Essaie de l’autre côté, puis remets ton bébé sur le dos pour finir.
   tip: Retrousse d’abord les manches trop longues. La position est plus stable avec le genou du dessus plié vers l’avant.
@@ -68,21 +68,21 @@
   title: Cric, crac, petits pieds
   why: Avec un bruit juste au bout des orteils, les petits gigotements deviennent de grands coups de pied.
   steps:
-    - 'Froisse une grande feuille de papier, puis déplie-la : les bords seront tout doux.'
+    - 'Froisse une grande feuille de papier, puis déplie-la : les bords seront tout doux.'
     - Allonge ton bébé sur le dos, pieds nus, et tiens le milieu de la feuille contre la plante de ses pieds.
-    - Ne bouge plus, jusqu’à ce qu’un coup de pied la fasse craquer. « C’est toi qui as fait ça ? »
+    - Ne bouge plus, jusqu’à ce qu’un coup de pied la fasse craquer. « C’est toi qui as fait ça ? »
     - Décale-la vers le pied le plus calme, pour que chacun ait son tour.
   tip: Les bébés se figent souvent après le premier craquement. Ils écoutent, et le coup de pied suivant se prépare.
   easier: Frôle ses talons avec le papier pour lancer le jeu.
   harder: Tiens la feuille un peu plus haut, pour que les jambes doivent se lever.
 - id: 20108
   source: '7ccab9f7'
-  title: Touché, Nounours !
+  title: Touché, Nounours !
   why: Les grands gestes au hasard viennent avant les gestes précis, et avec cet ours, ils comptent tous.
   steps:
     - Allonge ton bébé sur le dos et suspends une petite peluche au-dessus de sa poitrine, à portée de son bras.
     - Tiens-la là où ses mains s’agitent déjà.
-    - Au moindre contact, envoie-la virevolter avec un doux « Ouh là làààà ! »
+    - Au moindre contact, envoie-la virevolter avec un doux « Ouh là làààà ! »
     - Ramène-la au même endroit, un peu étourdie, pour un autre tour.
   tip: Vise au-dessus des côtes. Au-dessus des yeux, un jouet est difficile à voir, et encore plus à toucher.
   easier: Descends la peluche jusqu’à ce que sa patte frôle ses doigts.
@@ -94,7 +94,7 @@
   why: En appui sur les avant-bras, ton bébé voit de plus haut et, avec le temps, se libère une main.
   steps:
     - Mets ton bébé à plat ventre sur un sol ferme et ramène ses coudes sous ses épaules.
-    - Allonge-toi en face. « Les coudes sur la table, s’il vous plaît. La maison y tient. »
+    - Allonge-toi en face. « Les coudes sur la table, s’il vous plaît. La maison y tient. »
     - Présente la peluche sur ta paume comme le plat du jour, juste à hauteur de ses yeux.
     - Lève-la un tout petit peu, puis pose-la là où une main pourrait l’atteindre.
     - Sers le hochet en dessert, et ferme le restaurant quand la clientèle pique du nez.
@@ -109,11 +109,11 @@
   steps:
     - Allonge ton bébé sur le dos, par terre, les jambes nues.
     - Glisse une main sous ses fesses et soulève-les juste assez pour que ses pieds apparaissent.
-    - Agite un pied et prête-lui une toute petite voix. « Hou hou ! Par ici ! »
-    - 'Attends que les mains viennent le chercher. Quand elles le tiennent, couine : « Attrapé ! »'
+    - Agite un pied et prête-lui une toute petite voix. « Hou hou ! Par ici ! »
+    - 'Attends que les mains viennent le chercher. Quand elles le tiennent, couine : « Attrapé ! »'
     - Repose ses fesses pour une pause, avant que l’autre pied appelle à son tour.
   tip: On s’enroule plus facilement sans couche. Attends un peu après le repas, car cela appuie sur le ventre.
-  easier: 'Fais plutôt parler un genou : ce sont les genoux qu’on attrape en premier.'
+  easier: 'Fais plutôt parler un genou : ce sont les genoux qu’on attrape en premier.'
   harder: Retire ta main et regarde si ton bébé attrape ses deux pieds à la fois.
 - id: 20112
   source: 'c2f2bd20'
@@ -123,9 +123,9 @@
   steps:
     - Installe ton bébé à plat ventre sur un tapis, un coude bien rentré.
     - Capte son regard avec le hochet et fais-le monter lentement derrière l’épaule opposée.
-    - 'Quand ton bébé commence à basculer, dis : « C’est presque cuit de ce côté. »'
+    - 'Quand ton bébé commence à basculer, dis : « C’est presque cuit de ce côté. »'
     - Garde ta main libre prête à amortir l’arrivée de sa tête.
-    - Accueille ton bébé sur le dos avec un « Et hop ! » et donne-lui le hochet.
+    - Accueille ton bébé sur le dos avec un « Et hop ! » et donne-lui le hochet.
   tip: Les premiers retournements peuvent surprendre. Souris et attends un peu avant de remettre ton bébé sur le ventre.
   easier: Accompagne la hanche du dessus avec ta paume.
   harder: Guide le retournement vers le côté que ton bébé choisit rarement.

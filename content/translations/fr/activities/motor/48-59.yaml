@@ -4,7 +4,7 @@
   why: Pour revenir en position assise en se balançant, il faut garder le corps bien en boule.
   steps:
     - Sur un tapis épais ou dans l’herbe, avec de la place derrière, ton enfant s’assoit en serrant ses genoux, le menton rentré.
-    - Agenouille-toi à côté, une main prête derrière sa tête. « Allez, petit culbuto, on se couche. »
+    - Agenouille-toi à côté, une main prête derrière sa tête. « Allez, petit culbuto, on se couche. »
     - Le culbuto bascule en arrière jusqu’aux omoplates, puis se rassoit aussitôt.
     - Étonne-toi, demande poliment, puis essaie une berceuse. Il se relève à chaque fois.
     - Après cinq ou six bascules, vois s’il peut s’arrêter en haut sans poser les pieds.
@@ -16,18 +16,18 @@
   title: La patate chaude
   why: Rattraper et relancer commencent à ne faire qu’un seul geste.
   steps:
-    - Sors une balle molle d’un four imaginaire, en la faisant sauter d’une main à l’autre et en soufflant. « Ouh ! Aïe ! »
+    - Sors une balle molle d’un four imaginaire, en la faisant sauter d’une main à l’autre et en soufflant. « Ouh ! Aïe ! »
     - Lance-la à ton enfant, à deux pas, qui doit s’en débarrasser tout de suite.
     - Gardez-la en l’air, avec beaucoup de petits cris.
     - Après dix réceptions en tout, elle a refroidi, et la personne qui l’a fait semblant de mordre dedans.
     - Enfourne la suivante.
-  tip: 'Quand on se presse, on lance n’importe comment : garde des lancers lents, même si ta voix panique.'
+  tip: 'Quand on se presse, on lance n’importe comment : garde des lancers lents, même si ta voix panique.'
   easier: Asseyez-vous tout près et passez-la de main en main.
   harder: Si elle tombe, elle se réchauffe, et on recompte depuis le début.
 - id: 20703
   source: '25767d9d'
   title: Un genou à terre
-  why: 'Chaque raté amène à rattraper dans une nouvelle position : faire tomber le ballon, c’est la moitié du plaisir.'
+  why: 'Chaque raté amène à rattraper dans une nouvelle position : faire tomber le ballon, c’est la moitié du plaisir.'
   steps:
     - Faites-vous des passes avec un gros ballon, dans l’herbe.
     - Qui le fait tomber met un genou à terre.
@@ -47,7 +47,7 @@
     - Explique que le colis doit toucher le timbre avant d’être livré.
     - Ton enfant le pousse des deux mains, en partant de la poitrine.
     - Attrape-le, secoue-le, devine ce qu’il contient et expédies-en un à ton tour.
-  tip: 'Après un rebond, le ballon arrive par en dessous : il faut l’attendre les doigts vers le bas.'
+  tip: 'Après un rebond, le ballon arrive par en dessous : il faut l’attendre les doigts vers le bas.'
   easier: Autorise deux rebonds en route.
   harder: Dessine un timbre plus petit à l’intérieur, pour les envois express.
 - id: 20705
@@ -57,10 +57,10 @@
   steps:
     - Façonne trois boules bien rondes en papier alu.
     - Poste ton enfant à un bout de la table, avec un gobelet tenu juste sous le bord.
-    - 'Fais rouler une boule depuis l’autre bout en criant : « Je ne peux pas m’arrêter ! »'
+    - 'Fais rouler une boule depuis l’autre bout en criant : « Je ne peux pas m’arrêter ! »'
     - Ton enfant déplace le gobelet pour qu’elle tombe dedans.
     - Envoie les autres vers différents endroits du bord, puis changez de côté.
-  tip: 'Les boules bosselées zigzaguent : lisse-les bien pour débuter.'
+  tip: 'Les boules bosselées zigzaguent : lisse-les bien pour débuter.'
   easier: Fais-les rouler lentement depuis le milieu de la table.
   harder: Donne-lui un gobelet dans chaque main et envoie deux boules coup sur coup.
 - id: 20706
@@ -96,7 +96,7 @@
   steps:
     - Asseyez-vous, et dessine dix taches éparpillées sur une feuille, avec une planète dans deux coins opposés.
     - Ton enfant doit voler d’une planète à l’autre sans lever le crayon.
-    - Fais « Bang ! » chaque fois que le trait touche un rocher.
+    - Fais « Bang ! » chaque fois que le trait touche un rocher.
     - Ajoute trois nouveaux rochers, pile sur le chemin emprunté.
     - Continuez jusqu’à ce que l’espace soit trop encombré pour passer.
   tip: Le vaisseau est plus stable quand le côté de la main repose sur la feuille.
@@ -105,11 +105,11 @@
 - id: 20711
   source: '22184e1d'
   title: La pétanque des chaussettes
-  why: 'Le plus près gagne : ton enfant doit doser la force de son lancer.'
+  why: 'Le plus près gagne : ton enfant doit doser la force de son lancer.'
   steps:
-    - 'Prenez trois chaussettes roulées par personne, et laisse ton enfant faire glisser un couvercle sur le sol : c’est le cochonnet.'
+    - 'Prenez trois chaussettes roulées par personne, et laisse ton enfant faire glisser un couvercle sur le sol : c’est le cochonnet.'
     - Depuis le même endroit, lancez à tour de rôle, par en dessous, pour vous en approcher.
-    - 'Après chaque lancer, demande : « Trop fort, pas assez, ou juste bien ? »'
+    - 'Après chaque lancer, demande : « Trop fort, pas assez, ou juste bien ? »'
     - Allez étudier le résultat d’un pas tranquille, les mains dans le dos.
     - Qui était le plus loin place le couvercle pour la partie suivante.
   tip: À la fin du geste, la main doit pointer vers le couvercle, paume vers le ciel.
@@ -121,7 +121,7 @@
   why: Pour tourner en l’air, il faut de l’élan, et pour s’arrêter, un atterrissage solide.
   steps:
     - Place ton enfant dans un espace dégagé et choisissez un repère sur chaque mur.
-    - Annonces-en un. « Fenêtre ! »
+    - Annonces-en un. « Fenêtre ! »
     - Ton enfant saute et atterrit face à lui, les deux bras pointés comme une aiguille.
     - Commence par les murs voisins, puis annonce celui qui est juste dans son dos.
     - De temps en temps, annonce celui qui est déjà en face.
@@ -136,7 +136,7 @@
     - Trouve une longue ligne sur un sol sec et plat, loin des voitures, et place ton enfant à côté, à un bout.
     - Chausse-lui ses skis imaginaires, pieds joints, et donne-lui deux bâtons invisibles.
     - Ton enfant saute d’un côté à l’autre de la ligne, en avançant un peu à chaque fois.
-    - Fais « Chhh » à chaque virage, et agite une cloche de vache près de l’arrivée.
+    - Fais « Chhh » à chaque virage, et agite une cloche de vache près de l’arrivée.
     - Remontez ensemble en téléski, en traînant les pieds.
   tip: Les orteils doivent rester pointés vers le bas de la piste. Place-toi à l’arrivée, pour que ton enfant te fasse face.
   easier: On enjambe la ligne, un ski après l’autre.
@@ -144,7 +144,7 @@
 - id: 20716
   source: '6469e5a6'
   title: Atterrissage silencieux
-  why: 'Un atterrissage silencieux est un atterrissage souple : sur les orteils, puis en pliant les genoux.'
+  why: 'Un atterrissage silencieux est un atterrissage souple : sur les orteils, puis en pliant les genoux.'
   steps:
     - Vante-toi de pouvoir entendre n’importe quel saut au monde.
     - Regarde le plafond pendant que ton enfant, pieds nus, fait entre un et cinq sauts à côté de toi.
@@ -174,11 +174,11 @@
   why: Ton enfant invente ses propres équilibres à partir d’un nombre.
   steps:
     - Explique que les mains, les pieds, les genoux, les coudes et les fesses peuvent toucher le sol, mais jamais la tête.
-    - Annonce « Trois ! » et laisse ton enfant s’installer sur exactement ce nombre d’appuis.
+    - Annonce « Trois ! » et laisse ton enfant s’installer sur exactement ce nombre d’appuis.
     - Fais ta tournée d’inspection en comptant lentement.
     - Demande un autre trois, puis essayez cinq, deux et un.
     - Laisse ton enfant te donner un nombre à ton tour.
-  tip: 'La durée de l’inspection fait la difficulté : dépêche-toi quand ça tremble.'
+  tip: 'La durée de l’inspection fait la difficulté : dépêche-toi quand ça tremble.'
   easier: Nomme les parties du corps à poser.
   harder: Demande deux, sans les pieds.
 - id: 20719
@@ -186,7 +186,7 @@
   title: L’oiseau qui boit
   why: Quand la tête bascule en avant, une jambe doit partir en arrière pour faire contrepoids.
   steps:
-    - 'Mets tes mains en coupe devant ton enfant, à hauteur de sa poitrine : c’est un abreuvoir à oiseaux.'
+    - 'Mets tes mains en coupe devant ton enfant, à hauteur de sa poitrine : c’est un abreuvoir à oiseaux.'
     - Demande-lui de déployer ses ailes et de lever une jambe en arrière pour faire la queue.
     - L’oiseau se penche, boit une gorgée bien bruyante et se redresse.
     - Baisse un peu les mains, puisque le niveau a baissé.
@@ -199,9 +199,9 @@
   title: Le magasin de chaises invisibles
   why: S’asseoir sur rien est un joli tour, qui demande des jambes très solides.
   steps:
-    - Accueille ton enfant, pieds nus, dans ton magasin, et montre fièrement un mur nu. « Notre plus belle chaise. Essayez-la donc. »
+    - Accueille ton enfant, pieds nus, dans ton magasin, et montre fièrement un mur nu. « Notre plus belle chaise. Essayez-la donc. »
     - Ton enfant s’adosse au mur, avance les pieds d’un pas et se laisse glisser comme pour s’asseoir.
-    - 'Pose une peluche sur ses genoux : c’est le chat du magasin. Ronronne tant qu’il y reste.'
+    - 'Pose une peluche sur ses genoux : c’est le chat du magasin. Ronronne tant qu’il y reste.'
     - Après avoir compté jusqu’à cinq environ, ton enfant se relève ou glisse doucement jusqu’au sol.
     - Présente-lui une chaise plus haute et une plus basse, puis essaie toi-même sa préférée.
   tip: Place ton pied devant ses orteils, pour que ses pieds ne puissent pas glisser.
@@ -217,7 +217,7 @@
     - Tournez, avancez d’un bond, reculez. Il est interdit de bloquer et de s’enfuir.
     - Écartez-vous après chaque touche.
     - Jouez en cinq points, puis saluez-vous à nouveau.
-  tip: 'Avec ces cibles différentes, ta tête reste bien au-dessus de la sienne : ne te penche donc pas.'
+  tip: 'Avec ces cibles différentes, ta tête reste bien au-dessus de la sienne : ne te penche donc pas.'
   easier: Garde un de tes pieds cloué au sol.
   harder: Seul l’arrière de ton genou compte.
 - id: 20722
@@ -226,11 +226,11 @@
   why: En pas chassés, ton enfant se déplace tout en restant face au ballon.
   steps:
     - Pose deux pulls par terre, à quatre de ses pas l’un de l’autre, avec ton enfant au milieu.
-    - 'Promène le ballon à gauche et à droite : ton enfant suit en pas chassés pour rester en face.'
+    - 'Promène le ballon à gauche et à droite : ton enfant suit en pas chassés pour rester en face.'
     - Sans prévenir, fais-le rouler vers un côté.
     - Ton enfant se déplace et le ramasse avec les mains.
     - Rejouez le plus bel arrêt au ralenti.
-  tip: 'Si ses jambes commencent à se croiser, dis : « J’écarte, je serre. »'
+  tip: 'Si ses jambes commencent à se croiser, dis : « J’écarte, je serre. »'
   easier: Rétrécis le but et regarde l’endroit que tu vas viser.
   harder: Ajoute quelques tirs doux avec rebond.
 - id: 20725
@@ -238,10 +238,10 @@
   title: Le code secret des doigts
   why: Chaque position de la main demande de lever certains doigts et de bien garder les autres baissés.
   steps:
-    - 'Lève la main, avec seulement l’index et le petit doigt dressés : c’est une serrure.'
+    - 'Lève la main, avec seulement l’index et le petit doigt dressés : c’est une serrure.'
     - Ton enfant fait la même forme et pose le bout de ses doigts contre les tiens.
-    - Si c’est la bonne clé, fais « Bzzz, clic » et ouvre grand la main.
-    - 'Change de serrure : le pouce et le petit doigt, par exemple, ou les trois du milieu.'
+    - Si c’est la bonne clé, fais « Bzzz, clic » et ouvre grand la main.
+    - 'Change de serrure : le pouce et le petit doigt, par exemple, ou les trois du milieu.'
     - Après trois serrures, laisse ton enfant en inventer une pour te piéger.
   tip: Le pouce est bien pratique pour retenir les doigts qui ne veulent pas rester baissés.
   easier: Son autre main peut aider à former la clé.
@@ -269,7 +269,7 @@
     - Chacun essaie ensuite de se poser sur l’autre, le temps de compter jusqu’à trois.
     - Laisse le tien faire le malin, s’allonger pour souffler et se faire prendre.
     - Changez de main pour le combat suivant.
-  tip: 'N’offre que deux doigts à accrocher : ton pouce sera plus à sa hauteur.'
+  tip: 'N’offre que deux doigts à accrocher : ton pouce sera plus à sa hauteur.'
   easier: Une simple tape sur l’ongle suffit pour gagner.
   harder: Croisez les bras et menez deux combats à la fois.
 - id: 20731
@@ -305,7 +305,7 @@
   steps:
     - Asseyez-vous sur un tapis et peignez-vous mutuellement les mains avec de la peinture imaginaire.
     - On sonne à la porte. Il faut vous lever sans laisser de trace.
-    - 'Laisse ton enfant trouver comment : en passant à genoux, en se balançant ou en croisant les jambes.'
+    - 'Laisse ton enfant trouver comment : en passant à genoux, en se balançant ou en croisant les jambes.'
     - Signale avec horreur chaque trace de main, surtout les tiennes.
     - Rasseyez-vous maintenant tout aussi proprement.
   tip: Tendre les bras loin devant ramène le poids au-dessus des pieds.
@@ -318,7 +318,7 @@
   steps:
     - Plie une serviette sur un sol lisse et dégagé, bien loin de toute marche.
     - Ton enfant s’y allonge à plat ventre, les pieds levés.
-    - 'Ses deux paumes se posent devant et tirent : le tapis glisse.'
+    - 'Ses deux paumes se posent devant et tirent : le tapis glisse.'
     - Cite des pays à visiter dans la pièce, et joue les gens du coin à chaque escale.
     - Avant de se relever, ton enfant doit rouler hors de la serviette.
   tip: Garde le bord avant sous sa poitrine, sinon ses mains se posent dessus et rien n’avance.
@@ -333,7 +333,7 @@
     - Tourne autour comme un phoque curieux, en comptant jusqu’à cinq.
     - Envoie le pingouin nager, et plie la glace en deux.
     - Il remonte dessus, sans rien laisser tremper dans la mer, et tu recomptes.
-    - Continue de la faire fondre jusqu’à ce qu’un pied finisse à l’eau. Plouf !
+    - Continue de la faire fondre jusqu’à ce qu’un pied finisse à l’eau. Plouf !
   tip: Fixer un point sur le mur aide plus que de regarder ses pieds.
   easier: Le phoque prête sa tête pour s’appuyer.
   harder: Il faut attraper et avaler un poisson imaginaire sans perdre l’équilibre.
@@ -345,7 +345,7 @@
     - Alignez-vous à cinq pas de la porte de la chambre.
     - Explique que la dernière personne arrivée gagne, mais qu’il faut toujours avancer.
     - Partez à immenses enjambées rêveuses, genoux hauts et bras en action.
-    - 'Tourne lentement la tête et dis d’une voix traînante : « Ohhh nooon, je suis devaaant. »'
+    - 'Tourne lentement la tête et dis d’une voix traînante : « Ohhh nooon, je suis devaaant. »'
     - La victoire se fête à la même vitesse.
   tip: Exige de grands pas, sinon ton enfant risque de piétiner jusqu’au matin.
   easier: On garde une main sur le mur.
@@ -383,7 +383,7 @@
   steps:
     - Étalez sur la table une feuille d’essuie-tout par personne.
     - Posez le bas de la paume au bord de la feuille, le bout des doigts sur le papier. Cette main est une araignée affamée.
-    - Au signal « À table ! », les doigts se mettent en marche et ramènent le papier sous la paume.
+    - Au signal « À table ! », les doigts se mettent en marche et ramènent le papier sous la paume.
     - Grignotez jusqu’à ce qu’on n’en voie plus rien.
     - La même main le remet à plat pour se resservir.
   tip: L’autre main viendra aider en douce. Charge-la de tenir une oreille.
@@ -395,7 +395,7 @@
   why: Quand on lève une main en position de planche, le centre du corps doit tout stabiliser.
   steps:
     - Sur un tapis, ton enfant se met en appui sur les mains et les orteils, le corps long et droit.
-    - 'Pose tes mains par terre juste devant les siennes : ce sont deux touches de piano.'
+    - 'Pose tes mains par terre juste devant les siennes : ce sont deux touches de piano.'
     - Chante une note grave quand l’une est touchée, et une note aiguë pour l’autre.
     - Laisse ton enfant jouer son morceau aussi longtemps que la planche tient.
     - Quand la fatigue arrive, ses genoux se posent en premier, et tu fais sonner toutes les notes à la fois.
@@ -410,11 +410,11 @@
     - Mettez-vous côte à côte sur un sol lisse, à petite distance, et découvrez que vos pieds ne se décollent plus.
     - Remarquez que vos talons peuvent pivoter sur le côté.
     - Puis que vos orteils peuvent suivre.
-    - Scandez « Talons, pointes, talons, pointes » en vous tortillant pour vous rejoindre.
+    - Scandez « Talons, pointes, talons, pointes » en vous tortillant pour vous rejoindre.
     - Touchez-vous la main à l’arrivée, et repartez de la même façon.
   tip: Le mouvement devient fluide quand les bras se balancent à l’opposé des talons.
   easier: Mettez-vous face à un mur, les deux mains posées dessus.
-  harder: 'Les pieds pivotent en sens inverse : les orteils se touchent, puis les talons.'
+  harder: 'Les pieds pivotent en sens inverse : les orteils se touchent, puis les talons.'
 - id: 20745
   source: '230be87f'
   title: Peins le plafond avec tes pieds
@@ -459,12 +459,12 @@
   title: La main sous alarme
   why: Pour frôler quelque chose sans le toucher, il faut bien maîtriser son crayon.
   steps:
-    - 'Pose ta main, doigts écartés, sur une feuille et allume l’alarme : « Bip. »'
+    - 'Pose ta main, doigts écartés, sur une feuille et allume l’alarme : « Bip. »'
     - Mets ton enfant au défi d’en faire tout le tour au crayon, en passant entre chaque doigt.
     - Si le crayon effleure ta peau, sonne comme une petite alarme de voiture.
     - Ton enfant appuie sur une de tes phalanges pour l’arrêter, et continue.
     - Lève la main pour découvrir le gros gant dessiné.
-  tip: 'Le crayon doit être bien droit pour passer dans les creux : c’est plus facile en le tenant près de la pointe.'
+  tip: 'Le crayon doit être bien droit pour passer dans les creux : c’est plus facile en le tenant près de la pointe.'
   easier: Serre les doigts pour faire une moufle.
   harder: Il faut tracer un deuxième trait entre le premier et ta main.
 - id: 20752
@@ -472,7 +472,7 @@
   title: L’ours rentre à reculons
   why: Reculer sur les mains et les pieds, c’est se diriger avec le côté qui n’y voit rien.
   steps:
-    - 'Mets-toi debout, jambes écartées : tu es une grotte trop étroite pour y faire demi-tour.'
+    - 'Mets-toi debout, jambes écartées : tu es une grotte trop étroite pour y faire demi-tour.'
     - Ton enfant se met sur les mains et les pieds à quelques pas, dos à toi.
     - L’ours recule vers toi, en vérifiant le chemin entre ses genoux.
     - S’il frotte une paroi, gronde comme un éboulement.
@@ -490,7 +490,7 @@
     - Le dos bien droit, ton enfant compte jusqu’à trois et retire vite les mains.
     - Quand la balle jaillit, il faut essayer de l’attraper avant le plouf, sans se lever.
     - Récompense le dauphin avec un poisson imaginaire.
-  tip: 'Une balle tout juste recouverte saute souvent le plus haut : un fond d’eau suffit.'
+  tip: 'Une balle tout juste recouverte saute souvent le plus haut : un fond d’eau suffit.'
   easier: Tu la lâches, et ton enfant l’attrape.
   harder: Il faut la tenir sous l’eau avec un seul doigt.
 - id: 20754
@@ -505,4 +505,4 @@
     - Après trois évasions ou trois prises, échangez les rôles.
   tip: Creuse les mains, pour que le poisson attrapé s’y sente comme dans un lit.
   easier: Renifle un grand coup avant chaque attaque.
-  harder: 'Rapproche les mâchoires : le poisson doit en toucher une avant de fuir.'
+  harder: 'Rapproche les mâchoires : le poisson doit en toucher une avant de fuir.'

@@ -3,7 +3,7 @@
   title: La marelle
   why: Ce vieux jeu de récré fait passer d’un pied à deux, avec un équilibre au milieu.
   steps:
-    - 'Loin des voitures, trace à la craie une colonne de cases : une simple, une simple, une double, une simple, une double.'
+    - 'Loin des voitures, trace à la craie une colonne de cases : une simple, une simple, une double, une simple, une double.'
     - Ton enfant lance une chaussette roulée dans la première case.
     - Il faut sauter par-dessus et aller jusqu’au bout à cloche-pied, en posant les deux pieds aux cases doubles.
     - Au retour, ton enfant s’arrête, se penche et ramasse la chaussette.
@@ -21,7 +21,7 @@
     - Rabattez chaque côté pour faire une aile, et rentrez la pointe pour qu’elle ne pique pas.
     - Étalez une serviette en guise de piste et lancez côte à côte.
     - Guide chaque atterrissage depuis la tour de contrôle.
-  tip: 'Assieds-toi à côté pour plier : en face, tout est à l’envers. L’ongle du pouce fait les plis les plus nets.'
+  tip: 'Assieds-toi à côté pour plier : en face, tout est à l’envers. L’ongle du pouce fait les plis les plus nets.'
   easier: Prépare chaque pli et laisse ton enfant l’aplatir.
   harder: Relevez l’arrière d’une aile et atterrissez après un virage.
 - id: 20803
@@ -29,7 +29,7 @@
   title: Les machines rouillées
   why: Sautiller, ce n’est qu’un pas et un petit saut, accélérés jusqu’à ce que ça aille tout seul.
   steps:
-    - 'Mettez-vous côte à côte sur un long espace dégagé : vous êtes deux machines rouillées.'
+    - 'Mettez-vous côte à côte sur un long espace dégagé : vous êtes deux machines rouillées.'
     - En grinçant, faites un pas et un petit saut sur un pied, puis pareil sur l’autre.
     - Arrêtez-vous pour vous huiler les genoux, et repartez un peu plus vite.
     - Continuez de huiler jusqu’à ce que le bruit de ferraille devienne un joli sautillement.
@@ -43,8 +43,8 @@
   why: Attendre son tour, un pied juste devant l’autre, c’est déjà un exercice d’équilibre.
   steps:
     - Dans un endroit sans circulation, mettez-vous face à face, à environ cinq enjambées.
-    - Ton enfant dit « Chou » et pose un talon contre la pointe de son autre pied.
-    - Tu dis « Fleur » et tu fais pareil.
+    - Ton enfant dit « Chou » et pose un talon contre la pointe de son autre pied.
+    - Tu dis « Fleur » et tu fais pareil.
     - Rapprochez-vous ainsi à tour de rôle, sans bouger entre deux pas.
     - Qui n’a plus la place de poser son pied touche les orteils de l’autre et gagne.
   tip: C’est bien pratique pour décider qui commence à un autre jeu.
@@ -58,7 +58,7 @@
     - Laisse ton enfant lancer une balle molle juste au-dessus de sa tête et la rattraper plusieurs fois.
     - Demande s’il y aurait le temps de taper dans les mains entre les deux.
     - Avant chaque lancer, ton enfant annonce son nombre de claps.
-    - 'Joue à ton tour : annonce un nombre fou, et rate.'
+    - 'Joue à ton tour : annonce un nombre fou, et rate.'
     - Gardez un record de la famille, à battre un autre jour.
   tip: Une balle qui part en avant a été lâchée trop tôt. Les mains doivent finir à hauteur des sourcils.
   easier: La balle peut rebondir une fois avant d’être rattrapée.
@@ -66,7 +66,7 @@
 - id: 20806
   source: 'cfbec632'
   title: La balle au mur
-  why: 'Chaque étape change le trajet de la balle : les mains doivent se placer autrement.'
+  why: 'Chaque étape change le trajet de la balle : les mains doivent se placer autrement.'
   steps:
     - Trouve un mur sans ouverture, avec un sol dur devant, bien loin des voitures.
     - Ton enfant lance la balle au mur, la laisse rebondir et la rattrape, cinq fois.
@@ -78,10 +78,10 @@
   harder: On recommence tout, un pas plus loin.
 - id: 20807
   source: '1200dd0e'
-  title: Ne t’endors pas, ballon !
+  title: Ne t’endors pas, ballon !
   why: Dribbler, c’est accueillir le ballon quand il monte et le repousser vers le sol.
   steps:
-    - Sur un terrain de jeu, lâche un ballon et regarde ses rebonds s’éteindre. « Il s’est endormi. »
+    - Sur un terrain de jeu, lâche un ballon et regarde ses rebonds s’éteindre. « Il s’est endormi. »
     - Ton enfant le lâche à son tour et le garde éveillé en le poussant d’une main.
     - Bâille dès qu’il faiblit, pour prévenir.
     - Compte les rebonds avant qu’il s’endorme.
@@ -136,7 +136,7 @@
     - Demande-lui de pincer un mouchoir en papier par le milieu, paume vers le bas.
     - Ton enfant le lance en l’air en diagonale et le griffe au vol de l’autre main.
     - Ajoutes-en un deuxième, pour qu’il y en ait un dans chaque main.
-    - Scande « Lance, lance, attrape, attrape » pendant qu’ils se croisent.
+    - Scande « Lance, lance, attrape, attrape » pendant qu’ils se croisent.
     - Quand ça marche, annonce le numéro et laisse l’artiste entrer en piste.
   tip: On a toujours envie de passer le deuxième de main en main. Entraînez-vous à lancer les deux et à les laisser tomber.
   easier: On lance les deux tout droit et on les rattrape du même côté.
@@ -159,13 +159,13 @@
   title: Le troc de nœuds
   why: Défaire un nœud montre comment il est fait, et t’en préparer un est une douce vengeance.
   steps:
-    - Prenez un morceau de ruban par personne, de 30 cm au maximum.
+    - Prenez un morceau de ruban par personne, de 30 cm au maximum.
     - Montre comment croiser les bouts, en passer un dans la boucle et tirer.
     - Faites deux nœuds dans votre propre ruban, sans serrer les tiens.
     - Échangez, et faites la course pour les défaire.
     - Plains-toi bien fort de ses nœuds diaboliques.
   tip: Pousser les deux côtés vers le nœud l’ouvre, alors que tirer ne fait que le serrer.
-  easier: 'Pose la boucle par terre : il n’y a plus qu’à y passer le bout.'
+  easier: 'Pose la boucle par terre : il n’y a plus qu’à y passer le bout.'
   harder: Il faut relier les deux rubans par un nœud qui résiste quand on tire.
 - id: 20818
   source: '7aa77aa7'
@@ -175,7 +175,7 @@
     - Ton enfant pose chaque pouce contre l’index de l’autre main, pour former une fenêtre.
     - Les deux doigts du bas se séparent, pivotent et se rejoignent en haut.
     - On recommence, et le petit grimpeur s’élève depuis ses genoux.
-    - 'Décris ce qu’il dépasse : les toits, les nuages, puis la lune, à bout de bras.'
+    - 'Décris ce qu’il dépasse : les toits, les nuages, puis la lune, à bout de bras.'
     - Si les deux paires se lâchent, il redescend en planant et repart du début.
   tip: Tapote les doigts qui doivent s’ouvrir, car on perd vite le fil.
   easier: Formez la fenêtre avec une de ses mains et une des tiennes.
@@ -186,7 +186,7 @@
   why: Les deux mains doivent lâcher au même instant, sans la moindre secousse.
   steps:
     - Allongez-vous sur un tapis, et appuie deux cartes l’une contre l’autre pour faire une tente.
-    - 'Laisse ton enfant essayer : les cartes se touchent en haut, avec trois doigts d’écart en bas.'
+    - 'Laisse ton enfant essayer : les cartes se touchent en haut, avec trois doigts d’écart en bas.'
     - Dès qu’une tente tient debout, on ne fait plus que chuchoter.
     - Montez-en une deuxième tout près, et posez une carte à plat sur les deux.
     - Qui a construit a le droit de tout souffler.
@@ -214,9 +214,9 @@
     - Demande à ton enfant de se tapoter le haut de la tête.
     - Quand c’est bien parti, l’autre main se met à faire des ronds sur son ventre.
     - Fais pareil, et laisse ton enfant te regarder te tromper.
-    - 'Annonce « On change ! » : on frotte la tête et on tapote le ventre.'
+    - 'Annonce « On change ! » : on frotte la tête et on tapote le ventre.'
     - Demande-lui ce qu’il y avait au petit-déjeuner, et regarde ce que font ses mains.
-  tip: 'Certains enfants y arrivent mieux en commençant par les ronds : essayez dans les deux ordres.'
+  tip: 'Certains enfants y arrivent mieux en commençant par les ronds : essayez dans les deux ordres.'
   easier: On tapote un genou et on caresse l’autre.
   harder: On marche sur place en même temps.
 - id: 20826
@@ -229,7 +229,7 @@
     - Pose tes paumes contre les siennes, sans croiser les doigts.
     - Vous êtes deux hérons pour un seul poisson. Pousse doucement, puis relâche, en te préparant à retenir ton enfant. Le premier héron qui bouge un pied perd le poisson.
     - Qui gagne prend une position plus difficile à la manche suivante.
-  tip: 'Des genoux pliés et des coudes souples battent la force : laisse ton enfant le découvrir.'
+  tip: 'Des genoux pliés et des coudes souples battent la force : laisse ton enfant le découvrir.'
   easier: Ton enfant écarte bien les pieds, et tu ne fais que résister.
   harder: Ton enfant met un pied devant l’autre, talon contre pointe.
 - id: 20827
@@ -238,11 +238,11 @@
   why: Trois impulsions différentes doivent s’enchaîner sans pause.
   steps:
     - Choisissez un point de départ dans l’herbe sèche, où ton enfant se met sur une jambe.
-    - 'Répétez ensemble les appuis au ralenti, en disant : « Même pied, autre pied, deux pieds. »'
+    - 'Répétez ensemble les appuis au ralenti, en disant : « Même pied, autre pied, deux pieds. »'
     - Laisse ton enfant essayer en bondissant.
     - Place-toi à la hauteur de son arrivée, pour servir de repère.
     - Tape lentement dans tes mains pour la tentative de record.
-  tip: 'Un premier saut énorme fait rater la suite. Propose : petit, moyen, gigantesque.'
+  tip: 'Un premier saut énorme fait rater la suite. Propose : petit, moyen, gigantesque.'
   easier: On fait seulement un cloche-pied et un saut.
   harder: On ajoute trois pas d’élan.
 - id: 20828
@@ -263,7 +263,7 @@
   title: La cueillette à cloche-pied
   why: Ton enfant doit s’arrêter, se pencher et repartir, toujours sur la même jambe.
   steps:
-    - 'Dispose six gobelets à l’envers sur un sol dégagé : ce sont des champignons.'
+    - 'Dispose six gobelets à l’envers sur un sol dégagé : ce sont des champignons.'
     - Ton enfant part de toi à cloche-pied, en cueille un et l’empile dans sa main.
     - On peut revenir te le confier, ou prendre le risque d’en cueillir d’autres.
     - Si l’autre pied se pose, les champignons en main sont replantés.
@@ -277,11 +277,11 @@
   why: Dans cette version simple de l’ampe, un jeu de récré du Ghana, ton enfant choisit son atterrissage en plein saut.
   steps:
     - Mettez-vous face à face sur un sol plat, à deux grands pas.
-    - 'Entraînez-vous ensemble : tapez des mains, sautez, et atterrissez un pied pointé devant.'
+    - 'Entraînez-vous ensemble : tapez des mains, sautez, et atterrissez un pied pointé devant.'
     - Sautez maintenant en même temps, en choisissant votre pied en secret.
     - Si les deux pieds sont du même côté, comme dans un miroir, ton enfant marque. Sinon, c’est toi.
     - Enchaînez aussitôt le saut suivant, et jouez en cinq points.
-  tip: 'Scander « Tape et saute et montre ! » donne le rythme : personne ne peut attendre pour tricher.'
+  tip: 'Scander « Tape et saute et montre ! » donne le rythme : personne ne peut attendre pour tricher.'
   easier: Atterrissez d’abord sur les deux pieds, puis avancez-en un.
   harder: Suis une série, comme gauche, gauche, droite, et vois si ses pieds en profitent.
 - id: 20831
@@ -292,9 +292,9 @@
     - Mettez-vous dos à un long mur et regardez autour de vous comme deux agents secrets.
     - Faites un pas de côté, puis croisez l’autre pied devant.
     - Refaites un pas, et cette fois, croisez-le derrière.
-    - Dès que tu souffles « Un garde ! », figez-vous, même avec les jambes tout emmêlées.
+    - Dès que tu souffles « Un garde ! », figez-vous, même avec les jambes tout emmêlées.
     - Récupérez les plans invisibles au coin et revenez en douce, en partant de l’autre pied.
-  tip: Marmonne « Côté, devant, côté, derrière » comme si c’était un mot de passe.
+  tip: Marmonne « Côté, devant, côté, derrière » comme si c’était un mot de passe.
   easier: Croisez seulement devant.
   harder: Prenez la fuite au petit trot.
 - id: 20833
@@ -312,14 +312,14 @@
   harder: Placez les deux camps à la même distance.
 - id: 20834
   source: 'c64962ff'
-  title: Tout le monde sur le pont !
+  title: Tout le monde sur le pont !
   why: Ton enfant passe du ras du sol à toute sa hauteur, et inversement, aussi vite que possible.
   steps:
-    - 'Fais de la place et apprends les ordres à l’équipage, à commencer par « Grosse vague » : on se met à plat ventre.'
-    - Ajoute « Au mât », pour grimper sur place, et « Aux rames », pour s’asseoir les pieds levés.
-    - 'Vient enfin « Un crabe sur l’orteil » : on saute à cloche-pied.'
+    - 'Fais de la place et apprends les ordres à l’équipage, à commencer par « Grosse vague » : on se met à plat ventre.'
+    - Ajoute « Au mât », pour grimper sur place, et « Aux rames », pour s’asseoir les pieds levés.
+    - 'Vient enfin « Un crabe sur l’orteil » : on saute à cloche-pied.'
     - Lance les ordres en vrac, de plus en plus vite à mesure que la tempête monte.
-    - Termine par « Mer calme », et faites la planche sur le dos.
+    - Termine par « Mer calme », et faites la planche sur le dos.
   tip: Pour la vague, les mains se posent en premier. Montre-le une fois lentement, pour épargner ses genoux.
   easier: Naviguez avec deux ordres seulement.
   harder: Ajoute une course vers le côté du bateau que tu montres.
@@ -331,7 +331,7 @@
     - Saute en écartant les pieds, puis saute en les croisant.
     - Monte sur les pointes et pivote jusqu’à ce que tes jambes se décroisent. Te voilà dans l’autre sens.
     - Laisse ton enfant chercher lentement le seul sens qui démêle les jambes.
-    - Scande « Écarte, croise, tourne » quand ça accélère.
+    - Scande « Écarte, croise, tourne » quand ça accélère.
     - Demande-lui de finir chaque tour par une pose et une nouvelle expression.
   tip: Il faut tourner du côté du pied qui est derrière.
   easier: On croise les pieds en faisant un pas, sans sauter.
@@ -356,7 +356,7 @@
   steps:
     - Placez-vous à trois pas, avec une balle molle par personne.
     - Convenez que la tienne passe en haut, et la sienne en bas, avec un rebond.
-    - Compte « Un, deux, échange » et lancez en même temps.
+    - Compte « Un, deux, échange » et lancez en même temps.
     - Le point ne compte que si les deux sont rattrapées.
     - Au bout de cinq, essayez de les faire se cogner exprès au milieu.
   tip: Ton enfant voudra suivre des yeux son propre lancer. Dis-lui qu’une fois sa balle partie, c’est ton problème.
@@ -367,9 +367,9 @@
   title: Le passage de relais
   why: Au relais, il faut démarrer, se caler sur la vitesse de l’autre, puis foncer.
   steps:
-    - 'Sur une pelouse plate et dégagée, montre à ton enfant le témoin : une chaussette. Il ne doit jamais s’arrêter avant l’arrivée.'
+    - 'Sur une pelouse plate et dégagée, montre à ton enfant le témoin : une chaussette. Il ne doit jamais s’arrêter avant l’arrivée.'
     - Place ton enfant dix pas devant toi, un peu sur le côté.
-    - Arrive en trottinant et crie « Pars ! » Ton enfant démarre au petit trot, le regard devant, une main tendue.
+    - Arrive en trottinant et crie « Pars ! » Ton enfant démarre au petit trot, le regard devant, une main tendue.
     - Viens à sa hauteur et mets-y la chaussette. C’est le signal du sprint.
     - Faites le point comme une vraie équipe, puis laisse ton enfant t’apporter le témoin.
   tip: Au début, presque tout le monde s’arrête net pour le recevoir. Une répétition au ralenti règle le problème.
@@ -380,12 +380,12 @@
   title: Le doigt qui reste au lit
   why: Lever un doigt pendant que ses voisins restent couchés est plus dur qu’on ne croit.
   steps:
-    - 'Ton enfant pose une main à plat sur son genou : ce sont cinq dormeurs dans un lit.'
-    - Montres-en un et fais « Cocorico ! » Lui seul a le droit de se lever.
+    - 'Ton enfant pose une main à plat sur son genou : ce sont cinq dormeurs dans un lit.'
+    - Montres-en un et fais « Cocorico ! » Lui seul a le droit de se lever.
     - Réveille-les un par un, puis deux à la fois.
     - Demande-lui maintenant de replier le majeur sous sa main, la phalange appuyée sur le genou.
     - Chante pour l’annulaire, et savoure la tête de ton enfant quand ce doigt refuse presque de bouger.
-  tip: 'Montre que le tien est tout aussi paresseux : toutes les mains sont faites ainsi.'
+  tip: 'Montre que le tien est tout aussi paresseux : toutes les mains sont faites ainsi.'
   easier: Pose légèrement tes doigts sur ceux qui dorment encore.
   harder: Prenez les deux mains, et réveille un doigt différent sur chacune.
 - id: 20844
@@ -398,7 +398,7 @@
     - Poursuis ton enfant d’un bon pas, en changeant de voie aux croisements.
     - Un train qui déraille s’arrête le temps de compter jusqu’à trois.
     - Quand un train touche l’autre, on inverse les rôles.
-  tip: 'Les lignes peintes glissent après la pluie : gardez ce jeu pour un jour sec.'
+  tip: 'Les lignes peintes glissent après la pluie : gardez ce jeu pour un jour sec.'
   easier: Donne-lui une gare où se mettre à l’abri.
   harder: Les lignes courbes se parcourent talon contre pointe.
 - id: 20845
@@ -420,7 +420,7 @@
   why: Ça ne marche qu’avec un seul geste, sec et sans hésitation.
   steps:
     - Pose une feuille sur une table vide, en la laissant dépasser de moitié, et mets un cube dessus.
-    - 'Laisse ton enfant tirer lentement : le cube vient avec.'
+    - 'Laisse ton enfant tirer lentement : le cube vient avec.'
     - Remets tout en place, et demande-lui de pincer le bord et de tirer d’un coup sec vers le bas.
     - Recommencez jusqu’à ce que le cube reste sur la table.
     - Faites-en maintenant un spectacle, avec un discours sur ce vase inestimable.
@@ -449,7 +449,7 @@
     - Dans un espace dégagé, ton enfant tient la queue de la comète et la balance le long de sa jambe.
     - Au troisième balancement vers l’avant, on la laisse s’envoler.
     - Faites des essais pour trouver quel lâcher l’envoie haut, et lequel l’envoie loin.
-    - 'Renvoie-la à ton enfant, qui doit l’attraper : un point par la tête, trois par la queue.'
+    - 'Renvoie-la à ton enfant, qui doit l’attraper : un point par la tête, trois par la queue.'
   tip: Restez bien loin des arbres et des toits, ou prenez des chaussettes que tu ne regretteras pas.
   easier: On l’attrape à deux bras.
   harder: Tu te tiens bien à l’écart, et ton enfant lui fait faire un tour complet avant de la lancer.
@@ -472,10 +472,10 @@
   why: Ton enfant case une figure en plein saut et ramène ses pieds à temps pour atterrir.
   steps:
     - Sur une pelouse bien plate, travaillez d’abord l’atterrissage, genoux pliés et bras devant.
-    - 'Première cascade : une étoile, qui se referme avant de toucher le sol.'
-    - 'Deuxième cascade : se taper les deux genoux au sommet du saut.'
-    - 'Troisième cascade : partir pieds écartés et claquer les talons.'
-    - Crie « Action ! » et fais-lui enchaîner les trois pour le film.
+    - 'Première cascade : une étoile, qui se referme avant de toucher le sol.'
+    - 'Deuxième cascade : se taper les deux genoux au sommet du saut.'
+    - 'Troisième cascade : partir pieds écartés et claquer les talons.'
+    - Crie « Action ! » et fais-lui enchaîner les trois pour le film.
   tip: La prise n’est bonne que si l’atterrissage est tenu deux secondes, ce qui évite que tout s’emballe.
   easier: Il suffit de taper des mains au-dessus de la tête pendant le saut.
   harder: On claque les talons sur le côté.

@@ -16,7 +16,7 @@
   why: Une même caresse, lente et répétée, fait sentir à ton bébé jusqu’où vont ses jambes.
   steps:
     - Allonge ton bébé sur le dos, par terre dans une pièce bien chauffée, les jambes nues.
-    - 'Frotte tes paumes sous ses yeux et demande : « On y va ? »'
+    - 'Frotte tes paumes sous ses yeux et demande : « On y va ? »'
     - Entoure doucement une cuisse de ta main et glisse jusqu’aux orteils, en soupirant tout du long.
     - Enchaîne avec l’autre main, pour qu’il y en ait toujours une en contact.
     - Après six passages, garde un instant le pied au creux de ta main, puis passe à l’autre jambe.
@@ -55,7 +55,7 @@
   steps:
     - Emmène ton bébé en pleine ombre sous un arbre, le soleil derrière le tronc.
     - Tiens-le allongé face au ciel, la tête au creux de ton bras.
-    - 'Lève les yeux toi aussi, et ne dis rien jusqu’à ce que les feuilles bougent. Chuchote alors : « Voilà le vent. »'
+    - 'Lève les yeux toi aussi, et ne dis rien jusqu’à ce que les feuilles bougent. Chuchote alors : « Voilà le vent. »'
     - S’il n’y a pas un souffle, balance-toi un peu pour que les branches semblent glisser.
   tip: Les branches nues de l’hiver captivent tout autant que les feuilles.
   easier: Place-toi près d’une haie, où la lumière éblouit moins.
@@ -67,7 +67,7 @@
   steps:
     - Promène-toi avec ton bébé contre ton épaule, la tête soutenue.
     - Quand une porte se ferme ou qu’un tuyau gargouille, arrête-toi et sens si ton bébé tressaille ou se fige.
-    - 'Murmure : « Moi aussi, j’ai entendu. C’était la porte. »'
+    - 'Murmure : « Moi aussi, j’ai entendu. C’était la porte. »'
     - Tourne-toi pour lui montrer d’où ça venait, puis repars en te balançant jusqu’au bruit suivant.
   tip: Inutile de faire du bruit. Éteins tout fond sonore, et il en viendra bien assez.
   easier: Assieds-toi quelque part et laisse les sons venir à vous.
@@ -78,7 +78,7 @@
   why: Un filet d’eau fait remarquer à ton bébé un petit coin de peau à la fois.
   steps:
     - Dans un bain tiède et peu profond, garde un bras sous la tête et les épaules de ton bébé du début à la fin.
-    - Prends de l’eau dans ta main libre, dis « Il pleut sur tes orteils » et laisse-la couler dessus.
+    - Prends de l’eau dans ta main libre, dis « Il pleut sur tes orteils » et laisse-la couler dessus.
     - Attends que les orteils s’écartent ou se recroquevillent.
     - Fais monter l’averse aux genoux, puis au ventre, en restant bien loin du visage.
   tip: Verse de tout près, pour que l’eau arrive encore tiède et sans éclabousser.
@@ -92,7 +92,7 @@
   steps:
     - Mouille à l’eau fraîche un coin d’un gant de toilette propre et essore-le à fond.
     - Tiens ton bébé bien droit sur tes genoux et, sans lâcher le gant, laisse-le porter un coin sec à sa bouche.
-    - Observe son visage et traduis. « Moelleux. Un peu fade. »
+    - Observe son visage et traduis. « Moelleux. Un peu fade. »
     - Propose le coin frais et humide, et vois ce que ton bébé en pense.
     - Range le gant et fais-lui essayer le hochet tout lisse.
   tip: Un frisson n’est souvent que de la surprise. Regarde si ton bébé y retourne.
@@ -105,9 +105,9 @@
   steps:
     - Après le change, laisse ton bébé allongé par terre sur le dos.
     - Prends la plante de ses pieds dans une main bien chaude, et pose l’autre légèrement sur ses mains.
-    - Dis « Cocon » à voix basse et reste ainsi trois respirations, en cédant à la moindre poussée.
-    - Retire tes mains tout doucement et regarde les bras et les jambes se déplier. « Étoile de mer ! »
-  tip: 'Lève un doigt après l’autre : un relâchement brusque peut faire sursauter.'
+    - Dis « Cocon » à voix basse et reste ainsi trois respirations, en cédant à la moindre poussée.
+    - Retire tes mains tout doucement et regarde les bras et les jambes se déplier. « Étoile de mer ! »
+  tip: 'Lève un doigt après l’autre : un relâchement brusque peut faire sursauter.'
   easier: N’enveloppe que les pieds.
   harder: Laisse ta paume juste au-delà de ses orteils, pour qu’ils la trouvent en s’étirant.
 - id: 10111
@@ -117,8 +117,8 @@
   steps:
     - Agenouille-toi au-dessus de ton bébé allongé par terre et gonfle bien les joues.
     - Souffle un mince filet d’air tout doux dans la paume de sa main.
-    - 'Regarde ce que font ses doigts, et dis-lui : « Ça, c’était ta main. »'
+    - 'Regarde ce que font ses doigts, et dis-lui : « Ça, c’était ta main. »'
     - Regonfle les joues et rends visite à un pied, puis au ventre, en évitant le visage.
-  tip: 'Après quelques tours, tes joues rondes suffiront peut-être à faire gigoter ton bébé : garde-les gonflées un instant.'
-  easier: Souffle plutôt un « haaa » tiède sur sa peau.
+  tip: 'Après quelques tours, tes joues rondes suffiront peut-être à faire gigoter ton bébé : garde-les gonflées un instant.'
+  easier: Souffle plutôt un « haaa » tiède sur sa peau.
   harder: Promène la brise de l’épaule jusqu’au bout des doigts.

@@ -6,20 +6,20 @@
   steps:
     - Mets bout à bout une serviette, un carton à plat et un pull, sur un tapis où ils ne glisseront pas.
     - Partez sur le sentier. Ton enfant est pieds nus, et tu tiens son buste tout du long, au cas où quelque chose glisserait.
-    - Donne à chaque pas le bruit de sa surface, comme « pouf, pouf », « toc, toc » et « mmm, mmm ».
+    - Donne à chaque pas le bruit de sa surface, comme « pouf, pouf », « toc, toc » et « mmm, mmm ».
     - Arrête-toi dès que ton enfant s’arrête pour regarder ses pieds, puis faites demi-tour au bout pour rentrer.
-  tip: 'Beaucoup d’enfants passent et repassent sans fin d’une surface à l’autre. C’est le meilleur moment : laisse faire.'
+  tip: 'Beaucoup d’enfants passent et repassent sans fin d’une surface à l’autre. C’est le meilleur moment : laisse faire.'
   easier: Le sentier se parcourt à quatre pattes, pour le sentir avec les mains et les genoux.
   harder: Change l’ordre pendant que ton enfant a le dos tourné.
 - id: 10302
   source: '7e091d34'
   title: La grue qui colle
   needs: Tient le dos droit en position assise et mange déjà de la bouillie
-  why: 'Coller, quelle drôle de découverte : les doigts s’accrochent sans qu’on leur ait rien demandé.'
+  why: 'Coller, quelle drôle de découverte : les doigts s’accrochent sans qu’on leur ait rien demandé.'
   steps:
     - Vers la fin du petit-déjeuner, mets un peu de bouillie refroidie sur le bout de ton doigt et laisse ton enfant en faire autant.
     - Collez vos deux doigts et lève lentement le tien, avec un bruit de grue, pour que le sien monte aussi.
-    - Décollez-les avec un « Tchic ! »
+    - Décollez-les avec un « Tchic ! »
     - Montre-lui comment coller son propre index à son pouce.
     - Essuie avec un gant mouillé et réessayez. La grue n’accroche plus.
   tip: Les restes à moitié secs collent bien mieux qu’une cuillerée fraîche.
@@ -31,8 +31,8 @@
   needs: Tient bien en position assise
   why: Un gros jet et cent petits filets ne font pas du tout le même effet, et pourtant c’est la même eau.
   steps:
-    - Verse un gobelet d’eau du bain sur les genoux de ton enfant. « Splouch. »
-    - Verse le suivant à travers la passoire. « Plic, plic, plic ! »
+    - Verse un gobelet d’eau du bain sur les genoux de ton enfant. « Splouch. »
+    - Verse le suivant à travers la passoire. « Plic, plic, plic ! »
     - Tiens-la bien, pour que ton enfant passe les mains dessous et sente les picotements.
     - Avant chaque gobelet, présente la passoire. Ton enfant la tire pour avoir la pluie, ou la repousse pour avoir un splouch.
   tip: Plus la passoire est haute, plus les gouttes picotent. Garde-la plus bas que son menton.
@@ -55,7 +55,7 @@
   source: '5f8ed746'
   title: Attrape l’ombre
   needs: Tient bien en position assise
-  why: 'Une ombre ne respecte pas les règles : elle finit toujours sur la main qui l’attrape.'
+  why: 'Une ombre ne respecte pas les règles : elle finit toujours sur la main qui l’attrape.'
   steps:
     - En début ou en fin de journée ensoleillée, asseyez-vous sur des dalles propres et fraîches, loin des voitures, le soleil dans le dos.
     - Agite une main pour faire danser son ombre devant ton enfant.
@@ -66,7 +66,7 @@
   harder: Fais-la monter sur un mur, pour que ton enfant se lève et tende le bras.
 - id: 10306
   source: '118eec99'
-  title: Quel coussin fait du bruit ?
+  title: Quel coussin fait du bruit ?
   needs: Avance à quatre pattes ou marche
   why: Sans rien à voir, ton enfant doit se fier à ses oreilles pour choisir une direction.
   steps:
@@ -85,21 +85,21 @@
     - Étale une couverture épaisse sur un sol lisse et dégagé, et allonge ton enfant sur le dos au milieu.
     - Rassemble les coins du côté de ses pieds, en laissant le reste à plat au sol, et fais la sirène d’un bateau.
     - Recule très lentement en tirant. Arrête-toi aussitôt si ton enfant se retourne ou s’assoit.
-    - Fais halte après quelques pas et attends un coup de pied ou un « tuut » pour repartir.
+    - Fais halte après quelques pas et attends un coup de pied ou un « tuut » pour repartir.
   tip: Pour le premier voyage, garde ton visage bien en vue.
   easier: Fais seulement glisser d’une longueur de main, dans un sens puis dans l’autre.
   harder: Prends un virage large et lent.
 - id: 10308
   source: '80a4b203'
-  title: Mou ou dur ?
+  title: Mou ou dur ?
   needs: Appuie avec un seul doigt
   why: Un doigt suffit pour partager le monde entre ce qui s’enfonce et ce qui résiste.
   steps:
-    - Lève un doigt et enfonce-le dans ton ventre. « Pouiiic. »
-    - Essaie sur le sol dur. « Toc. »
+    - Lève un doigt et enfonce-le dans ton ventre. « Pouiiic. »
+    - Essaie sur le sol dur. « Toc. »
     - Suis ton enfant, qui appuie sur ce qui lui plaît, et fais le bon bruit à chaque fois.
-    - Terminez par ton visage, où la joue fait « pouic » et le front fait « toc ». Guide son doigt loin de tes yeux.
-  tip: 'Fais durer le « pouic » exactement aussi longtemps que la pression : ton enfant se mettra à appuyer plus longtemps exprès.'
+    - Terminez par ton visage, où la joue fait « pouic » et le front fait « toc ». Guide son doigt loin de tes yeux.
+  tip: 'Fais durer le « pouic » exactement aussi longtemps que la pression : ton enfant se mettra à appuyer plus longtemps exprès.'
   easier: Laisse ton enfant tapoter de toute la main.
   harder: Retiens ton bruit et vois si ton enfant en fait un.
 - id: 10309
@@ -110,9 +110,9 @@
   steps:
     - Assieds ton enfant dans le bain et, juste à côté, appuie tes doigts ruisselants en haut de la paroi intérieure, là où elle est sèche.
     - Montre une grosse goutte en train de se former.
-    - 'Fais la voix de son voyage : traînante quand elle rampe, un petit cri quand elle file.'
+    - 'Fais la voix de son voyage : traînante quand elle rampe, un petit cri quand elle file.'
     - Laisse ton enfant arrêter la suivante avec un doigt, puis cherchez où elle est passée.
-  tip: 'Les gouttes coulent mieux sur une surface sèche : change d’endroit à chaque fois.'
+  tip: 'Les gouttes coulent mieux sur une surface sèche : change d’endroit à chaque fois.'
   easier: Lâche toute une poignée d’eau, pour qu’il y ait plein de gouttes à balayer.
   harder: Propose-lui d’attendre en bas, le doigt prêt.
 - id: 10310
@@ -121,7 +121,7 @@
   why: Ton enfant sent un tour commencer et finir, et décide s’il y en aura un autre.
   steps:
     - Debout dans un espace dégagé, tiens ton enfant contre toi, face à face.
-    - 'Fais lentement un tour sur toi-même en chantonnant : « On tourne, on tourne, et stop. »'
+    - 'Fais lentement un tour sur toi-même en chantonnant : « On tourne, on tourne, et stop. »'
     - Reste immobile le temps que la pièce se calme.
     - Déroule avec un tour dans l’autre sens.
     - Maintenant, attends, et tourne du côté où ton enfant se penche.
@@ -133,10 +133,10 @@
   title: La maison ronronne
   why: Les bourdonnements de fond viennent de quelque part, et certains se sentent autant qu’ils s’entendent.
   steps:
-    - 'Prends ton enfant dans tes bras, penche la tête et chuchote : « Il y a quelque chose qui ronronne. »'
+    - 'Prends ton enfant dans tes bras, penche la tête et chuchote : « Il y a quelque chose qui ronronne. »'
     - Approche-toi à pas de loup du frigo, ou d’un autre appareil en marche, froid et fermé.
     - Pose ta paume sur un endroit nu et frais de sa porte, et fais une place à la sienne.
-    - Bourdonne sur la même note, et invite ton enfant à poser la main sur ton torse. Toi aussi, tu vibres !
+    - Bourdonne sur la même note, et invite ton enfant à poser la main sur ton torse. Toi aussi, tu vibres !
     - Guettez le ronron suivant et partez à sa recherche.
   tip: Si un appareil bruyant l’inquiète, admirez-le depuis la porte, sans approcher davantage.
   easier: Rendez visite à un seul ronron et restez-y.
@@ -147,13 +147,13 @@
   needs: Tient bien en position assise
   why: Ton enfant sent sa prise disparaître, puis revenir, le temps d’un rinçage.
   steps:
-    - Assieds ton enfant, donne-lui deux doigts à serrer, et fais semblant de ne pas pouvoir te libérer.
-    - Savonne ta main jusqu’à ce qu’elle soit blanche de mousse.
-    - Redonne tes doigts et laisse-les s’échapper en glissant. « Zouip ! »
+    - Assieds ton enfant et garde une main derrière son dos du début à la fin. Donne-lui deux doigts de l’autre main à serrer, et fais semblant de ne pas pouvoir te libérer.
+    - Frotte ces doigts sur le savon jusqu’à ce qu’ils soient glissants.
+    - Redonne tes doigts et laisse-les s’échapper en glissant. « Zouip ! »
     - Rince toutes les mains avant que les siennes n’atteignent ses yeux ou sa bouche, et fais-toi attraper à nouveau.
-  tip: 'Débats-toi bien quand tes doigts sont sans savon : l’évasion facile n’en sera que plus surprenante.'
-  easier: Laisse ton enfant caresser la mousse sur le dos de ta main.
-  harder: Ne savonne qu’une de tes mains et présente les deux.
+  tip: 'Ne te débats qu’avec le visage et la voix : il ne faut jamais tirer, au risque de déséquilibrer ton enfant.'
+  easier: Laisse simplement ton enfant caresser tes doigts savonneux.
+  harder: Savonne un doigt en gardant le pouce propre, puis fais-lui essayer les deux.
 - id: 10314
   source: '01081e8d'
   title: Des ronds dans l’eau
@@ -161,7 +161,7 @@
   why: Le plus léger contact envoie des ronds jusqu’au bord, si l’eau est calme au départ.
   steps:
     - Pose le plateau sur une serviette près d’une fenêtre et couvre tout juste le fond d’eau.
-    - Garde ton enfant en câlin sur tes genoux jusqu’à ce que la surface soit lisse. « L’eau fait dodo. »
+    - Garde ton enfant en câlin sur tes genoux jusqu’à ce que la surface soit lisse. « L’eau fait dodo. »
     - Trempe le bout d’un doigt et regardez les ronds s’élargir.
     - À son tour. Ce sera sans doute une tempête.
     - Reculez ensemble et regardez l’eau se rendormir.
@@ -176,7 +176,7 @@
   steps:
     - Assieds-toi sur un tapis, les genoux serrés et un peu pliés.
     - Perche ton enfant sur tes genoux, face à tes pieds. Tiens son buste pendant toute la descente.
-    - Fais glisser ton enfant le long de tes tibias avec un « Ziouuu », jusqu’à ce que ses pieds touchent le sol.
+    - Fais glisser ton enfant le long de tes tibias avec un « Ziouuu », jusqu’à ce que ses pieds touchent le sol.
     - La fois suivante, descends en trois petites bosses douces. Ensuite, le plus lentement possible.
     - Attends en bas que ton enfant redemande un tour.
   tip: Un pantalon long fait le meilleur toboggan, car les jambes nues accrochent.
@@ -190,7 +190,7 @@
     - Allonge-toi par terre sur le dos, ton enfant à plat ventre sur ta poitrine, tes bras tout autour.
     - Tu es une colline. Respire profondément, pour que ton enfant monte et descende avec toi.
     - Pousse ton grondement le plus grave et sens son corps s’immobiliser pour l’écouter.
-    - Ajoute un lent « Ho, ho, ho » pour un petit tremblement de terre.
+    - Ajoute un lent « Ho, ho, ho » pour un petit tremblement de terre.
     - Tais-toi jusqu’à ce qu’une petite tape réveille la colline.
   tip: Plus ta note est grave, plus ton enfant la sent dans ses côtes.
   easier: Assieds-toi en t’inclinant en arrière, ton enfant à la verticale contre toi.
@@ -201,7 +201,7 @@
   why: Les joues remarquent des nuances de douceur que les mains, trop pressées, laissent passer.
   steps:
     - Rassemble la serviette, le pyjama et une peluche, et prends ton enfant sur tes genoux.
-    - Passe la serviette sur ta joue, puis propose-la à la sienne. « Hmm. Ça gratte. »
+    - Passe la serviette sur ta joue, puis propose-la à la sienne. « Hmm. Ça gratte. »
     - Essaie une manche de pyjama, puis l’oreille de la peluche, de plus en plus lentement.
     - Pose les trois sur ses genoux et regarde ce que ton enfant porte à son visage. Demande si ta joue peut en avoir aussi.
   tip: C’est peut-être l’étiquette soyeuse qui gagnera. Beaucoup d’enfants la préfèrent à tout le reste.
@@ -213,9 +213,9 @@
   why: Dans un ciel vide, même un petit point qui bouge au loin se remarque.
   steps:
     - Trouve un coin d’ombre avec vue sur le ciel, dos au soleil, et penche-toi en arrière, ton enfant contre ta poitrine.
-    - 'Lève les yeux et murmure : « Rien… rien… »'
+    - 'Lève les yeux et murmure : « Rien… rien… »'
     - Quand un oiseau ou un avion apparaît, tends vite le bras et suis son trajet jusqu’à ce qu’il disparaisse.
-    - Reprends tes « rien », et laisse à ton enfant une chance de voir le suivant avant toi.
+    - Reprends tes « rien », et laisse à ton enfant une chance de voir le suivant avant toi.
   tip: L’heure qui précède le crépuscule est l’heure de pointe des oiseaux.
   easier: Regardez des pigeons décoller tout près de vous.
   harder: Quand vous entendez un moteur, cherchez l’avion ensemble.
@@ -226,12 +226,12 @@
   why: Les aliments ont un bruit en plus d’un goût, et ton enfant l’entend de l’intérieur.
   steps:
     - Assieds ton enfant et donne-lui une fine lamelle de pain à peine grillé et une de banane. Prends la même chose.
-    - Approche-toi, mords dans ton pain et ouvre grand les yeux. « Croc ! »
-    - 'Mords dans la banane, tends l’oreille et chuchote : « Chut. »'
+    - Approche-toi, mords dans ton pain et ouvre grand les yeux. « Croc ! »
+    - 'Mords dans la banane, tends l’oreille et chuchote : « Chut. »'
     - Mets la main à l’oreille à chaque bouchée que ton enfant choisit de prendre, et dis ce que tu as entendu une fois qu’elle est avalée.
   tip: Plaisante tout en douceur, pour que personne ne rie la bouche pleine.
   easier: Casse chaque aliment entre tes doigts et écoutez.
-  harder: 'Demande : « Il est où, celui qui fait du bruit ? »'
+  harder: 'Demande : « Il est où, celui qui fait du bruit ? »'
 - id: 10320
   source: '93912f19'
   title: Une seule chaussette
@@ -239,7 +239,7 @@
   why: Le milieu de l’habillage est le moment idéal pour découvrir tout ce qu’une chaussette cache à un pied.
   steps:
     - Arrête-toi après la première chaussette, et assieds ton enfant par terre face à toi.
-    - Souffle sur le pied habillé. « Rien. » Souffle sur le pied nu. « Ouh ! »
+    - Souffle sur le pied habillé. « Rien. » Souffle sur le pied nu. « Ouh ! »
     - Pose chaque pied sur le sol frais, puis sur tes cheveux, puis dans ta paume tiède.
     - Laisse ton enfant retirer la chaussette. Mets-la à l’autre pied et recommence.
   tip: Commence toujours par le pied habillé, pour que la surprise vienne du pied nu.
@@ -252,7 +252,7 @@
   why: Chaque glouglou s’entend, se voit et se sent au même instant.
   steps:
     - Couche une petite bouteille ouverte sur l’eau et enfonce-la, les mains de ton enfant à côté des tiennes.
-    - Écoutez-la boire, et accompagne-la. « Glou, glou, glou. »
+    - Écoutez-la boire, et accompagne-la. « Glou, glou, glou. »
     - Dirige le goulot vers sa jambe, pour que les bulles viennent s’y cogner.
     - Quand elle se tait, sors-la et retourne-la pour une deuxième tournée de glouglous.
   tip: Retourne-la complètement pour la vider. Juste inclinée, elle coule sans bruit.
@@ -265,7 +265,7 @@
   steps:
     - Assieds ton enfant par terre, les jambes sur un coussin. C’est la tranche du dessous.
     - Beurre les jambes à grands gestes de la main.
-    - Pose un deuxième coussin sur ses tibias, demande « On appuie ? » et presse doucement en comptant jusqu’à trois.
+    - Pose un deuxième coussin sur ses tibias, demande « On appuie ? » et presse doucement en comptant jusqu’à trois.
     - Fais semblant de grignoter les orteils qui dépassent, et désole-toi quand la garniture se sauve.
   tip: Si ton enfant remet le coussin du dessus, tu sais qu’il faut recommencer.
   easier: Fais un sandwich avec une seule main.
@@ -280,7 +280,7 @@
     - Laisse une fente, et allez voir où le dernier rayon s’est posé.
     - Trempes-y ta main, puis laisse ton enfant essayer.
     - Retournez faire revenir le jour, petit à petit.
-  tip: 'Choisis la pièce où le soleil entre directement : le rayon y sera plus net.'
+  tip: 'Choisis la pièce où le soleil entre directement : le rayon y sera plus net.'
   easier: Ne ferme les rideaux qu’à moitié.
   harder: Remue le tissu pour faire bouger le rayon, et vois si ton enfant le remarque.
 - id: 10324
@@ -289,7 +289,7 @@
   needs: Tape des mains ou tapote
   why: Une odeur peut passer d’une feuille à une main et y rester quand la feuille n’est plus là.
   steps:
-    - 'Renifle les paumes de ton enfant et annonce : « Ça sent juste les mains. »'
+    - 'Renifle les paumes de ton enfant et annonce : « Ça sent juste les mains. »'
     - Pose un brin de menthe ou de basilic sur ta paume et laisse ton enfant taper dessus plusieurs fois.
     - Mets le brin hors de portée.
     - Renifle à nouveau ses mains et pâme-toi de bonheur.

@@ -1,42 +1,42 @@
 - id: 10601
   source: 'b5ae4920'
   title: Les orteils devinent
-  why: 'Les pieds sont plus lents que les doigts : ton enfant a le temps de sentir arriver chaque indice.'
+  why: 'Les pieds sont plus lents que les doigts : ton enfant a le temps de sentir arriver chaque indice.'
   steps:
     - Montre à ton enfant l’éponge, la cuillère et la voiture, et annonce que les mains sont en congé.
     - Assieds ton enfant par terre, une serviette sur ses pieds nus.
     - Glisse un objet dessous, que ses orteils vont tâter et faire rouler.
-    - Interviewe le gros orteil. « C’est froid ? Ça bouge ? À ton avis, qu’est-ce que c’est ? »
+    - Interviewe le gros orteil. « C’est froid ? Ça bouge ? À ton avis, qu’est-ce que c’est ? »
     - Laisse ton enfant envoyer valser la serviette pour voir.
   tip: En appui sur les mains, on a les pieds libres, et les doigts ne peuvent pas aider.
   easier: Il faut choisir entre l’éponge et la voiture.
   harder: Glisse ta propre main dessous, comme quatrième objet surprise.
 - id: 10602
   source: '5d825bdf'
-  title: À qui est cette ombre ?
+  title: À qui est cette ombre ?
   why: Sans couleur ni détail, ton enfant n’a plus qu’un contour pour deviner.
   steps:
     - Dans la pénombre, assieds ton enfant face à un mur, que la lampe de poche éclaire depuis l’arrière.
     - Place le fouet dans la lumière, pointé vers le mur, pour qu’il fasse une tache mystérieuse.
     - Tourne-le très lentement, jusqu’à ce que ton enfant le reconnaisse.
     - Fais de même avec le peigne et l’animal.
-    - 'Échangez vos places : à toi de deviner.'
+    - 'Échangez vos places : à toi de deviner.'
   tip: Tiens chaque objet par le tout petit bout, sinon ta main fait partie de la devinette.
   easier: Regardez d’abord les trois objets, et montre-les de profil.
   harder: Superpose deux objets dans une même ombre.
 - id: 10603
   source: '09c77bcc'
-  title: Où chante le grillon ?
+  title: Où chante le grillon ?
   why: Les oreilles guident un doigt avec une précision étonnante, et ton enfant en a la preuve sous les yeux.
   steps:
     - Ton enfant s’assoit au milieu de la pièce, les yeux fermés.
-    - Tu es un grillon. Va quelque part sur la pointe des pieds et fais trois fois « cri-cri ».
+    - Tu es un grillon. Va quelque part sur la pointe des pieds et fais trois fois « cri-cri ».
     - Ton enfant pointe le doigt vers le bruit, garde le bras tendu et ouvre les yeux.
     - Si le doigt est sur toi, tombe à la renverse en agitant les pattes.
     - Chante ensuite au ras du sol, ou sur la pointe des pieds.
-  tip: 'Pile derrière, c’est le plus difficile : garde cette place pour une série de victoires.'
+  tip: 'Pile derrière, c’est le plus difficile : garde cette place pour une série de victoires.'
   easier: Continue de chanter jusqu’à ce que le doigt te trouve.
-  harder: 'Chante en te déplaçant : le doigt doit te suivre.'
+  harder: 'Chante en te déplaçant : le doigt doit te suivre.'
 - id: 10604
   source: 'd5f69b1e'
   title: La bouchée mystère
@@ -46,18 +46,18 @@
     - Demande-lui de fermer les yeux et d’ouvrir la bouche quand ça lui va.
     - Fais-lui goûter un tout petit peu de l’un des trois.
     - Une fois la bouchée avalée, demande ce que c’était et comment sa langue l’a su.
-    - 'Quand sa bouche est vide, passe-lui la cuillère : à toi de deviner.'
+    - 'Quand sa bouche est vide, passe-lui la cuillère : à toi de deviner.'
   tip: N’ajoute jamais en douce un aliment que ton enfant n’a pas accepté. Tout le jeu repose sur la confiance.
-  easier: 'Jouez avec deux aliments et demande : « Banane ou yaourt ? »'
+  easier: 'Jouez avec deux aliments et demande : « Banane ou yaourt ? »'
   harder: Avec sa permission, mets-en deux sur la même cuillère.
 - id: 10605
   source: 'd6807df1'
-  title: Pluie, serpent ou soleil ?
+  title: Pluie, serpent ou soleil ?
   why: Ton enfant transforme une sensation dans son dos en image dans sa tête.
   steps:
-    - 'Montre trois dessins dans la paume de ton enfant : des points pour la pluie, une vague pour le serpent et un rond pour le soleil.'
+    - 'Montre trois dessins dans la paume de ton enfant : des points pour la pluie, une vague pour le serpent et un rond pour le soleil.'
     - Demande-lui de se tourner et dessines-en un, aussi grand que son dos le permet.
-    - 'Ton enfant répond par le bon bruit : « plic-ploc », « ssss » ou un « Aaah » de bain de soleil.'
+    - 'Ton enfant répond par le bon bruit : « plic-ploc », « ssss » ou un « Aaah » de bain de soleil.'
     - Efface le tableau du plat de la main et fais un autre dessin.
   tip: Repasse plusieurs fois sur la même forme sans t’arrêter. Une seule fois suffit rarement.
   easier: Laisse de côté le soleil, qui ressemble un peu au serpent.
@@ -82,10 +82,10 @@
   steps:
     - Mets ton enfant debout, bras écartés et paumes vers le ciel, et appuie sur son nez pour allumer la balance.
     - Pose l’orange dans une main et l’éponge dans l’autre.
-    - La balance penche en grinçant du côté lourd et fait « Clonk ».
+    - La balance penche en grinçant du côté lourd et fait « Clonk ».
     - Change un objet à la fois et recommence la pesée.
     - Garde pour la fin la grande boîte vide contre la petite orange.
-  tip: 'Laisse les bras retomber entre deux pesées : des bras fatigués trouvent tout lourd.'
+  tip: 'Laisse les bras retomber entre deux pesées : des bras fatigués trouvent tout lourd.'
   easier: Fais d’abord la balance toi-même, en penchant beaucoup.
   harder: Assieds la balance par terre, et charge-la pendant qu’elle ferme les yeux.
 - id: 10608
@@ -93,10 +93,10 @@
   title: Trouve ton tambour
   why: On remarque à peine son cœur, jusqu’à ce qu’on le fasse battre fort exprès.
   steps:
-    - Aide ton enfant à poser une main à plat au milieu de sa poitrine. Le joueur de tambour dort, là-dedans ?
+    - Aide ton enfant à poser une main à plat au milieu de sa poitrine. Le joueur de tambour dort, là-dedans ?
     - Réveillez-le en faisant deux allers-retours en courant jusqu’à un arbre.
-    - Arrêtez-vous, la main sur le cœur, et dites « Boum, boum » en même temps que lui.
-    - Demande ce qui a changé d’autre. Les joues chaudes ? Le souffle court ?
+    - Arrêtez-vous, la main sur le cœur, et dites « Boum, boum » en même temps que lui.
+    - Demande ce qui a changé d’autre. Les joues chaudes ? Le souffle court ?
     - Asseyez-vous et sentez le joueur de tambour se rendormir peu à peu.
   tip: On le trouve plus vite en glissant la main sous le manteau et en appuyant assez fort.
   easier: Trouve toi-même le battement et place sa main sous la tienne.
@@ -108,7 +108,7 @@
   steps:
     - Déchire un trou large d’environ deux doigts au milieu de la feuille.
     - Ouvre dessous un livre adoré, sans montrer la page.
-    - Laisse ton enfant promener le trou. « Quelque chose de poilu… avec une griffe… »
+    - Laisse ton enfant promener le trou. « Quelque chose de poilu… avec une griffe… »
     - Quand il n’y a plus de doute, compte jusqu’à trois et retire la feuille d’un coup.
   tip: Place d’abord le trou sur un bout de décor, pour qu’il y ait du chemin à faire.
   easier: Agrandis le trou et commence près d’un visage.
@@ -125,29 +125,29 @@
     - Comptez tout ce qui est revenu sans que personne touche à l’interrupteur.
   tip: Tournez le dos au rai de lumière de la porte, sinon les yeux de chouette doivent tout recommencer.
   easier: Laisse la porte à moitié ouverte et restez en câlin.
-  harder: 'Lève quelques doigts dans la pénombre : ton enfant doit faire pareil.'
+  harder: 'Lève quelques doigts dans la pénombre : ton enfant doit faire pareil.'
 - id: 10612
   source: '0f7391bc'
   title: En voyage les yeux fermés
   why: Le corps sait quand un véhicule ralentit ou tourne, sans avoir à regarder dehors.
   steps:
     - Dans le bus ou le train, une fois bien en sécurité sur vos sièges, demande à ton enfant de fermer les yeux.
-    - Propose-lui de murmurer « On avance » ou « On freine » à chaque changement.
+    - Propose-lui de murmurer « On avance » ou « On freine » à chaque changement.
     - Dans un virage, son doigt montre de quel côté son corps penche.
-    - Demande « On est vraiment à l’arrêt ? » et laisse ton enfant entrouvrir un œil pour vérifier.
+    - Demande « On est vraiment à l’arrêt ? » et laisse ton enfant entrouvrir un œil pour vérifier.
     - Toi, garde les yeux ouverts, et explique-lui la raison de chaque arrêt et de chaque virage.
   tip: Faites des tours courts, et évitez ce jeu en cas de mal des transports.
-  easier: Gardez les yeux ouverts et dites « Ouh là » chaque fois que ça penche.
+  easier: Gardez les yeux ouverts et dites « Ouh là » chaque fois que ça penche.
   harder: Demande quelle partie de son corps l’a senti en premier.
 - id: 10615
   source: '8db4e6f2'
-  title: Combien de verts ?
+  title: Combien de verts ?
   why: Un seul nom de couleur cache toute une foule de couleurs.
   steps:
     - Pose un brin d’herbe sur l’allée et déclare que le vert, c’est ça, un point c’est tout.
-    - Montre à ton enfant une plante que tu sais sans danger, et fais-lui poser une de ses feuilles à côté. Ce serait du vert aussi ?
+    - Montre à ton enfant une plante que tu sais sans danger, et fais-lui poser une de ses feuilles à côté. Ce serait du vert aussi ?
     - Continuez la collecte sur des plantes que tu connais, en n’acceptant que des verts que vous n’avez pas encore.
-    - 'Laisse ton enfant les baptiser : vert grenouille, par exemple, ou vert vieux petit pois.'
+    - 'Laisse ton enfant les baptiser : vert grenouille, par exemple, ou vert vieux petit pois.'
   tip: Retournez les feuilles. Le dessous offre souvent un nouveau vert en prime.
   easier: Trouvez un vert clair et un vert foncé.
   harder: Cherchez deux plantes différentes exactement du même vert.
@@ -160,7 +160,7 @@
     - Demande-lui de le caresser dans l’autre sens. Crachote comme un chat ébouriffé.
     - Demande-lui de te lisser à nouveau, puis d’essayer sur ses propres sourcils.
     - Cherchez d’autres choses qui ont un sens lisse et un sens ébouriffé, comme les poils du bras, une polaire ou un siège de bus.
-  tip: 'Sur un tissu velouté, le rebrousse-poil laisse une trace sombre : ton enfant peut vérifier avec les yeux.'
+  tip: 'Sur un tissu velouté, le rebrousse-poil laisse une trace sombre : ton enfant peut vérifier avec les yeux.'
   easier: Propose-lui les cheveux derrière ta tête, avec toute la main.
   harder: Ton enfant trouve le sens du poil les yeux fermés.
 - id: 10617
@@ -175,7 +175,7 @@
     - Exige de connaître le truc.
   tip: Entre deux tours, remplace la cuillère utilisée par une froide, sinon il y aura deux bonnes réponses.
   easier: Jouez avec deux cuillères.
-  harder: 'Prends-en cinq : il faudra faire vite, avant que l’indice disparaisse.'
+  harder: 'Prends-en cinq : il faudra faire vite, avant que l’indice disparaisse.'
 - id: 10619
   source: '0566c9ed'
   title: Le trésor du dragon endormi
@@ -196,7 +196,7 @@
     - Trouve une brindille non pointue et placez-vous devant une grille à l’intérieur d’un parc, loin des voitures.
     - Sans bouger les pieds, ton enfant la fait glisser sur le bas des barreaux. Demande jusqu’où les secousses sont montées dans son bras.
     - Porte toi-même la brindille jusqu’à un mur, un tronc et un coin de terre, et laisse ton enfant essayer chacun.
-    - Inventez un mot pour chaque sensation, comme « drrrr » ou « zzzt ».
+    - Inventez un mot pour chaque sensation, comme « drrrr » ou « zzzt ».
   tip: C’est une brindille sèche et raide, tenue sans serrer, qui transmet le mieux.
   easier: Tenez-la ensemble et allez lentement.
   harder: Ton enfant ferme les yeux pendant que tu guides le bout vers une surface à deviner.
@@ -208,7 +208,7 @@
     - Assieds ton enfant, donne-lui une cuillère brillante et propose-lui de se regarder dans le côté bombé.
     - Rapprochez-la lentement, jusqu’à ce que le nez prenne toute la place.
     - Tournez le manche sur le côté et regardez le visage long devenir large.
-    - Passez au côté creux. « Oh là là, qui t’a mis la tête en bas ? »
+    - Passez au côté creux. « Oh là là, qui t’a mis la tête en bas ? »
     - Laisse ton enfant tout essayer pour remettre ce visage à l’endroit.
   tip: Ta plus grande cuillère, frottée sur ta manche, donne la meilleure image.
   easier: On tire la langue, pour bien voir où est le haut et où est le bas.
@@ -220,7 +220,7 @@
   steps:
     - Vante-toi de pouvoir toucher son bras si légèrement que ça ne se sentira pas.
     - Une fois ses yeux fermés, attends un peu, puis effleure son bras avec la boule de coton.
-    - Ton enfant dit « Là ! » dès que ça se sent. Prends un air stupéfait.
+    - Ton enfant dit « Là ! » dès que ça se sent. Prends un air stupéfait.
     - Détache un plus petit flocon et réessaie sur une main, un talon ou le front.
     - Cherche s’il existe un endroit où ton coton passe inaperçu.
   tip: Varie l’attente, sinon ton enfant se fiera au rythme. Les coudes et les talons sont ta meilleure chance.
@@ -228,13 +228,13 @@
   harder: N’effleure que le duvet, sans toucher la peau.
 - id: 10625
   source: 'c4ba66fb'
-  title: Ça roule, ça glisse ou ça se tait ?
+  title: Ça roule, ça glisse ou ça se tait ?
   why: La façon dont un objet se déplace dans une boîte en dit long sur sa forme.
   steps:
     - Sans le couvercle, laisse ton enfant incliner la boîte avec la balle, puis la cuillère, puis la chaussette.
     - Prends tout dans ton dos et enferme l’un des trois objets.
     - Donne-lui la boîte, à pencher lentement d’un côté et de l’autre.
-    - 'Demande : « Ça roule, ça glisse ou ça ne dit rien ? »'
+    - 'Demande : « Ça roule, ça glisse ou ça ne dit rien ? »'
     - Ton enfant nomme la passagère et ouvre.
   tip: Quand on secoue, tout fait le même bruit. Dis que la passagère a le mal de mer.
   easier: Laisse la cuillère de côté.
@@ -246,22 +246,22 @@
   steps:
     - Dégage un grand espace sur un sol souple et reste assez près pour rattraper ton enfant.
     - Demande-lui de faire trois tours sur place, puis de s’asseoir aussitôt.
-    - 'Demande : « Toi, tu ne tournes plus. Et la pièce ? »'
-    - Ton enfant montre le tourbillon en tournant un doigt, ralentit avec lui et dit « Fini » quand il s’arrête.
+    - 'Demande : « Toi, tu ne tournes plus. Et la pièce ? »'
+    - Ton enfant montre le tourbillon en tournant un doigt, ralentit avec lui et dit « Fini » quand il s’arrête.
     - Faites une pause, puis essayez une fois dans l’autre sens.
   tip: Deux ou trois parties suffisent largement. Arrête plus tôt si ton enfant ne dit plus rien ou pâlit.
   easier: On tourne sur les fesses, par terre.
   harder: Cherchez si fixer son pouce arrête la pièce plus vite.
 - id: 10628
   source: '64953eb1'
-  title: Qui s’approche de mon nez ?
+  title: Qui s’approche de mon nez ?
   why: Ton enfant découvre que le nez sent venir certaines choses de plus loin que d’autres.
   steps:
     - Gratte l’écorce de l’orange, ouvre la banane et prends une chaussette propre. Toutes les trois veulent s’approcher en douce du nez de ton enfant.
     - Ton enfant s’assoit, ferme les yeux et renifle.
-    - Approche l’orange très lentement, par en dessous. Dès que l’odeur arrive, ton enfant crie « Stop ! » et dit qui c’est.
+    - Approche l’orange très lentement, par en dessous. Dès que l’odeur arrive, ton enfant crie « Stop ! » et dit qui c’est.
     - Ne la bouge plus, pour lui montrer jusqu’où elle est venue. Fais-la ronchonner, puis laisse la banane tenter sa chance.
-    - Envoie la chaussette en dernier. Elle ira sans doute jusqu’au bout. Comment a-t-elle fait ?
+    - Envoie la chaussette en dernier. Elle ira sans doute jusqu’au bout. Comment a-t-elle fait ?
   tip: Garde une main pour les fruits et l’autre pour la chaussette, sinon tes doigts la trahiront.
   easier: Ton enfant garde les yeux ouverts et te dit quand l’odeur arrive.
   harder: Change l’ordre, et parfois, n’envoie personne.
@@ -271,13 +271,13 @@
   why: Ton enfant transporte partout une grotte pleine de textures, sans l’avoir jamais visitée.
   steps:
     - La bouche vide, annoncez à vos langues qu’elles partent en exploration.
-    - Envoyez-les longer le dessus des dents. Où les rochers sont-ils fins, et où sont-ils bosselés ?
+    - Envoyez-les longer le dessus des dents. Où les rochers sont-ils fins, et où sont-ils bosselés ?
     - Grimpez au plafond et trouvez les petites vagues.
     - Visitez les parois glissantes, et appuyez du doigt sur la bosse dans la joue de l’autre.
     - Demande à l’exploratrice de sortir te dire quel endroit était le plus doux.
-  tip: 'Personne ne peut parler et explorer à la fois : pose ta question, puis attends.'
+  tip: 'Personne ne peut parler et explorer à la fois : pose ta question, puis attends.'
   easier: Cherchez une chose dure et une chose molle.
-  harder: 'Touche sa joue : sa langue doit rejoindre ton doigt de l’intérieur.'
+  harder: 'Touche sa joue : sa langue doit rejoindre ton doigt de l’intérieur.'
 - id: 10631
   source: 'f95edfae'
   title: Deux algues dos à dos
@@ -287,8 +287,8 @@
     - Raconte que vous êtes deux algues collées l’une à l’autre.
     - Ondule lentement d’un côté sans dire lequel, et laisse ton enfant te suivre.
     - Change de sens, accélère un peu ou arrête-toi en plein mouvement.
-    - Si vous vous décollez, dis « Plop », recollez-vous, et laisse ton enfant faire le courant.
-  tip: 'Garde le dos droit et porte ton propre poids : ton enfant doit sentir un contact, pas une charge.'
+    - Si vous vous décollez, dis « Plop », recollez-vous, et laisse ton enfant faire le courant.
+  tip: 'Garde le dos droit et porte ton propre poids : ton enfant doit sentir un contact, pas une charge.'
   easier: Garde un balancement régulier de gauche à droite.
   harder: Ondule si peu que personne ne le verrait de l’extérieur.
 - id: 10632
@@ -296,21 +296,21 @@
   title: Le tonnerre dans la tartine
   why: Quand on se bouche les oreilles, presque tous les sons baissent, mais il y en a un qui devient bien plus fort.
   steps:
-    - À table, au petit-déjeuner, demande à ton enfant de se boucher les oreilles pendant que tu mâches du pain grillé. Est-ce que ça s’entend ?
+    - À table, au petit-déjeuner, demande à ton enfant de se boucher les oreilles pendant que tu mâches du pain grillé. Est-ce que ça s’entend ?
     - À son tour d’en prendre une petite bouchée et de se reboucher les oreilles.
     - Regarde ses yeux quand le tonnerre commence.
     - Demande-lui d’écouter jusqu’à ce que ça ne croque plus du tout, puis d’avaler.
     - Assure que tu n’as presque rien entendu, et demande comment c’était, là-dedans.
-  tip: Convenez qu’un pouce levé veut dire « baisse les mains », car ton enfant ne t’entendra pas.
+  tip: Convenez qu’un pouce levé veut dire « baisse les mains », car ton enfant ne t’entendra pas.
   easier: Sans rien manger, claquez doucement des dents.
   harder: Comparez la croûte et la mie.
 - id: 10633
   source: 'f95fc53c'
-  title: Est-ce que je passe ?
+  title: Est-ce que je passe ?
   why: Les enfants qui grandissent n’ont qu’une vague idée de leur taille, et c’est drôle de vérifier.
   steps:
-    - 'Écarte un peu tes paumes et demande : « Ta tête passerait là-dedans ? »'
-    - Laisse ton enfant dire « Plus grand » ou « Plus petit », jusqu’à ce que l’écart lui semble parfait.
+    - 'Écarte un peu tes paumes et demande : « Ta tête passerait là-dedans ? »'
+    - Laisse ton enfant dire « Plus grand » ou « Plus petit », jusqu’à ce que l’écart lui semble parfait.
     - Fige tes mains pendant l’essai.
     - Demande si ça a frotté, et où.
     - Fais d’autres passages pour un pied, pour ses épaules et pour tout son corps de profil.
@@ -324,9 +324,9 @@
   steps:
     - Demande à ton enfant de poser ses paumes sur ses joues, pour savoir comment elles sont au départ.
     - Serrez vos mains l’une contre l’autre et frottez le plus vite possible en comptant jusqu’à dix.
-    - Vite, sur les joues ! Qu’est-ce qui a changé ?
+    - Vite, sur les joues ! Qu’est-ce qui a changé ?
     - Commande une portion pour ton nez tout froid, à livrer en urgence.
-    - Éloigne-toi de quelques pas pour la commande suivante. Est-elle encore chaude à l’arrivée ?
+    - Éloigne-toi de quelques pas pour la commande suivante. Est-elle encore chaude à l’arrivée ?
   tip: Appuyer compte plus qu’aller vite, et des mains humides ne chauffent pas.
   easier: Tu frottes, et ton enfant dit où livrer.
   harder: Ton enfant laisse ses mains en place et te dit quand la chaleur est épuisée.
@@ -335,7 +335,7 @@
   title: La chaussette caméléon
   why: Quand la couleur n’aide pas, ton enfant doit chercher des bords et une forme.
   steps:
-    - 'Présente une chaussette : c’est un caméléon, qui ne se cache jamais sous les objets, mais se pose toujours sur sa propre couleur.'
+    - 'Présente une chaussette : c’est un caméléon, qui ne se cache jamais sous les objets, mais se pose toujours sur sa propre couleur.'
     - Pendant que ton enfant se cache les yeux, pose-le bien en vue sur quelque chose de presque assorti.
     - Ton enfant se place au milieu de la pièce et cherche seulement du regard.
     - Une fois le caméléon repéré, demande ce qui l’a trahi.
@@ -348,60 +348,60 @@
   title: La chasse à l’écho
   why: La même voix revient toute grande à un endroit, et toute petite à un autre.
   steps:
-    - Choisissez un cri bref, comme « Hop ! »
+    - Choisissez un cri bref, comme « Hop ! »
     - Essayez-le dans la chambre, puis figez-vous et écoutez si le son laisse une traîne.
     - Essayez dans la salle de bains, dans le couloir et tout contre les manteaux suspendus.
     - Laisse ton enfant décider où l’écho habite et où il se fait manger.
-    - Touchez les parois aux deux endroits. Qu’est-ce que l’écho a l’air d’aimer ?
+    - Touchez les parois aux deux endroits. Qu’est-ce que l’écho a l’air d’aimer ?
   tip: Le plus dur, c’est d’écouter. Mets un doigt sur tes lèvres juste après chaque cri.
   easier: Comparez seulement la salle de bains et les manteaux.
   harder: Avant chaque cri, fais-lui deviner si l’écho sera là.
 - id: 10639
   source: '87268a04'
-  title: Ça mord !
+  title: Ça mord !
   why: De petites secousses dans un tissu racontent à la main de ton enfant ce qui se passe à l’autre bout.
   steps:
     - Asseyez-vous face à face, un torchon tendu entre vous. Ton enfant pêche, les yeux fermés, et tu fais le poisson.
     - Fais lentement nager ton bout à gauche, à droite, en haut ou en bas, et demande-lui de dire ou de montrer où tu vas.
     - Mordille par tout petits coups, qu’il faut laisser passer.
-    - Quand tu tires longuement et sans à-coups, ton enfant crie « Je te tiens ! » et remonte le poisson tout frétillant.
+    - Quand tu tires longuement et sans à-coups, ton enfant crie « Je te tiens ! » et remonte le poisson tout frétillant.
   tip: Garde le torchon tout juste tendu. Une ligne molle ne transmet rien.
-  easier: 'Ne mordille pas : chaque secousse est une prise.'
+  easier: 'Ne mordille pas : chaque secousse est une prise.'
   harder: Demande combien de fois le poisson a mordillé avant de mordre.
 - id: 10641
   source: 'c1098c2c'
-  title: Coude ou bout du nez ?
+  title: Coude ou bout du nez ?
   why: Une personne que ton enfant connaît par cœur devient une énigme, du bout d’un seul doigt.
   steps:
     - Demande à ton enfant de fermer les yeux et de tendre l’index.
     - Approches-en ton coude, ton lobe d’oreille, l’ongle de ton pouce ou le bout de ton nez.
-    - Laisse le doigt appuyer et tourner. « C’est dur ou c’est mou ? Chaud ou frais ? »
+    - Laisse le doigt appuyer et tourner. « C’est dur ou c’est mou ? Chaud ou frais ? »
     - Ton enfant devine, puis regarde, et te découvre dans une position ridicule.
   tip: Bouge un peu avant chaque tour, pour que le froissement de tes vêtements ne donne aucun indice.
   easier: Autorise toute la main.
   harder: Ton enfant répond en trouvant le même endroit sur son propre corps, sans ouvrir les yeux.
 - id: 10642
   source: '1e421abe'
-  title: Qu’y a-t-il sous mes semelles ?
+  title: Qu’y a-t-il sous mes semelles ?
   why: Même à travers des semelles, le sol dit s’il est mou, instable ou en pente.
   steps:
     - Dans un coin de parc plat et dégagé, prends la main de ton enfant et demande-lui de regarder droit devant pendant que ses pieds enquêtent.
-    - Marchez lentement ; c’est toi qui surveilles le chemin pour deux.
+    - Marchez lentement ; c’est toi qui surveilles le chemin pour deux.
     - Quitte l’allée pour l’herbe, la terre ou le gravier.
-    - Ton enfant annonce « Nouveau sol ! » et piétine un peu avant de dire ce que c’est.
+    - Ton enfant annonce « Nouveau sol ! » et piétine un peu avant de dire ce que c’est.
     - Baissez les yeux ensemble pour vérifier.
   tip: Fais d’abord une courbe, pour lui faire oublier où était l’allée.
-  easier: 'Demande seulement : « Dur ou mou ? »'
+  easier: 'Demande seulement : « Dur ou mou ? »'
   harder: Trouve une légère pente et demande si vous montez ou si vous descendez.
 - id: 10644
   source: '3fa12751'
   title: Les rayures des chaussettes
   why: La peau garde le motif de ce qui a appuyé dessus, juste assez longtemps pour qu’on le sente.
   steps:
-    - Quand ton enfant enlève ses chaussettes, regarde ses chevilles de près. « Qui t’a dessiné des rayures ? »
+    - Quand ton enfant enlève ses chaussettes, regarde ses chevilles de près. « Qui t’a dessiné des rayures ? »
     - Laisse ses doigts sentir les petits sillons, puis chercher sur la chaussette ce qui les a faits.
     - Faites maintenant un motif exprès. Ton enfant appuie une paume sur une serviette rêche pendant que tu comptes jusqu’à vingt.
-    - Caressez cette paume, puis l’autre. Laquelle est bosselée, laquelle est lisse ?
+    - Caressez cette paume, puis l’autre. Laquelle est bosselée, laquelle est lisse ?
     - Appuyez une main sur le fond d’une passoire en plastique pour avoir des pois, et regardez-les s’effacer.
   tip: C’est la partie charnue sous le pouce qui marque le mieux. Si ses chaussettes ne laissent pas de trace, les tiennes en laissent sûrement.
   easier: Fais les motifs sur ta propre main et donne-la-lui à toucher.

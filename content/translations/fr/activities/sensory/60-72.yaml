@@ -14,12 +14,12 @@
 - id: 10802
   source: 'e0f60791'
   title: L’eau qui hésite
-  why: 'La peau signale les changements plus que les températures : deux mains peuvent donc se contredire en toute bonne foi.'
+  why: 'La peau signale les changements plus que les températures : deux mains peuvent donc se contredire en toute bonne foi.'
   steps:
-    - 'Aligne trois bols sur la serviette : de l’eau froide d’un côté, de l’eau tiède de l’autre, et un mélange au milieu.'
+    - 'Aligne trois bols sur la serviette : de l’eau froide d’un côté, de l’eau tiède de l’autre, et un mélange au milieu.'
     - Ton enfant trempe une main dans chaque bol du bord pendant que tu comptes jusqu’à quarante.
     - Les deux mains plongent ensemble dans celui du milieu.
-    - Interroge-les séparément. « Chaude, dites-vous ? Votre voisine la trouve froide. »
+    - Interroge-les séparément. « Chaude, dites-vous ? Votre voisine la trouve froide. »
     - Laissez-les dedans jusqu’à ce qu’elles se mettent d’accord.
   tip: Laisse d’abord couler l’eau froide. Plus l’écart est grand, plus la sensation est étrange.
   easier: Une seule main passe du froid au milieu, puis du tiède au milieu.
@@ -29,9 +29,9 @@
   title: Arrêt au coude
   why: Un doigt qui avance lentement semble toujours en avance, et presque tout le monde s’y trompe.
   steps:
-    - 'Ton enfant tend un bras nu, paume vers le haut. Montre-lui le pli du coude : c’est la gare.'
+    - 'Ton enfant tend un bras nu, paume vers le haut. Montre-lui le pli du coude : c’est la gare.'
     - Pendant que ses yeux sont fermés, fais monter un doigt depuis le poignet, en tout petits zigzags.
-    - Ton enfant dit « Stop » quand il est pile en gare.
+    - Ton enfant dit « Stop » quand il est pile en gare.
     - Laisse ton doigt en place, pour lui montrer le chemin qui restait.
     - Tends ton bras à ton tour, et ne fais pas mieux.
   tip: Prends quinze bonnes secondes pour le trajet. Plus c’est lent, plus c’est trompeur.
@@ -47,7 +47,7 @@
     - Les bruits proches vont près du point, les bruits lointains au bord.
     - Montre une zone vide et écoutez ensemble de ce côté.
     - Demande une visite guidée de la carte, avec les bruitages.
-  tip: Garde le carton à plat sur ses genoux, pour que « derrière moi » soit toujours le bord contre son ventre.
+  tip: Garde le carton à plat sur ses genoux, pour que « derrière moi » soit toujours le bord contre son ventre.
   easier: Ton enfant montre du doigt, et c’est toi qui dessines.
   harder: Les sons qui se déplacent laissent une traînée sur la carte.
 - id: 10806
@@ -57,18 +57,18 @@
   steps:
     - Demande à ton enfant de colorier une tache toute rouge, grande comme sa paume, avec un point noir au milieu.
     - Ses yeux fixent le point pendant que tu comptes lentement jusqu’à vingt.
-    - Glisse une feuille blanche par-dessus et dis-lui de cligner des yeux. Qu’est-ce qui flotte là, et de quelle couleur ?
+    - Glisse une feuille blanche par-dessus et dis-lui de cligner des yeux. Qu’est-ce qui flotte là, et de quelle couleur ?
     - Voyez si le fantôme suit son regard jusqu’au mur.
     - Cherchez à quoi ressemble le fantôme du bleu ou du vert.
   tip: Une bonne lumière du jour et des yeux qui restent sur le point comptent plus qu’un coloriage soigné.
-  easier: 'Prenez une forme noire : elle en laisse une lumineuse.'
+  easier: 'Prenez une forme noire : elle en laisse une lumineuse.'
   harder: Cherchez quoi dessiner pour obtenir un cœur fantôme rouge.
 - id: 10807
   source: 'd46f300c'
   title: Deux nez
   why: Des doigts croisés envoient un message embrouillé, et une seule chose peut sembler double.
   steps:
-    - 'Demande à ton enfant : « Tu as combien de nez ? Tu as vérifié récemment ? »'
+    - 'Demande à ton enfant : « Tu as combien de nez ? Tu as vérifié récemment ? »'
     - Aide son majeur à se croiser par-dessus l’index, en laissant un petit creux entre les deux bouts.
     - Les yeux fermés, ton enfant frotte doucement ce creux sur le bout de son nez.
     - Demande-lui de recompter.
@@ -83,10 +83,10 @@
   steps:
     - Ton enfant se place face à un mur, un bras tendu, le bout des doigts le frôlant à peine.
     - Sans bouger les pieds, ton enfant plie ce bras et se frotte bien le coude avec une crème à rétrécir imaginaire.
-    - Demande-lui de le tendre à nouveau. En général, il manque un bout. « Aïe. On en a trop mis. »
+    - Demande-lui de le tendre à nouveau. En général, il manque un bout. « Aïe. On en a trop mis. »
     - Laisse ton enfant secouer le bras et l’étirer jusqu’à retoucher le mur.
-    - Recommencez lentement. Quelle partie de son corps recule en douce ?
-  tip: 'Au départ, le mur doit être tout juste à sa portée. En frottant, l’épaule recule un peu : voilà tout le secret.'
+    - Recommencez lentement. Quelle partie de son corps recule en douce ?
+  tip: 'Au départ, le mur doit être tout juste à sa portée. En frottant, l’épaule recule un peu : voilà tout le secret.'
   easier: Fais rétrécir ton propre bras pendant que ton enfant regarde de côté.
   harder: Lance-lui le défi de bouger si peu que la crème reste sans effet.
 - id: 10809
@@ -94,7 +94,7 @@
   title: Trois bruits à la fois
   why: Pour remarquer quel son s’est arrêté, ton enfant doit entendre chaque partie du vacarme.
   steps:
-    - 'Deviens une machine à trois pièces : un pied qui tape, des mains qui frottent et une langue qui claque. Fais entendre chacune séparément.'
+    - 'Deviens une machine à trois pièces : un pied qui tape, des mains qui frottent et une langue qui claque. Fais entendre chacune séparément.'
     - Ton enfant, qui s’occupe des réparations, te tourne le dos pendant que tu fais marcher les trois.
     - Mets une pièce en panne et continue avec les autres.
     - Ton enfant nomme la panne, puis vient la réparer d’une tape sur ton épaule.
@@ -127,7 +127,7 @@
     - Videz-les sur tes mains et recommencez avec une autre quantité.
   tip: Verse le long de la paroi, pour que le bruit ne donne aucun indice.
   easier: Remplis les deux toi-même, inégalement, et demande lequel en a le plus.
-  harder: 'Retire le premier gobelet : il faut retrouver son poids de mémoire.'
+  harder: 'Retire le premier gobelet : il faut retrouver son poids de mémoire.'
 - id: 10814
   source: 'a69ce181'
   title: Le point noir qui rétrécit
@@ -135,7 +135,7 @@
   steps:
     - Asseyez-vous près d’une fenêtre, sans soleil direct, et laisse ton enfant étudier le point noir de ton œil.
     - Ferme et couvre tes deux yeux pendant que ton enfant compte jusqu’à quinze.
-    - Dis « Attention, regarde bien », puis ouvre-les. Qu’a fait le point ?
+    - Dis « Attention, regarde bien », puis ouvre-les. Qu’a fait le point ?
     - Recommence, et demande-lui de montrer le changement entre le pouce et l’index.
     - Observe les siens, et demande si ça se sent.
   tip: Avec des yeux très foncés, une lumière de côté aide à voir le bord de la pupille.
@@ -143,13 +143,13 @@
   harder: Ne couvre qu’un œil, et fais-lui observer l’autre.
 - id: 10815
   source: 'c60dd333'
-  title: Où vont les couleurs la nuit ?
+  title: Où vont les couleurs la nuit ?
   why: Quand il fait très sombre, ton enfant voit encore les formes, mais les couleurs s’échappent.
   steps:
     - Mélange six crayons à côté de la feuille et fais le noir jusqu’à ne presque plus les voir.
     - Bavardez une minute, le temps que vos yeux s’habituent.
     - Commande un petit dessin avec de l’herbe verte, une maison rouge et un ciel bleu. Ton enfant choisit les crayons de son mieux.
-    - 'Demande : « Aucun doute sur tes couleurs ? »'
+    - 'Demande : « Aucun doute sur tes couleurs ? »'
     - Rallume et admirez la pelouse violette.
   tip: Si tout est juste, c’est qu’il ne fait pas assez sombre. Ferme un peu plus la porte.
   easier: Essayez seulement de trouver le rouge.
@@ -159,7 +159,7 @@
   title: Rendez-vous dans l’espace
   why: Ton enfant se guide grâce au sens intérieur qui lui dit où sont ses mains.
   steps:
-    - 'Ton enfant s’assoit et écarte les bras, les deux index tendus : ce sont des vaisseaux spatiaux.'
+    - 'Ton enfant s’assoit et écarte les bras, les deux index tendus : ce sont des vaisseaux spatiaux.'
     - Les yeux fermés, il faut les rapprocher lentement devant son ventre, pointe contre pointe.
     - Siffle comme un sas quand l’amarrage réussit. Si c’est raté, ton enfant se fige et regarde.
     - Essayez tout en haut, au-dessus de la tête, puis dans le dos.
@@ -174,11 +174,11 @@
   steps:
     - Ton enfant sent le savon et note la force de l’odeur avec ses doigts, de zéro à cinq.
     - Ton enfant le garde près de son nez, en respirant normalement, pendant que vous bavardez une ou deux minutes.
-    - Demande une nouvelle note. L’odeur serait-elle usée ?
+    - Demande une nouvelle note. L’odeur serait-elle usée ?
     - Sens-le toi-même et annonce un bon cinq.
     - Allez ensemble à l’autre bout de la maison, revenez, et laisse ton enfant réessayer.
   tip: Choisis un savon peu parfumé. La prochaine fois que vous rentrez d’une journée dehors, vérifiez si la maison a une odeur.
-  easier: 'Demande seulement : « Plus fort ou moins fort qu’avant ? »'
+  easier: 'Demande seulement : « Plus fort ou moins fort qu’avant ? »'
   harder: Cherchez la pause la plus courte qui fait revenir toute l’odeur.
 - id: 10822
   source: '5f087f4f'
@@ -187,10 +187,10 @@
   steps:
     - Assieds ton enfant par terre, les yeux fermés, la cuillère tenue par son bout large. C’est une sonde, qui explore le fond noir de l’océan.
     - Pose l’éponge, le peigne ou le gobelet, tiens bien l’objet et guide le manche jusqu’à lui.
-    - Ton enfant appuie, gratte, en fait le tour et transmet ses découvertes par radio. « Il y a un bord. Il y a un trou ! »
+    - Ton enfant appuie, gratte, en fait le tour et transmet ses découvertes par radio. « Il y a un bord. Il y a un trou ! »
     - Demande-lui sa meilleure hypothèse, puis laisse ses yeux vérifier.
     - Pose l’objet mystère suivant.
-  tip: 'Si ton enfant ne fait que tapoter, suggère de faire glisser le bout : on en apprend bien plus.'
+  tip: 'Si ton enfant ne fait que tapoter, suggère de faire glisser le bout : on en apprend bien plus.'
   easier: Montre d’abord les trois objets.
   harder: Demande si le gobelet est à l’endroit ou à l’envers, ou de quel côté sont les dents du peigne.
 - id: 10823
@@ -203,7 +203,7 @@
     - Regardez vos genoux, et gardez les doigts serrés tant que vous l’entendez.
     - Ouvrez les doigts quand il vous échappe, et voyez qui a tenu le plus longtemps.
     - Laisse ton enfant choisir le prochain à attraper.
-  tip: 'Ton enfant peut vraiment te battre : les jeunes oreilles sont souvent plus fines.'
+  tip: 'Ton enfant peut vraiment te battre : les jeunes oreilles sont souvent plus fines.'
   easier: Suivez des yeux ce qui s’éloigne.
   harder: Tenez un son différent dans chaque main.
 - id: 10825
@@ -213,7 +213,7 @@
   steps:
     - Demande à ton enfant de lever un index et d’en caresser le dessus et le dessous entre le pouce et l’index de l’autre main.
     - Colle maintenant ton index à plat contre le sien, pour former un seul gros doigt.
-    - Ton enfant caresse les deux de la même façon, de haut en bas. Quel côté s’est endormi ?
+    - Ton enfant caresse les deux de la même façon, de haut en bas. Quel côté s’est endormi ?
     - Demande-lui de chercher tout autour la ligne exacte où son doigt s’arrête et où le tien commence.
     - Retire ton doigt pour rompre le sort, puis essaie à ton tour.
   tip: C’est bien plus étrange en regardant le plafond. Réchauffe d’abord ta main, pour qu’elle passe pour la sienne.
@@ -225,9 +225,9 @@
   why: Quand on roule, ce qui est proche semble filer en arrière, et ce qui est loin nous tient compagnie.
   steps:
     - Depuis vos sièges, à la fenêtre d’un bus ou d’un train, ton enfant choisit une chose proche, une plus éloignée et une à l’horizon.
-    - 'Lance un concours : laquelle restera le plus longtemps avec vous ?'
+    - 'Lance un concours : laquelle restera le plus longtemps avec vous ?'
     - Faites au revoir à chacune quand elle abandonne.
-    - Demande-lui de fixer un arbre à moyenne distance. De quel côté semble glisser ce qui est derrière ?
+    - Demande-lui de fixer un arbre à moyenne distance. De quel côté semble glisser ce qui est derrière ?
     - Laisse ton enfant choisir un gagnant assuré pour la manche suivante.
   tip: Ça marche aussi à pied, en regardant de côté à travers une grille. La lune en plein jour est imbattable.
   easier: Comparez un lampadaire et un nuage.
@@ -238,23 +238,23 @@
   why: Les yeux restent fixés sur leur cible quand la tête tourne, car le corps sent le mouvement et le compense.
   steps:
     - Asseyez-vous, et demande à ton enfant de regarder les lignes de sa main.
-    - Cette main s’agite vite de gauche à droite. Où sont passées les lignes ?
-    - Maintenant, la main reste immobile et sa tête fait un petit « non » rapide. Les lignes restent nettes !
+    - Cette main s’agite vite de gauche à droite. Où sont passées les lignes ?
+    - Maintenant, la main reste immobile et sa tête fait un petit « non » rapide. Les lignes restent nettes !
     - Fais-le toi-même en fixant son nez, pour lui montrer ce que fabriquent tes yeux.
   tip: Trois ou quatre petits mouvements suffisent.
-  easier: Regardez-vous simplement dans les yeux pendant un « non » très lent.
-  harder: Prédisez si ça marche aussi en faisant « oui », puis essayez.
+  easier: Regardez-vous simplement dans les yeux pendant un « non » très lent.
+  harder: Prédisez si ça marche aussi en faisant « oui », puis essayez.
 - id: 10828
   source: '9b2d409e'
   title: Critique gastronomique
   why: Une bouchée a un début, un milieu et un arrière-goût, si ton enfant ralentit assez pour les trouver.
   steps:
     - Avec le trac d’un grand chef, installe ton enfant à table et sers-lui une lamelle de pain grillé garnie de fruit écrasé.
-    - Explique que les mots « bon » et « beurk » sont interdits dans son journal.
+    - Explique que les mots « bon » et « beurk » sont interdits dans son journal.
     - Une fois une bouchée lentement mâchée et avalée, demande ce qui est arrivé en premier, puis ensuite.
-    - Attendez un peu. Reste-t-il un goût qui traîne ?
+    - Attendez un peu. Reste-t-il un goût qui traîne ?
     - Sers la bouchée suivante avec le fruit en dessous, et demande si l’histoire change.
-  tip: 'Les comparaisons viennent plus facilement que les adjectifs. Essaie : « Ça ressemblait à quoi ? »'
+  tip: 'Les comparaisons viennent plus facilement que les adjectifs. Essaie : « Ça ressemblait à quoi ? »'
   easier: Propose des paires, comme acide ou sucré.
   harder: Demande une modification de la recette, puis une nouvelle critique.
 - id: 10829
@@ -265,33 +265,33 @@
     - Ton enfant s’allonge par terre sur le dos, les yeux fermés.
     - Agenouille-toi et pose ses talons dans tes paumes ouvertes. Lève-les d’environ deux longueurs de main, son dos restant bien à plat, et attends ainsi quarante secondes.
     - Redescends-les aussi lentement que tu le peux.
-    - Demande-lui de dire « Sol » au moment où ça devrait toucher. Continue de descendre, encore et encore.
+    - Demande-lui de dire « Sol » au moment où ça devrait toucher. Continue de descendre, encore et encore.
     - Après l’atterrissage, demande où ses jambes semblaient être parties.
   tip: Les jambes doivent être toutes molles. Remue-les un peu jusqu’à en sentir tout le poids.
   easier: Essayez avec un avant-bras, le coude posé au sol.
   harder: Arrête-toi en route et demande-lui de montrer avec ses mains la distance qui reste.
 - id: 10831
   source: '1880a4cc'
-  title: Plus blanc que blanc ?
+  title: Plus blanc que blanc ?
   why: Vu par une petite fenêtre, un objet blanc se révèle souvent crème, gris ou bleu.
   steps:
     - Déchire un trou grand comme le bout d’un doigt dans une feuille blanche.
     - Demande à ton enfant de montrer cinq choses blanches dans la pièce.
     - Ton enfant tient la feuille à bout de bras et regarde chacune par le trou, en la comparant au papier.
-    - Démasquez les imposteurs. « Alors, la porte, tu étais jaunâtre depuis le début ! »
+    - Démasquez les imposteurs. « Alors, la porte, tu étais jaunâtre depuis le début ! »
     - Examinez un même mur près de la fenêtre, puis dans un coin.
   tip: Placez-vous de façon que la lumière du jour tombe sur le papier.
-  easier: 'Pose la feuille tout contre chaque objet et demande : « Pareil ou différent ? »'
+  easier: 'Pose la feuille tout contre chaque objet et demande : « Pareil ou différent ? »'
   harder: Enquêtez sur les objets qui se prétendent noirs.
 - id: 10833
   source: 'eca56d6b'
-  title: Où s’arrêtent tes chaussettes ?
+  title: Où s’arrêtent tes chaussettes ?
   why: Le corps touche sans cesse des choses qu’il ne signale plus, et ton enfant peut se remettre à leur écoute.
   steps:
     - Pendant une attente sur un siège, restez parfaitement immobiles et regardez droit devant.
-    - 'Demande : « Sans bouger, tu sens où s’arrêtent tes chaussettes ? »'
-    - 'Cherchez d’autres choses de l’intérieur : une manche, un col ou des cheveux sur le front.'
-    - Essayez l’orteil du milieu. Est-il seulement là ?
+    - 'Demande : « Sans bouger, tu sens où s’arrêtent tes chaussettes ? »'
+    - 'Cherchez d’autres choses de l’intérieur : une manche, un col ou des cheveux sur le front.'
+    - Essayez l’orteil du milieu. Est-il seulement là ?
     - Autorise un tout petit mouvement, et remarquez comme tout s’allume.
   tip: Laisse dix bonnes secondes de silence après chaque question.
   easier: Commencez par le contact du siège.
@@ -302,9 +302,9 @@
   why: Le souvenir d’un goût peut suffire à mettre vraiment l’eau à la bouche.
   steps:
     - Demande à ton enfant de vérifier si c’est très mouillé sous sa langue.
-    - 'Tends-lui un quartier de citron imaginaire et décris-le lentement : froid, brillant, avec du jus qui coule sur son pouce.'
+    - 'Tends-lui un quartier de citron imaginaire et décris-le lentement : froid, brillant, avec du jus qui coule sur son pouce.'
     - Sentez-le, comptez jusqu’à trois et mordez ensemble.
-    - Demande-lui de vérifier à nouveau sous sa langue. Et ses joues, qu’ont-elles fait ?
+    - Demande-lui de vérifier à nouveau sous sa langue. Et ses joues, qu’ont-elles fait ?
     - Laisse ton enfant te servir un plat invisible et le décrire jusqu’à ce que tu en sentes presque le goût.
   tip: Si ton enfant n’a jamais goûté de citron, prends la chose la plus acide de sa connaissance.
   easier: Imaginez son plat préféré qui arrive sur la table.
@@ -316,10 +316,10 @@
   steps:
     - Remplissez ensemble un petit carré de fines rayures rouges et jaunes, côte à côte.
     - Tiens-le en l’air à un bout de ta plus longue pièce.
-    - 'Ton enfant s’éloigne de quelques pas, se retourne et annonce : « Toujours rayé. »'
-    - Et ainsi de suite, jusqu’à ce que les rayures fondent. De quelle couleur est le carré, maintenant ?
+    - 'Ton enfant s’éloigne de quelques pas, se retourne et annonce : « Toujours rayé. »'
+    - Et ainsi de suite, jusqu’à ce que les rayures fondent. De quelle couleur est le carré, maintenant ?
     - Demande-lui de revenir doucement jusqu’au pas précis où les rayures réapparaissent, puis cherchez le tien.
-  tip: 'Si la place manque, faites une tache de tout petits points : ils fondent bien plus tôt.'
+  tip: 'Si la place manque, faites une tache de tout petits points : ils fondent bien plus tôt.'
   easier: Dessine les rayures toi-même, et c’est toi qui t’éloignes.
   harder: Ajoutez un carré tout orange et voyez jusqu’à quelle distance ton enfant distingue les deux.
 - id: 10837
@@ -330,7 +330,7 @@
     - Dessine une petite grenouille à gauche de la feuille et, une largeur de paume plus à droite, une mouche grosse comme un petit pois.
     - Ton enfant se cache l’œil gauche et ne fixe que la grenouille.
     - Tiens la feuille à une longueur de bras de son visage et rapproche-la lentement.
-    - Ton enfant dit « Gloup ! » quand la mouche disparaît.
+    - Ton enfant dit « Gloup ! » quand la mouche disparaît.
     - Continue d’approcher, et elle s’échappe à nouveau.
   tip: Un seul coup d’œil à la mouche la fait revenir. Pose des questions sur la grenouille pour y retenir son regard.
   easier: Dessine une mouche plus petite et avance plus lentement.
@@ -342,7 +342,7 @@
   steps:
     - Explique à ton enfant qu’il ne s’agit pas de nommer l’odeur, mais de dire où elle l’emmène.
     - Pendant que ses yeux sont fermés, tiens le livre ouvert sous son nez.
-    - 'Demande : « Où es-tu ? Qui est là avec toi ? »'
+    - 'Demande : « Où es-tu ? Qui est là avec toi ? »'
     - Poursuivez le voyage en crayon de cire, puis en col de ton manteau.
     - Demande-lui de te choisir quelque chose à sentir, et dis-lui sincèrement où tu atterris.
   tip: Si l’inspiration manque, commence. Un souvenir de tes cinq ans aura toute son attention.
@@ -367,10 +367,10 @@
   why: Un livre ne fait aucun bruit, et pourtant ton enfant peut l’entendre, à la façon dont sa voix rebondit dessus.
   steps:
     - Explique que les chauves-souris repèrent les objets en criant et en écoutant. Assieds ta chauve-souris dans une pièce calme.
-    - Elle fait un doux « chhh » pendant que tu approches lentement un grand livre de son visage, comme un mur. Arrête-toi à une largeur de main. Le son a-t-il changé ?
+    - Elle fait un doux « chhh » pendant que tu approches lentement un grand livre de son visage, comme un mur. Arrête-toi à une largeur de main. Le son a-t-il changé ?
     - Maintenant, elle ferme les yeux. Tiens le livre devant elle, ou garde-le sur tes genoux.
-    - Elle fait « chhh », choisit entre « Un mur ! » et « Ciel dégagé ! », puis regarde.
+    - Elle fait « chhh », choisit entre « Un mur ! » et « Ciel dégagé ! », puis regarde.
     - Après cinq essais, à toi de faire la chauve-souris.
   tip: Choisis une couverture rigide. Bouge les bras avant chaque essai, pour que le bruit de tes manches ne donne aucun indice.
   easier: Ton enfant tient le livre, et l’approche et l’éloigne pour faire onduler le son.
-  harder: 'Approche le mur pendant un seul « chhh » : ton enfant lève la main en l’entendant.'
+  harder: 'Approche le mur pendant un seul « chhh » : ton enfant lève la main en l’entendant.'
