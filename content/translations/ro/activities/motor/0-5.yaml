@@ -44,7 +44,7 @@
   steps:
     - Așază-te cu spatele la o fereastră umbrită și ține bebelușul sus, pe umăr.
     - Ține-i o mână căuș în spatele capului și al cefei.
-    - Când simți că ridică capul, murmură „Sus periscopul!” și însoțește-l cu mâna, abia atingându-l.
+    - Când simți că saltă capul, murmură „Sus periscopul!” și însoțește-l cu mâna, abia atingându-l.
     - Fă încet „ping”, ca un submarin, cât timp se uită în jur.
     - Când obosește, spune „Jos periscopul!” și lasă-i obrazul pe umărul tău, cu nasul și gura libere.
   tip: Capul cade dintr-odată, așa că ferește-ți bărbia și clavicula din locul de aterizare.
@@ -90,7 +90,7 @@
 - id: 20110
   source: '6efdba96'
   title: Cu coatele pe masă
-  needs: Ridică capul când stă pe burtică
+  needs: Își saltă capul când stă pe burtică
   why: Sprijinit pe antebrațe, bebelușul vede mai de sus și, cu timpul, își eliberează o mână.
   steps:
     - Pune bebelușul pe burtică, pe o podea tare, și adu-i coatele sub umeri.

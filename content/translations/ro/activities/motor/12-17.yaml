@@ -23,7 +23,7 @@
     - Lasă-l să se întoarcă, să se întindă și să treacă, cu mâinile tale pregătite de o parte și de alta.
     - Leagănă-te ușor, ca o barcă, apoi arată-i drumul înapoi la mal.
     - La fiecare cursă, depărtează-te cu câțiva centimetri.
-  tip: Poate să se țină de amândouă malurile o veșnicie. Lasă-l să hotărască când își dă drumul.
+  tip: Poate să se țină de amândouă malurile o veșnicie. Lasă-l să aleagă momentul în care își dă drumul.
   easier: Stai atât de aproape încât să nu fie nevoie de niciun pas.
   harder: Lasă o distanță puțin mai mare decât brațele sale întinse.
 - id: 20303
@@ -61,7 +61,7 @@
   why: Un șofer de autobuz trebuie să știe să pornească și să oprească, iar opritul e partea grea.
   steps:
     - Așază trei jucării din loc în loc, pe o podea dreaptă și liberă.
-    - Ține coșul din față, să nu se răstoarne și să nu fugă, cât se ridică copilul în spatele lui.
+    - Ține coșul din față, să nu se răstoarne și să nu fugă, cât copilul se ridică în spatele lui.
     - Mergi încet înapoi în timp ce împinge.
     - La fiecare jucărie, strigă „Stație!” și lasă șoferul să se aplece și s-o arunce înăuntru.
     - La capăt de linie, răstoarnă toți călătorii afară.

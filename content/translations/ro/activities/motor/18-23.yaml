@@ -274,7 +274,7 @@
 - id: 20430
   source: 'd4546515'
   title: Batem spuma
-  why: Amestecatul încet nu face nimic, așa că copilul află cât de iute poate merge încheietura.
+  why: Amestecatul încet nu face nimic, deci copilul află cât de iute poate merge încheietura.
   steps:
     - Ia puțină apă din cadă într-un castron, adaugă un strop din săpunul său delicat obișnuit și pune restul unde nu ajunge.
     - Ține castronul jos, în fața copilului așezat, și dă-i telul.

@@ -53,7 +53,7 @@
 - id: 20505
   source: '830fd716'
   title: Peste, pe sub, roată și acasă
-  why: Tu ești tot traseul cu obstacole, așa că copilul ba pășește, ba se târăște, ba aleargă.
+  why: Tu ești tot traseul cu obstacole, deci copilul ba pășește, ba se târăște, ba aleargă.
   steps:
     - Alege un perete care să fie „acasă” și așază-te pe jos la câțiva pași de el, cu picioarele întinse.
     - Strigă „Peste!” când copilul pășește peste gambele tale.
@@ -301,7 +301,7 @@
 - id: 20533
   source: '422f62c7'
   title: Fotbal cu nasul
-  why: Când își apleacă capul mergând de-a bușilea, brațele duc multă greutate.
+  why: Când își lasă capul în jos mergând de-a bușilea, brațele duc multă greutate.
   steps:
     - Stați în patru labe pe covor. Sunteți căței și n-aveți voie să atingeți mingea cu labele.
     - Împinge o minge mare și ușoară cu nasul sau cu fruntea.
@@ -446,7 +446,7 @@
   source: '1ae2d692'
   title: Foaia care se ține de tine
   needs: Aleargă cu siguranță
-  why: Trucul merge doar în viteză, așa că copilul are de ce să nu se oprească.
+  why: Trucul merge doar în viteză, deci copilul are de ce să nu se oprească.
   steps:
     - Ține la burtă o foaie mare și subțire, dă-i drumul și priviți-o cum cade.
     - Încearcă iar, alergând pe iarbă, și arată-i că rămâne lipită.

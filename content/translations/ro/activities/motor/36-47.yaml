@@ -339,7 +339,7 @@
 - id: 20637
   source: '0d734f02'
   title: Plin ochi
-  why: Apa dă de gol orice zdruncinătură, așa că copilul își găsește cel mai lin mers.
+  why: Apa dă de gol orice zdruncinătură, deci copilul își găsește cel mai lin mers.
   steps:
     - Alegeți, la vreo zece pași, un copac sau o plantă care pare însetată.
     - Dă-i copilului un pahar aproape plin.

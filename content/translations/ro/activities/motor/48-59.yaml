@@ -105,7 +105,7 @@
 - id: 20711
   source: '22184e1d'
   title: Petanc cu șosete
-  why: Câștigă cine ajunge mai aproape, așa că copilul trebuie să-și măsoare forța.
+  why: Câștigă cine ajunge mai aproape, deci copilul trebuie să-și măsoare forța.
   steps:
     - Luați câte trei șosete ghem și lasă copilul să facă vânt unui capac pe podea.
     - Din același loc, aruncați pe rând, de jos în sus, cât mai aproape de el.
@@ -460,7 +460,7 @@
   why: Ca să treci pe lângă ceva fără să-l atingi, trebuie să stăpânești bine creionul.
   steps:
     - Pune mâna răsfirată pe o foaie și pornește-i alarma cu un „bip”.
-    - Provoacă copilul să-i deseneze conturul, pe lângă fiecare deget.
+    - Îndeamnă copilul să-i deseneze conturul, pe lângă fiecare deget.
     - Dacă te atinge creionul, țiuie ca o mică alarmă de mașină.
     - Copilul te apasă pe un deget ca s-o oprească și continuă.
     - Ridică mâna, să vedeți ce mănușă umflată a desenat.

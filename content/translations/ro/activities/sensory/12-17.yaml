@@ -82,7 +82,7 @@
   title: Pluta din pătură
   why: Să aluneci stând întins e o senzație rară, mai ales când trece și tavanul pe deasupra.
   steps:
-    - Întinde o pătură groasă pe o podea netedă și liberă și culcă copilul pe spate, în mijloc.
+    - Întinde o pătură groasă pe o podea netedă și liberă și așază copilul pe spate, în mijloc.
     - Apucă colțurile de la picioare, lăsând restul lipit de podea, și sună ca un vapor.
     - Mergi foarte încet înapoi, trăgându-l după tine. Oprește-te imediat dacă se rostogolește sau se ridică.
     - După câțiva pași, stai și așteaptă să dea din picior sau să scoată un sunet înainte să pornești iar.
@@ -147,13 +147,13 @@
   needs: Stă bine în fund
   why: Copilul simte cum strânsoarea nu mai ține, apoi ține iar, după o simplă clătire.
   steps:
-    - Dă-i copilului așezat două degete să le strângă și prefă-te că nu poți scăpa.
-    - Săpunește-ți mâna până se albește de spumă.
+    - Ține tot timpul o mână la spatele copilului așezat. Dă-i să strângă două degete de la cealaltă și prefă-te că nu poți scăpa.
+    - Freacă acele degete de săpun până alunecă.
     - Dă-i iar degetele și lasă-le să alunece afară. „Țuști!”
     - Clătește toate mâinile înainte ca ale sale să ajungă la ochi sau la gură și lasă-l să te prindă iar.
-  tip: Zbate-te zdravăn cât ai degetele curate, ca scăparea ușoară să fie o surpriză.
-  easier: Lasă-l să mângâie spuma de pe dosul mâinii tale.
-  harder: Săpunește-ți doar o mână și întinde-i-le pe amândouă.
+  tip: Zbate-te doar din mimică și din voce, ca să nu tragi niciodată de copil și să-l dezechilibrezi.
+  easier: Lasă-l doar să-ți mângâie degetele săpunite.
+  harder: Săpunește un deget și lasă degetul mare curat, apoi dă-i să le încerce pe rând.
 - id: 10314
   source: '01081e8d'
   title: Cercuri pe apă

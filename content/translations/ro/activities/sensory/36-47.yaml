@@ -1,7 +1,7 @@
 - id: 10601
   source: 'b5ae4920'
   title: Ghicim cu picioarele
-  why: Picioarele sunt mai încete decât mâinile, așa că copilul are timp să observe fiecare indiciu.
+  why: Picioarele sunt mai încete decât mâinile, deci copilul are timp să observe fiecare indiciu.
   steps:
     - Arată-i copilului buretele, lingura și mașinuța și anunță că mâinile au zi liberă.
     - Așază-l pe jos, cu un prosop peste picioarele goale.
