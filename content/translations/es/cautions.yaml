@@ -42,7 +42,7 @@
   text: Usa utensilios ligeros y fríos, sin cristal ni bordes afilados.
 - key: open-box
   source: 'ad10fbbe'
-  text: Quita las grapas y los trozos sueltos. Nada de cerrar ni levantar con tu peque dentro, nunca.
+  text: Quita las grapas y los trozos sueltos. No cierres ni levantes nunca la caja o el cesto con tu peque dentro.
 - key: clean-bottle
   source: 'ccdd6194'
   text: Usa una botella de bebida limpia. Quita el tapón, la anilla y la etiqueta.
@@ -84,7 +84,7 @@
   text: Usa un producto indicado para la edad de tu peque. Que no le entre en los ojos ni en la boca.
 - key: shop-bought-dough
   source: 'df82317e'
-  text: Solo comprada; no se come. Suele llevar trigo.
+  text: Usa solo la de tienda, nunca casera. No se come. Suele llevar trigo.
 - key: small-pieces
   source: 'c5c8c2a6'
   text: Las piezas pequeñas, lejos de la boca, la nariz y los oídos, y fuera del alcance de menores de 3 años.

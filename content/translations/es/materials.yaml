@@ -15,7 +15,7 @@
   name: Paño de cocina
 - key: washcloth
   source: '5bb6e83c'
-  name: Toallita de baño
+  name: Toallita de tela
 - key: muslin-cloth
   source: '789ee076'
   name: Muselina

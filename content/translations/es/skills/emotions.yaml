@@ -1,6 +1,6 @@
 - id: 5011
   source: '99dee403'
-  label: Se calma cuando le hablas o al pasar a tus brazos
+  label: Se calma cuando le hablas o en cuanto está en tus brazos
 - id: 5012
   source: '13d899c7'
   label: Se alegra cuando te acercas
@@ -33,7 +33,7 @@
   label: Busca consuelo en ti
 - id: 5026
   source: 'f83629d9'
-  label: Responde al ánimo de tu cara y tu voz
+  label: Reacciona a la emoción que hay en tu cara y tu voz
 - id: 5027
   source: '3be527e1'
   label: Se va calmando contigo tras un juego movido
@@ -72,7 +72,7 @@
   label: Baja el ritmo y se calma con tu ayuda
 - id: 5045
   source: '0c19acc6'
-  label: Espera unos segundos por algo divertido
+  label: Espera unos segundos a que llegue algo divertido
 - id: 5046
   source: '23a07917'
   label: Muestra orgullo cuando logra algo
@@ -120,7 +120,7 @@
   label: Calma su cuerpo con tu ayuda
 - id: 5066
   source: 'ceb848df'
-  label: Espera un ratito por algo que quiere
+  label: Espera un ratito para conseguir algo que quiere
 - id: 5067
   source: '4c1cb051'
   label: Se atreve con algo nuevo o difícil

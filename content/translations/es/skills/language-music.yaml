@@ -24,7 +24,7 @@
   label: Golpea dos objetos entre sí
 - id: 9023
   source: 'c5c139c2'
-  label: Cabecea, se mece o se menea con la música
+  label: Mueve la cabeza, se mece o se menea con la música
 - id: 9024
   source: '3089c713'
   label: Anticipa el final de una rima conocida
@@ -45,7 +45,7 @@
   label: Tamborilea, agita o rasca contigo
 - id: 9033
   source: 'b9b0ebad'
-  label: Flexiona, se mece o zapatea cuando empieza una melodía
+  label: Dobla las rodillas, se mece o zapatea cuando empieza una melodía
 - id: 9034
   source: '23a8f291'
   label: Te trae un libro o ayuda a abrirlo

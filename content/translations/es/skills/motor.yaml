@@ -39,7 +39,7 @@
   label: Se pasa cosas de una mano a otra
 - id: 2026
   source: 'a33b0170'
-  label: Se sostiene sin ningún apoyo al sentarse
+  label: Al sentarse, se mantiene sin ningún apoyo
 - id: 2027
   source: '5d089136'
   label: Se desplaza gateando, arrastrándose o rodando
@@ -183,7 +183,7 @@
   label: Lleva o guía algo inestable con pulso firme
 - id: 2081
   source: '813f1784'
-  label: Consigue saltar sobre un solo pie
+  label: Consigue saltar a la pata coja
 - id: 2082
   source: 'fbe41fbe'
   label: Avanza a saltitos o encadena pasos y saltos

@@ -30,7 +30,7 @@
   label: Participa cuando le limpias la cara o le cepillas los dientes o el pelo
 - id: 8025
   source: '2fd5d112'
-  label: Colabora al cambiarse, por ejemplo quitándose un calcetín
+  label: Colabora cuando le cambias la ropa, por ejemplo quitándose un calcetín
 - id: 8026
   source: 'f8cca045'
   label: Anticipa el siguiente paso de una rutina diaria
@@ -42,7 +42,7 @@
   label: Agarra y come algunos alimentos con la mano
 - id: 8033
   source: 'cac0cd24'
-  label: Empuja la ropa o tira de ella al cambiarse
+  label: Empuja la ropa o tira de ella cuando se la cambias
 - id: 8034
   source: '11f3e07d'
   label: Prueba a usar la toallita o el cepillo de dientes

@@ -27,7 +27,7 @@
   label: Balbucea distintas cadenas de sonidos, como «bababa» y «mamama»
 - id: 3024
   source: 'cb8e9c77'
-  label: Levanta los brazos para pedir ir a los tuyos
+  label: Levanta los brazos para pedirte «aúpa»
 - id: 3025
   source: '7ff29865'
   label: Pide algo con la mirada, estirando la mano o con un sonido

@@ -132,7 +132,7 @@
   label: Usa una pista o una segunda idea para resolver un enigma
 - id: 4071
   source: '2a07f019'
-  label: Dice de qué color son las cosas, con unos cuantos colores
+  label: Nombra unos cuantos colores al verlos en las cosas
 - id: 4072
   source: '104b6458'
   label: Dice qué pasa después en un cuento que conoce bien
@@ -165,7 +165,7 @@
   label: Nombra algunos números escritos del 1 al 5 cuando los señalas
 - id: 4083
   source: '15f9c426'
-  label: Habla del tiempo con expresiones como por la mañana, ayer o mañana
+  label: Usa expresiones de tiempo, como «por la mañana», «ayer» o «mañana»
 - id: 4084
   source: '3895ac12'
   label: Mantiene la atención de 5 a 10 minutos en una actividad sin pantallas

@@ -82,9 +82,9 @@
   steps:
     - Con tu bebé boca arriba, sostén un peluche pequeño sobre su pecho, al alcance de su brazo.
     - Ponlo donde ya suele agitar las manos.
-    - Al más mínimo roce, apártalo dando vueltas con un suave «¡Uuuuy!».
+    - Al más mínimo roce, haz que se aleje dando vueltas con un suave «¡Uuuuy!».
     - Tráelo al mismo sitio, algo mareado, para otra ronda.
-  tip: Ponlo sobre las costillas. Encima de los ojos cuesta verlo, y más aún darle.
+  tip: Sostenlo por encima de sus costillas. Encima de los ojos cuesta verlo, y más aún darle.
   easier: Bájalo hasta que le roce los nudillos con una pata.
   harder: Deja al oso flotando cerca de la mano que menos usa.
 - id: 20110

@@ -44,7 +44,7 @@
   source: '23a5a844'
   title: ¡Mira, sin manos!
   needs: Se tiene en pie agarrándose con una mano
-  why: Muchas veces, la primera vez sin apoyo llega cuando las manos están demasiado ocupadas para agarrarse.
+  why: A menudo, el primer momento de pie sin apoyo llega cuando las manos están demasiado ocupadas para agarrarse.
   steps:
     - Siéntate en el suelo y deja que tu peque se ponga de pie agarrándose a tu hombro.
     - Sostén una pelota grande y ligera a la altura de su pecho y tamborilea en ella.
@@ -71,7 +71,7 @@
 - id: 20306
   source: 'd725a5be'
   title: La caja que eructa
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Algo plano solo entra por una ranura si la muñeca lo gira como es debido.
   steps:
     - Sujeta la tapa de una caja de zapatos un poco desplazada, dejando una rendija larga a modo de boca.
@@ -113,10 +113,10 @@
 - id: 20310
   source: '2d09bf9c'
   title: ¡Chof en la bañera!
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Una tela mojada se agarra bien y avisa con un buen ruido de que se ha soltado a tiempo.
   steps:
-    - Sienta a tu peque en la bañera, quédate justo al lado y haz una bola con una toallita.
+    - Sienta a tu peque en la bañera, quédate justo al lado y haz una bola con una toallita de tela.
     - 'Lánzala contra el interior de la bañera: «¡Chof!».'
     - Mirad cómo se pega, resbala y cae.
     - Vuelve a hacer la bola y dásela para que lance.
@@ -127,7 +127,7 @@
 - id: 20312
   source: '91691f82'
   title: Puños pegados
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Las manos de tu peque tiran cada una hacia un lado y luego empujan para juntarse.
   steps:
     - Junta los puños, nudillos con nudillos, con los dos pulgares hacia arriba.
@@ -141,7 +141,7 @@
 - id: 20313
   source: '1320c3bf'
   title: Salir del cascarón
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Para abrir un cascarón arrugado, una mano sujeta y dos dedos tiran de los bordes.
   steps:
     - Deja que tu peque vea cómo arrugas un papel alrededor de un animal de juguete para hacer un huevo.
@@ -169,7 +169,7 @@
 - id: 20316
   source: 'cec98504'
   title: ¡Peces al agua!
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Por una vez, tirarlo todo por la borda es justo lo que hay que hacer.
   steps:
     - Sienta a tu peque en un cesto de la ropa bajo, en el suelo, y no quites la mano del borde.
@@ -225,7 +225,7 @@
 - id: 20322
   source: '9a4c1646'
   title: La pelota presumida
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Para golpear con un tubo hay que calcular hasta dónde llega un brazo que ha crecido de repente.
   steps:
     - Sienta a tu peque y ponle delante una pelota ligera en equilibrio sobre un vaso.
@@ -239,7 +239,7 @@
 - id: 20324
   source: '802369af'
   title: La manga sin fin
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Empieza con un pellizquito y acaba tirando con una mano tras otra.
   steps:
     - Métete una muselina por la manga y deja asomar una puntita por el puño.
@@ -253,7 +253,7 @@
 - id: 20325
   source: '05b885d2'
   title: ¡Arriba, botella!
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Para dejar de pie algo ligero hacen falta una mano lenta y unos dedos que se abran con suavidad.
   steps:
     - En un suelo duro, pon de pie una botella vacía entre tu peque y tú.
@@ -323,7 +323,7 @@
 - id: 20332
   source: 'e7d6ff50'
   title: Tormenta en la cacerola
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Dar vueltas y vueltas es un camino nuevo para un brazo que casi siempre aporrea.
   steps:
     - Sentaos con una cacerola y mete un bloque dentro.

@@ -243,7 +243,7 @@
     - Ofrécesela al otro pie.
     - 'Ve cambiando: un poco a un lado, un poco más arriba y luego muy abajo.'
   tip: La altura del tobillo basta. Por encima de su rodilla, se echará demasiado hacia atrás.
-  easier: Que juegue sentándose en el suelo.
+  easier: Que se siente en el suelo para jugar.
   harder: Que pruebe un toque rápido sin agarrarse.
 - id: 20428
   source: '33e501d8'
@@ -318,7 +318,7 @@
     - Abre un pañuelo de papel y sostenlo en alto, un poco por delante de tu peque.
     - Di «Manos listas» y espera a que ponga las dos.
     - Suéltalo cantando una nota que baja mientras cae.
-    - Vale atraparlo con una palmada, un puñado o un abrazo.
+    - Vale atraparlo de una palmada, cerrando la mano o con un abrazo.
     - Alísalo y déjalo caer otra vez.
   tip: Separa las capas. Una sola cae a la mitad de velocidad.
   easier: Suéltalo justo encima de sus brazos.

@@ -107,7 +107,7 @@
   title: Escurre la nube
   why: Al retorcer sale el agua que se queda dentro si solo se aprieta.
   steps:
-    - Siéntate junto a la bañera y dale a tu peque una toallita empapada y enrollada.
+    - Siéntate junto a la bañera y dale a tu peque una toallita de tela empapada y enrollada.
     - Sujeta un vaso debajo mientras aprieta todo lo que puede.
     - 'Escucha la nube: «Aquí queda lluvia escondida».'
     - Sujeta bien un extremo y que le dé vueltas y vueltas al otro.

@@ -1,7 +1,7 @@
 - id: 20601
   source: 'e968efcf'
   title: Oruga de macarrones
-  why: Al ensartar, las manos se cambian el trabajo con cada pieza.
+  why: Al ensartar, las manos se intercambian los papeles con cada pieza.
   steps:
     - Ata un macarrón al extremo de un cordel de 30 cm como máximo.
     - Presenta a una oruga que solo tiene cabeza y sueña con un cuerpo.
@@ -124,7 +124,7 @@
     - Que tu peque la salte sin carrerilla, con los pies juntos.
     - 'Tamborilea con los dedos: «¡Ha llovido toda la noche!». Abre un poco la toalla.'
     - Que siga lloviendo después de cada salto.
-    - Cuando por fin caiga dentro, nada hasta la orilla y el sol vuelve a estrechar el río.
+    - Cuando por fin caiga dentro, tu peque nada hasta la orilla y el sol vuelve a estrechar el río.
   tip: 'Enséñale el impulso así: «Brazos atrás, rodillas dobladas y a volar». Evita los suelos duros, porque la toalla resbala.'
   easier: Ensánchalo solo dos dedos cada vez.
   harder: Que aterrice sin tocar el suelo con las manos.
@@ -146,7 +146,7 @@
   title: El huevo turista
   why: La cuchara tiene que seguir horizontal mientras tu peque se estira, se agacha y se gira.
   steps:
-    - Que tu peque se quede de pie en un sitio, con una cuchara de madera y una bolita de calcetín encima. Este huevo nunca ha visto mundo.
+    - Que tu peque se quede de pie en un sitio, sujetando una cuchara de madera con una bolita de calcetín encima. Este huevo nunca ha visto mundo.
     - 'Pía: «¡Enséñame tus pies, por favor!». Tu peque se agacha y baja la cuchara sin mover los pies.'
     - Luego el huevo quiere ver el techo, y después lo que hay detrás.
     - Asómbrate con cada vista. Si el huevo se cae, se ríe hasta que vuelve a su sitio.
@@ -165,7 +165,7 @@
     - 'Galopad hasta un árbol y di «¡Sooo!»: toca heno y cepillado.'
     - A la vuelta, que vaya delante la otra pierna.
   tip: Se aprende mucho antes moviéndose a tu lado que mirando.
-  easier: Quedaos en un paso y arrastre lento.
+  easier: 'Id despacio: un pie avanza y el otro se arrastra.'
   harder: Galopad en círculo, con riendas de mentira.
 - id: 20616
   source: '2a759170'
@@ -240,7 +240,7 @@
     - Dibuja una carretera con curvas, de dos dedos de ancho, con una casa al final.
     - Añade unas ovejas a los lados.
     - Deja que tu peque conduzca una cera desde la salida mientras tú haces el motor.
-    - Bala con indignación cada vez que se salga.
+    - Suelta un «¡beee!» indignado cada vez que se salga.
     - Que repita con otro color, a ver si las ovejas están más tranquilas.
   tip: En una cera corta y gruesa no cabe el puño, así que trabajan los dedos.
   easier: Haz la carretera ancha, con una sola curva suave.
@@ -408,7 +408,7 @@
   steps:
     - Deja que tu peque haga una pirámide de tres vasos en el asiento de una silla.
     - Pregona como en la feria, «¡Tres tiros! ¡Hay premio!», y dale unas bolas de calcetín.
-    - A tres pasos, señala los vasos con una mano y lanza con la otra.
+    - A tres pasos, tu peque señala los vasos con una mano y lanza con la otra.
     - Entrega un enorme premio invisible por cada acierto.
     - El premio gordo es para el tiro que derribe solo el vaso de arriba.
   tip: El pie de delante es el del lado que señala. Tócaselo para recordárselo.
@@ -419,7 +419,7 @@
   title: ¡Rama! ¡Ola!
   why: Tu peque tiene un segundo para decidir si sube o baja.
   steps:
-    - Arrodíllate frente a tu peque, tan lejos que tu brazo no llegue a su cuerpo. Va en una tabla de surf.
+    - Arrodíllate frente a tu peque, lo bastante lejos para no poder darle con el brazo. Va en una tabla de surf.
     - Pasa el brazo a la altura de su cabeza gritando «¡Rama!», para que se agache.
     - Pásalo a ras de suelo gritando «¡Ola!», para que salte.
     - Mézclalas, al principio despacio.
@@ -436,7 +436,7 @@
     - Ofrece tu antebrazo como barra de equilibrio.
     - Retransmite en voz baja cómo la gimnasta camina del codo a la muñeca.
     - Pide una patada alta, que se arrodille y que se quede sobre una pierna.
-    - Termina con un gran salto hasta su otra palma, y tú pones la nota.
+    - La gimnasta termina con un gran salto hasta su otra palma, y tú pones la nota.
   tip: Si los dedos se arrastran juntos, di que quieres oír cada paso.
   easier: Que anden todos los dedos, como una araña de circo.
   harder: Que haga el ejercicio hacia atrás o con la otra mano.
@@ -500,7 +500,7 @@
     - Enrolla a lo largo una toalla de baño y ponla sobre una alfombra.
     - Deja dos animales en el río, uno a cada lado, al alcance desde el tronco.
     - Que tu peque avance poco a poco, con los pies descalzos.
-    - En cada animal dobla las rodillas, lo rescata y vuelve a subir.
+    - Al llegar a cada animal, tu peque dobla las rodillas, lo rescata y vuelve a subir.
     - Espera en la otra orilla para recibir a los pasajeros chorreantes.
   tip: De lado se va con más estabilidad, y es una buena forma de empezar.
   easier: Dobla la toalla como una tabla plana.

@@ -30,7 +30,7 @@
   why: Cada fallo obliga a atrapar en otra postura, así que fallar es la mitad de la gracia.
   steps:
     - Pasaos una pelota grande en la hierba.
-    - A quien se le caiga pone una rodilla en el suelo.
+    - Quien la deje caer pone una rodilla en el suelo.
     - Con otro fallo, las dos rodillas; con el siguiente, a sentarse.
     - Cada acierto recupera una postura.
     - El juego acaba cuando volvéis a estar de pie a la vez.
@@ -71,7 +71,7 @@
     - Dibuja una espiral del tamaño de un plato, con dos dedos entre línea y línea y dos ojos en el centro.
     - Siéntate con tu peque y dile que ahí duerme algo enroscado.
     - Deja que recorte de fuera adentro, girando la hoja.
-    - Que siga plana hasta que llegue a los ojos y deje las tijeras.
+    - No levantéis el papel hasta que tu peque llegue a los ojos y suelte las tijeras.
     - Que pellizque la cabeza y la levante despacio.
   tip: Si usa la mano izquierda, le será más fácil una espiral que entre en el sentido del reloj. Si la corta del todo, salen dos serpientes.
   easier: Dibuja solo dos vueltas anchas.
@@ -238,7 +238,7 @@
   title: Contraseñas de dedos
   why: Cada figura pide unos dedos arriba y otros bien abajo.
   steps:
-    - 'Tu mano es una cerradura: levanta solo el índice y el meñique.'
+    - 'Tu mano es una cerradura: levanta solo el índice y el pulgar.'
     - Tu peque hace la misma figura y junta sus yemas con las tuyas.
     - Si coincide, zumba y abre la mano de golpe.
     - Pon otra cerradura, como pulgar y meñique, o los tres del centro.
@@ -261,7 +261,7 @@
   harder: Que la otra mano haga también de ardilla.
 - id: 20729
   source: '0eb3bb6f'
-  title: Lucha de pulgares
+  title: Guerra de pulgares
   why: El pulgar esquiva y da vueltas mientras el resto de la mano no se mueve.
   steps:
     - Enganchad los dedos de la mano derecha, con los pulgares arriba.
@@ -279,7 +279,7 @@
   steps:
     - Extiende un abrigo en la hierba, que será la Tierra, y alejaos diez pasos.
     - Que tu peque se ponga de lado, con un plato de papel boca abajo, horizontal y pegado a la barriga.
-    - Estira el brazo y lo deja volar.
+    - Tu peque estira el brazo y lo deja volar.
     - Donde caiga hay una luna desconocida, y de ahí sale el siguiente vuelo.
     - Saluda a los extraterrestres cuando por fin lleguen a la Tierra.
   tip: Dos o tres platos encajados vuelan mejor. Dile que lo lleve recto, para que no se derrame la sopa de los marcianos.
@@ -318,7 +318,7 @@
   steps:
     - Dobla una toalla en un suelo liso y despejado, bien lejos de cualquier escalón.
     - Que tu peque se tumbe encima, boca abajo y con los pies levantados.
-    - Apoya las dos palmas delante y tira, para que la alfombra se deslice.
+    - Tu peque apoya las dos palmas delante y tira, para que la alfombra se deslice.
     - Nombra lugares que visitar por la habitación y haz de habitante en cada uno.
     - Antes de levantarse, tiene que salir rodando al suelo.
   tip: El borde delantero debe quedar bajo su pecho; si no, apoyará las manos encima y no avanzará.
@@ -332,7 +332,7 @@
     - Pon una hoja grande de papel en una alfombra, lejos de los muebles, para que se suba tu pingüino con los pies descalzos.
     - Da vueltas alrededor como una foca curiosa mientras cuentas hasta cinco.
     - Manda al pingüino a nadar y dobla el hielo por la mitad.
-    - Vuelve a subir, sin que nada toque el mar, y cuentas otra vez.
+    - Tu peque vuelve a subir, sin que nada toque el mar, y tú cuentas otra vez.
     - Sigue derritiéndolo hasta que tenga que meter un pie en el agua. ¡Chof!
   tip: Mirar un punto fijo de la pared ayuda más que mirar abajo.
   easier: La foca ofrece su cabeza como apoyo.
@@ -398,7 +398,7 @@
     - 'Pon tus manos en el suelo justo delante de las suyas: son dos teclas.'
     - Canta una nota grave cuando toque una, y una aguda con la otra.
     - Deja que toque una melodía mientras aguante.
-    - Cuando se canse, baja primero las rodillas y tú haces sonar todas las notas a la vez.
+    - Cuando se canse, que apoye primero las rodillas; entonces haz sonar todas las notas a la vez.
   tip: Con los pies bien separados, las caderas no se ladean. Diez segundos son todo un concierto.
   easier: Con las rodillas en el suelo.
   harder: Cada mano toca la tecla del lado contrario.
@@ -487,8 +487,8 @@
   steps:
     - Quédate junto a la bañera, sienta a tu peque y dale una pelota pequeña y hueca.
     - Que la empuje hasta el fondo, a la altura de las rodillas.
-    - Con la espalda recta, cuenta hasta tres y quita las manos de golpe.
-    - Cuando salte, intenta atraparla antes de que caiga, sin levantarse.
+    - Con la espalda recta, tu peque cuenta hasta tres y quita las manos de golpe.
+    - Cuando la pelota salte, que intente atraparla antes de que caiga, siempre sin levantarse.
     - Premiad al delfín con un pescado de mentira.
   tip: Una pelota apenas cubierta suele ser la que más salta, así que basta con poca agua.
   easier: Tú la sueltas y tu peque la atrapa.
@@ -496,7 +496,7 @@
 - id: 20754
   source: '3dff1aba'
   title: La tortuga mordedora
-  why: Tu peque tiene que mover la mano despacio y con pulso, pero a punto para retirarla.
+  why: Tu peque tiene que mover la mano despacio y con pulso, y a la vez estar alerta para retirarla.
   steps:
     - Pon las palmas una frente a otra, a la distancia de los hombros, como una boca abierta.
     - Tu peque mete entre ellas una mano plana, nadando, y la deja flotando.

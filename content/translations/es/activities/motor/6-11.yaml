@@ -24,7 +24,7 @@
     - Dejaos caer a la vez para descansar en las rocas.
     - Sube una pizca más en la siguiente función.
   tip: 'En una manta suelta las manos resbalan: mejor el suelo o una alfombra.'
-  easier: Frotaos las narices a la altura de los codos.
+  easier: Frotaos las narices sin levantar los codos del suelo.
   harder: Arriba, ofrécele una aleta para que la toque con una mano.
 - id: 20203
   source: 'e8a6a175'
@@ -87,7 +87,7 @@
   title: Tira y afloja con toallita
   why: Al aguantar un poco de resistencia, tu bebé nota con cuánta fuerza puede agarrar.
   steps:
-    - Tumba a tu bebé en el suelo y ofrécele la punta de una toallita seca junto a la mano, lejos de la cara.
+    - Tumba a tu bebé en el suelo y ofrécele la punta de una toallita de tela seca junto a la mano, lejos de la cara.
     - Cuando la tenga, ténsala con dos dedos, tan flojito que sus hombros sigan en el suelo.
     - Resopla y haz fuerza como si estuvieras pescando una ballena.
     - 'Al primer tirón de verdad, suelta: «¡Otra vez ganas tú!».'
@@ -146,7 +146,7 @@
     - 'Mira hacia abajo con ternura: «Qué cosita tan pequeña».'
     - 'Cuando se impulse, hunde la cabeza entre los hombros y di con un hilo de voz: «¡Uy! ¡Eres gigante!».'
     - Cuando doble las rodillas, vuelve a crecer y pregunta adónde se ha ido el gigante.
-  tip: Deja que tu bebé decida cuándo subir. Si encoge los pies, que se siente; ya probaréis otro día.
+  tip: Deja que tu bebé decida cuándo subir. Si encoge los pies, ayúdale a sentarse y probad otro día.
   easier: Carga tú casi todo su peso.
   harder: Baja las manos hacia su cintura.
 - id: 20214
@@ -180,7 +180,7 @@
 - id: 20217
   source: '8f66276a'
   title: Paquete por la puerta de atrás
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Después de aprender a sentarse, la siguiente aventura es girarse sin caerse.
   steps:
     - Sienta a tu bebé y arrodíllate justo detrás.
@@ -199,7 +199,7 @@
     - Tras cambiarle el pañal en el suelo, pon a tu bebé de costado y baja tu cara junto a la suya.
     - Pasa una mano bajo las costillas que quedan abajo y apoya la otra en la cadera de arriba.
     - Sube despacio, con un largo chirrido de puerta vieja.
-    - Haz una pausa para que te siga empujando con un codo y luego con la mano.
+    - Haz una pausa para que se apoye en un codo, luego en la mano, y suba contigo.
     - 'Al encontraros arriba, di: «Anda, hola. Siéntate, por favor».'
   tip: Una ligera presión en la cadera, hacia los pies, ayuda más que levantar.
   easier: Empieza a medio camino, con su costado apoyado en tu muslo.
@@ -207,7 +207,7 @@
 - id: 20219
   source: '7718eeda'
   title: Ratón arriba, ratón abajo
-  needs: Se sienta con estabilidad y se inclina sobre las manos
+  needs: Se sienta sin perder el equilibrio y se inclina sobre las manos
   why: Al seguir un juguete de abajo arriba, tu bebé se echa al suelo y vuelve a sentarse.
   steps:
     - Siéntate en el suelo junto a tu bebé, con las rodillas levantadas. Un peluche pequeño es el ratón que vive debajo.
@@ -263,7 +263,7 @@
 - id: 20223
   source: '35bc747f'
   title: ¡Clonc!
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Soltar cuesta más que agarrar, y un buen ruido compensa el esfuerzo.
   steps:
     - Pon una cacerola en el suelo, junto a los pies de tu bebé.

@@ -46,7 +46,7 @@
     - Tu peque dice «Oro» y pone el talón de un pie contra la punta del otro.
     - Tú dices «Plata» y haces lo mismo.
     - Seguid acercándoos por turnos, sin moveros entre uno y otro.
-    - 'Gana quien ya no pueda meter el pie en el hueco: le toca la punta al rival.'
+    - 'Gana quien ya no pueda meter el pie en el hueco: con él da un toquecito al pie rival.'
   tip: Viene muy bien para decidir quién empieza en otro juego.
   easier: Seguid una línea, junto a una pared.
   harder: Con los brazos cruzados, y cada cual puede dar un medio paso con el pie de través.
@@ -57,7 +57,7 @@
   steps:
     - Deja que tu peque lance una pelota blanda un poco por encima de la cabeza y la atrape varias veces.
     - Pregúntale si ahí cabe una palmada.
-    - Antes de cada tiro, anuncia cuántas palmadas dará.
+    - Antes de cada tiro, tu peque anuncia cuántas palmadas dará.
     - En tu turno, promete una barbaridad y falla.
     - Guardad el récord familiar para batirlo otro día.
   tip: Si la pelota sale hacia delante, la ha soltado pronto. Las manos deben acabar a la altura de las cejas.
@@ -79,7 +79,7 @@
 - id: 20807
   source: '1200dd0e'
   title: Que no se duerma la pelota
-  why: Para hacerla rebotar seguido hay que recibirla cuando sube y empujarla otra vez abajo.
+  why: Para que la pelota siga rebotando hay que recibirla cuando sube y empujarla otra vez abajo.
   steps:
     - 'En una pista, deja caer una pelota que rebote bien y mirad cómo se va apagando: «Se ha dormido».'
     - Que tu peque la suelte otra vez y la mantenga despierta empujando con una mano.
@@ -110,7 +110,7 @@
     - Enrolla una revista a modo de bate y elegid un árbol al que correr.
     - Pon a tu peque de lado, con el bate atrás, junto al hombro.
     - Desde cuatro pasos, lánzale una bola de calcetín a la altura de la cintura, las veces que haga falta.
-    - Cuando le dé, suelta el bate y corre al árbol, ida y vuelta.
+    - Cuando le dé, tu peque suelta el bate y corre al árbol, ida y vuelta.
     - Tú intentas recoger el calcetín y llegar antes a la base.
   tip: Fíjate por dónde suele pasar su bate y lanza ahí.
   easier: Abre la revista para que el bate sea más ancho.
@@ -121,7 +121,7 @@
   why: Al patear desde las manos, el pie tiene un instante para encontrar la pelota que cae.
   steps:
     - En un espacio grande y abierto, que tu peque sujete una pelota ligera delante, a la altura de la cintura.
-    - Da un paso, la deja caer y le pega con el empeine.
+    - Tu peque da un paso, la deja caer y le pega con el empeine.
     - Las patadas al aire son un calentamiento excelente.
     - Ponte donde haya tocado el suelo su mejor tiro.
     - Rétale a mandar la siguiente por encima de tu cabeza.
@@ -227,7 +227,7 @@
     - Poneos cara a cara en un terreno blando, con espacio detrás.
     - Tu peque se apoya en los dos pies, y tú en uno.
     - Pon tus palmas contra las suyas, sin entrelazar los dedos.
-    - Sois dos garzas y hay un solo pez. Empuja flojito y afloja, a punto para evitar que se caiga. Lo pierde quien mueva antes un pie.
+    - Sois dos garzas y hay un solo pez. Empuja con suavidad y afloja, siempre pendiente de sujetar a tu peque. Se queda sin pez quien mueva antes un pie.
     - Quien gane adopta una postura más difícil en la siguiente ronda.
   tip: Rodillas dobladas y codos sueltos pueden más que la fuerza. Vale la pena que lo descubra.
   easier: Tu peque separa bien los pies y tú solo resistes.
@@ -264,8 +264,8 @@
   why: Tu peque tiene que frenar, agacharse y volver a arrancar, todo sobre la misma pierna.
   steps:
     - 'Reparte seis vasos boca abajo por un suelo despejado: son setas.'
-    - Tu peque sale de tu lado a la pata coja, recoge una y la va apilando en la mano.
-    - Puede volver a dártela para ponerla a salvo, o arriesgarse y seguir.
+    - Tu peque sale de tu lado a la pata coja, recoge setas y las va apilando en la mano.
+    - Puede volver a dártelas para ponerlas a salvo, o arriesgarse y seguir.
     - Si apoya el otro pie, las que lleve se vuelven a plantar.
     - Que cambie de pierna en cada viaje, hasta que no quede ninguna.
   tip: Mejor con los pies descalzos. Una pierna suele agotarse a los ocho o diez saltos.
@@ -303,7 +303,7 @@
   why: Aquí un buen amago y un giro rápido valen más que la velocidad.
   steps:
     - Deja un calcetín en la hierba y elegid una casa para cada cual; la tuya, el doble de lejos.
-    - Rondadlo desde lados opuestos, a un brazo de distancia. Estirad la mano de perfil y con la cabeza alta, para que las cabezas queden bien separadas.
+    - Rondadlo desde lados opuestos, a un brazo de distancia. Para agarrarlo, poneos de lado y estirad el brazo con la cabeza alta. Así las cabezas quedan bien separadas.
     - Cualquiera puede agarrarlo y correr a su casa.
     - Solo se puede atrapar a quien ya lo haya tocado.
     - Llegar a casa es un punto, y atrapar, también. Jugad a tres.
@@ -390,7 +390,7 @@
   harder: Con las dos manos, despierta un dedo distinto en cada una.
 - id: 20844
   source: 'b14c9708'
-  title: Persecución sobre raíles
+  title: Pillapilla sobre raíles
   why: Huir por vías estrechas pide pies precisos y giros cerrados.
   steps:
     - Busca un patio o una cancha vacía con líneas pintadas.
@@ -433,9 +433,9 @@
   why: Los toques de futbolista empiezan con uno solo, y la pelota a las manos.
   steps:
     - Que tu peque suba una rodilla hasta dejar el muslo plano como una mesa.
-    - Sujeta una pelota ligera justo encima, la suelta y se la devuelve a las manos de un toque.
+    - Tu peque sujeta una pelota ligera justo encima, la suelta y se la devuelve a las manos de un toque.
     - Que pruebe con la otra pierna.
-    - Empieza a cinco pasos de ti, y avanza uno cada vez que la atrapa bien.
+    - Tu peque empieza a cinco pasos de ti y avanza uno cada vez que la atrapa bien.
     - Cuando llegue, dale la mano y la bienvenida a tu equipo.
   tip: Si la pelota sale hacia delante, le ha dado con la rótula. Hay que usar la parte blanda del muslo.
   easier: Que deje la pierna quieta y la pelota rebote en ella.

@@ -90,7 +90,7 @@
   needs: Se lleva las manos a la boca
   why: Los labios y las encías le cuentan más de una textura que los dedos, por ahora.
   steps:
-    - Moja con agua fresca una punta de una toallita limpia y escúrrela muy bien.
+    - Moja con agua fresca una punta de una toallita de tela limpia y escúrrela muy bien.
     - Sostén a tu bebé en vertical en tu regazo y, sin soltar la toallita, deja que se lleve a la boca una punta seca.
     - 'Mírale la cara y di lo que te cuenta: «Esponjosa. Un poco sosa».'
     - Ofrécele la punta fresca y húmeda, a ver qué opina.

@@ -28,7 +28,7 @@
 - id: 10303
   source: '3a4b8f88'
   title: Chaparrón de escurridor
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Un chorro gordo y cien finitos no se parecen en nada, aunque el agua sea la misma.
   steps:
     - 'Vacía un vaso de agua de la bañera sobre las rodillas de tu peque: «Chof».'
@@ -54,7 +54,7 @@
 - id: 10305
   source: '5f8ed746'
   title: Atrapa la sombra
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: 'Una sombra se salta las reglas: siempre acaba encima de la mano que la atrapa.'
   steps:
     - A primera o última hora de un día de sol, sentaos en un pavimento limpio y fresco, lejos del tráfico y de espaldas al sol.
@@ -105,7 +105,7 @@
 - id: 10309
   source: '4f7978fa'
   title: Gotas a la fuga
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Una sola gota es algo muy pequeño que seguir, y frena y arranca sin avisar.
   steps:
     - Sienta a tu peque en la bañera y, a su lado, apoya las yemas mojadas en lo alto de la pared interior seca.
@@ -144,20 +144,20 @@
 - id: 10313
   source: 'cde51fd3'
   title: Fuga con jabón
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Tu peque nota cómo el agarre se va y vuelve en lo que dura un enjuague.
   steps:
-    - Sienta a tu peque, dale dos dedos para que los agarre y finge que no puedes soltarte.
-    - Enjabónate la mano hasta que esté blanca de espuma.
+    - Sienta a tu peque y mantén una mano detrás de su espalda todo el tiempo. Dale dos dedos de la otra para que los agarre y finge que no puedes soltarte.
+    - Frota esos dedos en el jabón hasta que resbalen.
     - 'Dale otra vez los dedos y deja que se escurran: «¡Fiuuup!».'
     - Enjuaga todas las manos antes de que se lleve las suyas a los ojos o a la boca, y déjate atrapar de nuevo.
-  tip: Forcejea mucho con los dedos limpios, para que la fuga fácil sea una sorpresa.
-  easier: Deja que acaricie la espuma del dorso de tu mano.
-  harder: Enjabónate una sola mano y ofrécele las dos.
+  tip: Forcejea solo con la cara y la voz, para no darle nunca un tirón que le haga perder el equilibrio.
+  easier: Deja que solo te acaricie los dedos enjabonados.
+  harder: Enjabónate un dedo, deja limpio el pulgar y que pruebe con los dos.
 - id: 10314
   source: '01081e8d'
   title: Ondas con un dedo
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Si el agua está quieta, el toque más leve manda anillos hasta el borde.
   steps:
     - Pon la bandeja sobre una toalla, cerca de una ventana, y cubre apenas el fondo con agua.
@@ -171,7 +171,7 @@
 - id: 10315
   source: '5fd1c499'
   title: Tobogán de piernas
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: La misma cuestecita cambia mucho si se baja de un tirón, con baches o muy despacio.
   steps:
     - Siéntate en una alfombra con las rodillas juntas y algo dobladas.
@@ -230,12 +230,12 @@
     - 'Muerde el plátano, escucha con atención y susurra: «Chsss».'
     - Ponte la mano en la oreja con cada bocado que quiera dar y, cuando haya tragado, di qué has oído.
   tip: Que la broma sea tranquila, para que nadie se ría con la boca llena.
-  easier: Parte cada alimento con los dedos y escuchad eso.
+  easier: Parte cada alimento con los dedos y escuchad cómo suena.
   harder: 'Pregunta: «¿Dónde está el que hace ruido?».'
 - id: 10320
   source: '93912f19'
   title: Con un solo calcetín
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: A medio vestir es el momento ideal para descubrir cuánto le esconde un calcetín al pie.
   steps:
     - Cuando tu peque lleve un calcetín puesto, haz una pausa y que se siente en el suelo, de cara a ti.
@@ -248,7 +248,7 @@
 - id: 10321
   source: '4897488f'
   title: La botella hace glu, glu
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Cada «glu» se oye, se ve y se nota en el mismo instante.
   steps:
     - Tumba en el agua una botella pequeña y abierta, y húndela con las manos de tu peque junto a las tuyas.

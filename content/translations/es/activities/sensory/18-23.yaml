@@ -33,7 +33,7 @@
     - Resopla «¡Uf!» si es la pesada, o canta «¡Yupi!» cuando la ligera suba volando.
     - Mezcla las cajas detrás de tu espalda y ofréceselas otra vez.
     - Al final, abridlas para ver de dónde salía el «uf».
-  tip: 'No os levantéis: así, si se cae una caja, cae de muy cerca.'
+  tip: 'No os levantéis: así, si se cae una caja, será desde muy poca altura.'
   easier: Que empuje las cajas por el suelo.
   harder: Calla y deja que te diga qué ruido toca.
 - id: 10405
@@ -210,7 +210,7 @@
     - Cuájate hasta el siguiente toque.
   tip: Mueve solo las piernas, y tan poco que su cabeza no se balancee.
   easier: Abraza a tu peque y temblad a la vez.
-  harder: 'Ajusta el temblor al toque: si es pequeñito, pequeñito.'
+  harder: 'Ajusta el temblor al toque: si apenas te roza, tiembla solo un poquito.'
 - id: 10422
   source: '93dbcef8'
   title: Nariz fría, barriga calentita
@@ -265,7 +265,7 @@
 - id: 10428
   source: '672539cb'
   title: La toallita que abraza
-  why: Una tela ligera y suelta se vuelve pesada, tibia y pegadiza con un solo chapuzón.
+  why: Una tela ligera y suelta se vuelve pesada y tibia, y se pega a la piel, con un solo chapuzón.
   steps:
     - Sienta a tu peque en la bañera, ponle la toallita seca en el brazo y deja que la sacuda hasta que caiga al agua.
     - Mirad cómo se oscurece y se hunde.

@@ -223,7 +223,7 @@
     - 'Arrimad la espalda a una pared despejada y restregaos. Refunfuña: «Demasiado lisa».'
     - Tumbaos y probad el suelo, con las patas al aire.
     - Siéntate con las rodillas dobladas y deja que tu cría pruebe tus espinillas.
-    - Pregunta cuál era el mejor árbol e id allí a rascaros largo y gruñendo de gusto.
+    - Pregunta cuál era el mejor árbol e id allí a rascaros un buen rato, gruñendo de gusto.
   tip: Con una camiseta fina se nota mucho más que con un jersey.
   easier: Deja los dedos quietos, como ramitas, para que se frote.
   harder: Pasa el picor a un hombro o una cadera, para que tenga que apuntar.
@@ -298,7 +298,7 @@
     - Mete un calcetín pequeño en la punta de uno de tus zapatos.
     - Sienta a tu peque ante el par, con los pies descalzos, y susurra que en uno duerme alguien.
     - Deja que meta un pie hasta el fondo de cada uno y mueva los dedos.
-    - Cuando haya elegido, mete la mano y saca al dormilón.
+    - Cuando haya elegido, que meta la mano y saque al dormilón.
     - No mires mientras lo esconde para que lo busque tu pie.
   tip: Las pantuflas o las zapatillas anchas dejan más sitio para rebuscar.
   easier: Usa un par enrollado y gordo, que su pie encuentre enseguida.
@@ -337,7 +337,7 @@
     - 'Sienta a tu peque de espaldas a ti: es una flor.'
     - Empieza un zumbido suave y constante desde el otro lado de la habitación.
     - Acércate, aléjate y vuelve a acercarte.
-    - Cuando crea que la abeja está a su alcance, grita «¡Hola, abeja!» y se gira.
+    - Cuando crea que la abeja está a su alcance, tu peque grita «¡Hola, abeja!» y se gira.
     - Si estás cerca, hazle un mimo con la nariz. Si no, saluda de lejos y sigue zumbando.
   tip: Zumba siempre al mismo volumen y deja que trabaje la distancia. Si no le gustan las abejas, sé una paloma.
   easier: Vuela en línea recta, sin rodeos.

@@ -57,7 +57,7 @@
   steps:
     - 'Hazle a tu peque tres dibujos en la palma: los puntitos son lluvia, la línea ondulada es una serpiente y el círculo es el sol.'
     - Que se dé la vuelta, y dibuja uno tan grande como quepa en su espalda.
-    - 'Responde con su ruido: «plic, plic», «sssss» o un «aaah» de gustito.'
+    - 'Tu peque responde con el ruido que toque: «plic, plic», «sssss» o un «aaah» de gustito.'
     - Borra la pizarra con la mano abierta y dibuja otro.
   tip: Repasa la misma figura varias veces seguidas. Con una rara vez basta.
   easier: Quita el sol, que se parece bastante a la serpiente.
@@ -100,7 +100,7 @@
     - Sentaos y notad cómo el tamborilero se va durmiendo otra vez.
   tip: Se encuentra antes con la mano por dentro del abrigo y apretando un poco.
   easier: Busca tú el latido y pon su mano bajo la tuya.
-  harder: Que toque los dos pechos a la vez y diga cuál va más rápido.
+  harder: Que note tu corazón y el suyo a la vez y diga cuál va más rápido.
 - id: 10609
   source: '79458a4e'
   title: Dibujos por la mirilla
@@ -131,9 +131,9 @@
   title: De viaje con los ojos cerrados
   why: El cuerpo sabe cuándo un vehículo frena o gira, sin necesidad de mirar fuera.
   steps:
-    - Cuando ya vayáis bien en vuestros asientos del autobús o del tren, pide a tu peque que cierre los ojos.
+    - Cuando os hayáis sentado de forma segura en el autobús o el tren, pide a tu peque que cierre los ojos.
     - Que murmure «Arranca» o «Frena» cada vez que note un cambio.
-    - En las curvas, señala hacia dónde se le va el cuerpo.
+    - En las curvas, que señale hacia dónde se le va el cuerpo.
     - Pregunta «¿Nos hemos detenido del todo?» y deja que mire para comprobarlo.
     - Tú ve mirando, y cuéntale a qué se debía cada frenazo o cada curva.
   tip: Haced turnos cortos, y sáltate este juego si se marea al viajar.
@@ -259,8 +259,8 @@
   steps:
     - Rasca la piel de la naranja, abre el plátano y trae un calcetín limpio. Los tres quieren acercarse a escondidas a la nariz de tu peque.
     - Que se siente con los ojos cerrados, olfateando.
-    - Acerca la naranja muy despacio, desde abajo. En cuanto la huela, grita «¡Alto!» y dice quién es.
-    - Déjala quieta para que vea hasta dónde ha llegado. Haz que refunfuñe, y que pruebe el plátano.
+    - Acerca la naranja muy despacio, desde abajo. En cuanto la huela, tu peque grita «¡Alto!» y dice quién es.
+    - Déjala quieta para que vea hasta dónde ha llegado. Haz que la naranja refunfuñe y dale el turno al plátano.
     - Manda el calcetín al final. Seguramente llegará hasta la nariz. ¿Cómo lo habrá conseguido?
   tip: Usa una mano para la fruta y la otra para el calcetín, o tus dedos lo delatarán.
   easier: Que deje los ojos abiertos y te avise cuando llegue el olor.
@@ -297,7 +297,7 @@
   why: Al taparse los oídos casi todo suena menos, pero hay algo que suena mucho más.
   steps:
     - Ya a la mesa para desayunar, pide a tu peque que se tape los oídos mientras masticas una tostada. ¿La oye?
-    - Ahora da un mordisquito a la suya y se los vuelve a tapar.
+    - Ahora tu peque da un mordisquito a la suya y se los vuelve a tapar.
     - Mira sus ojos cuando empiecen los truenos.
     - Que siga escuchando hasta que deje de crujir, y luego trague.
     - Asegura que tú casi no has oído nada y pregunta cómo sonaba ahí dentro.
@@ -327,7 +327,7 @@
     - ¡Rápido, a las mejillas! ¿Qué ha cambiado?
     - Encarga una ración para tu nariz fría, y que te la traiga corriendo.
     - Para el siguiente pedido, aléjate unos pasos. ¿Sigue caliente al llegar?
-  tip: Importa más apretar que correr, y las manos húmedas no se calientan.
+  tip: Importa más la presión que la velocidad, y las manos húmedas no se calientan.
   easier: Frotas tú, y tu peque dice dónde hacer la entrega.
   harder: Que deje las manos puestas y te avise cuando se acabe el calor.
 - id: 10636
@@ -364,7 +364,7 @@
     - Sentaos cara a cara con un paño de cocina estirado entre las manos. Tu peque pesca con los ojos cerrados, y tú eres el pez.
     - Nada despacio con tu extremo a la izquierda, a la derecha, arriba o abajo, y que diga o señale adónde has ido.
     - Da unos mordisquitos, que tiene que dejar pasar.
-    - Con un tirón largo y seguido, grita «¡Te tengo!» y te saca del agua, coleando.
+    - Cuando des un tirón largo y seguido, tu peque grita «¡Te tengo!» y te saca del agua, coleando.
   tip: Mantén el paño apenas tenso. Un sedal flojo no trae noticias.
   easier: 'Quita los mordisquitos: cualquier tirón es una captura.'
   harder: Pregunta cuántos mordisquitos hubo antes de picar.
@@ -376,7 +376,7 @@
     - Pide a tu peque que cierre los ojos y estire un índice.
     - Acércale tu codo, el lóbulo de la oreja, la uña del pulgar o la punta de la nariz.
     - 'Deja que el dedo apriete y haga círculos: «¿Duro o blandito? ¿Tibio o fresco?».'
-    - Adivina, abre los ojos y te encuentra en una postura ridícula.
+    - Tu peque adivina, abre los ojos y te encuentra en una postura ridícula.
   tip: Muévete un poco antes de cada turno, para que el roce de tu ropa no dé pistas.
   easier: Vale usar toda la mano.
   harder: Que responda buscando la misma parte en su cuerpo, sin abrir los ojos.
@@ -386,7 +386,7 @@
   why: Incluso a través de las suelas, el terreno avisa si es blando, suelto o inclinado.
   steps:
     - En una zona llana y despejada del parque, dale la mano a tu peque y pídele que mire al frente y deje trabajar a los pies.
-    - Caminad despacio; del camino te encargas tú.
+    - Caminad despacio; vigila tú por dónde pisáis.
     - Salid del sendero hacia la hierba, la tierra o la grava.
     - Tu peque grita «¡Suelo nuevo!» y pisotea un poco antes de decir qué es.
     - Mirad abajo para comprobarlo.

@@ -18,7 +18,7 @@
   steps:
     - Rasca el limón, machaca la hierba aromática y prepara el jabón. Sienta a tu peque y pídele que cierre los ojos.
     - Acércale a la nariz una cosa cada vez, en cualquier orden, diciendo «Huele».
-    - 'Cuando el mismo olor salga dos veces seguidas, se da una palmada en las rodillas y grita: «¡Repetido!».'
+    - 'Cuando el mismo olor salga dos veces seguidas, tu peque se da una palmada en las rodillas y grita: «¡Repetido!».'
     - Deja que mire para comprobarlo y seguid.
     - Después de tres repetidos, cambiad los papeles.
   tip: Deja siempre la cosa y vuelve a levantarla, para que repetir tarde lo mismo que cambiar.
@@ -80,7 +80,7 @@
   steps:
     - Sentaos con una fruta madura que le guste, hecha puré.
     - Pide a tu peque que se apague la nariz pinzándola con suavidad y respire por la boca.
-    - Lame un poquito de la cuchara y te dice qué nota. Dulce, quizá, pero ¿dulce de qué?
+    - Tu peque lame un poquito de la cuchara y te dice qué nota. Dulce, quizá, pero ¿dulce de qué?
     - Di «¡Enciende la nariz!», y que la suelte y eche el aire.
     - Pregunta qué acaba de aparecer.
   tip: Con fresa o mango, la sorpresa es grande. Deja el juego para un día sin resfriado.
@@ -93,7 +93,7 @@
   steps:
     - Que tu peque se tape un ojo y estire la otra mano con el pulgar hacia arriba.
     - Ponte a unos pasos y pídele que esconda tu nariz detrás del pulgar.
-    - Sin moverlo nada, pasa la mano al otro ojo.
+    - Sin mover nada el pulgar, que pase la mano al otro ojo.
     - Acusa al pulgar de saltar. Deja que cambie de ojo varias veces para sorprenderlo.
     - Que se lo acerque a la cara. ¿Salta más lejos?
   tip: Apoyar ese codo en la rodilla ayuda a que el pulgar no se mueva.
@@ -119,7 +119,7 @@
   steps:
     - Arrodíllate junto a la bañera y vierte un chorrito de su agua en la botella, mientras tu peque, sin levantarse, mira y escucha.
     - Imitad el sonido, subiendo de grave a agudo.
-    - Vacíala y vuelve a verter con sus ojos cerrados.
+    - Vacíala, pídele que cierre los ojos y vuelve a verter.
     - Tu peque dice «¡Basta!» tan cerca del borde como se atreva. Si tarda, se le derrama en los pies.
     - Marca el nivel con el dedo, a ver si lo supera la próxima vez.
   tip: Apunta al centro. El agua que resbala por la pared no da ninguna nota.
@@ -145,7 +145,7 @@
   steps:
     - Sienta a tu peque, arrodíllate detrás y dale algo que mirar fijamente al frente.
     - Haz un conejo con dos dedos y, con el brazo estirado, asómalo poco a poco desde detrás de su oreja.
-    - 'Al primer atisbo, grita: «¡Conejo!». No te muevas, para que se gire y vea lo atrás que está.'
+    - 'Al primer atisbo, tu peque grita: «¡Conejo!». No te muevas, para que se gire y vea lo atrás que está.'
     - Prueba por el otro lado y por arriba.
     - Averiguad si llega más lejos con las orejas quietas o moviéndolas.
   tip: Haz ruido con las dos mangas, o sabrá por qué lado viene.
@@ -183,7 +183,7 @@
   steps:
     - Pon a tu peque cerca de algo digno de ver, como el musgo de un muro. Es una cámara, y sus párpados, el obturador.
     - Con los pies quietos y el obturador cerrado, gírale los hombros con suavidad para enfocar.
-    - Tócale la cabeza y di «Clic». Abre los ojos hasta contar tres y los cierra.
+    - Tócale la cabeza y di «Clic». Tu peque abre los ojos hasta contar tres y los cierra.
     - Pregunta qué sale en la foto, con los colores y las esquinas.
     - Haced tres cada cual y elegid la mejor foto del día.
   tip: Después de un primerísimo plano, pasa a una vista lejana. El salto sorprende.
@@ -205,7 +205,7 @@
 - id: 10722
   source: 'd11b5b01'
   title: Los obreros de tus pies
-  why: Estar de pie sin moverse está lleno de movimientos diminutos que tu peque nunca se ha detenido a notar.
+  why: Para estar de pie sin moverse hacen falta muchos movimientos diminutos que tu peque nunca se ha detenido a notar.
   steps:
     - Poneos de pie, sin zapatos ni calcetines, en un sitio despejado, y cuéntale que en cada pie hay una cuadrilla que evita que se caiga.
     - Con tus manos preparadas, que mire al frente, no se mueva y note los tironcitos.

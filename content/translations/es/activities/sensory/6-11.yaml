@@ -4,7 +4,7 @@
   needs: Se sienta con apoyo
   why: Sin nadie que le diga qué hacer, tu bebé compara a su ritmo lo duro, lo blando y lo hueco.
   steps:
-    - Mete en la cacerola un bloque, una toallita y un vaso medidor, todo limpio.
+    - Mete en la cacerola un bloque, una toallita de tela y un vaso medidor, todo limpio.
     - Sienta a tu bebé entre tus piernas e inclínale el tesoro.
     - 'Ahora viene lo difícil: calla mientras elige, gira y chupa.'
     - Cuando se vuelva a mirarte, sonríe sin más y deja que siga.
@@ -21,9 +21,9 @@
     - Alumbra el suelo con la linterna y menea la luz hasta que la vea.
     - Acércala de paseo, tarareando, con un descanso por el camino.
     - Deja que se le suba al pie y se quede ahí para que intente agarrarla.
-  tip: Si pierde de vista la luz, ve a buscar su mirada adonde esté.
+  tip: Si pierde de vista la luz, llévala adonde esté mirando y sigue desde ahí.
   easier: Mantén la luz a menos de una mano de sus pies.
-  harder: Déjala a un gateo corto de distancia.
+  harder: Déjala un poco más allá, para que gatee hasta ella.
 - id: 10203
   source: '9042c99c'
   title: ¿De dónde viene ese ruidito?
@@ -107,7 +107,7 @@
   title: Barbilla, pelo, manga
   why: Tienes más texturas que cualquier juguete, y siempre estás a mano.
   steps:
-    - Sienta a tu bebé de cara a ti, sujetando bien, y acércale la barbilla.
+    - Sienta a tu bebé de cara a ti, sujétale bien el cuerpo y acércale la barbilla.
     - No te muevas mientras sus dedos trabajan, y di una sola palabra alargada, como «Suaaave» o «Piiincha».
     - Ofrécele después una ceja o la coronilla.
     - Acércale el puño de la manga y luego el interior tibio de tu muñeca, y quédate donde se entretenga.
@@ -147,11 +147,11 @@
   why: Dos cucharas que parecen iguales pueden sorprender a la piel.
   steps:
     - Pon una cuchara de metal bajo el agua fría y entibia otra en tu puño.
-    - 'Con tu bebé en el regazo, apóyale en el brazo el dorso de la tibia: «Tibia».'
+    - 'Con tu bebé en el regazo, apóyale en el brazo el dorso de la cuchara tibia: «Calentita».'
     - 'Toca el mismo sitio con la otra: «¡Uy, fresquita!».'
     - No sueltes los mangos mientras se lleva cada una a los labios para comprobarlo.
   tip: 'Si le están saliendo los dientes, quizá no te devuelva la fresca: ten otra a mano.'
-  easier: Usa solo la tibia, en manos y pies.
+  easier: Usa solo la cuchara tibia, en manos y pies.
   harder: Tócale un pie mientras mira a otro lado, a ver si encuentra el sitio.
 - id: 10214
   source: '187d2def'
@@ -163,19 +163,19 @@
     - Sécalo con tres apretones suaves de toda la mano, de arriba abajo.
     - 'Levanta el borde y descubre el relleno: «¡De mano!».'
     - Sigue hasta encontrar los dos brazos y las dos piernas.
-  tip: A muchos bebés que protestan al secarlos frotando les gusta que sea a apretoncitos.
+  tip: Muchos bebés que protestan si los frotas con la toalla disfrutan si los secas a apretoncitos.
   easier: Hazlo en tu regazo, solo con las piernas.
   harder: Aprieta un pie escondido y espera a que lo saque de una patada.
 - id: 10215
   source: '7b704cc0'
   title: Tengo algo en la rodilla
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Una cosa es notar un roce, y otra averiguar dónde está.
   steps:
     - Sienta a tu bebé en el suelo, con brazos y piernas al aire.
     - Mientras te mira a la cara, déjale un calcetín tuyo sobre una rodilla.
     - 'Espera la pausa de extrañeza, la mirada abajo y el manotazo: «¡Estaba en tu rodilla!».'
-    - Pídeselo y déjaselo en un pie, un antebrazo o un hombro.
+    - Recupéralo y déjaselo en un pie, un antebrazo o un hombro.
   tip: Si no lo nota, deslízalo un poco. La piel capta antes el movimiento que el peso.
   easier: Deja que vea aterrizar el calcetín.
   harder: Pónselo encima del pelo, donde solo puede encontrarlo con la mano.
@@ -190,7 +190,7 @@
     - Suéltala con un largo «Fiuuuu» que va bajando.
     - Pásasela por los pies para que la patee y levántala para otra caída.
   tip: Al soltarla, dale una sacudida para que se abra. Hecha un gurruño, cae a plomo.
-  easier: No sueltes una punta y bájala despacio.
+  easier: Sujétala por una punta y bájala despacio.
   harder: Déjala caer un poco hacia un lado, para que gire la cabeza.
 - id: 10218
   source: 'bfa1343e'
@@ -273,7 +273,7 @@
 - id: 10226
   source: '5925df3e'
   title: Lluvia en el tejado
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: La misma agua tintinea, redobla o calla, según dónde caiga.
   steps:
     - En la bañera, con poca agua, sujeta siempre a tu bebé con una mano. Con la otra, vierte un chorrito del vaso un poco más allá de sus rodillas.

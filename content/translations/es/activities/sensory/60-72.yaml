@@ -42,7 +42,7 @@
   title: Mapa de sonidos
   why: Para dar a cada sonido un lugar en el mapa, tu peque tiene que escuchar la dirección y la distancia.
   steps:
-    - 'Sentaos al aire libre, y que tu peque marque un punto en el centro del cartón: ahí está.'
+    - 'Sentaos al aire libre, y que tu peque marque un punto en el centro del cartón: es el sitio donde está.'
     - Por cada sonido, hace un garabato que se le parezca, en el lado de donde viene.
     - Los ruidos cercanos van junto al punto, y los lejanos, en el borde.
     - Señala una zona vacía y escuchad hacia allí.
@@ -56,7 +56,7 @@
   why: Tras mirar fijamente un buen rato, tu peque ve un color que nadie ha pintado.
   steps:
     - Que tu peque pinte una mancha roja bien rellena, del tamaño de su palma, con un punto negro en el centro.
-    - Mira fijamente el punto mientras cuentas despacio hasta veinte.
+    - Tu peque mira fijamente el punto mientras cuentas despacio hasta veinte.
     - Tápala con una hoja en blanco y dile que parpadee. ¿Qué flota ahí, y de qué color es?
     - A ver si el fantasma sigue su mirada hasta la pared.
     - Averiguad qué fantasma tienen el azul o el verde.
@@ -82,7 +82,7 @@
   why: Un hombro puede moverse sin que se note, y tu peque sigue la pista de ese movimiento.
   steps:
     - Que tu peque se ponga frente a una pared con un brazo estirado, de modo que apenas la roce con los dedos.
-    - Sin mover los pies, dobla ese brazo y se frota bien el codo con crema encogedora de mentira.
+    - Sin mover los pies, tu peque dobla ese brazo y se frota bien el codo con crema encogedora de mentira.
     - 'Pídele que vuelva a estirarlo. Suele quedar un hueco: «Vaya. Nos hemos pasado con la crema».'
     - Deja que lo sacuda y lo estire hasta llegar.
     - Repetidlo despacio. ¿Nota qué parte se le va hacia atrás?
@@ -212,7 +212,7 @@
   why: Al acariciar tu dedo junto al suyo, tu peque tiene la extraña sensación de que el suyo es de madera.
   steps:
     - Pide a tu peque que levante un índice y lo acaricie por delante y por detrás con el pulgar y el índice de la otra mano.
-    - Ahora pega tu índice al suyo, yema con yema, para formar un solo dedo gordo.
+    - Ahora pega tu índice al suyo, yema con yema, para formar un solo dedo muy grueso.
     - Tu peque acaricia la pareja igual que antes. ¿Qué lado se ha dormido?
     - Que busque al tacto la línea exacta donde acaba su dedo y empieza el tuyo.
     - Retira el dedo para romper el hechizo y prueba tú a acariciar.
@@ -238,7 +238,7 @@
   why: Los ojos siguen clavados en su blanco aunque gire la cabeza, porque el cuerpo nota el giro y lo corrige.
   steps:
     - Sentaos, y que tu peque se mire las líneas de la palma.
-    - Agita esa mano deprisa de lado a lado. ¿Adónde han ido las líneas?
+    - Que agite esa mano deprisa de lado a lado. ¿Adónde han ido las líneas?
     - Ahora la mano se queda quieta y la cabeza hace un «no» pequeño y rápido. ¡Las líneas siguen nítidas!
     - Hazlo tú, mirándole la nariz, para que vea qué hacen tus ojos.
   tip: Bastan tres o cuatro giros pequeños.
@@ -263,7 +263,7 @@
   why: Si las piernas bajan muy despacio, parece que el suelo ya no está donde tu peque lo dejó.
   steps:
     - Tu peque se tumba boca arriba en el suelo, con los ojos cerrados.
-    - Arrodíllate y apoya sus talones en tus palmas. Súbelos unas dos manos, con su espalda bien pegada al suelo, y espera así cuarenta segundos.
+    - Arrodíllate y apoya sus talones en tus palmas. Súbelos unos dos palmos, con su espalda bien pegada al suelo, y espera así cuarenta segundos.
     - Bájalos lo más despacio que aguantes.
     - Pídele que diga «Suelo» cuando crea que va a tocarlo. Sigue bajando y bajando.
     - Tras aterrizar, pregunta adónde parecía que se iban sus piernas.
@@ -277,7 +277,7 @@
   steps:
     - Haz un agujero del tamaño de una yema en una hoja blanca.
     - Pide a tu peque que señale cinco cosas blancas de la habitación.
-    - Con el brazo estirado, mira cada una por el agujero y la compara con el papel.
+    - Con el brazo estirado, tu peque mira cada una por el agujero y la compara con el papel.
     - 'Desenmascarad a las impostoras: «¡Conque eras amarillenta, puerta!».'
     - Mirad una misma pared junto a la ventana y en un rincón.
   tip: Poneos de modo que la luz del día dé en el papel.
@@ -317,7 +317,7 @@
     - Rellenad un cuadradito con rayas finas rojas y amarillas, una junto a otra.
     - Sostenlo en un extremo de la habitación más larga de casa.
     - 'Tu peque se aleja unos pasos, se gira e informa: «Sigue a rayas».'
-    - Continúa hasta que las rayas se funden. ¿De qué color es ahora el cuadrado?
+    - Que siga alejándose hasta que las rayas se fundan. ¿De qué color es ahora el cuadrado?
     - Que se acerque poco a poco hasta el paso exacto en que vuelven las rayas. Luego buscad el tuyo.
   tip: Si os falta espacio, haced un cuadrado de puntitos, que se funden mucho antes.
   easier: Dibuja tú las rayas y camina tú.
@@ -367,8 +367,8 @@
   why: Un libro no suena, pero tu peque puede oírlo por cómo rebota su voz.
   steps:
     - Explica que los murciélagos encuentran las cosas gritando y escuchando. Sienta a tu murciélago en una habitación silenciosa.
-    - Hace un «chsss» suave mientras le acercas despacio a la cara un libro grande, como una pared. Detente al ancho de una mano. ¿Ha cambiado el sonido?
-    - Ahora cierra los ojos. Ponle el libro delante o déjalo en tu regazo.
+    - Hace un «chsss» suave mientras le acercas despacio a la cara un libro grande, como una pared. Detente a una mano de distancia de su cara. ¿Ha cambiado el sonido?
+    - Ahora, que cierre los ojos. Ponle el libro delante o déjalo en tu regazo.
     - Tu peque hace «chsss», decide «¡Pared!» o «¡Cielo abierto!» y mira.
     - Después de cinco turnos, el murciélago eres tú.
   tip: Elige uno de tapa dura. Mueve los brazos antes de cada turno, para que las mangas no den pistas.

@@ -1,14 +1,14 @@
 - id: 30101
   source: '8c8f9479'
   title: ¡No me digas!
-  why: Si cada gorjeo tiene respuesta, tu bebé descubre lo que es que alguien escuche.
+  why: Si cada gorjeo tiene respuesta, tu bebé descubre lo que es tener a alguien que escucha.
   steps:
     - 'Tumba a tu bebé boca arriba en el suelo, asómate y pregunta: «Bueno, ¿qué me cuentas?».'
     - Espera cualquier sonido. Vale un gruñidito o un hipo.
     - 'Recíbelo como un chisme increíble: «¡No! ¿Eso dijo el gato?».'
     - Pregunta qué pasó después y calla para oír el siguiente capítulo.
   tip: Apartar la mirada es su forma de pedir un descanso. Guarda la siguiente pregunta hasta que vuelva a mirarte.
-  easier: Toma por noticia un parpadeo o un estirón.
+  easier: Si parpadea o se estira, tómalo por noticia.
   harder: Responde corto a un sonido corto, y largo a uno largo.
 - id: 30102
   source: 'bf836834'
@@ -76,16 +76,16 @@
   harder: Cuando ya espere que el final suba, hazlo bajar.
 - id: 30107
   source: 'd3831468'
-  title: El parte de los estirones
+  title: El parte de la mañana
   why: Las palabras que duran justo lo mismo que un movimiento son fáciles de notar desde el principio.
   steps:
     - Por la mañana, tumba a tu bebé en el suelo para cambiarle la ropa y quédate mirando un momento.
     - Cuando suba los brazos, di «estiiiira» hasta que los baje.
     - Acompaña un bostezo con un largo «bosteeezo», y un estornudo con un «achís».
     - Si gruñe o rezonga, dale las gracias por el comentario.
-    - 'Resume la mañana: «Dos estirones y un bostezo. Empezamos bien».'
-  tip: El mayor estirón suele llegar al desabrochar el pijama, así que ten la voz a punto.
-  easier: Informa solo de los estirones.
+    - 'Resume la mañana: «Dos estiramientos y un bostezo. Empezamos bien».'
+  tip: El mayor estiramiento suele llegar al desabrochar el pijama, así que ten la voz a punto.
+  easier: Informa solo de los estiramientos.
   harder: Estírate tú después, con la misma palabra.
 - id: 30108
   source: '76eb6b94'

@@ -1,7 +1,7 @@
 - id: 30301
   source: '825cb4de'
   title: Preparados, listos…
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: El principio es tan conocido que la última palabra casi sale sola.
   steps:
     - Siéntate junto a tu peque y mueve un coche de juguete adelante y atrás, acelerando.
@@ -56,10 +56,10 @@
 - id: 30305
   source: '9eaaf07f'
   title: Adiós a la flota
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Entregar cada juguete y despedirlo convierte el final del baño en una ceremonia.
   steps:
-    - 'Sienta a tu peque, arrodíllate al alcance de la mano, tiende la palma y di: «Dame el pato, por favor».'
+    - 'Sienta a tu peque en la bañera y arrodíllate al lado, a menos de un brazo. Tiende la palma y di: «Dame el pato, por favor».'
     - Hazle dar una última vuelta alrededor de tu peque, con sirena de barco.
     - Detenlo en el borde. No puede irse hasta que alguien le diga adiós con la mano.
     - Una vez despedido, hazlo desaparecer y pide el siguiente.
@@ -116,7 +116,7 @@
     - Antes de salir, deja en el suelo, bien separados, sus zapatos, su gorro y su abrigo.
     - 'Mira al techo y llama: «¡Zapato! ¿Dónde estás, zapato?».'
     - 'En cuanto tu peque lo mire, haz que conteste con vocecita: «¡Aquí estoy!».'
-    - Tráelo a saltitos, dale las gracias por encontrarlo y pónselo.
+    - Tráelo a saltitos, dale las gracias a tu peque por encontrarlo y pónselo.
     - Llama a los demás hasta que aparezcan todos.
   tip: Deja cinco segundos largos después del nombre. A esta edad se tarda en encontrar al dueño de una palabra.
   easier: Pon una sola cosa y muévela un poquito.
@@ -151,7 +151,7 @@
 - id: 30312
   source: 'fcf9adbe'
   title: ¿Cómo eres de grande?
-  needs: Se sienta con estabilidad, con las dos manos libres
+  needs: Se sienta sin perder el equilibrio, con las dos manos libres
   why: Es una pregunta que tu peque puede responder entera con los brazos.
   steps:
     - 'Pregunta canturreando: «¿Cómo eres de grande?».'
@@ -199,7 +199,7 @@
     - 'Tócate la mejilla y pregunta: «¿Uno para mí?».'
     - En cuanto se acerque la mano a la boca, mira cómo vuela el beso y échate atrás cuando aterrice.
     - Pide uno en la rodilla y otro en el codo, que dan un brinco al recibirlo.
-    - Pide un último, muy suave, y guárdalo bajo la mejilla para la noche.
+    - Pide un último beso, muy suave, y guárdalo bajo la mejilla para la noche.
   tip: Al principio la mano suele quedarse pegada a la boca. Reacciona al «mmm» y el lanzamiento ya llegará.
   easier: Recoge tú el beso de su palma.
   harder: Nombra a otra persona o cosa de la habitación para que se lo mande.
@@ -234,10 +234,10 @@
 - id: 30320
   source: '33c4e979'
   title: Sube, baja, ¡plof!
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Con dos palabras cortas, tu peque puede levantar una toallita chorreante y dejarla caer.
   steps:
-    - Sin apartarte de la bañera, pellizca por el centro una toallita empapada.
+    - Sin apartarte de la bañera, pellizca por el centro una toallita de tela empapada.
     - 'Súbela a tirones sobre los pies de tu peque, subiendo también el tono: «Sube, sube, sube».'
     - 'Di «¡Baja!» y déjala caer: plof.'
     - La próxima vez, déjala colgando arriba hasta que diga «baja» con la voz, con un gesto o señalando.
@@ -264,8 +264,8 @@
   needs: Toca las cosas con un dedo
   why: 'Encontrar la parte del cuerpo que nombras tiene premio: un ruido ridículo.'
   steps:
-    - 'A medio vestir a tu peque, púlsate la barriga y di: «Barriga. ¡Din, don!».'
-    - 'Señala la suya y pregunta: «¿Tocas el timbre de tu barriga?». Suena en cuanto la toque.'
+    - 'Mientras vistes a tu peque, púlsate la barriga y di: «Barriga. ¡Din, don!».'
+    - 'Señala la suya y pregunta: «¿Tocas el timbre de tu barriga?». Hazlo sonar en cuanto se la toque.'
     - Instala otro timbre en la nariz, que hace «moc, moc».
     - Pide uno y otro, sin orden fijo.
     - Con la camiseta ya puesta, comprobad que la barriga sigue funcionando. Ahora suena algo apagada.

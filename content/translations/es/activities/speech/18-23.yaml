@@ -40,7 +40,7 @@
   title: La toallita perdida
   why: Al orientar a una toallita perdida, tu peque repasa los nombres de su cuerpo.
   steps:
-    - 'Junto a la bañera, mete la mano en una toallita y haz que mire alrededor: «Perdone, busco los pies».'
+    - 'Junto a la bañera, envuélvete la mano en una toallita de tela y haz que mire alrededor: «Perdone, busco los pies».'
     - Espera a que tu peque le indique el camino, nada hasta allí y lávalos con gratitud.
     - 'Pregunta por la barriga, pero aterriza en un brazo: «¿Es aquí?».'
     - Deja que la corrija.
@@ -167,7 +167,7 @@
   harder: Sigue con «¿Quién ha sido?» y «¿Dónde ha caído?».
 - id: 30416
   source: 'cdf003d7'
-  title: ¡No hay cola!
+  title: La cola del perrito
   why: A tu peque ya le encanta el «no», y con una palabra más puede decir lo que falta.
   steps:
     - 'Examinad un animal de juguete, como un perro, hasta que tu peque le encuentre la cola. Haz que el perro la mueva: «¡Cola!».'

@@ -104,7 +104,7 @@
 - id: 30509
   source: 'a4460c24'
   title: Hola gigante, hola chiquitito
-  why: Las palabras que describen se entienden fácil cuando cada una cambia el mismo saludo.
+  why: Las palabras que describen se entienden fácilmente cuando cada una cambia el mismo saludo.
   steps:
     - Desde el otro lado de la habitación, haz un hola gigante, con los dos brazos y un vozarrón.
     - Sigue con un hola chiquitito, con la punta de un dedo.
@@ -145,7 +145,7 @@
   title: ¿Qué estoy haciendo?
   why: Casi todas las primeras palabras son nombres de cosas. Este juego pide las de acción.
   steps:
-    - 'Empieza a lavarte los dientes sin cepillo y exclama: «¡Socorro, no puedo dejarlo! ¿Qué estoy haciendo?».'
+    - 'Empieza a lavarte los dientes sin cepillo y exclama: «¡Socorro, no puedo parar! ¿Qué estoy haciendo?».'
     - Sigue, cada vez más deprisa, hasta que tu peque lo diga.
     - 'Desplómate de alivio: «¡Lavar! Me estaba lavando los dientes».'
     - Al poco, sorpréndete comiendo, conduciendo, nadando o barriendo.
@@ -195,7 +195,7 @@
 - id: 30519
   source: 'eaca0b7d'
   title: Yo sé, ¿y tú?
-  why: Presumir trae una frase hecha en la que cada vez cabe un final nuevo.
+  why: Para presumir basta una frase sencilla, en la que cada vez cabe un final nuevo.
   steps:
     - 'Pon los brazos en jarras y declara: «Yo sé zapatear. ¿Y tú?».'
     - 'Cuando tu peque lo demuestre, pregunta: «¿Qué sabes hacer tú?».'
@@ -210,7 +210,7 @@
   title: Una mano, la otra, ninguna
   why: Palabritas como «la otra» y «las dos» le dicen a tu peque cómo recibir la próxima cascada.
   steps:
-    - Sienta a tu peque, arrodíllate al alcance de la mano y sostén un vaso con agua de la bañera a poca altura sobre sus rodillas.
+    - Sienta a tu peque en la bañera y arrodíllate al lado, a menos de un brazo. Sostén un vaso con agua del baño a poca altura sobre sus rodillas.
     - Di «¡Una mano!» y vierte en cuanto saque una.
     - Rellena para «¡La otra mano!» y luego «¡Las dos manos!». El vaso tiembla y espera hasta ver las que tocan.
     - Di «¡Ninguna!» y deja que le caiga en las rodillas mientras las manos se esconden.
@@ -300,7 +300,7 @@
   why: Como la visita no se ve, solo preguntando se puede saber algo.
   steps:
     - Pon un cojín de canto, como la puerta de una granja, con unos animales de juguete en tu lado.
-    - 'Llama en el suelo y sóplale: «¿Quién es?».'
+    - 'Haz toc, toc en el suelo y susúrrale lo que tiene que decir: «¿Quién es?».'
     - 'Responde con la voz del animal y no digas más hasta que tu peque pregunte: «¿Qué quieres?».'
     - Pide algo. La oveja quiere una siesta, y el cerdo, comerse todos los calcetines.
     - Tu peque decide si se abre la puerta.
@@ -351,7 +351,7 @@
   title: Pregúntale al libro
   why: El dibujo que nombre tu peque será la respuesta, y casi siempre es un disparate.
   steps:
-    - 'Llama a un libro cerrado y lleno de dibujos: «Libro, ¿qué me pongo hoy en la cabeza?».'
+    - 'Haz toc, toc en un libro cerrado y lleno de dibujos: «Libro, ¿qué me pongo hoy en la cabeza?».'
     - Deja que tu peque lo abra por donde quiera y plante el dedo en algo.
     - 'Pregunta: «¿Qué es eso? ¿Qué dice el libro?».'
     - 'Tómate en serio el consejo: «¿Un tractor? Muy bien». Tambaléate bajo su peso.'
@@ -366,7 +366,7 @@
   steps:
     - Túmbate en el suelo junto a tu peque y un montón de calcetines limpios.
     - 'Pide con finura: «Un calcetín en la barriga, por favor».'
-    - Pide otro. Luego pide ninguno y admira la nada que recibes.
+    - Pide otro. Luego pide «ninguno» y admira la nada que recibes.
     - 'Toma aire y grita: «¡Todos los calcetines!». Resopla bajo el chaparrón.'
     - Cambiad de sitio y cumple sus pedidos al pie de la letra, dejándole caer los calcetines en las piernas.
   tip: Si pides uno y te caen todos, di «¡Eso son todos! Esto es uno» y devuélvele los demás.

@@ -86,7 +86,7 @@
     - Ahora se levanta tu peque y te cuenta algo, y preguntas tú.
     - Contad quién ha aguantado más.
   tip: Cualquier razón vale para seguir en pie, incluso «por los dinosaurios».
-  easier: Hazle un solo porqué y desplómate de admiración con la respuesta.
+  easier: Pregúntale un solo «por qué» y desplómate de admiración con la respuesta.
   harder: Un «por qué» a secas no hace efecto. Tiene que ser la pregunta entera.
 - id: 30609
   source: 'de397b3a'
@@ -169,10 +169,10 @@
 - id: 30618
   source: '29fb3f19'
   title: Coloca a la estatua
-  why: Tu peque tiene que decir qué parte va dónde, porque las obras no se tocan.
+  why: Tu peque tiene que decir dónde va cada parte, porque las obras no se tocan.
   steps:
     - Siéntate en el suelo con el cuerpo rígido y explica que esta estatua se mueve hablándole.
-    - 'Pon un ejemplo: «Pon la mano detrás de la cabeza».'
+    - 'Dale un ejemplo: «Pon la mano detrás de la cabeza».'
     - Obedece cada instrucción con ruido de piedra, sin deshacer las anteriores.
     - Si dice «haz así», responde sin mover los labios que las estatuas no ven.
     - Cuando seas un puro nudo, pregunta cómo se llama la estatua y desmorónate.
@@ -221,7 +221,7 @@
 - id: 30622
   source: 'ea88eabd'
   title: El chirimbolo
-  why: Tu peque va de para qué sirve una cosa a cómo se llama.
+  why: Sabiendo para qué sirve una cosa, tu peque deduce cómo se llama.
   steps:
     - 'Al prepararos para salir, chasquea los dedos y di: «Faltan tus chirimbolos. Ya sabes. Las casitas de los pies». Se te ha olvidado la palabra «zapatos».'
     - Sigue explicando hasta que tu peque te la dé.
@@ -341,9 +341,9 @@
   why: Este oso no hace caso a un «no», pero siempre escucha una razón.
   steps:
     - 'Haz desfilar un osito por el suelo, anunciando: «Me voy a lavar mis libros en la bañera».'
-    - 'Cuando tu peque proteste, va más despacio, pero sigue: «¿Por qué no?».'
+    - 'Cuando tu peque proteste, el oso va más despacio, pero sigue: «¿Por qué no?».'
     - 'Ante cualquier razón, frena en seco: «¿Que se empapan? No lo había pensado».'
-    - Pregunta qué puede hacer en vez de eso y da las gracias.
+    - El oso pregunta qué puede hacer en vez de eso y da las gracias.
     - Luego tiene otra idea, como guardarse la sopa en el bolsillo.
   tip: Dale pie con un largo «poooorque…» y deja que el oso marche en el sitio hasta que llegue el resto.
   easier: 'Que el oso pregunte: «¿Se van a mojar?».'
@@ -405,7 +405,7 @@
   title: ¿Tiene sentido o es un disparate?
   why: Tu peque sopesa una frase entera y la reconstruye para que tenga sentido.
   steps:
-    - Siéntate junto a la bañera, al alcance de la mano. Acordad que ante un disparate se chapotea y ante una frase sensata se asiente.
+    - Siéntate junto a la bañera, con tu peque al alcance de la mano. Acordad que ante un disparate se chapotea y ante una frase sensata se asiente.
     - 'Di con cara seria: «Los peces nadan en el mar». Y luego: «Me lavo los dientes con un plátano».'
     - Tras el chapoteo, pídele que te la arregle.
     - Prueba con algunas que solo estén del revés, como «La leche se bebió al gato».
@@ -418,7 +418,7 @@
   title: El pato no se sabe el cuento
   why: Tu peque cuenta una historia que conoce bien a unos actores que nunca la han oído.
   steps:
-    - Sienta a tu peque y arrodíllate al alcance de la mano. Anuncia que dos juguetes de baño quieren representar un cuento favorito y pregunta cuál.
+    - Sienta a tu peque en la bañera y arrodíllate al lado, a menos de un brazo. Anuncia que dos juguetes de baño quieren representar un cuento favorito y pregunta cuál.
     - Deja que reparta los papeles. El vaso puede ser una casa o un barco.
     - 'Acerca nadando el primer juguete y haz que susurre: «¿Qué hago? ¿Qué digo?».'
     - 'Representa justo lo que te diga, con un pequeño chapoteo, y que el otro pregunte: «¿Y qué pasa luego?».'

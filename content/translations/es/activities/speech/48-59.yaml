@@ -3,10 +3,10 @@
   title: Simón dice, con trampa
   why: Cuando tu cuerpo dice una cosa y tu voz otra, tu peque tiene que fiarse de las palabras.
   steps:
-    - Da órdenes y hazlas tú también. Tu peque solo cumple las que empiezan por «Simón dice».
+    - Da órdenes y cúmplelas tú también. Tu peque solo cumple las que empiezan por «Simón dice».
     - Cuando vaya bien, avisa de que Simón va a hacer trampas.
     - Di «Simón dice que te toques las rodillas» mientras te tocas las orejas.
-    - Aquí no se elimina a nadie. Quien caiga aletea una vez como una gallina y sigue jugando.
+    - Aquí no se elimina a nadie. Quien se equivoque aletea una vez como una gallina y sigue jugando.
     - Tras cinco órdenes, tu peque hace de Simón.
   tip: Decir una cosa y hacer otra es aún más difícil que obedecer, así que habrá risas cuando le toque mandar.
   easier: Empieza todas las órdenes con «Simón dice» y deja solo los gestos engañosos.
@@ -108,7 +108,7 @@
   steps:
     - Poneos contra una pared. Dad un paso por cada palabra de «El gato duerme».
     - Mirad lo lejos que queda la otra pared y volved.
-    - Pregunta cómo es el gato y caminad la nueva versión.
+    - Pregunta cómo es el gato y recorred a pasos la nueva versión.
     - Seguid volviendo para añadir dónde duerme, con quién y por qué.
     - 'Cuando una frase os lleve al otro lado, dad una palmada en la pared y gritad: «¡Y punto!».'
   tip: Los pasos y las palabras no cuadrarán del todo, y no importa. Vale un «muy, muy, muy» por partida.
@@ -143,7 +143,7 @@
 - id: 30713
   source: 'ba967434'
   title: Cuando tenías cuatro años
-  why: Tu peque presenta un programa de entrevistas, y hoy vienes tú con su edad.
+  why: Tu peque presenta un programa de entrevistas, y hoy te entrevista a ti cuando tenías su edad.
   steps:
     - Encógete, balancea las piernas y preséntate tal como eras con cuatro o cinco años.
     - Deja que pregunte lo que quiera. Si no sabe cómo empezar, sugiere juguetes, comidas o travesuras.
@@ -163,7 +163,7 @@
     - Lo que no concrete, hazlo mal. Tres patas, pero saliendo de la cabeza.
     - Enséñaselo y apunta sus correcciones para un segundo intento.
     - Añadid a qué nombre responde y qué le gusta comer, y descubridlo detrás de la puerta.
-  tip: Poned las dos versiones juntas. Le gustará ver qué han conseguido sus palabras de más.
+  tip: Poned las dos versiones juntas. Le gustará ver qué han conseguido las palabras que ha añadido.
   easier: Deja que mire mientras dibujas.
   harder: No preguntes nada, salvo «¿Algo más?».
 - id: 30716
@@ -207,7 +207,7 @@
 - id: 30721
   source: '64c3c14f'
   title: Convence al pie
-  why: Tu peque se pone en tu lado habitual de la discusión y tiene que responder a cada objeción.
+  why: Por una vez, tu peque defiende lo que sueles defender tú y tiene que responder a cada objeción.
   steps:
     - 'Cuando vayas a ponerte el zapato, haz que tu pie se aparte y lloriquee: «No quiero».'
     - Di que ya lo has probado todo y pide a tu peque que hable con él.
@@ -235,7 +235,7 @@
   title: Intérprete de blablés
   why: Tu peque lee el tono y los gestos y los convierte en frases de verdad.
   steps:
-    - Sienta un peluche de público. Eres una celebridad de las expediciones que solo habla blablés, y tu peque va a traducir.
+    - Sienta a un peluche como público. Vuelves de una famosa expedición y solo hablas blablés, así que tu peque va a traducir.
     - Suelta una frase sin sentido con grandes gestos, como tiritar y remar.
     - Espera a que le cuente al peluche lo que has dicho. Siempre acierta.
     - Tras un discurso larguísimo, haz uno muy corto, y tras uno triste, una risita.

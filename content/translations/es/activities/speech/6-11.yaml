@@ -20,7 +20,7 @@
     - Di «Uy, usted perdone» y espera.
     - Si te responde con otra, haz una más larga, que se vaya quedando sin aire.
     - Prueba una chillona en el dorso de tu mano y déjale la última palabra.
-  tip: Jugad bien lejos de las comidas, salvo que quieras verlo con la boca llena.
+  tip: Jugad bien lejos de la hora de comer, salvo que quieras verlo con la boca llena.
   easier: Acepta como respuesta una lengua fuera o una burbuja de baba.
   harder: Haz dos rápidas y escucha cuántas vuelven.
 - id: 30203
@@ -53,12 +53,12 @@
 - id: 30205
   source: 'aab8fe04'
   title: Aerolíneas Brazos Arriba
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Levantar los brazos es uno de los primeros gestos de un bebé, y aquí sirve para reservar un vuelo.
   steps:
     - 'Sienta a tu bebé, agáchate delante, tiéndele las manos y pregunta: «¿Arriba?».'
     - Espera a que suba los codos, por poco que sea.
-    - Levanta a tu bebé por las axilas y, contra tu cuerpo, planead una vuelta por la habitación con ruido de motor.
+    - Levanta a tu bebé por las axilas, sujeta su cuerpo contra el tuyo y dad una vuelta planeando por la habitación, con ruido de motor.
     - Aterriza en el mismo sitio y dale las gracias por volar contigo.
     - Enséñale otra vez las manos, por si quiere el viaje de vuelta.
   tip: Haz vuelos de diez segundos. Cuanto más cortos, más ocasiones de pedir.
@@ -68,7 +68,7 @@
   source: 'f5bf2673'
   title: El bol que retumba
   needs: Se sienta con apoyo
-  why: Un balbuceo que vuelve más grande da ganas de repetirlo una y otra vez.
+  why: Si un balbuceo vuelve más grande, dan ganas de repetirlo una y otra vez.
   steps:
     - Sienta a tu bebé de lado en tu regazo y di un «bo, bo, bo» normal.
     - Repítelo dentro de un bol grande y vacío, inclinado para que siga viéndote la boca.
@@ -106,7 +106,7 @@
 - id: 30209
   source: '82159dd5'
   title: ¡Ya no hay!
-  needs: Se sienta con estabilidad y come alimentos blandos con la mano
+  needs: Se sienta sin perder el equilibrio y come alimentos blandos con la mano
   why: Una bandeja vacía es un notición, y dos manos abiertas sirven para contarlo.
   steps:
     - Pon en la bandeja de la trona una sola tira de plátano, fina y blanda.
@@ -126,7 +126,7 @@
     - Siéntate en el suelo con tu bebé en el regazo y una manta sobre las espinillas.
     - 'Saca un pie descalzo y menéalo: «¡Hola, pie!».'
     - 'Anuncia que tiene que irse. Agita la mano donde tu bebé la vea y di: «¡Adiós, pie!».'
-    - Mételo bajo la manta muy despacio, despidiéndose con los dedos.
+    - Mételo bajo la manta muy despacio, mientras se despide con los dedos.
     - Al momento vuelve, porque se le ha olvidado algo.
   tip: Los primeros adioses suelen ir con la mano al revés o con todo el brazo. Al pie le encantan igual.
   easier: El pie se va con cualquier movimiento de brazos.
@@ -150,7 +150,7 @@
   why: Un estornudo atascado deja un hueco justo del tamaño de su voz.
   steps:
     - Ponte frente a tu bebé en el suelo, con un gorro blando apenas posado en la cabeza.
-    - Ve preparando, «A… a…», y con un «¡chís!» suave déjalo caer junto a sus pies.
+    - Prepara el estornudo, «A… a…», y con un «¡chís!» suave deja caer el gorro junto a sus pies.
     - Estornuda tres veces exactamente igual.
     - A la siguiente, atáscate tras la segunda «a», con la nariz arrugada.
     - El estornudo solo sale con un sonido de tu bebé.
@@ -160,13 +160,13 @@
 - id: 30213
   source: '8c34e931'
   title: Oh, oh, se cayó
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Con dos notas fáciles y un significado claro, «oh, oh» es una primera palabra estupenda.
   steps:
     - Siéntate en el suelo con una rodilla levantada y haz subir un peluche hasta la cima.
     - Que se tambalee y se caiga.
     - 'Mira a tu bebé, llévate las manos a las mejillas y di: «¡Oh, oh!».'
-    - Vuelve a ponerlo arriba, tan cerca que pueda empujarlo.
+    - Vuelve a ponerlo arriba, lo bastante cerca para que pueda empujarlo.
     - Tras varias caídas, pon las manos y la boca redonda, pero déjale el sonido a tu bebé.
   tip: Fíjate más en la melodía que en la palabra. Un gruñidito agudo y otro grave ya lo son.
   easier: Disfrutad sin más de la mirada que cruzáis tras cada caída.
@@ -188,12 +188,12 @@
   title: Llámame y voy
   why: Tu bebé tira de ti usando solo la voz.
   steps:
-    - Cuando tu bebé esté a gusto en el suelo, arrodíllate enfrente y échate bien atrás, sin dejar de estar a mano.
+    - Cuando tu bebé esté a gusto en el suelo, arrodíllate enfrente y échate bien atrás, sin que deje de estar a tu alcance.
     - 'Ponte la mano en la oreja: «¿Me ha llamado alguien?».'
     - Repite cada sonido que haga y acerca un poco la cara.
     - 'Al tercero, llega con un mimo: «¡Me has llamado y aquí estoy!».'
     - Échate atrás para que vuelva a llamarte.
-  tip: Este juego es para gritos alegres. Si la llamada pasa a ser queja, a tus brazos enseguida.
+  tip: Este juego es para gritos alegres. Si la llamada pasa a ser queja, toma a tu bebé en brazos enseguida.
   easier: Acércate del todo al primer sonido.
   harder: Ve volando con cualquier cosa que suene a tu nombre.
 - id: 30216
@@ -204,7 +204,7 @@
     - Pasea con el cochecito por el parque hasta que algo ladre, grazne o retumbe.
     - Echa el freno y ponte donde tu bebé te vea.
     - 'Dale la versión en talla bebé: «Guau, guau, hace el perro».'
-    - Quédate unas respiraciones y dale la razón con cariño, diga lo que diga.
+    - Quédate ahí un momento y dale la razón con cariño, diga lo que diga.
     - Sigue en busca del próximo que hable.
   tip: La respuesta puede llegar un minuto después, con el perro ya lejos. Contesta «guau» igualmente.
   easier: Detente cerca de un ruido que se repita y quedaos con ese.
@@ -239,7 +239,7 @@
 - id: 30219
   source: 'a0b9278e'
   title: Sigue mi dedo
-  needs: Se sienta con estabilidad
+  needs: Se sienta sin perder el equilibrio
   why: Al principio los bebés miran el dedo que señala. Aquí descubren que habla de algo que está más allá.
   steps:
     - Pon un peluche a un lado de tu bebé y un vaso al otro.
@@ -257,7 +257,7 @@
   why: Si sus sonidos se pueden cazar al vuelo, tu bebé tiene un motivo para soltar más.
   steps:
     - En una sala de espera o en un banco, sienta a tu bebé de lado en tu regazo, con un brazo a su alrededor.
-    - 'Cuando haga un sonido, síguelo por el aire con los ojos y ciérralo en la mano libre: «¡Lo atrapé!».'
+    - 'Cuando haga un sonido, síguelo por el aire con los ojos y cázalo con la mano libre: «¡Lo atrapé!».'
     - Escucha tu puño y acércaselo para que lo toque.
     - 'Abre los dedos de uno en uno, soltando un trocito con cada uno: «Ta. Ta. Ta. Ta».'
     - Prepara la mano y busca el siguiente.

@@ -30,7 +30,7 @@
   why: Si la palabra evidente está bajo llave, tu peque tiene que dar un rodeo.
   steps:
     - Que tu peque elija algo en un libro sin enseñártelo.
-    - Tiene que lograr que lo digas sin nombrarlo, sin ruidos y sin manos.
+    - Sin nombrarlo, sin ruidos y sin manos, tiene que lograr que lo adivines.
     - Adivina de verdad a partir de lo que oigas, para que sepa qué falta.
     - Haz tú un turno, y que toque la bocina si se te escapa una palabra prohibida.
     - A ver cuántas conseguís antes de la última página.
@@ -198,7 +198,7 @@
   title: Tenis de preguntas
   why: Responder y devolver una pregunta es el golpe que mantiene en juego una conversación.
   steps:
-    - 'Poneos cara a cara con raquetas invisibles y saca una pregunta: «¿Qué es lo mejor para trepar?».'
+    - 'Poneos cara a cara con raquetas invisibles y haz el saque con una pregunta: «¿Qué es lo mejor para trepar?».'
     - Tu peque frena la pelota respondiendo y la devuelve preguntándote algo del mismo tema.
     - Devuélvesela igual, contando los golpes en voz alta.
     - Si alguien responde pero olvida preguntar, mirad cómo se va rodando la pelota y volved a sacar.
@@ -305,7 +305,7 @@
     - Haced una reunión rápida para elegir dos noticias de hoy. Un guante perdido da de sobra.
     - Ayúdale a reducir cada una a un titular.
     - Sienta a tu peque a una mesa, con unos papeles que ordenar, y tararea la sintonía.
-    - Da los titulares y luego cada noticia entera, contigo de testigo si hace falta.
+    - Tu peque da los titulares y luego cada noticia entera, contigo de testigo si hace falta.
     - Cerrad con la previsión para mañana, del tiempo o del desayuno.
   tip: Si nunca ha visto las noticias, da tú una antes, con mucha gravedad, sobre la ropa tendida.
   easier: Siéntate a presentar a su lado y pregunta qué pasó después.
