@@ -147,13 +147,13 @@
   needs: siedzi stabilnie
   why: Dziecko czuje, jak chwyt znika i wraca po jednym opłukaniu.
   steps:
-    - Podaj siedzącemu dziecku dwa palce i udawaj, że nie możesz się wyrwać.
-    - Namydl dłoń, aż zbieleje od piany.
+    - Przez cały czas trzymaj jedną dłoń za plecami siedzącego dziecka. Podaj mu dwa palce drugiej i udawaj, że nie możesz się wyrwać.
+    - Potrzyj tymi palcami o mydło, aż będą śliskie.
     - 'Znów podaj palce i pozwól im się wyśliznąć: „Siup!”.'
     - Opłucz wasze ręce, zanim rączki trafią do oczu albo buzi, i daj się złapać jeszcze raz.
-  tip: Szamocz się z zapałem, póki palce są czyste, żeby łatwa ucieczka była niespodzianką.
-  easier: Niech dziecko pogłaszcze pianę na wierzchu twojej dłoni.
-  harder: Namydl tylko jedną dłoń i podaj obie.
+  tip: Szamotaninę odgrywaj tylko miną i głosem, żeby nigdy nie pociągnąć dziecka i nie pozbawić go równowagi.
+  easier: Niech dziecko tylko pogłaszcze twoje namydlone palce.
+  harder: Namydl jeden palec, a kciuk zostaw czysty. Niech dziecko wypróbuje oba.
 - id: 10314
   source: '01081e8d'
   title: Kręgi na wodzie
