@@ -9,7 +9,7 @@
   text: Prends des jouets vendus pour l’âge de ton enfant, sans pièce qui se détache.
 - key: chewing
   source: '3b694678'
-  text: Reprends l’objet si ton enfant le mâchouille.
+  text: Si ton enfant mâchouille l’objet, retire-le-lui.
 - key: unbroken-and-wide
   source: 'f45f80df'
   text: Prends des objets intacts, de plus de 5 cm de large.
@@ -21,10 +21,10 @@
   text: Ne vise jamais les yeux. Prends une lampe sans pile bouton.
 - key: shallow-water
   source: '7d191017'
-  text: Reste à portée de bras. L’eau doit être peu profonde, tiède au plus, et vidée aussitôt après.
+  text: Reste à portée de bras. Mets peu d’eau, tiède au plus et jamais chaude, et vide-la aussitôt après.
 - key: low-volume
   source: '4baeb553'
-  text: Garde le son bas et l’appareil hors de portée.
+  text: Règle le volume bas et laisse l’appareil hors de portée.
 - key: steady-furniture
   source: '2485a3b7'
   text: Vérifie que le meuble est stable. On ne s’y met pas debout ; n’y laisse jamais un bébé.
@@ -36,13 +36,13 @@
   text: Prends de gros cubes faits pour les bébés.
 - key: keep-still
   source: 'a70b23a9'
-  text: Ton enfant s’en sert en position assise ou debout, sans se déplacer.
+  text: Pour s’en servir, ton enfant s’assoit ou reste debout sans se déplacer.
 - key: cold-cookware
   source: '0b3c591c'
   text: Prends des ustensiles légers et froids, sans verre ni bord coupant.
 - key: open-box
   source: 'ad10fbbe'
-  text: Retire les agrafes et ce qui se détache. Ne le ferme et ne le soulève jamais avec un enfant dedans.
+  text: Retire les agrafes et ce qui se détache. Si un enfant est dedans, ne ferme jamais le carton et ne le soulève jamais.
 - key: clean-bottle
   source: 'ccdd6194'
   text: Prends une bouteille de boisson propre. Retire le bouchon, la bague et l’étiquette.
@@ -60,7 +60,7 @@
   text: Prends un modèle épais, vendu pour l’âge de ton enfant. Enlève les morceaux cassés.
 - key: eyes-and-mouth
   source: '2173679e'
-  text: Évite les yeux et la bouche.
+  text: Évite tout contact avec les yeux et la bouche.
 - key: tape-pieces
   source: '8ee915e9'
   text: Aucun morceau ne doit aller à la bouche. Jette-les ensuite.
@@ -75,16 +75,16 @@
   text: C’est toi qui tiens le liquide. Souffle loin des visages et essuie le sol.
 - key: harmless-plants
   source: 'd6e6e77a'
-  text: Prends des plantes que tu sais sans danger. On ne goûte pas, et on se lave les mains.
+  text: Prends des plantes dont tu sais qu’elles sont sans danger. On ne goûte pas, et on se lave les mains.
 - key: over-head
   source: 'bcd25e65'
   text: Jamais sur la tête ni autour du cou.
 - key: craft-age
   source: 'd9c3e337'
-  text: Prends un produit vendu pour l’âge de ton enfant. Évite les yeux et la bouche.
+  text: Prends un produit vendu pour l’âge de ton enfant. Évite tout contact avec les yeux et la bouche.
 - key: shop-bought-dough
   source: 'df82317e'
-  text: Uniquement du commerce ; ça ne se mange pas. Elle contient en général du blé.
+  text: Prends uniquement de la pâte du commerce. Elle ne se mange pas et contient en général du blé.
 - key: small-pieces
   source: 'c5c8c2a6'
   text: Tiens les petits éléments loin de la bouche, du nez et des oreilles, et hors de portée des moins de 3 ans.

@@ -93,7 +93,7 @@
   label: Emploie un premier mot d’émotion, comme « content » ou « triste »
 - id: 5055
   source: '4634a227'
-  label: Suit avec toi un moyen simple de se calmer
+  label: Essaie avec toi un moyen simple de se calmer
 - id: 5056
   source: 'e167259c'
   label: Patiente un instant ou réessaie avec ton aide
@@ -144,7 +144,7 @@
   label: Retient une envie pendant un jeu
 - id: 5077
   source: 'c5bb0ea3'
-  label: Cite une de ses qualités qui lui plaît
+  label: Cite une chose qui lui plaît dans sa façon d’être
 - id: 5078
   source: 'fbcf3be3'
   label: Exprime une émotion par le mouvement, les mots ou le dessin

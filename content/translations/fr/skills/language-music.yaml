@@ -51,7 +51,7 @@
   label: T’apporte un livre ou aide à l’ouvrir
 - id: 9035
   source: 'bc158ae9'
-  label: Chante ou chantonne en babillant
+  label: Chante ou scande en babillant
 - id: 9036
   source: '99978497'
   label: Reconnaît une chanson préférée dès le début

@@ -15,7 +15,7 @@
   label: Garde un jouet que tu lui mets dans la main
 - id: 2016
   source: '2b1110e4'
-  label: Lance le bras vers les jouets
+  label: Donne des coups de bras vers les jouets
 - id: 2017
   source: 'ca4eb5df'
   label: Porte les mains à sa bouche
@@ -165,7 +165,7 @@
   label: Tient un équilibre difficile quelques secondes
 - id: 2074
   source: 'cf6350d8'
-  label: Saute de côté, en arrière ou en tournant, et essaie le cloche-pied
+  label: Saute de côté, en arrière ou en tournant, et essaie de sauter à cloche-pied
 - id: 2075
   source: '6ddc9f2a'
   label: Esquive, fait des pas de côté et se déplace de façon inhabituelle

@@ -132,7 +132,7 @@
   label: Se souvient d’une règle de sécurité simple en jouant
 - id: 8071
   source: '58352c62'
-  label: Évite le danger, comme sauter de très haut à l’aire de jeux
+  label: Évite les dangers, comme les sauts de très haut à l’aire de jeux
 - id: 8072
   source: '47e6558c'
   label: Se sert à manger ou se verse de l’eau sous ta surveillance
@@ -147,7 +147,7 @@
   label: Remet en place un vêtement tordu, de travers ou à l’envers
 - id: 8076
   source: 'ec25c940'
-  label: Dit avoir faim, assez mangé, trop chaud ou besoin de repos
+  label: Dit avoir faim, ne plus avoir faim, avoir trop chaud ou besoin de repos
 - id: 8077
   source: '0031dc78'
   label: Mène un petit rangement jusqu’au bout

@@ -27,7 +27,7 @@
   label: Se tourne pour trouver d’où vient un bruit
 - id: 1024
   source: '68b0c8a1'
-  label: Donne son avis sur un goût ou une odeur
+  label: Montre si un goût ou une odeur lui plaît ou non
 - id: 1025
   source: 'df9d33da'
   label: Réagit quand son corps penche, descend ou glisse
@@ -153,7 +153,7 @@
   label: Perçoit des odeurs et des goûts légers ou mélangés
 - id: 1085
   source: 'bb938b12'
-  label: Estime à la sensation de combien son corps a avancé ou tourné
+  label: Sent à peu près de combien son corps a avancé ou tourné
 - id: 1086
   source: 'aa08027f'
   label: Situe un contact, un bras ou une jambe sans regarder

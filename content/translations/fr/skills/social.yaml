@@ -63,7 +63,7 @@
   label: Imite les tâches que tu fais à la maison
 - id: 6043
   source: '2d4a607b'
-  label: Joue un petit tour, puis te laisse le tien
+  label: Joue un court instant, puis te laisse ton tour
 - id: 6044
   source: '2b6550e8'
   label: Salue les personnes de sa connaissance

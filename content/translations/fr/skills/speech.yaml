@@ -42,7 +42,7 @@
   label: Fait au revoir de la main
 - id: 3032
   source: '0ac7e09c'
-  label: Appelle un parent par un nom bien à lui, comme « mama » ou « papa »
+  label: Appelle un parent par un petit nom, comme « mama » ou « papa »
 - id: 3033
   source: '9c5ea3b6'
   label: S’arrête, ou marque une pause, en entendant « non »
@@ -93,7 +93,7 @@
   label: Associe au moins deux mots, comme « gros bus »
 - id: 3053
   source: 'ab8b5ab1'
-  label: Fait d’autres gestes que coucou et montrer du doigt, comme hocher la tête
+  label: Fait d’autres gestes que saluer et montrer du doigt, comme hocher la tête
 - id: 3054
   source: 'd0cf5840'
   label: Emploie environ 50 mots différents
@@ -114,7 +114,7 @@
   label: Ajoute un mot qui décrit, comme « mouillé » ou « petit »
 - id: 3061
   source: '86745fc9'
-  label: Discute avec toi pendant au moins deux échanges
+  label: Discute avec toi en prenant la parole au moins deux fois
 - id: 3062
   source: 'efd742f9'
   label: Pose des questions avec « qui », « quoi », « où » ou « pourquoi »
@@ -174,7 +174,7 @@
   label: Répond à des questions simples sur une histoire tout juste entendue
 - id: 3083
   source: '5dbc6c77'
-  label: Tient une conversation pendant plus de trois échanges
+  label: Tient une conversation en prenant la parole plus de trois fois
 - id: 3084
   source: 'cee96ae5'
   label: Donne des indices, des indications ou des explications que tu peux suivre

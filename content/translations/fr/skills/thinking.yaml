@@ -24,7 +24,7 @@
   label: Cherche un objet tombé hors de sa vue
 - id: 4023
   source: '6a5e4dda'
-  label: Découvre un jouet à moitié caché
+  label: Dégage un jouet à moitié caché
 - id: 4024
   source: 'caac32ff'
   label: Recommence pour obtenir le même résultat

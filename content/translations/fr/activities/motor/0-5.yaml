@@ -17,7 +17,7 @@
   why: Une petite balade guidée fait sentir à ton bébé chaque jambe qui se plie et se tend, avant d’essayer à sa façon.
   steps:
     - Après le change, allonge ton bébé sur le dos, par terre, et prends ses mollets dans tes mains sans serrer.
-    - Pédale lentement, sans aller plus loin que ce que les jambes font facilement. « On monte la côte. »
+    - Pédale lentement, sans forcer, seulement jusqu’où ses jambes vont facilement. « On monte la côte. »
     - Pédale un peu plus vite dans la descente.
     - Dis « Dring dring, on y est ! » et ouvre les mains.
     - Regarde les jambes continuer toutes seules, puis rentrez à la maison.

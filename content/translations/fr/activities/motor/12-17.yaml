@@ -46,7 +46,7 @@
   needs: Tient debout en s’appuyant d’une seule main
   why: Les enfants tiennent souvent debout pour la première fois quand leurs mains sont trop occupées pour s’accrocher.
   steps:
-    - Assieds-toi par terre et laisse ton enfant se hisser à ton épaule.
+    - Assieds-toi par terre et laisse ton enfant se hisser en s’accrochant à ton épaule.
     - Tiens un gros ballon léger à hauteur de sa poitrine et tambourine dessus.
     - Tends-le-lui sans le lâcher, jusqu’à ce que ses deux mains soient dessus.
     - Desserre ta prise une ou deux secondes, un bras arrondi derrière son dos.
@@ -228,7 +228,7 @@
   needs: Tient bien en position assise
   why: Frapper avec un tube, c’est mesurer la portée d’un bras qui a grandi d’un coup.
   steps:
-    - Assieds ton enfant et pose devant une balle légère en équilibre sur un gobelet.
+    - Assieds ton enfant et, juste devant, pose une balle légère en équilibre sur un gobelet.
     - 'Fais-la chanter d’un air moqueur : « Tralalère, personne ne peut m’avoir ! »'
     - Donne un long tube à ton enfant et recule hors de portée.
     - Continue de chanter à chaque coup raté, et arrête-toi sur un couac quand elle est touchée.
@@ -301,7 +301,7 @@
     - 'Assieds-toi par terre, avec de la place derrière toi, et déclare : « Je suis un rocher. Rien ne me fait bouger. »'
     - Pose les mains de ton enfant sur ton épaule.
     - Quand ça pousse, résiste un moment, puis commence à vaciller.
-    - Bascule très lentement, un bras prêt au cas où ton enfant viendrait avec.
+    - Bascule très lentement, un bras prêt au cas où ton enfant basculerait avec toi.
     - Demande-lui de te pousser encore pour te redresser.
   tip: 'Commence toujours par la phrase du rocher : ainsi, on ne pousse quelqu’un que sur invitation.'
   easier: Tombe à la première petite tape, ton enfant restant à genoux.
@@ -338,7 +338,7 @@
   source: 'd9d0c805'
   title: Pousse, petite fleur
   needs: Tient debout un instant sans appui
-  why: Savoir se relever sans appui permet de repartir de partout où l’on atterrit.
+  why: Savoir se relever sans appui permet de repartir, où que l’on atterrisse.
   steps:
     - Quand ton enfant est sur les fesses dans un espace dégagé, fais semblant de l’arroser du bout des doigts.
     - 'Montre comment pousse une plante : les mains par terre, les fesses en l’air, puis on se redresse lentement.'

@@ -47,7 +47,7 @@
     - Referme les bras dans le vide, juste derrière son dos. « Raté ! »
     - Rate encore deux fois, puis soulève ton enfant pour un petit câlin.
     - Repose ton enfant tout de suite et attends qu’on t’en redemande.
-  tip: 'Les petits regardent derrière eux en fuyant : poursuis un peu de côté. Si ton enfant court vers toi, c’est pour avoir le câlin tout de suite.'
+  tip: 'Les petits regardent derrière eux en fuyant : place-toi un peu sur le côté pour la poursuite. Si ton enfant court vers toi, c’est pour avoir le câlin tout de suite.'
   easier: Fais la poursuite à genoux.
   harder: Passe devant, pour l’obliger à changer de direction.
 - id: 20405
@@ -60,7 +60,7 @@
     - Place-le sur le chemin de ton enfant et dis-lui de venir vers toi.
     - Quand un pied l’envoie rouler, excuse-toi de sa part.
     - Continue de le laisser traîner, à mesure que les accidents deviennent moins accidentels.
-  tip: Si ton enfant le ramasse à chaque fois, propose-lui de marcher les mains sur le ventre. On marche difficilement sur un ballon qui arrive au genou.
+  tip: Si ton enfant le ramasse à chaque fois, propose-lui de marcher les mains sur le ventre. Avec un ballon qui lui arrive au genou, peu de risque de marcher dessus.
   easier: Marche à côté en lui donnant un doigt à tenir.
   harder: Demande-lui de s’arrêter derrière le ballon, puis de balancer une jambe.
 - id: 20406
@@ -84,7 +84,7 @@
     - Allonge-toi sur le dos sur un tapis, loin de tout angle dur, les deux mains libres.
     - 'Marmonne : « J’espère que personne ne va grimper sur cette baleine. »'
     - Ne bouge pas pendant que ton enfant se hisse à quatre pattes en travers de tes cuisses.
-    - Tiens sa taille, soulève un peu les genoux et souffle ton jet d’eau. « Pfffff ! »
+    - Tiens ton enfant par la taille, soulève un peu les genoux et souffle ton jet d’eau. « Pfffff ! »
     - Garde une main sur ton enfant, qui se tourne et glisse à la mer, les pieds d’abord.
   tip: Si ton enfant veut se mettre debout sur toi, la baleine bâille et l’aide à descendre. Le jet d’eau, c’est seulement à quatre pattes.
   easier: 'Propose seulement tes tibias : c’est le côté de la queue.'
@@ -237,7 +237,7 @@
   title: Tope là, petit pied
   why: Lever un pied vers une cible demande le même équilibre qu’enfiler un pantalon.
   steps:
-    - Agenouille-toi devant ton enfant, pieds nus, et offre-lui ton épaule pour se tenir.
+    - Mets ton enfant pieds nus, agenouille-toi devant et offre-lui ton épaule pour se tenir.
     - Tiens ta paume juste au-dessus du sol. « Tope là, avec ton pied ! »
     - Quand son pied la touche, souffle sur ta main comme si ça piquait.
     - Présente-la à l’autre pied.
@@ -289,7 +289,7 @@
   title: La queue du renard
   why: Pour attraper ce qui bouge, il faut courir et tendre le bras en même temps.
   steps:
-    - Coince le coin d’un torchon dans ta ceinture, dans ton dos.
+    - Coince le coin d’un torchon à l’arrière de ta ceinture.
     - Parade dans une pièce dégagée en vantant ta belle queue de renard.
     - Quand ton enfant vient la chercher, sauve-toi au petit trot, en courbes douces.
     - Une fois qu’elle est volée, continue de te vanter, puis tâte derrière toi et pousse un cri.

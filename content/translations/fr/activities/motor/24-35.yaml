@@ -310,7 +310,7 @@
     - Quand le ballon y entre, frétillez de partout.
   tip: 'Place la niche au milieu de la pièce : tête baissée, les chiots ne voient pas les murs.'
   easier: Autorise un coup de patte de temps en temps.
-  harder: Le ballon doit d’abord faire tout le tour de toi.
+  harder: Le ballon doit d’abord faire un tour complet autour de toi.
 - id: 20536
   source: '00694570'
   title: L’arbre dans le vent
@@ -408,9 +408,9 @@
   title: Le chiot aux pattes sales
   why: À quatre pattes, quand on en lève une, les trois autres doivent s’arranger pour garder l’équilibre.
   steps:
-    - Accueille ton enfant, à quatre pattes, comme un chiot qui rentre de sous la pluie.
+    - Accueille ton enfant, à quatre pattes, comme un chiot qui rentre trempé de pluie.
     - Demande-lui une patte avant, bien tendue, et frotte-la en comptant jusqu’à trois.
-    - Fais l’autre, puis demande-lui de tendre chaque patte arrière derrière.
+    - Fais l’autre, puis demande-lui de tendre ses pattes arrière, l’une après l’autre.
     - 'Découvre qu’une patte est encore pleine de boue : le chiot doit clopiner jusqu’au mur sans la poser.'
     - Pour finir, il s’ébroue comme un chien mouillé.
   tip: 'Touche la jambe que tu veux : celles de derrière sont dures à trouver sans regarder.'

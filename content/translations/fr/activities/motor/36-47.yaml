@@ -125,7 +125,7 @@
     - Pianote avec tes doigts. « Il a plu toute la nuit ! » Déplie un peu la serviette.
     - Fais pleuvoir encore après chaque traversée.
     - Quand ton enfant finit par atterrir dedans, il faut nager jusqu’à la rive, et le soleil ramène la rivière à un filet d’eau.
-  tip: 'Pour l’élan, dis : « Bras derrière, genoux pliés, on s’envole. » Évite les sols durs, où la serviette glisse.'
+  tip: 'Pour préparer le saut, dis : « Bras derrière, genoux pliés, on s’envole. » Évite les sols durs, où la serviette glisse.'
   easier: Élargis de deux doigts seulement à chaque fois.
   harder: Il faut atterrir sans poser les mains.
 - id: 20613
@@ -281,7 +281,7 @@
     - Quand ton enfant saute et la touche, fais un long « Donnnng ».
     - Monte-la de la largeur d’un doigt après chaque coup.
     - Quand elle devient trop haute, redescends-la pour finir sur trois coups rapides.
-  tip: Place-toi sur le côté, pour ne pas te faire atterrir sur les pieds.
+  tip: Place-toi sur le côté, pour que ton enfant ne retombe pas sur tes pieds.
   easier: Suspends-la là où la pointe des pieds suffit presque.
   harder: Il faut la sonner des deux mains à la fois.
 - id: 20631
@@ -303,7 +303,7 @@
   why: Arrêter un ballon sous le pied, c’est tenir sur une jambe, et au bon moment.
   steps:
     - 'Montre à ton enfant la pose de la victoire : un pied légèrement posé sur le ballon, les mains sur les hanches.'
-    - Fais-lui rouler lentement le ballon, à quelques pas.
+    - Place-toi à quelques pas et fais lentement rouler le ballon vers ton enfant.
     - Ton enfant l’arrête en l’effleurant de la semelle, le poids sur l’autre jambe, et prend la pose.
     - Fais une photo avec tes doigts. « Clic ! »
     - Demande-lui de te le renvoyer pour la photo suivante.
@@ -330,7 +330,7 @@
   steps:
     - Assieds-toi, une jambe tendue au sol, et arrondis un bras jusqu’à ton tibia pour faire un grand cerceau.
     - Préviens ton enfant que ce cerceau fait bzzz.
-    - Laisse ton enfant s’y glisser, un morceau à la fois.
+    - Laisse ton enfant s’y glisser, une partie du corps après l’autre.
     - Fais un petit « Bzzt » à chaque frôlement.
     - Après un passage silencieux, rétrécis un peu le cerceau.
   tip: Si un pied accroche, ouvre aussitôt le cerceau, pour que personne ne trébuche.
@@ -445,7 +445,7 @@
   title: Le tandem
   why: Une jambe pousse pendant que l’autre cède, comme sur de vraies pédales.
   steps:
-    - Assieds-toi en appui sur tes mains. Ton enfant s’allonge devant toi, la plante de ses pieds contre la tienne.
+    - Assieds-toi en appui sur tes mains. Ton enfant s’allonge devant toi, ses pieds à plat contre les tiens.
     - Levez les pieds ensemble et laisse ton enfant commencer à pédaler.
     - Annonce une côte, et résiste un peu pour lui donner du travail.
     - Dans la descente, relâche tout et allez vite.
@@ -508,7 +508,7 @@
 - id: 20656
   source: 'f10a434b'
   title: Le bowling à l’envers
-  why: Viser entre ses propres genoux change tout à un simple lancer.
+  why: Viser entre ses propres genoux renouvelle complètement un simple lancer.
   steps:
     - Pose une boîte de céréales debout par terre et emmène ton enfant à trois pas, dos à elle.
     - 'Fais dire à la boîte : « Je ne risque rien. Personne ne me regarde. »'

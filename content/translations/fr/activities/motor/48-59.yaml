@@ -9,7 +9,7 @@
     - Étonne-toi, demande poliment, puis essaie une berceuse. Il se relève à chaque fois.
     - Après cinq ou six bascules, vois s’il peut s’arrêter en haut sans poser les pieds.
   tip: En regardant son ventre, ton enfant garde le dos rond et la tête loin du sol.
-  easier: Ton enfant se tient derrière les cuisses et lance les pieds en avant pour remonter.
+  easier: Ton enfant passe les mains sous ses cuisses et lance les pieds en avant pour remonter.
   harder: Il faut rester en équilibre en haut et te faire coucou des deux mains.
 - id: 20702
   source: '8b5bdaab'
@@ -17,9 +17,9 @@
   why: Rattraper et relancer commencent à ne faire qu’un seul geste.
   steps:
     - Sors une balle molle d’un four imaginaire, en la faisant sauter d’une main à l’autre et en soufflant. « Ouh ! Aïe ! »
-    - Lance-la à ton enfant, à deux pas, qui doit s’en débarrasser tout de suite.
+    - À deux pas de distance, lance-la à ton enfant, qui doit s’en débarrasser tout de suite.
     - Gardez-la en l’air, avec beaucoup de petits cris.
-    - Après dix réceptions en tout, elle a refroidi, et la personne qui l’a fait semblant de mordre dedans.
+    - Après dix réceptions en tout, elle a refroidi, et la personne qui la tient fait semblant de mordre dedans.
     - Enfourne la suivante.
   tip: 'Quand on se presse, on lance n’importe comment : garde des lancers lents, même si ta voix panique.'
   easier: Asseyez-vous tout près et passez-la de main en main.
@@ -177,7 +177,7 @@
     - Annonce « Trois ! » et laisse ton enfant s’installer sur exactement ce nombre d’appuis.
     - Fais ta tournée d’inspection en comptant lentement.
     - Demande un autre trois, puis essayez cinq, deux et un.
-    - Laisse ton enfant te donner un nombre à ton tour.
+    - Laisse ensuite ton enfant choisir un nombre pour toi.
   tip: 'La durée de l’inspection fait la difficulté : dépêche-toi quand ça tremble.'
   easier: Nomme les parties du corps à poser.
   harder: Demande deux, sans les pieds.
@@ -199,7 +199,7 @@
   title: Le magasin de chaises invisibles
   why: S’asseoir sur rien est un joli tour, qui demande des jambes très solides.
   steps:
-    - Accueille ton enfant, pieds nus, dans ton magasin, et montre fièrement un mur nu. « Notre plus belle chaise. Essayez-la donc. »
+    - Ton enfant entre pieds nus dans ton magasin. Souhaite-lui la bienvenue et montre fièrement un mur vide. « Notre plus belle chaise. Essayez-la donc. »
     - Ton enfant s’adosse au mur, avance les pieds d’un pas et se laisse glisser comme pour s’asseoir.
     - 'Pose une peluche sur ses genoux : c’est le chat du magasin. Ronronne tant qu’il y reste.'
     - Après avoir compté jusqu’à cinq environ, ton enfant se relève ou glisse doucement jusqu’au sol.
@@ -437,7 +437,7 @@
     - Il faut alors le doubler en courant, en passant bien au large.
     - Une fois devant, ton enfant se retourne et écarte les jambes.
     - Le point compte si le ballon passe entre les deux.
-    - Laisse ton enfant trouver quoi changer s’il s’est arrêté trop tôt ou s’il a filé.
+    - Laisse ton enfant trouver quoi changer si le ballon s’est arrêté trop tôt ou a filé trop vite.
   tip: Il faut prendre plusieurs pas d’avance sur le ballon pour avoir le temps de se retourner.
   easier: C’est toi qui lances, lentement, et il suffit de passer devant.
   harder: Le ballon doit passer deux fois entre ses jambes sur un seul lancer.

@@ -60,7 +60,7 @@
   needs: Garde le buste levé, à plat ventre
   why: Ton bébé découvre qu’en poussant ses pieds vers l’arrière, tout le reste part vers l’avant.
   steps:
-    - Mets-toi à genoux derrière ton bébé, à plat ventre sur un sol lisse et dégagé.
+    - Mets-toi à genoux derrière ton bébé, allongé à plat ventre sur un sol lisse et dégagé.
     - Quand ses genoux se plient, place tes paumes contre la plante de ses pieds, comme un mur.
     - 'Coasse doucement et attends : ce n’est jamais toi qui pousses.'
     - Quand ton bébé se propulse et glisse, lance un « Boing ! »
@@ -255,7 +255,7 @@
     - Fais se chevaucher deux coussins fermes au milieu de la pièce, bien à l’écart des meubles.
     - Assieds la peluche au sommet et fais-la appeler au secours.
     - Reste à côté de ton bébé pendant l’ascension, une main près de ses hanches.
-    - À l’arrivée, pousse une tyrolienne.
+    - À l’arrivée, chante « Yodela-hi-ou ! »
     - Protège sa tête dans la descente, puis abandonne à nouveau la peluche là-haut.
   tip: Cale ton genou contre le coussin du fond, pour que la montagne ne se sauve pas.
   easier: Commence avec un seul coussin plat.
@@ -273,7 +273,7 @@
     - Continue de fournir les cubes.
   tip: Au début, les bébés appuient l’objet contre le bord pour le faire sortir de leur main. Tiens alors bien la casserole.
   easier: Lève la casserole jusqu’à ce que le cube touche le fond.
-  harder: Décale-la sur le côté, pour que ton bébé lâche le bras tendu.
+  harder: Décale-la sur le côté, pour que ton bébé tende le bras avant de lâcher.
 - id: 20224
   source: 'f5abdb89'
   title: Un doigt dans le terrier

@@ -32,7 +32,7 @@
     - 'Mettez-vous côte à côte sur un long espace dégagé : vous êtes deux machines rouillées.'
     - En grinçant, faites un pas et un petit saut sur un pied, puis pareil sur l’autre.
     - Arrêtez-vous pour vous huiler les genoux, et repartez un peu plus vite.
-    - Continuez de huiler jusqu’à ce que le bruit de ferraille devienne un joli sautillement.
+    - Continuez d’huiler jusqu’à ce que le bruit de ferraille devienne un joli sautillement.
     - Au retour, essayez de monter haut, en lançant les bras.
   tip: Beaucoup d’enfants ne sautillent d’abord que d’un côté. Mets plus d’huile sur l’autre genou.
   easier: Tends une main, que chaque genou vient toucher en montant.
@@ -264,7 +264,7 @@
   why: Ton enfant doit s’arrêter, se pencher et repartir, toujours sur la même jambe.
   steps:
     - 'Dispose six gobelets à l’envers sur un sol dégagé : ce sont des champignons.'
-    - Ton enfant part de toi à cloche-pied, en cueille un et l’empile dans sa main.
+    - Ton enfant s’éloigne de toi à cloche-pied, en cueille un et l’empile dans sa main.
     - On peut revenir te le confier, ou prendre le risque d’en cueillir d’autres.
     - Si l’autre pied se pose, les champignons en main sont replantés.
     - On change de jambe à chaque voyage, jusqu’à ce que tout soit cueilli.
@@ -303,7 +303,7 @@
   why: Ici, une bonne feinte et un demi-tour rapide comptent plus que la vitesse.
   steps:
     - Pose une chaussette dans l’herbe et choisissez vos camps, le tien deux fois plus loin.
-    - Guettez de part et d’autre, à une longueur de bras. Tendez la main de profil, la tête haute, pour que vos têtes restent bien éloignées.
+    - 'Guettez de part et d’autre, à une longueur de bras. Mettez-vous de profil pour tendre la main, et gardez la tête haute : vos têtes doivent rester bien éloignées.'
     - N’importe qui peut la saisir et courir vers son camp.
     - On ne peut toucher l’adversaire qu’une fois que sa main a touché la chaussette.
     - Rentrer au camp vaut un point, toucher l’adversaire aussi. Jouez en trois points.
@@ -370,7 +370,7 @@
     - 'Sur une pelouse plate et dégagée, montre à ton enfant le témoin : une chaussette. Il ne doit jamais s’arrêter avant l’arrivée.'
     - Place ton enfant dix pas devant toi, un peu sur le côté.
     - Arrive en trottinant et crie « Pars ! » Ton enfant démarre au petit trot, le regard devant, une main tendue.
-    - Viens à sa hauteur et mets-y la chaussette. C’est le signal du sprint.
+    - Viens à sa hauteur et glisse la chaussette dans cette main. C’est le signal du sprint.
     - Faites le point comme une vraie équipe, puis laisse ton enfant t’apporter le témoin.
   tip: Au début, presque tout le monde s’arrête net pour le recevoir. Une répétition au ralenti règle le problème.
   easier: Passez le témoin en marchant, et ne courez qu’après.

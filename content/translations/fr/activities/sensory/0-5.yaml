@@ -39,7 +39,7 @@
 - id: 10104
   source: '9d235d08'
   title: Gratte, tapote, frotte
-  why: Les bébés oublient un son qui se répète et s’éveillent quand il change, et cela se voit.
+  why: Les bébés cessent d’écouter un son qui se répète et tendent l’oreille quand il change, et cela se voit.
   steps:
     - Dans une pièce calme, agenouille-toi près de ton bébé, le carton à une longueur de bras de lui.
     - Gratte doucement le carton avec tes ongles, par petites séries, jusqu’à ce que l’intérêt retombe.

@@ -5,7 +5,7 @@
   why: Les pieds nus ont une surprise tous les deux pas.
   steps:
     - Mets bout à bout une serviette, un carton à plat et un pull, sur un tapis où ils ne glisseront pas.
-    - Partez sur le sentier. Ton enfant est pieds nus, et tu tiens son buste tout du long, au cas où quelque chose glisserait.
+    - Mets ton enfant pieds nus et partez sur le sentier. Tiens ton enfant par le buste du début à la fin, au cas où quelque chose glisserait.
     - Donne à chaque pas le bruit de sa surface, comme « pouf, pouf », « toc, toc » et « mmm, mmm ».
     - Arrête-toi dès que ton enfant s’arrête pour regarder ses pieds, puis faites demi-tour au bout pour rentrer.
   tip: 'Beaucoup d’enfants passent et repassent sans fin d’une surface à l’autre. C’est le meilleur moment : laisse faire.'
@@ -45,7 +45,7 @@
   steps:
     - Laisse ton enfant tenir une orange lavée et sentir sa peau fraîche et granuleuse. Reprends-la si ses dents s’y attaquent.
     - Renifle-la bruyamment et hausse les épaules. Pas grand-chose.
-    - Détourne-la de ses yeux et gratte un coin d’écorce avec ton ongle.
+    - Gratte un coin d’écorce avec ton ongle, en dirigeant ce côté loin de ses yeux.
     - Renifle encore, prends un air stupéfait, et tiens cet endroit juste sous son nez.
     - Éloigne-la un peu et vois si ton enfant se penche pour en redemander.
   tip: À cet âge, la plupart des enfants soufflent par le nez en voulant renifler. L’odeur leur arrive quand même.
@@ -150,7 +150,7 @@
     - Assieds ton enfant et garde une main derrière son dos du début à la fin. Donne-lui deux doigts de l’autre main à serrer, et fais semblant de ne pas pouvoir te libérer.
     - Frotte ces doigts sur le savon jusqu’à ce qu’ils soient glissants.
     - Redonne tes doigts et laisse-les s’échapper en glissant. « Zouip ! »
-    - Rince toutes les mains avant que les siennes n’atteignent ses yeux ou sa bouche, et fais-toi attraper à nouveau.
+    - Rince tes mains et les siennes avant que ton enfant ne les porte à ses yeux ou à sa bouche, et fais-toi attraper à nouveau.
   tip: 'Ne te débats qu’avec le visage et la voix : il ne faut jamais tirer, au risque de déséquilibrer ton enfant.'
   easier: Laisse simplement ton enfant caresser tes doigts savonneux.
   harder: Savonne un doigt en gardant le pouce propre, puis fais-lui essayer les deux.
@@ -160,8 +160,8 @@
   needs: Tient bien en position assise
   why: Le plus léger contact envoie des ronds jusqu’au bord, si l’eau est calme au départ.
   steps:
-    - Pose le plateau sur une serviette près d’une fenêtre et couvre tout juste le fond d’eau.
-    - Garde ton enfant en câlin sur tes genoux jusqu’à ce que la surface soit lisse. « L’eau fait dodo. »
+    - Pose le plateau sur une serviette près d’une fenêtre et verse juste assez d’eau pour en couvrir le fond.
+    - Câline ton enfant sur tes genoux jusqu’à ce que la surface soit lisse. « L’eau fait dodo. »
     - Trempe le bout d’un doigt et regardez les ronds s’élargir.
     - À son tour. Ce sera sans doute une tempête.
     - Reculez ensemble et regardez l’eau se rendormir.
@@ -175,7 +175,7 @@
   why: La même petite pente change du tout au tout selon qu’elle est lisse, bosselée ou très lente.
   steps:
     - Assieds-toi sur un tapis, les genoux serrés et un peu pliés.
-    - Perche ton enfant sur tes genoux, face à tes pieds. Tiens son buste pendant toute la descente.
+    - Perche ton enfant sur tes genoux, face à tes pieds. Tiens ton enfant par le buste pendant toute la descente.
     - Fais glisser ton enfant le long de tes tibias avec un « Ziouuu », jusqu’à ce que ses pieds touchent le sol.
     - La fois suivante, descends en trois petites bosses douces. Ensuite, le plus lentement possible.
     - Attends en bas que ton enfant redemande un tour.
@@ -256,7 +256,7 @@
     - Dirige le goulot vers sa jambe, pour que les bulles viennent s’y cogner.
     - Quand elle se tait, sors-la et retourne-la pour une deuxième tournée de glouglous.
   tip: Retourne-la complètement pour la vider. Juste inclinée, elle coule sans bruit.
-  easier: Tu fais couler la bouteille pendant que ton enfant attrape les bulles.
+  easier: Tu enfonces la bouteille dans l’eau pendant que ton enfant attrape les bulles.
   harder: Montre qu’une paume sur le goulot arrête le bruit.
 - id: 10322
   source: '44171316'

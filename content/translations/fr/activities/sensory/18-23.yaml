@@ -129,7 +129,7 @@
   why: Ton enfant a le droit d’avoir un avis sur les odeurs, et pas forcément le même que toi.
   steps:
     - Gratte l’écorce du citron et tiens-le un peu sous le nez de ton enfant.
-    - Garde un visage neutre et attends le sien.
+    - Garde un visage neutre et attends sa réaction.
     - Imite ce que tu vois. « Alors c’est ça, ta tête de citron ! »
     - Découvre sa tête pour le savon, puis pour les herbes, en gardant toujours l’objet dans ta main.
     - Aligne les trois et laisse ton enfant montrer quoi sentir une deuxième fois.
@@ -258,7 +258,7 @@
     - Retire le bouchon et guettez le premier bout de jambe qui émerge. « Une île ! »
     - Souffle doucement dessus, puis propose-lui de la tapoter et de tâter sous l’eau. « Frais en haut. Chaud en bas. »
     - Demande régulièrement ce qui est encore dans la mer, jusqu’à ce qu’il ne reste que les talons et les fesses.
-    - Viens au secours de ton enfant, qui passe de son île à une serviette.
+    - Sors ton enfant de son île déserte pour l’envelopper dans une serviette.
   tip: Si le gargouillis l’inquiète, remets le bouchon et finis de vider après sa sortie.
   easier: Laisse le bouchon, et fais monter et descendre un genou.
   harder: Demande-lui de suivre du doigt le niveau de l’eau qui baisse.
@@ -267,7 +267,7 @@
   title: Le gant qui fait des câlins
   why: Un gant léger et flottant devient lourd, chaud et collant en un seul plongeon.
   steps:
-    - Assieds ton enfant dans le bain, pose le gant de toilette sec sur son bras et laisse ce bras le secouer dans l’eau.
+    - Assieds ton enfant dans le bain, pose le gant de toilette sec sur son bras et propose-lui de secouer pour le faire tomber dans l’eau.
     - Regardez-le foncer et couler.
     - Sors-le tout dégoulinant et moule-le autour du même bras. « Maintenant, il veut un câlin. »
     - Laisse ton enfant secouer à nouveau, puis décolle-le lentement.

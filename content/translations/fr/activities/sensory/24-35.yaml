@@ -21,7 +21,7 @@
     - Demande où elle s’est posée, et nomme l’endroit montré.
     - Après quelques atterrissages, dis qu’elle cherche un coude ou un menton. Ton enfant peut lui montrer le chemin ?
   tip: À travers des vêtements épais, elle doit taper un peu des pattes.
-  easier: Elle reste posée jusqu’à ce que sa main arrive.
+  easier: Elle reste posée jusqu’à ce que la main de ton enfant arrive.
   harder: Pose-la à deux endroits avant de demander.
 - id: 10503
   source: '267a5bbf'
@@ -182,7 +182,7 @@
   steps:
     - Dans une lumière tamisée, allongez-vous sans bouger jusqu’à ce qu’un bruit passe.
     - Chuchote « C’était qui ? » et laisse-lui le temps de réfléchir.
-    - Souhaitez-lui bonne nuit par son nom. « Bonne nuit, le bus. Bonne nuit, l’eau des tuyaux. »
+    - Souhaitez bonne nuit à ce bruit, en le nommant. « Bonne nuit, le bus. Bonne nuit, l’eau des tuyaux. »
     - Guettez un bruit plus petit, puis un plus petit encore.
     - Terminez par le plus proche de tous. « Bonne nuit, le souffle. »
   tip: Si tu ne reconnais pas un bruit, donne une explication banale d’une voix blasée.
@@ -286,7 +286,7 @@
     - Faites ensemble un tram, qui ne roule que si vos doigts touchent le mur.
     - Partez en file, en laissant glisser vos mains à hauteur des épaules de ton enfant.
     - Sonne « Ding, ding ! » dès que le toucher change, et annonce l’arrêt. « Carrelage-Froid. Papier-Peint-les-Bosses. »
-    - Mets ton enfant devant pour sonner, en contournant radiateurs, prises et charnières.
+    - Mets ton enfant devant pour sonner, et fais-lui éviter les radiateurs, les prises et les charnières de porte.
   tip: C’est dans une entrée pleine de manteaux qu’il y a le plus d’arrêts au mètre.
   easier: Porte ton enfant, qui tend un bras.
   harder: Demande-lui de regarder droit devant, pour que seuls ses doigts repèrent les arrêts.
@@ -352,7 +352,7 @@
     - Change de genou, pour basculer lentement de l’autre côté. « Les pieds ! »
     - 'Cherche le point du milieu, où aucun bout ne pèse, et chuchote : « On flotte. »'
     - Demande-lui s’il faut encore basculer ou encore flotter.
-  tip: Vu d’en bas, quelques centimètres font beaucoup d’effet. Attends que le repas soit loin pour jouer.
+  tip: Vu d’en bas, quelques centimètres font beaucoup d’effet. Après un repas, attends un bon moment avant de jouer.
   easier: Laisse ton enfant se relâcher pendant que tu berces sur un petit rythme régulier.
   harder: Bouge très lentement, et demande-lui d’annoncer le moment où son corps est à l’horizontale.
 - id: 10539

@@ -78,7 +78,7 @@
 - id: 10607
   source: 'd49b3aba'
   title: La balance vivante
-  why: En se penchant vers la main la plus chargée, une sensation discrète devient grande et visible.
+  why: Quand on penche vers la main la plus chargée, une sensation discrète devient grande et visible.
   steps:
     - Mets ton enfant debout, bras écartés et paumes vers le ciel, et appuie sur son nez pour allumer la balance.
     - Pose l’orange dans une main et l’éponge dans l’autre.
@@ -106,7 +106,7 @@
   title: Par le petit trou
   why: Ton enfant reconstitue toute une image, un petit aperçu après l’autre.
   steps:
-    - Déchire un trou large d’environ deux doigts au milieu de la feuille.
+    - Déchire le milieu de la feuille pour y faire un trou large d’environ deux doigts.
     - Ouvre dessous un livre adoré, sans montrer la page.
     - Laisse ton enfant promener le trou. « Quelque chose de poilu… avec une griffe… »
     - Quand il n’y a plus de doute, compte jusqu’à trois et retire la feuille d’un coup.
@@ -124,7 +124,7 @@
     - Hululez doucement chaque fois que vous distinguez quelque chose de nouveau, et dites ce que c’est.
     - Comptez tout ce qui est revenu sans que personne touche à l’interrupteur.
   tip: Tournez le dos au rai de lumière de la porte, sinon les yeux de chouette doivent tout recommencer.
-  easier: Laisse la porte à moitié ouverte et restez en câlin.
+  easier: Laisse la porte à moitié ouverte et garde ton enfant dans tes bras.
   harder: 'Lève quelques doigts dans la pénombre : ton enfant doit faire pareil.'
 - id: 10612
   source: '0f7391bc'
@@ -136,7 +136,7 @@
     - Dans un virage, son doigt montre de quel côté son corps penche.
     - Demande « On est vraiment à l’arrêt ? » et laisse ton enfant entrouvrir un œil pour vérifier.
     - Toi, garde les yeux ouverts, et explique-lui la raison de chaque arrêt et de chaque virage.
-  tip: Faites des tours courts, et évitez ce jeu en cas de mal des transports.
+  tip: Faites des parties courtes, et évitez ce jeu en cas de mal des transports.
   easier: Gardez les yeux ouverts et dites « Ouh là » chaque fois que ça penche.
   harder: Demande quelle partie de son corps l’a senti en premier.
 - id: 10615
@@ -145,7 +145,7 @@
   why: Un seul nom de couleur cache toute une foule de couleurs.
   steps:
     - Pose un brin d’herbe sur l’allée et déclare que le vert, c’est ça, un point c’est tout.
-    - Montre à ton enfant une plante que tu sais sans danger, et fais-lui poser une de ses feuilles à côté. Ce serait du vert aussi ?
+    - Montre à ton enfant une plante dont tu sais qu’elle est sans danger, et fais-lui poser une de ses feuilles à côté. Ce serait du vert aussi ?
     - Continuez la collecte sur des plantes que tu connais, en n’acceptant que des verts que vous n’avez pas encore.
     - 'Laisse ton enfant les baptiser : vert grenouille, par exemple, ou vert vieux petit pois.'
   tip: Retournez les feuilles. Le dessous offre souvent un nouveau vert en prime.
@@ -168,7 +168,7 @@
   title: La cuillère qui te trahit
   why: La chaleur restée dans le métal donne l’impression que ton enfant lit dans les pensées.
   steps:
-    - Aligne trois cuillères en métal et demande à ton enfant de se retourner.
+    - Aligne trois cuillères en métal et demande à ton enfant de te tourner le dos.
     - Serre le bout rond de l’une d’elles dans ton poing pendant que vous comptez lentement jusqu’à vingt.
     - Repose-la et dis à ton as de la magie de se retourner.
     - Ton enfant pose chaque cuillère sur sa joue et révèle celle que tu as choisie.

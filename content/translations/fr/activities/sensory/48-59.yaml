@@ -19,7 +19,7 @@
     - Gratte le citron, froisse les herbes et sors le savon. Demande à ton enfant de s’asseoir et de fermer les yeux.
     - Présente un objet à la fois sous son nez, dans n’importe quel ordre, en disant « Sens ».
     - Quand la même odeur revient deux fois de suite, ton enfant se tape les genoux et crie « Bataille ! »
-    - Laisse ses yeux vérifier, puis continue.
+    - Laisse ton enfant regarder pour vérifier, puis continue.
     - Après trois batailles, échangez vos places.
   tip: Repose et reprends l’objet à chaque fois, pour qu’une répétition prenne autant de temps qu’un changement.
   easier: Jouez seulement avec le citron et le savon.
@@ -66,9 +66,9 @@
   why: Ton enfant se repère dans la pièce en sentant de combien son corps a tourné.
   steps:
     - Asseyez-vous au milieu d’un sol dégagé et choisissez ensemble un repère sur chaque mur.
-    - Ton enfant se place face à la porte et ferme les yeux.
-    - Les mains sur ses épaules, aide ton enfant à pivoter lentement sur place, sans faire un tour complet.
-    - Demande « Qu’est-ce qu’il y a devant ton nez ? » et laisse ses yeux vérifier.
+    - Ton enfant s’assoit face à la porte et ferme les yeux.
+    - Les mains sur ses épaules, aide ton enfant à pivoter lentement sur les fesses, sans faire un tour complet.
+    - Demande « Qu’est-ce qu’il y a devant ton nez ? » et laisse ton enfant regarder.
     - La fois suivante, demande-lui de montrer la porte, où qu’elle soit passée.
   tip: Si ton enfant se guide à la lueur de la fenêtre ou au son de ta voix, dis-lui bravo. Les marins faisaient à peu près pareil.
   easier: Ne faites que des quarts de tour.
@@ -106,7 +106,7 @@
   steps:
     - Ramassez quatre cailloux à peu près de la même taille, et laisse ton enfant en adopter un et lui donner un nom.
     - Laisse-lui une minute pour faire connaissance. A-t-il un creux, une arête, un ventre tout lisse ?
-    - Asseyez-vous par terre, et passe-lui les cailloux un par un, les mains dans le dos.
+    - Asseyez-vous par terre, et pose les cailloux un par un dans ses mains, derrière son dos.
     - Ton enfant dit « Inconnu » jusqu’à ce que le sien revienne.
     - Demande à voir le détail qui a permis de le reconnaître.
   tip: 'Son caillou sera réchauffé par ses mains : dorlote les autres pendant ce temps.'
@@ -156,7 +156,7 @@
   title: Les bras qui s’envolent
   why: Après une longue poussée, les muscles continuent tout seuls, et de l’intérieur, on dirait de la magie.
   steps:
-    - Agenouille-toi face à ton enfant, debout, les bras tendus le long du corps.
+    - Agenouille-toi face à ton enfant, qui reste debout, les bras tendus le long du corps.
     - Place tes paumes ouvertes juste à l’extérieur de ses mains, comme deux murs.
     - Demande-lui de pousser les murs vers l’extérieur pendant que vous comptez à voix haute jusqu’à vingt-cinq.
     - Dis « Maintenant, relâche tout » et retire tes mains.
@@ -328,7 +328,7 @@
     - Tapote tout autour et, en plein tapotage, retire-le en douce ou laisse-le.
     - 'Compte jusqu’à cinq, puis demande : « Chapeau ou fantôme ? »'
     - Ton enfant doit répondre sans bouger la tête, les mains sur les genoux.
-    - Laisse ses mains monter pour vérifier.
+    - Laisse ton enfant toucher sa tête pour vérifier.
   tip: Éloignez-vous des miroirs, et attention à ton ombre.
   easier: Retire-le franchement, sans tapoter.
   harder: Demande s’il penche vers l’avant, vers l’arrière ou sur le côté.

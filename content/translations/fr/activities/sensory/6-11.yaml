@@ -93,7 +93,7 @@
 - id: 10208
   source: '5ad5ab59'
   title: La météo du pas de la porte
-  why: En franchissant le seuil, l’air, la lumière et les sons changent en une seconde.
+  why: Quand on franchit le seuil, l’air, la lumière et les sons changent en une seconde.
   steps:
     - 'Tiens ton bébé juste derrière la porte et annonce : « Et maintenant, la météo, en direct de dehors. »'
     - Sors, place-toi à l’ombre et ne bouge plus.
@@ -149,7 +149,7 @@
     - Passe une cuillère en métal sous l’eau froide, et réchauffes-en une autre dans ton poing.
     - Ton bébé sur les genoux, pose le dos de la cuillère tiède sur son bras. « C’est tout tiède. »
     - Pose la fraîche au même endroit. « Ouh, c’est frais ! »
-    - Garde les manches en main pendant que ton bébé porte chaque bout rond à ses lèvres pour vérifier.
+    - Ne lâche pas le manche des cuillères pendant que ton bébé porte chaque bout rond à ses lèvres pour vérifier.
   tip: 'Un bébé qui fait ses dents peut refuser de rendre la cuillère fraîche : prévois-en une autre.'
   easier: Utilise seulement la cuillère tiède, sur les mains et les pieds.
   harder: Touche un pied pendant que ton bébé regarde ailleurs, et vois s’il trouve l’endroit.
@@ -238,7 +238,7 @@
   why: Les grandes choses devant lesquelles ton bébé passe d’habitude ont chacune leur toucher.
   steps:
     - Porte ton bébé jusqu’à un tronc d’arbre et poses-y ta paume.
-    - Penche-toi pour le mettre à sa portée, et laisse ses mains tapoter et gratter. Dis « Rugueux » d’une voix rocailleuse.
+    - Penche-toi pour que l’écorce soit à sa portée, et laisse ses mains tapoter et gratter. Dis « Rugueux » d’une voix rocailleuse.
     - Continue vers un mur, puis une barrière lisse à l’ombre, en touchant toujours d’abord toi-même.
     - Vérifie en chemin qu’il ne reste rien dans ses poings, et lavez-vous les mains en rentrant.
   tip: Mets-toi de profil, pour que son bras libre soit du côté de la surface.
@@ -269,7 +269,7 @@
     - Gare-la près de sa main pour l’inspection, avant de repartir de l’autre talon.
   tip: Garde la balle en contact tout du long, pour que ton bébé puisse suivre le trajet.
   easier: Allonge ton bébé en travers de tes cuisses.
-  harder: Cale sur une épaule et regarde de quel côté ton bébé se tourne pour voir.
+  harder: Tombe en panne sur une épaule et regarde de quel côté ton bébé se tourne pour voir.
 - id: 10226
   source: '5925df3e'
   title: La pluie sur le toit

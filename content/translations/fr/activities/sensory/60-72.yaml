@@ -86,7 +86,7 @@
     - Demande-lui de le tendre à nouveau. En général, il manque un bout. « Aïe. On en a trop mis. »
     - Laisse ton enfant secouer le bras et l’étirer jusqu’à retoucher le mur.
     - Recommencez lentement. Quelle partie de son corps recule en douce ?
-  tip: 'Au départ, le mur doit être tout juste à sa portée. En frottant, l’épaule recule un peu : voilà tout le secret.'
+  tip: 'Au départ, le mur doit être tout juste à sa portée. Quand on frotte, l’épaule recule un peu : voilà tout le secret.'
   easier: Fais rétrécir ton propre bras pendant que ton enfant regarde de côté.
   harder: Lance-lui le défi de bouger si peu que la crème reste sans effet.
 - id: 10809
@@ -146,7 +146,7 @@
   title: Où vont les couleurs la nuit ?
   why: Quand il fait très sombre, ton enfant voit encore les formes, mais les couleurs s’échappent.
   steps:
-    - Mélange six crayons à côté de la feuille et fais le noir jusqu’à ne presque plus les voir.
+    - Mélange six crayons à côté de la feuille et assombris la pièce jusqu’à ne presque plus les voir.
     - Bavardez une minute, le temps que vos yeux s’habituent.
     - Commande un petit dessin avec de l’herbe verte, une maison rouge et un ciel bleu. Ton enfant choisit les crayons de son mieux.
     - 'Demande : « Aucun doute sur tes couleurs ? »'
@@ -188,7 +188,7 @@
     - Assieds ton enfant par terre, les yeux fermés, la cuillère tenue par son bout large. C’est une sonde, qui explore le fond noir de l’océan.
     - Pose l’éponge, le peigne ou le gobelet, tiens bien l’objet et guide le manche jusqu’à lui.
     - Ton enfant appuie, gratte, en fait le tour et transmet ses découvertes par radio. « Il y a un bord. Il y a un trou ! »
-    - Demande-lui sa meilleure hypothèse, puis laisse ses yeux vérifier.
+    - Demande-lui sa meilleure hypothèse, puis dis-lui d’ouvrir les yeux.
     - Pose l’objet mystère suivant.
   tip: 'Si ton enfant ne fait que tapoter, suggère de faire glisser le bout : on en apprend bien plus.'
   easier: Montre d’abord les trois objets.
@@ -249,7 +249,7 @@
   title: Critique gastronomique
   why: Une bouchée a un début, un milieu et un arrière-goût, si ton enfant ralentit assez pour les trouver.
   steps:
-    - Avec le trac d’un grand chef, installe ton enfant à table et sers-lui une lamelle de pain grillé garnie de fruit écrasé.
+    - Avec le trac d’un grand chef, installe à table ton enfant, critique gastronomique, et sers-lui une lamelle de pain grillé garnie de fruit écrasé.
     - Explique que les mots « bon » et « beurk » sont interdits dans son journal.
     - Une fois une bouchée lentement mâchée et avalée, demande ce qui est arrivé en premier, puis ensuite.
     - Attendez un peu. Reste-t-il un goût qui traîne ?
@@ -275,7 +275,7 @@
   title: Plus blanc que blanc ?
   why: Vu par une petite fenêtre, un objet blanc se révèle souvent crème, gris ou bleu.
   steps:
-    - Déchire un trou grand comme le bout d’un doigt dans une feuille blanche.
+    - Dans une feuille blanche, fais à la main un trou grand comme le bout d’un doigt.
     - Demande à ton enfant de montrer cinq choses blanches dans la pièce.
     - Ton enfant tient la feuille à bout de bras et regarde chacune par le trou, en la comparant au papier.
     - Démasquez les imposteurs. « Alors, la porte, tu étais jaunâtre depuis le début ! »
@@ -288,7 +288,7 @@
   title: Où s’arrêtent tes chaussettes ?
   why: Le corps touche sans cesse des choses qu’il ne signale plus, et ton enfant peut se remettre à leur écoute.
   steps:
-    - Pendant une attente sur un siège, restez parfaitement immobiles et regardez droit devant.
+    - Quand il faut attendre quelque part, asseyez-vous, restez parfaitement immobiles et regardez droit devant.
     - 'Demande : « Sans bouger, tu sens où s’arrêtent tes chaussettes ? »'
     - 'Cherchez d’autres choses de l’intérieur : une manche, un col ou des cheveux sur le front.'
     - Essayez l’orteil du milieu. Est-il seulement là ?
@@ -343,7 +343,7 @@
     - Explique à ton enfant qu’il ne s’agit pas de nommer l’odeur, mais de dire où elle l’emmène.
     - Pendant que ses yeux sont fermés, tiens le livre ouvert sous son nez.
     - 'Demande : « Où es-tu ? Qui est là avec toi ? »'
-    - Poursuivez le voyage en crayon de cire, puis en col de ton manteau.
+    - Poursuivez le voyage avec un crayon de cire, puis avec le col de ton manteau.
     - Demande-lui de te choisir quelque chose à sentir, et dis-lui sincèrement où tu atterris.
   tip: Si l’inspiration manque, commence. Un souvenir de tes cinq ans aura toute son attention.
   easier: Demande si c’est une odeur de dedans ou de dehors.

@@ -38,7 +38,7 @@
 - id: 30104
   source: '3a2e3a32'
   title: Attention, et hop !
-  why: Les mêmes petits mots avant chaque portage annoncent à ton bébé ce qui va se passer.
+  why: Les mêmes petits mots, chaque fois que tu vas soulever ton bébé, lui annoncent ce qui va se passer.
   steps:
     - Agenouille-toi près de ton bébé allongé par terre, et montre tes deux mains ouvertes.
     - Dis « On y va ? Et… » en glissant tes mains sous sa tête et ses fesses.

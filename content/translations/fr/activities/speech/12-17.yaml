@@ -150,12 +150,12 @@
   harder: La peluche reste debout jusqu’à ce qu’on lui dise « dodo ».
 - id: 30312
   source: 'fcf9adbe'
-  title: Tu grandis comment ?
+  title: Tu grandis jusqu’où ?
   needs: Tient bien en position assise, les deux mains libres
   why: Voilà une question à laquelle ton enfant peut répondre entièrement avec les bras.
   steps:
-    - 'Demande en chantonnant : « Tu grandis comment ? »'
-    - 'Lance tes bras en l’air et réponds : « Comme çaaa ! »'
+    - 'Demande en chantonnant : « Tu grandis jusqu’où ? »'
+    - 'Lance tes bras en l’air et réponds : « Jusque-lààà ! »'
     - Repose la question et attends. Quand ses bras se lèvent, penche-toi en arrière pour contempler cette taille immense.
     - 'Demande maintenant : « Et la fourmi, elle est grande comment ? » Rapproche le pouce et l’index et couine : « Toute petite. »'
     - Reviens à la première question pour finir en beauté.
@@ -248,7 +248,7 @@
 - id: 30321
   source: '7d28f5e3'
   title: Bonjour, l’arbre
-  why: Les arbres et les bancs ne pressent jamais un bonjour et ne dévisagent personne.
+  why: Les arbres et les bancs laissent tout le temps de dire bonjour et ne dévisagent personne.
   steps:
     - Traverse un parc avec ton enfant, dans tes bras ou à pied, et arrête-toi pile devant un arbre.
     - 'Fais un signe de la main et dis : « Bonjour, l’arbre ! » Réponds pour lui d’une voix lente et grinçante.'

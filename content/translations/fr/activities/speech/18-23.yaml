@@ -171,7 +171,7 @@
   why: Ton enfant adore déjà dire non, et avec « pas » et un mot de plus, on peut dire ce qui manque.
   steps:
     - 'Examinez ensemble une figurine d’animal, une vache par exemple, jusqu’à ce que ton enfant trouve ce que vous n’avez pas : ses cornes, sa trompe ou son bec. Tapote l’endroit. « Des cornes ! »'
-    - 'Demande : « Et mes cornes à moi ? » Tourne sur tes genoux en essayant de les voir.'
+    - 'Demande : « Et mes cornes à moi ? » Lève les yeux et tourne la tête dans tous les sens pour essayer de les voir.'
     - Laisse ton enfant vérifier, puis écarte tes mains vides. « Pas de cornes ! »
     - Cherchez partout sur la balle, puis laisse ton enfant chercher les siennes. Chaque fois, attends son verdict.
     - Revenez à l’animal pour une autre partie, comme le nez, et cherchez qui en a un.
@@ -209,7 +209,7 @@
   title: Ça alors !
   why: Être bon public, c’est la moitié d’une conversation, et ton enfant y arrive avec un seul mot emprunté.
   steps:
-    - Assieds-toi tout près, regarde par-dessus tes deux épaules et confie une toute petite nouvelle. « Ce matin, j’ai vu… un bus. »
+    - Assieds-toi tout près, jette un œil à gauche, puis à droite, et confie une toute petite nouvelle. « Ce matin, j’ai vu… un bus. »
     - Plaque tes mains sur tes joues et montre comment on accueille une telle nouvelle. « Un bus ! »
     - Confies-en une autre. « Et dans le frigo, il y a… du lait. » Garde les mains en suspens et attends son « Du lait ! »
     - 'Hoche gravement la tête. « C’est vrai. » Puis demande : « Et toi, quoi de neuf ? »'

@@ -82,7 +82,7 @@
   why: Pendant quelques minutes, tout doit se dire avec la tête, les pouces et des mains qui frottent le ventre.
   steps:
     - À table, sors ta voix de ta bouche et range-la dans ta poche.
-    - Montre l’assiette de ton enfant et demande avec les sourcils si c’est bon. Frotte-toi le ventre à propos de la tienne.
+    - Montre l’assiette de ton enfant et demande avec les sourcils si c’est bon. Montre la tienne en te frottant le ventre.
     - Mime d’autres remarques, par exemple que tu as soif, ou qu’il y a quelque chose sur son menton.
     - Réponds à chacun de ses gestes par un grand oui de la tête, un haussement d’épaules ou un pouce levé.
     - Laisse ton enfant repêcher ta voix, et raconte ce que vous venez de vous dire, d’après toi.
@@ -149,7 +149,7 @@
     - Continue de plus en plus vite, jusqu’à ce que ton enfant le dise.
     - Affale-toi avec soulagement. « Je brosse ! Je me brossais les dents. »
     - Retrouve-toi bientôt en train de manger, de conduire, de nager ou de balayer.
-    - Demande si c’est contagieux, et délivre ton enfant du geste qui lui prend.
+    - Demande si c’est contagieux, et délivre ton enfant à ton tour en nommant son geste.
   tip: Si la réponse est « dents », ralentis un peu et amorce la suite. « Oui, je me br… »
   easier: Ajoute les bruits, et propose deux réponses au choix.
   harder: Il faut dire aussi ce que tu manges ou ce que tu laves.
@@ -293,7 +293,7 @@
     - 'Fais un petit rot et demande : « Et comme dessert ? »'
   tip: Une fois compris que tout est permis au menu, il suffit de regarder autour de soi pour trouver des idées.
   easier: Le monstre est rassasié après deux choses.
-  harder: Il n’ouvre plus grand que si ton enfant dit « et ».
+  harder: Pour que sa bouche s’agrandisse, c’est ton enfant qui doit dire « et ».
 - id: 30531
   source: '89daf463'
   title: Qui frappe à la ferme ?
@@ -314,7 +314,7 @@
   steps:
     - Dans un café ou un bus, asseyez-vous près d’une fenêtre fermée qui donne sur la rue.
     - 'Choisis quelque chose qui passe et dis d’un air songeur : « Je me demande où va cette camionnette. »'
-    - 'Laisse un long silence. Si rien ne vient, propose : faire les courses, ou chez sa mamie.'
+    - Laisse un long silence. Si rien ne vient, suggère qu’elle va au marché, ou chez sa mamie.
     - Reprends son idée et ajoutes-y un peu. « À la maison ! Pour déjeuner, sûrement. Ça mange quoi, une camionnette ? »
     - Souhaitez-lui bon voyage et choisissez un autre voyageur.
   tip: « Je me demande » obtient plus de réponses qu’une question directe, car on ne peut pas se tromper.
@@ -367,7 +367,7 @@
     - Allonge-toi par terre, à côté de ton enfant et d’un tas de chaussettes propres.
     - 'Demande avec délicatesse : « Une chaussette sur mon ventre, s’il te plaît. »'
     - Réclames-en une autre. Puis demande « aucune chaussette », et admire le rien que tu reçois.
-    - 'Prends ton souffle et crie : « Toutes les chaussettes ! » Crachote sous l’averse.'
+    - 'Prends une grande inspiration et crie : « Toutes les chaussettes ! » Crachote sous l’averse.'
     - Échangez vos places et suis ses ordres à la lettre, en lâchant les chaussettes sur ses jambes.
   tip: Si tu en demandes une et que tu reçois tout le tas, dis « Ça, c’est toutes ! En voilà une » et rends le reste.
   easier: Lève un doigt pour « une » et écarte les bras pour « toutes ».

@@ -4,7 +4,7 @@
   why: 'Dans cette devinette, pas besoin de lettres : il suffit d’écouter ce que fait l’objet et à quoi il ressemble.'
   steps:
     - 'Choisis un objet bien visible, comme une porte, et dis : « Je vois quelque chose qui s’ouvre et se ferme. »'
-    - Après chaque proposition, dis ce qu’elle avait de juste. « Ta bouche aussi, c’est vrai ! Mais ma chose est en bois. »
+    - Après chaque proposition, dis ce qu’elle avait de juste. « Ta bouche aussi, c’est vrai ! Mais mon objet est en bois. »
     - Ajoute des indices jusqu’à la bonne réponse.
     - Laisse ton enfant choisir à son tour, et demande « Qu’est-ce que ça fait ? » pour l’aider à démarrer.
   tip: À trois ans, on a tendance à fixer l’objet choisi, ou à l’annoncer. Trompe-toi quand même une fois.
@@ -106,7 +106,7 @@
   title: Mission chuchotée
   why: Un chuchotement fait tendre l’oreille aux enfants bien mieux qu’une voix qui monte.
   steps:
-    - 'Fais signe à ton enfant d’approcher, regarde par-dessus tes deux épaules et chuchote : « Va caresser le mur avec ton coude. »'
+    - 'Fais signe à ton enfant d’approcher, jette un œil à gauche, puis à droite, et chuchote : « Va caresser le mur avec ton coude. »'
     - Demande-lui de te le chuchoter en retour, pour vérifier que tout est bien arrivé.
     - Fais comme si de rien n’était pendant que ton enfant s’exécute sur la pointe des pieds.
     - Échangez un lent signe de tête.
@@ -299,7 +299,7 @@
 - id: 30631
   source: '1046b2d3'
   title: Le grand voyage de la fourmi
-  why: Une table mise est pleine d’endroits où passer par-dessus, autour et au milieu.
+  why: Une table mise est pleine d’obstacles à enjamber, à contourner ou entre lesquels se faufiler.
   steps:
     - 'En attendant le repas, pose un doigt à l’autre bout de la table : c’est une fourmi qui veut rendre visite à ton enfant.'
     - Marche jusqu’à la cuillère et arrête-toi. « Un tronc ! Je passe dessus ou dessous ? »
@@ -345,7 +345,7 @@
     - À la première raison, il s’arrête net. « Ils seraient tout mous ? Je n’y avais pas pensé. »
     - Il demande ce qu’il devrait faire à la place, et dit merci.
     - Puis il a une autre idée, comme ranger de la soupe dans sa poche.
-  tip: Lance ton enfant avec un long « parce queee » et laisse l’ours marcher sur place jusqu’à ce que la suite arrive.
+  tip: Souffle-lui le début avec un long « parce queee » et laisse l’ours marcher sur place jusqu’à ce que la suite arrive.
   easier: 'L’ours demande : « Ils vont être mouillés ? »'
   harder: Il trouve une parade à la première raison, et il en faut une deuxième.
 - id: 30637

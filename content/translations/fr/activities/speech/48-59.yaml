@@ -108,7 +108,7 @@
   steps:
     - Placez-vous ensemble contre un mur. Faites un pas pour chaque mot de « Le chat dort ».
     - Regardez comme l’autre mur est loin, et revenez.
-    - Demande comment est ce chat, et marchez la nouvelle version.
+    - Demande comment est ce chat, et refaites le trajet avec la nouvelle phrase.
     - Revenez encore pour ajouter où il dort, avec qui et pourquoi.
     - 'Quand une phrase vous fait tout traverser, tapez le mur et criez : « Point final ! »'
   tip: Les pas et les mots ne tomberont pas juste, et ce n’est pas grave. Autorise un seul « très, très, très » par partie.
@@ -251,7 +251,7 @@
     - Appuie sur un bouton imaginaire sur l’épaule de ton enfant et fais un petit bruit de rembobinage.
     - Lance le récit. « Tu sors du lit à reculons, et tu te débrosses les dents. »
     - Demande ce qui s’est passé avant, et aide à le mettre à l’envers. Le dîner retourne dans l’assiette, et on remonte le toboggan en glissant.
-    - Appuie sur pause à un bon moment et écoute-le raconté en détail.
+    - Fais un arrêt sur image sur un bon souvenir et demande à l’entendre en détail.
     - Arrivez à ce matin, quand ton enfant dormait ici même, à poings fermés.
   tip: On peut très bien sauter plusieurs heures. Les repas sont de bons repères pour reprendre le fil.
   easier: Ne rembobinez que jusqu’au dernier repas.
@@ -323,7 +323,7 @@
 - id: 30733
   source: '87d88a47'
   title: Fais-le furieusement
-  why: Ce vieux jeu de société tourne autour des mots qui disent comment on fait les choses.
+  why: Ce vieux jeu de salon tourne autour des mots qui disent comment on fait les choses.
   steps:
     - 'Essayez ensemble plusieurs façons de faire coucou : fièrement, discrètement, doucement, frénétiquement.'
     - Choisis un de ces mots et garde-le pour toi.

@@ -34,7 +34,7 @@
     - Devine honnêtement d’après ce que tu entends, pour lui montrer ce qui manque encore.
     - Joue à ton tour, et laisse ton enfant klaxonner si un mot interdit t’échappe.
     - Voyez combien vous en trouvez à deux avant la dernière page.
-  tip: Jouez dans la même équipe. Si ta bonne réponse signifie sa défaite, ses indices deviendront inutiles exprès.
+  tip: Jouez dans la même équipe. Si ta bonne réponse signifie sa défaite, ton enfant fera exprès de donner des indices inutiles.
   easier: Les mains sont permises.
   harder: Interdis aussi les couleurs, ou n’autorise que cinq mots par image.
 - id: 30804
@@ -144,7 +144,7 @@
 - id: 30815
   source: '479b2ef3'
   title: Quelle différence ?
-  why: Pour sauver un mot de la poubelle, ton enfant doit dire ce qu’il sait faire de plus que son voisin.
+  why: Pour sauver un mot de la poubelle, ton enfant doit expliquer ce que ce mot dit de plus que son voisin.
   steps:
     - Annonce qu’il y a trop de mots, et que tu fais du tri.
     - Prends-en un dans chaque main. « Manteau et pull. C’est pareil. J’en jette un. »
