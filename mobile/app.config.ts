@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   platforms: ['ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: BUNDLE_ID,

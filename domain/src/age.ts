@@ -15,7 +15,8 @@ const monthIndex = (date: LocalDate) => Number(date.slice(0, 4)) * 12 + Number(d
 
 export function wholeMonths(from: LocalDate, to: LocalDate) {
   const months = monthIndex(to) - monthIndex(from);
-  return Math.max(0, addMonths(from, months) <= to ? months : months - 1);
+  const isComplete = from.slice(8) <= to.slice(8) || addMonths(from, months) <= to;
+  return Math.max(0, isComplete ? months : months - 1);
 }
 
 export function ageOn({ birthDate, dueDate }: Birth, date: LocalDate) {

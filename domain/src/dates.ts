@@ -42,9 +42,10 @@ export function weeksOfMonth(month: Month, firstWeekday: number): (LocalDate | n
   );
 }
 
-/** Clocks run from UTC−12 to UTC+14; an hour's slack is added at each end. */
-export function datesOnEarth(now: Date) {
-  const at = (hours: number) =>
-    new Date(now.getTime() + hours * millisecondsInHour).toISOString().slice(0, 10);
-  return { earliest: at(-13), latest: at(15) };
-}
+// Clocks run from UTC−12 to UTC+14, and an hour's slack is added at each end.
+const hoursInto = (date: LocalDate, now: Date) => (now.getTime() - Date.parse(date)) / millisecondsInHour;
+
+export const hasBegunSomewhere = (date: LocalDate, now: Date) => hoursInto(date, now) >= -15;
+
+export const isTodaySomewhere = (date: LocalDate, now: Date) =>
+  hasBegunSomewhere(date, now) && hoursInto(date, now) < 24 + 13;

@@ -21,7 +21,11 @@ function inDailyOrder<A extends ActivityFacts>(
   const place = (activity: A) =>
     (Math.imul(activity.id ^ day, 0x9e3779b1) >>> 0) +
     (needsMissing(activity, missingMaterials) ? 2 ** 32 : 0);
-  return activities.filter(keep).sort((a, b) => place(a) - place(b));
+  return activities
+    .filter(keep)
+    .map((activity) => ({ activity, place: place(activity) }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ activity }) => activity);
 }
 
 /** Three games for three unticked skills, from different areas where it can. */

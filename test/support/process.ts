@@ -12,7 +12,7 @@ export const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).pr
 
 export const buildProductionServer = () => execSync('npm run --silent build');
 
-export const productionSettings = (databaseUrl) => ({
+const productionSettings = (databaseUrl) => ({
   DATABASE_URL: databaseUrl,
   HOST: '127.0.0.1',
   PORT: '0',

@@ -50,7 +50,7 @@ export function FamilyProvider({
 /** The signed-in family as of today. `tier` is what the device honours, which is free after 72 hours unverified. */
 export const useFamily = () => useProvided(FamilyContext);
 
-/** The selected child. A screen keeps its last one while it is on its way out after the only child was deleted. */
+/** The selected child. After the only child is deleted, a screen on its way out keeps the one it opened with. */
 export function useChild() {
   const { selected, today } = useFamily();
   const [first] = useState(selected);

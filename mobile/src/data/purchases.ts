@@ -10,21 +10,28 @@ export type Verdict = Tier | 'invalid' | 'inUse';
 
 /** Carries the store's transactions to our server, and finishes each only once the server has given its verdict. */
 export function createPurchases(store: Store, api: Api) {
+  /** `access` changes only when the server's answer does, so that asking again sets nothing off. */
+  const access = createStore<string | null>(() => null);
   const latest = createStore<{ verdict?: Verdict }>(() => ({}));
   let isRunning = false;
 
+  async function verdictOn({ signed }: Transaction): Promise<Verdict> {
+    try {
+      const { tier, expiresAt } = await api.call('POST /entitlement/verify', {
+        body: { signedTransaction: signed },
+      });
+      access.setState(`${tier} ${expiresAt}`);
+      return tier;
+    } catch (error) {
+      if (isApiError(error, 'invalid')) return 'invalid';
+      if (isApiError(error, 'purchase_in_use')) return 'inUse';
+      if (isRunning) backoff.retry(error);
+      throw error;
+    }
+  }
+
   async function settle(transaction: Transaction) {
-    const verdict: Verdict = await api
-      .call('POST /entitlement/verify', { body: { signedTransaction: transaction.signed } })
-      .then(
-        ({ tier }) => tier,
-        (error: unknown) => {
-          if (isApiError(error, 'invalid')) return 'invalid' as const;
-          if (isApiError(error, 'purchase_in_use')) return 'inUse' as const;
-          if (isRunning) backoff.retry(error);
-          throw error;
-        },
-      );
+    const verdict = await verdictOn(transaction);
     latest.setState({ verdict });
     await transaction.finish();
     return verdict;
@@ -41,6 +48,7 @@ export function createPurchases(store: Store, api: Api) {
   const backoff = createBackoff(recheckQuietly);
 
   return {
+    access,
     latest,
     recheck,
     recheckQuietly,

@@ -72,7 +72,7 @@ function useSending() {
         onEmptied: (writes) =>
           new Set(writes.flatMap(resources.touchedBy).map(({ key }) => key)).forEach((key) => mutate(key)),
       }),
-      purchases.latest.subscribe(() => mutate(resources.me.key)),
+      purchases.access.subscribe(() => mutate(resources.me.key)),
       purchases.start(),
       online.subscribe((isOnline) => isOnline && resume()),
       onForeground(resume),

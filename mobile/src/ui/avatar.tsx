@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Child } from '@daily-play/domain/api/shapes';
 import { AVATAR_COLORS } from '@daily-play/domain/family';
+import { SproutIcon } from './icons';
 import { layout } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -16,13 +17,17 @@ export function Avatar({ child, size = 36 }: { child: Pick<Child, 'name' | 'avat
       aria-hidden
       style={[layout.centre, { width: size, height: size, borderRadius: size, backgroundColor }]}
     >
-      <Text
-        kind="strong"
-        allowFontScaling={false}
-        style={{ color: avatarInk, fontSize: size * 0.46, lineHeight: size * 0.7 }}
-      >
-        {initial.toUpperCase()}
-      </Text>
+      {initial === '' ? (
+        <SproutIcon size={size / 2} color={avatarInk} />
+      ) : (
+        <Text
+          kind="strong"
+          allowFontScaling={false}
+          style={{ color: avatarInk, fontSize: size * 0.46, lineHeight: size * 0.7 }}
+        >
+          {initial.toUpperCase()}
+        </Text>
+      )}
     </View>
   );
 }

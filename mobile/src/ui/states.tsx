@@ -64,7 +64,7 @@ export function Note({
   );
 }
 
-export function Skeleton() {
+function Skeleton() {
   const { colors } = useTheme();
   const { t } = useLanguage();
   return (

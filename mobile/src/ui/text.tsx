@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fonts, useTheme, type ColorName } from './theme';
 
-export const typeStyles = StyleSheet.create({
+const typeStyles = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   strong: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 23 },
@@ -14,6 +14,9 @@ const styles = StyleSheet.create({
   wraps: { flexShrink: 1, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });
+
+/** Text follows the phone's text size up to this, at which a long word still fits a line. */
+const LARGEST_POINTS = 40;
 
 interface Props extends TextProps {
   kind?: keyof typeof typeStyles;
@@ -28,7 +31,7 @@ export function Text({ kind = 'body', color = 'ink', centred, heading, style, ..
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={kind === 'display' ? 1.4 : 2.4}
+      maxFontSizeMultiplier={LARGEST_POINTS / typeStyles[kind].fontSize}
       {...props}
       style={[typeStyles[kind], styles.wraps, centred && styles.centred, { color: colors[color] }, style]}
     />

@@ -5,16 +5,21 @@ import type { Entitlement, Me } from '@daily-play/domain/api/shapes';
 import { tierAt } from '@daily-play/domain/entitlement';
 import { mustChooseChild } from '@daily-play/domain/family';
 import type { Db } from '../db/connection';
+import { statement } from '../db/statement';
 
 export type Account = Awaited<ReturnType<typeof getAccount>>;
 
-export async function getAccount(db: Db, { userId, now }: { userId: string; now: Date }) {
-  const row = await db
+const selectAccount = statement(({ userId }: { userId: string }, db) =>
+  db
     .selectFrom('accounts')
     .select(['id', 'email', 'locale', 'localeChosen', 'reminderEnabled', 'reminderTime'])
     .select(['familyId', 'premiumUntil', 'productId', 'activeChildIds', 'missingMaterials'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'This account no longer exists.'));
+    .where('id', '=', userId),
+);
+
+export async function getAccount(db: Db, { userId, now }: { userId: string; now: Date }) {
+  const [row] = await selectAccount(db, { userId });
+  if (!row) throw new ApiError('unauthorized', 'This account no longer exists.');
   const { familyId, premiumUntil, productId, activeChildIds, missingMaterials, ...user } = row;
   const entitlement: Entitlement = {
     tier: tierAt(premiumUntil, now),

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Endpoint } from '@daily-play/domain/api/endpoints';
 import { ApiError } from '@daily-play/domain/api/errors';
 import { date } from '@daily-play/domain/api/fields';
-import { datesOnEarth, type LocalDate } from '@daily-play/domain/dates';
+import { hasBegunSomewhere, isTodaySomewhere, type LocalDate } from '@daily-play/domain/dates';
 
 export const invalid = (field: string, cause: string) => new ApiError('invalid', `${field}: ${cause}`);
 
@@ -26,8 +26,8 @@ export const parseParts = ({ params, query, body }: Endpoint, request: FastifyRe
 
 export function deviceDate(request: FastifyRequest, now: Date) {
   const today = parse(date, request.headers['x-local-date'], 'X-Local-Date');
-  const { earliest, latest } = datesOnEarth(now);
-  if (today < earliest || today > latest)
+
+  if (!isTodaySomewhere(today, now))
     throw new ApiError('wrong_date', "X-Local-Date is today nowhere on Earth. Check the device's clock.");
   return today;
 }
@@ -36,6 +36,6 @@ export function deviceDate(request: FastifyRequest, now: Date) {
 export const notAfter = (now: Date, at: string) => new Date(Math.min(Date.parse(at), now.getTime()));
 
 export function checkWriteDate(localDate: LocalDate, now: Date, birthDate?: LocalDate) {
-  if (localDate > datesOnEarth(now).latest) throw invalid('localDate', 'has not begun anywhere on Earth');
+  if (!hasBegunSomewhere(localDate, now)) throw invalid('localDate', 'has not begun anywhere on Earth');
   if (birthDate && localDate < birthDate) throw invalid('localDate', "is before the child's birth");
 }

@@ -18,7 +18,7 @@ export interface Item {
   replacedBy: string | null;
 }
 
-export interface History {
+interface History {
   /** Pairs of activity id and days ago, the most recent last. */
   offered: [number, number][];
   done: [number, number][];

@@ -1,22 +1,26 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isUnlocked } from '@daily-play/domain/activities';
 import type { Activity } from '@daily-play/domain/api/shapes';
 import { useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { AreaTile } from '../../ui/area-tile';
 import { LockIcon } from '../../ui/icons';
-import { Card, Column, layout } from '../../ui/layout';
+import { Card, Column, layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
 import { Tick } from '../../ui/tick';
 import { Touchable } from '../../ui/touchable';
+import { factsOf } from './facts';
 import type { Done } from './use-done';
 
+/** From this text size on, a title needs the room that the tile would take. */
+const LARGE_TEXT = 1.5;
+
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  link: { gap: space.m, padding: 14 },
+  card: { padding: 0, gap: 0 },
+  link: { gap: space.s, padding: 14 },
   besideTick: { paddingRight: 0 },
 });
 
@@ -33,27 +37,30 @@ interface LinkProps {
 
 export function GameLink({ game, detail, reason, together, badge, done }: LinkProps) {
   const { t } = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const open = () =>
     router.push({
       pathname: '/activity/[id]',
       params: { id: game.id, ...(together && { together: together.join() }) },
     });
   return (
-    <Card testID="game-card" style={[layout.row, styles.card, { gap: 0 }]}>
-      <Touchable onPress={open} style={[layout.row, layout.fill, styles.link, done && styles.besideTick]}>
-        <AreaTile area={game.area} size={done ? 54 : 44} />
-        <Column fill>
-          <Text kind="strong">{game.title}</Text>
-          <Text kind="small" color="muted">
-            {detail}
-          </Text>
-          {!!reason && (
-            <Text kind="small" color="accent">
-              {reason}
+    <Card testID="game-card" style={[layout.row, styles.card]}>
+      <Touchable onPress={open} style={[layout.fill, styles.link, done && styles.besideTick]}>
+        <Row>
+          {fontScale < LARGE_TEXT && <AreaTile area={game.area} size={done ? 54 : 44} />}
+          <Column fill>
+            <Text kind="strong">{game.title}</Text>
+            <Text kind="small" color="muted">
+              {detail}
             </Text>
-          )}
-        </Column>
-        {badge}
+          </Column>
+          {badge}
+        </Row>
+        {!!reason && (
+          <Text kind="small" color="accent">
+            {reason}
+          </Text>
+        )}
       </Touchable>
       {done && (
         <Tick label={t('today.tick', { title: game.title })} checked={done.isDone} onChange={done.mark} />
@@ -70,10 +77,8 @@ export const GameCard = memo(function GameCard({ activity, done, ...props }: Pro
   const { t } = useLanguage();
   const { colors } = useTheme();
   const isLocked = !isUnlocked(activity, useFamily().tier);
-  const { area, minAgeMonths, maxAgeMonths, minutes } = activity;
   // A plan's games all fit the child, so their ages would be noise.
-  const ages = done?.item ? [] : [t('unit.monthRange', { from: minAgeMonths, count: maxAgeMonths })];
-  const detail = [t(`area.${area}`), ...ages, t('unit.minutes', { minutes })].join(' · ');
+  const detail = factsOf(activity, t, { ages: !done?.item });
   const lock = isLocked && (
     <View accessible role="img" aria-label={t('common.locked')}>
       <LockIcon size={20} color={colors.muted} />

@@ -5,6 +5,7 @@ import { AREA_ICONS } from '../../ui/area-tile';
 import { Column, layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
+import { factsOf } from './facts';
 
 const styles = StyleSheet.create({
   hero: {
@@ -18,20 +19,15 @@ const styles = StyleSheet.create({
 
 export function Hero({ activity, why }: { activity: Activity; why?: string }) {
   const { t } = useLanguage();
-  const { area, minAgeMonths, maxAgeMonths, minutes } = activity;
+  const { area } = activity;
   const { ground, ink } = useTheme().area(area);
   const Glyph = AREA_ICONS[area];
-  const facts = [
-    t(`area.${area}`),
-    t('unit.monthRange', { from: minAgeMonths, count: maxAgeMonths }),
-    t('unit.minutes', { minutes }),
-  ];
   return (
     <Column gap="xs" style={[styles.hero, { backgroundColor: ground }]}>
       <Row gap="s">
         <Glyph size={18} color={ink} />
         <Text kind="label" style={[layout.fill, { color: ink }]}>
-          {facts.join(' · ')}
+          {factsOf(activity, t)}
         </Text>
       </Row>
       <Text kind="title" heading={1}>

@@ -54,7 +54,9 @@ export function OpenGame({ activity, together }: { activity: OpenActivity; toget
       footer={<GameActions activity={activity} together={together} />}
     >
       <Hero activity={activity} why={activity.why} />
-      {activity.locale !== locale && <Note icon={LanguagesIcon} text={t('activity.english')} />}
+      {activity.locale === 'en' && locale !== 'en' && (
+        <Note icon={LanguagesIcon} text={t('activity.english')} />
+      )}
       {!together && age.months < activity.minAgeMonths && (
         <Note icon={TriangleAlertIcon} kind="label" text={t('activity.tooYoung', { ages, name })} />
       )}

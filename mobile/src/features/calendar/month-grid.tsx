@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   ring: { height: 48, padding: 1.5, borderWidth: 2, borderRadius: 16 },
   day: { flex: 1, borderRadius: 12 },
   score: { fontSize: 10, lineHeight: 11 },
-  dot: { position: 'absolute', top: 4, right: 4, width: 6, height: 6, borderRadius: 3 },
+  dot: { position: 'absolute', top: 3, right: 3, width: 5, height: 5, borderRadius: 3 },
 });
 
 interface Props {

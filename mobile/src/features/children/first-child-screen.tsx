@@ -8,6 +8,7 @@ import { Message } from '../../ui/states';
 import { AdultsSection } from '../family/adults-section';
 import { JoinFamily } from '../family/join-family';
 import { AccountSection } from '../settings/account-section';
+import { StatusLine } from '../shell/status-line';
 import { ChildForm } from './child-form';
 import { useChildForm } from './use-child-form';
 
@@ -29,6 +30,7 @@ export function FirstChildScreen() {
   }
   return (
     <ChildForm title={t('child.addTitle')} form={form}>
+      <StatusLine />
       {family.adults.length > 0 ? <AdultsSection /> : <JoinFamily />}
       {showsAccount ? (
         <AccountSection />

@@ -39,9 +39,9 @@ export const FilterBar = memo(function FilterBar({
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
 
-  const toggle = <Key extends keyof Filters>(key: Key, value: Filters[Key]) => ({
+  const toggle = <Key extends keyof Filters>(key: Key, value: Filters[Key], also?: Filters) => ({
     checked: filters[key] === value,
-    onPress: () => onChange({ ...filters, [key]: filters[key] === value ? undefined : value }),
+    onPress: () => onChange({ ...filters, ...also, [key]: filters[key] === value ? undefined : value }),
   });
   const inSheet = [filters.noItems, filters.short, filters.energy, filters.setting].filter(Boolean).length;
 
@@ -65,7 +65,11 @@ export const FilterBar = memo(function FilterBar({
           icon={SlidersHorizontalIcon}
           onPress={() => setOpen(true)}
         />
-        <Chip label={t('library.favourites')} icon={HeartIcon} {...toggle('favourites', true)} />
+        <Chip
+          label={t('library.favourites')}
+          icon={HeartIcon}
+          {...toggle('favourites', true, { fits: filters.favourites })}
+        />
       </Strip>
       {isOpen && (
         <Sheet title={t('library.filters')} onClose={close}>

@@ -11,6 +11,7 @@ import { OnlineButton } from '../../ui/online-button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ChildRow } from '../children/child-row';
+import { StatusLine } from '../shell/status-line';
 
 export function ChooseChildScreen() {
   const { t } = useLanguage();
@@ -48,6 +49,7 @@ export function ChooseChildScreen() {
           />
         ))}
       </Group>
+      <StatusLine />
     </Screen>
   );
 }

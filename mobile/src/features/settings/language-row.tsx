@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { LOCALES, type Locale } from '@daily-play/domain/locales';
-import { useAccount } from '../../data/contexts';
+import { useAccount, useOnline } from '../../data/contexts';
 import { useLanguage } from '../../i18n/language';
 import { CATALOGUES } from '../../i18n/translator';
 import { LanguagesIcon } from '../../ui/icons';
 import { ChoiceRow, Group, ListRow } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
+import { Note } from '../../ui/states';
 
 export function LanguageRow() {
   const { t, locale: current } = useLanguage();
   const { queue } = useAccount();
+  const isOnline = useOnline();
   const [isOpen, setOpen] = useState(false);
 
   function choose(locale: Locale) {
@@ -26,6 +28,7 @@ export function LanguageRow() {
       />
       {isOpen && (
         <Sheet title={t('settings.language')} onClose={() => setOpen(false)}>
+          {!isOnline && <Note text={t('settings.languageLater')} />}
           <Group choiceOf={t('settings.language')}>
             {LOCALES.map((locale) => (
               <ChoiceRow

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { Awaiting } from '../../ui/states';
 import { ReminderSync } from '../settings/reminder-sync';
 import { AfterFirstPaint } from './after-first-paint';
+import { StatusLine } from './status-line';
 
 export function AccountLayout() {
   const { account } = useSession();
@@ -51,6 +52,7 @@ function FirstLoad() {
   const children = useFreshResource(resources.children);
   return (
     <Screen title={t('appName')}>
+      <StatusLine />
       <Awaiting
         resource={{
           error: me.error ?? children.error,

@@ -20,7 +20,7 @@ const CHART_HEIGHT = 96;
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
   chart: { minHeight: CHART_HEIGHT },
-  empty: { minHeight: CHART_HEIGHT + TOUCH },
+  empty: { minHeight: CHART_HEIGHT + space.page + TOUCH },
 });
 
 function Numbers({ series }: ChartProps) {
@@ -77,14 +77,14 @@ export function ProgressCard({ skills }: { skills: Skill[] }) {
               <Figure height={CHART_HEIGHT} series={series} color={colors.accent} />
             </Suspense>
           </View>
-          <Row gap="xs" apart wrap>
+          <Row apart>
             {monthAt(0)}
-            <TextButton
-              label={t(showsNumbers ? 'stages.showChart' : 'stages.showNumbers')}
-              onPress={() => setShowsNumbers(!showsNumbers)}
-            />
             {monthAt(-1)}
           </Row>
+          <TextButton
+            label={t(showsNumbers ? 'stages.showChart' : 'stages.showNumbers')}
+            onPress={() => setShowsNumbers(!showsNumbers)}
+          />
         </Column>
       )}
     </Card>
