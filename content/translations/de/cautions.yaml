@@ -21,13 +21,13 @@
   text: Leuchte nie in die Augen. Nimm eine Lampe ohne Knopfzellen.
 - key: shallow-water
   source: '7d191017'
-  text: Bleib in Armreichweite. Das Wasser ist flach, nie heiß und kommt gleich danach weg.
+  text: Bleib in Armreichweite. Nimm nur flaches, nie heißes Wasser und leer es gleich danach aus.
 - key: low-volume
   source: '4baeb553'
   text: Stell die Musik leise und das Gerät außer Reichweite.
 - key: steady-furniture
   source: '2485a3b7'
-  text: Prüf, ob das Möbelstück sicher steht. Niemand stellt sich darauf; lass ein Baby nie darauf allein.
+  text: Prüf, ob das Möbelstück sicher steht. Niemand darf darauf stehen. Lass ein Baby nie darauf allein.
 - key: straps
   source: 'f07b4469'
   text: Schnall dein Kind an und bleib in der Nähe.
@@ -78,7 +78,7 @@
   text: Nimm Pflanzen, von denen du weißt, dass sie harmlos sind. Nicht probieren; Hände waschen.
 - key: over-head
   source: 'bcd25e65'
-  text: Nie über den Kopf oder um den Hals.
+  text: Nie über den Kopf ziehen oder um den Hals legen.
 - key: craft-age
   source: 'd9c3e337'
   text: Nimm eine Sorte, die für das Alter deines Kindes ausgewiesen ist. Von Augen und Mund fernhalten.

@@ -9,7 +9,7 @@
   label: Schaut zu, wie du eine Spur oder Form entstehen lässt
 - id: 7014
   source: 'f67a0496'
-  label: Verändert etwas durch Strampeln, Schlagen oder Knautschen
+  label: Verändert etwas durch Strampeln, Fuchteln oder Knautschen
 - id: 7015
   source: '4deb3b4f'
   label: Wird still oder lächelt, wenn jemand erzählt
@@ -78,7 +78,7 @@
   label: Probiert Vertrautes auf neue Weise aus
 - id: 7051
   source: 'ea0879f6'
-  label: Tut so, als wäre ein Ding ein anderes, etwa ein Bauklotz Essen
+  label: Tut so, als wäre ein Ding etwas anderes, macht etwa einen Bauklotz zum Essen
 - id: 7052
   source: '2bbc23b7'
   label: Sagt dir, was ein Strich oder eine Form sein soll

@@ -12,7 +12,7 @@
   label: Schaut für eine Pause weg und wendet sich dann wieder zu
 - id: 5015
   source: '62b32712'
-  label: Entspannt sich, wenn du es an dich schmiegst
+  label: Entspannt sich, wenn du es eng im Arm hältst
 - id: 5016
   source: 'ab450d38'
   label: Zeigt Freude mit Armen und Beinen

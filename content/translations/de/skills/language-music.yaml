@@ -15,7 +15,7 @@
   label: Merkt, wenn deine Stimme hoch oder tief wird
 - id: 9016
   source: '972aa87e'
-  label: Schaut dich bei einem Lied, Reim oder einer Geschichte an
+  label: Schaut dich bei einem Lied, einem Reim oder einer Geschichte an
 - id: 9021
   source: 'f14909a8'
   label: Quietscht in hohen Tönen
@@ -42,7 +42,7 @@
   label: Macht eine Bewegung aus einem Lied nach
 - id: 9032
   source: '9198c2d0'
-  label: Trommelt, rasselt oder schrappt mit dir mit
+  label: Trommelt, rasselt oder ratscht mit dir zusammen
 - id: 9033
   source: 'b9b0ebad'
   label: Wippt, wiegt sich oder stampft, wenn Musik beginnt
@@ -75,7 +75,7 @@
   label: Macht es nach, wenn du die Stimme verstellst
 - id: 9051
   source: 'cbd96340'
-  label: Singt Stücke aus vertrauten Liedern
+  label: Singt Teile von vertrauten Liedern
 - id: 9052
   source: '98ddddc1'
   label: Startet, stoppt oder ändert Bewegungen mit der Musik
@@ -153,7 +153,7 @@
   label: Benennt einige Buchstaben, wenn du darauf zeigst
 - id: 9085
   source: '0df52d55'
-  label: Hält ein Lied oder einen Vers lang den Takt
+  label: Bleibt ein ganzes Lied oder einen Vers lang im Takt
 - id: 9086
   source: 'dfa17134'
   label: Hört die Silben und einzelnen Laute in einem Wort

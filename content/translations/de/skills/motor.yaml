@@ -63,7 +63,7 @@
   label: Hebt Dinge mit Daumen und Zeigefinger auf
 - id: 2035
   source: '6b10cd69'
-  label: Bückt, hockt oder streckt sich und steht wieder sicher
+  label: Bückt sich, hockt sich hin oder streckt sich und steht dann wieder sicher
 - id: 2036
   source: 'c95d488c'
   label: Schiebt, zieht oder trägt Dinge durchs Zimmer
@@ -141,7 +141,7 @@
   label: Weicht beim Rennen aus, stoppt und startet wieder
 - id: 2065
   source: '1adab128'
-  label: Wirft, kickt oder schlägt auf ein Ziel
+  label: Wirft, kickt oder schlägt einen Ball auf ein Ziel zu
 - id: 2066
   source: '5d8be040'
   label: Fängt einen sanften Wurf mit Armen oder Händen
@@ -168,7 +168,7 @@
   label: Springt seitwärts, rückwärts oder mit Drehung und versucht es auf einem Bein
 - id: 2075
   source: '6ddc9f2a'
-  label: Weicht aus, geht seitwärts und bewegt sich ungewöhnlich fort
+  label: Weicht aus, geht seitwärts und probiert ausgefallene Gangarten aus
 - id: 2076
   source: 'b5ebc5c3'
   label: Dosiert die Kraft beim Werfen, Kicken oder Schnipsen

@@ -84,13 +84,13 @@
   label: Isst mit dem Löffel
 - id: 8052
   source: '3725615d'
-  label: Folgt auf Bitte einem einfachen Ablauf, räumt etwa Spielzeug auf
+  label: Folgt einem einfachen Ablauf, wenn du darum bittest, etwa beim Aufräumen
 - id: 8053
   source: '67caa7ab'
   label: Zieht manches allein aus, etwa eine weite Hose oder offene Jacke
 - id: 8054
   source: '881ea749'
-  label: Übernimmt einen Teil beim Waschen, Abtrocknen oder Putzen
+  label: Übernimmt einen Teil beim Waschen, Abtrocknen oder Zähneputzen
 - id: 8055
   source: '505c91d2'
   label: Sagt dir, wenn es hungrig oder müde ist, ihm warm ist oder es mal muss
@@ -117,7 +117,7 @@
   label: Merkt, wenn es zur Toilette muss, Durst hat oder eine Pause braucht
 - id: 8065
   source: 'e3cac46f'
-  label: Übernimmt mal das Waschen, Putzen oder Abfangen eines Niesers
+  label: Versucht sich am Waschen, Zähneputzen oder Niesen in die Armbeuge
 - id: 8066
   source: 'db8e17fe'
   label: Arbeitet im Haushalt an deiner Seite mit
@@ -141,7 +141,7 @@
   label: Öffnet einige Knöpfe
 - id: 8074
   source: '07211051'
-  label: Geht Schritt für Schritt vor beim Waschen, Abwischen oder Putzen
+  label: Geht beim Waschen, Abwischen oder Zähneputzen Schritt für Schritt vor
 - id: 8075
   source: 'ff7e8c48'
   label: Richtet Kleidung, die verdreht, schief oder verkehrt herum sitzt
@@ -153,7 +153,7 @@
   label: Bringt eine kleine Aufräumarbeit zu Ende
 - id: 8078
   source: '9db43da5'
-  label: Schafft einen vertrauten Ablauf mit wenig Erinnern
+  label: Schafft einen vertrauten Ablauf fast ohne Erinnerung
 - id: 8079
   source: 'd37250cb'
   label: Zeigt, was zu tun ist, wenn es verloren geht, unsicher ist oder sich unwohl fühlt

@@ -6,7 +6,7 @@
   label: Schaut ein Spielzeug mehrere Sekunden lang an
 - id: 1013
   source: 'c07c70e9'
-  label: Erschrickt, blinzelt oder reagiert anders auf laute Geräusche
+  label: Reagiert auf laute Geräusche, erschrickt oder blinzelt etwa
 - id: 1014
   source: '4459796b'
   label: Betrachtet kräftige Muster aus Hell und Dunkel
@@ -156,7 +156,7 @@
   label: Schätzt nach Gefühl, wie weit es sich bewegt oder gedreht hat
 - id: 1086
   source: 'aa08027f'
-  label: Weiß ohne hinzusehen, wo eine Berührung, ein Arm oder Bein ist
+  label: Weiß ohne hinzusehen, wo es berührt wird oder wo Arme und Beine sind
 - id: 1087
   source: '1f6b0c79'
   label: Entdeckt Feinheiten, die man leicht übersieht

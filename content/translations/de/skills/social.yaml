@@ -63,7 +63,7 @@
   label: Ahmt nach, was du im Haushalt tust
 - id: 6043
   source: '2d4a607b'
-  label: Ist kurz dran und lässt dann dich
+  label: Ist kurz dran und lässt dann dich an die Reihe
 - id: 6044
   source: '2b6550e8'
   label: Begrüßt Menschen, die es kennt

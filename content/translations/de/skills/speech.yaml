@@ -42,13 +42,13 @@
   label: Winkt zum Abschied
 - id: 3032
   source: '0ac7e09c'
-  label: Hat einen eigenen Namen für ein Elternteil, etwa „Mama“ oder „Papa“
+  label: Hat einen eigenen Namen für einen Elternteil, etwa „Mama“ oder „Papa“
 - id: 3033
   source: '9c5ea3b6'
   label: Hört bei „Nein“ auf oder hält kurz inne
 - id: 3034
   source: '47df5978'
-  label: Versucht ein oder zwei Wörter außer den Namen für die Eltern
+  label: Versucht, außer den Namen für die Eltern ein oder zwei Wörter zu sagen
 - id: 3035
   source: '7a7d6906'
   label: Schaut zu einem vertrauten Ding, wenn es genannt wird
@@ -66,10 +66,10 @@
   label: Plappert in der Melodie echter Sprache
 - id: 3041
   source: 'c4490278'
-  label: Versucht mindestens drei Wörter außer den Namen für die Eltern
+  label: Versucht, außer den Namen für die Eltern mindestens drei Wörter zu sagen
 - id: 3042
   source: '42bc71a8'
-  label: Folgt einer Bitte mit einem Schritt allein auf deine Worte hin
+  label: Befolgt eine einteilige Bitte allein auf deine Worte hin
 - id: 3043
   source: 'f843b433'
   label: Beantwortet eine einfache Frage mit Ja oder Nein, gesagt oder gezeigt
@@ -156,7 +156,7 @@
   label: Beschreibt etwas so, dass du es dir vorstellen kannst
 - id: 3076
   source: 'b9272f01'
-  label: Folgt einer gesagten Regel oder einer mehrteiligen Anweisung
+  label: Folgt einer mündlichen Regel oder einer mehrteiligen Anweisung
 - id: 3077
   source: 'a460c97c'
   label: Fragt nach, um mehr zu erfahren

@@ -84,13 +84,13 @@
   label: Probiert Knöpfe, Drehregler oder Schalter an einem Spielzeug aus
 - id: 4052
   source: '95371fe4'
-  label: Spielt mit zwei oder mehr Spielsachen zusammen
+  label: Kombiniert beim Spielen zwei oder mehr Spielsachen
 - id: 4053
   source: 'f756d115'
   label: Findet eine Lösung für ein einfaches Problem
 - id: 4054
   source: '4e41a14e'
-  label: Folgt einer Bitte mit zwei Schritten
+  label: Befolgt eine zweiteilige Bitte
 - id: 4055
   source: '6f748d58'
   label: Findet mindestens eine Farbe, wenn du sie nennst
@@ -132,7 +132,7 @@
   label: Löst ein Rätsel mit einem Hinweis oder einer zweiten Idee
 - id: 4071
   source: '2a07f019'
-  label: Benennt ein paar Farben von Dingen
+  label: Kennt ein paar Farben und sagt, welche ein Ding hat
 - id: 4072
   source: '104b6458'
   label: Sagt, wie eine gut bekannte Geschichte weitergeht
@@ -171,7 +171,7 @@
   label: Bleibt 5 bis 10 Minuten bei einer Beschäftigung ohne Bildschirm
 - id: 4085
   source: 'ab6d8b04'
-  label: Zählt mit Fingern oder Dingen dazu und zieht ab
+  label: Rechnet mit Fingern oder Dingen plus und minus
 - id: 4086
   source: 'c7911586'
   label: Findet die Regel hinter einer Gruppe oder einem Muster

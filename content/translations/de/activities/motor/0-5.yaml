@@ -42,10 +42,10 @@
   title: Sehrohr ausfahren
   why: Aufrecht an dich gelehnt übt dein Baby am sanftesten, den wackligen Kopf zu halten.
   steps:
-    - Setz dich mit dem Rücken zu einem schattigen Fenster und nimm dein Baby hoch an die Schulter.
+    - Setz dich mit dem Rücken zu einem Fenster ohne direkte Sonne und nimm dein Baby hoch an die Schulter.
     - Lass eine Hand hinter Kopf und Nacken.
     - Spürst du, dass sich der Kopf hebt, murmle „Sehrohr ausfahren“ und geh mit der Hand mit, fast ohne Berührung.
-    - Mach leise „Ping“ wie ein U-Boot, solange es sich umschaut.
+    - Mach leise „Ping“ wie ein U-Boot, solange dein Baby sich umschaut.
     - Wird es müde, sag „Sehrohr einfahren“ und bette seine Wange auf deine Schulter, Nase und Mund frei.
   tip: Der Kopf sinkt ganz plötzlich. Halte Kinn und Schlüsselbein aus der Landezone.
   easier: Lehn dich etwas zurück und stütz den Kopf die ganze Zeit.
@@ -57,7 +57,7 @@
   steps:
     - Leg dein waches Baby auf dem Boden auf die Seite, deine Hand in seinem Rücken.
     - Führ beide Arme sanft nach vorn, bis sich die Hände berühren.
-    - Mach sie bekannt. „Links, das ist Rechts. Ihr wohnt, glaube ich, ganz nah beieinander.“
+    - Stell sie einander vor. „Links, das ist Rechts. Ihr wohnt, glaube ich, ganz nah beieinander.“
     - Lass die Finger sich verhaken und zum Nuckeln an den Mund wandern.
     - Probiert die andere Seite. Zum Schluss liegt dein Baby wieder auf dem Rücken.
   tip: Schlag lange Ärmel vorher um. Ist das obere Knie nach vorn gebeugt, liegt es stabiler.

@@ -16,7 +16,7 @@
   source: 'e3f374fe'
   title: Die Fähre ist da
   needs: Geht an Möbeln entlang
-  why: Beim Umgreifen von einem Halt zum nächsten gibt es einen mutigen Moment fast ohne.
+  why: Beim Umgreifen von einem Halt zum nächsten gibt es einen mutigen Moment, in dem dein Kind fast frei steht.
   steps:
     - Dein Kind steht am Sofa. Knie dich eine Armlänge dahinter und stell ein Bein auf.
     - Klopf auf dein Knie. „Die Fähre ist da!“
@@ -37,7 +37,7 @@
     - 'Sag: „Wer kommt in meine Arme?“'
     - Fang es am Körper auf, ob es geht, torkelt oder sich fallen lässt.
     - Drück es schön lange, dann geht es von vorn los.
-  tip: Halte dein Versprechen und bleib, wo du bist. Rückst du weg, trauen sich Kinder nicht mehr recht los.
+  tip: Halte dein Versprechen und bleib, wo du bist. Rückst du weg, traut sich dein Kind nicht mehr recht loszugehen.
   easier: Knie so nah, dass es direkt in deine Arme kippen kann.
   harder: Die nächste Runde beginnt fünf Schritte entfernt.
 - id: 20304
@@ -63,7 +63,7 @@
     - Verteil drei Kuscheltiere auf freiem, ebenem Boden.
     - Halte den Korb vorn fest, damit er nicht kippt oder wegsaust, während dein Kind dahinter aufsteht.
     - Rutsch rückwärts, während es schiebt.
-    - Ruf bei jedem Tier „Haltestelle!“. Dein Kind bückt sich und lässt es hineinpurzeln.
+    - Ruf bei jedem Tier „Haltestelle!“. Dein Kind bückt sich und lässt den Fahrgast hineinpurzeln.
     - An der Endstation werden alle ausgekippt.
   tip: Du bist die Bremse. Drück auf den Rand, sobald die Füße den Händen nicht mehr nachkommen.
   easier: Es darf auf den Knien fahren.
@@ -106,7 +106,7 @@
     - Steuert es auf den Rand zu, sag „Umdrehen, Füße zuerst“ und hilf ihm, sich auf den Bauch zu drehen.
     - Piep gleichmäßig, solange es zurücksetzt.
     - Berühren die Zehen den Boden, zisch wie eine Lasterbremse und klopf ihm auf den Rücken.
-    - Wink den Laster zur nächsten Fahrt herum.
+    - Wink den Laster zur nächsten Runde heran.
   tip: Nimm immer genau dieselben Worte. Dann helfen sie später auch bei echten Möbeln.
   easier: Es setzt von deinem Schoß zurück, und du lenkst die Hüfte.
   harder: Sag nur die Worte und schau, ob es sich umdreht.
@@ -122,7 +122,7 @@
     - Knüll ihn wieder zusammen und lass dein Kind werfen.
     - Klebt er in Reichweite, darf es ihn abziehen.
   tip: Ziel tief und weg vom Wasserhahn, damit es keinen Grund zum Aufstehen gibt.
-  easier: Von weit oben ins Wasser fallen lassen gibt auch einen schönen Platsch.
+  easier: Es lässt ihn von weit oben ins Wasser fallen. Das platscht auch schön.
   harder: Leg deine gespreizte Hand als Ziel an die Wanne.
 - id: 20312
   source: '91691f82'
@@ -133,7 +133,7 @@
     - Drück deine Fäuste Knöchel an Knöchel zusammen, beide Daumen nach oben.
     - Müh dich ein bisschen ab. „Oje. Festgeklebt.“
     - Dein Kind darf in jede Hand einen Daumen nehmen und ziehen.
-    - Halte kurz dagegen und flieg dann mit einem lauten Lippenplopp auseinander.
+    - Halte kurz dagegen und lass die Fäuste dann mit einem lauten „Plopp“ auseinanderfliegen.
     - Lass es die Fäuste zurückschieben, bis sie schmatzend wieder kleben.
   tip: Öffne nur so weit, wie seine Schultern breit sind, denn es hält ja noch fest.
   easier: Lös dich schon, wenn es mit einer Hand zieht.
@@ -173,7 +173,7 @@
   why: Ausnahmsweise ist es genau richtig, alles hinauszuwerfen.
   steps:
     - Setz dein Kind in einen niedrigen Wäschekorb am Boden und lass eine Hand am Rand.
-    - Wirf fünf oder sechs zusammengerollte Paar Erwachsenensocken hinein. „Fische im Boot!“
+    - Wirf fünf oder sechs Paar zusammengerollte Erwachsenensocken hinein. „Fische im Boot!“
     - 'Wirf zum Vormachen einen hinaus und ruf bei jedem, den es wirft: „Platsch!“'
     - Lass den nächstliegenden Fisch wieder hineinspringen.
     - Werde am Ende langsamer, damit dein Kind sein Boot leer bekommt.
@@ -260,7 +260,7 @@
     - Gähne, kipp sie mit einem Finger um und schnarche.
     - 'Frag dein Kind: „Kannst du sie wieder aufstellen?“'
     - Schnarch bei jedem Umfallen weiter, bis sie stehen bleibt. „Guten Morgen!“
-    - Dein Kind darf sie wieder in den Schlaf schubsen.
+    - Dein Kind darf sie umstupsen, damit sie wieder einschläft.
   tip: Eine kurze, breite Flasche verzeiht viel. Auf Teppich ist es fast unmöglich.
   easier: Leg deine Hand als Halterung um den Flaschenboden.
   harder: Zeig, wie man sie mit Daumen und Finger am Hals hochhebt.
@@ -313,7 +313,7 @@
   why: Ecken und Kehrtwenden sind schwerer als Geraden, und diese Jagd besteht nur aus Ecken.
   steps:
     - Stell einen schweren, standfesten Stuhl frei in den Raum und lass eine Hand auf der Sitzfläche.
-    - Rutsch auf Knien knapp vor deinem Kind herum. Es folgt dir mit Festhalten oder auf allen vieren.
+    - Rutsch auf Knien um ihn herum, knapp vor deinem Kind. Es hangelt sich hinterher oder krabbelt.
     - 'Bleib halb in Sicht und ruf: „Hier entlang!“'
     - Mach nach einer Runde kehrt und triff es Nase an Nase.
     - Schnapp nach Luft und flieh in die neue Richtung, bis du gefangen bist.
@@ -336,7 +336,7 @@
   harder: Wünsch dir ein Gewitter, das sich andersherum dreht.
 - id: 20333
   source: 'd9d0c805'
-  title: Wachs, kleine Blume
+  title: Wachse, kleine Blume
   needs: Steht einen Moment frei
   why: Wer ohne Hochziehen aufstehen kann, läuft nach jeder Landung einfach weiter.
   steps:
@@ -353,7 +353,7 @@
   title: Das Fingerklavier
   why: Kleine Ziele verlangen erst einen Zeigefinger, dann Finger und Daumen.
   steps:
-    - Kuschelt euch zusammen, und du hältst die Hand mit gespreizten Fingern hin.
+    - Kuschelt euch aneinander. Halte die Hand mit gespreizten Fingern hin.
     - Drück auf eine Fingerspitze, sing leise „Pling“ und klapp den Finger ein.
     - Dein Kind drückt die anderen, und jeder hat seinen eigenen leisen Ton.
     - Sind alle eingeklappt, zeig, wie man einen mit zwei Fingern fasst und wieder aufstellt.

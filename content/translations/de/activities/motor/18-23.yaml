@@ -1,7 +1,7 @@
 - id: 20401
   source: '9719f35c'
   title: Befrei die Tiere
-  why: Zum Abziehen braucht es einen festen Fingergriff, der einen ganzen langen Zug durchhält.
+  why: Zum Abziehen braucht es Finger, die fest zupacken und bis zum Schluss nicht loslassen.
   steps:
     - Kleb vor den Augen deines Kindes drei Tiere auf ein Tablett, jedes mit einem höchstens handlangen Streifen Kreppband.
     - 'Lass die Tiere jammern: „Wir kleben fest! Wir können die Beine nicht bewegen!“'
@@ -19,9 +19,9 @@
     - Puste auf ebener Wiese ein paar Seifenblasen seitlich an deinem Kind vorbei.
     - Schlag Alarm. „Sie hauen ab!“
     - Es darf sie jagen und platzen lassen, wie es mag.
-    - Zeig für die nächste Ladung einen einzelnen Piksfinger, danach ein Klatschen.
+    - Zeig bei der nächsten Ladung, wie man sie mit einem Finger anpikst, danach, wie man sie zerklatscht.
     - Zum Schluss werden die gelandeten zertreten.
-  tip: Drei Blasen lassen sich besser jagen als dreißig. Stell dich so, dass der Wind sie ins Freie trägt.
+  tip: Drei Blasen lassen sich besser jagen als dreißig. Stell dich so, dass der Wind sie auf die freie Fläche trägt.
   easier: Fang eine mit dem Stab und halte sie hin.
   harder: Jetzt sollen Ellbogen oder Knie sie platzen lassen.
 - id: 20403
@@ -85,7 +85,7 @@
     - 'Murmle: „Hoffentlich krabbelt niemand über diesen Wal.“'
     - Lieg still, während es sich auf allen vieren über deine Oberschenkel zieht.
     - Halte es um den Bauch, heb die Knie ein wenig und blas eine Fontäne. „Pfffff!“
-    - Lass eine Hand an ihm, wenn es sich dreht und mit den Füßen voran ins Meer rutscht.
+    - Halte es weiter mit einer Hand, wenn es sich dreht und mit den Füßen voran ins Meer rutscht.
   tip: Will es oben aufstehen, gähnt der Wal und hebt es herunter. Die Fontäne gibt es nur fürs Krabbeln.
   easier: Biete nur die Schienbeine an, das ist die Schwanzflosse.
   harder: Schlag die Beine übereinander, dann ist der Wal höher.
@@ -170,7 +170,7 @@
 - id: 20419
   source: '0f2ce715'
   title: Zum Baum und zurück
-  why: Hin und zurück heißt starten, stoppen und wenden, und am Ende wartest immer du.
+  why: Wer hin- und zurückflitzt, muss starten, stoppen und wenden, und am Ende wartest immer du.
   steps:
     - Hock dich im Park, weit weg von Verkehr und Wasser, etwa fünf Schritte vor einen Baum.
     - Puste deinem Kind einen Kuss in die Hand. „Bring den zum Baum!“
@@ -188,7 +188,7 @@
     - Hockt euch gegenüber, die Hände als Deckel auf dem Kopf.
     - 'Flüstere: „In der Kiste, klitzeklein.“'
     - Wipp ein wenig auf den Fersen, während sich die Feder spannt.
-    - Schnell mit erhobenen Armen hoch. „Boing!“
+    - Schieß mit erhobenen Armen in die Höhe. „Boing!“
     - Wackelt auf euren Federn und drückt dann die Deckel wieder zu.
   tip: Dein Kind wird glauben, dass es springt. Gib ihm recht.
   easier: Geht nur halb in die Knie, seine Hände auf deinen Knien.
@@ -253,7 +253,7 @@
     - Knie dich seitlich zu einer Wand, lass einen breiten Weg frei und wink dein Kind durch.
     - Rutsch etwas näher an die Wand, bevor es zurückkommt.
     - Mach den Weg immer enger, bis es sich drehen und seitwärts gehen muss.
-    - Sag „Gaaanz eng“, während es sich durchschiebt. Es kann sich dabei immer frei bewegen.
+    - Sag „Gaaanz eng“, während es sich durchschiebt. Es muss sich dabei immer frei bewegen können.
     - Lass die Backe ploppen, wenn es herauskommt.
   tip: Schlag „Bauch zur Wand“ vor, wenn es immer frontal durchdrängeln will.
   easier: Hör bei Schulterbreite auf.
@@ -280,7 +280,7 @@
     - Halte die Schüssel tief vor dein sitzendes Kind und gib ihm den Schneebesen.
     - Zeig ein schnelles Hin und Her. „Quirle-quirle-quirl!“
     - Schau bei jeder Pause hinein. „Drei Blasen. Jetzt ganz viele!“
-    - Häuf ihm den Schaum auf die Knie, lass es ihn wegplanschen und schlagt neuen.
+    - Häuf ihm den Schaum auf die Knie, lass es ihn wegplanschen und schlagt dann neuen Schaum.
   tip: Nenn ihn Schnee oder Wolke. Sagst du Sahne, will es probieren.
   easier: Es darf stattdessen mit den Fingern in der Schüssel wirbeln.
   harder: Es hält mit einer Hand den Rand und schlägt mit der anderen.
@@ -302,7 +302,7 @@
   title: Rutschboote
   why: Die Fersen aufsetzen und den Rest nachziehen ist eine ganz neue Art, durchs Zimmer zu kommen.
   steps:
-    - Setz dich auf glatten Boden und zeig, wie man durch Kniebeugen auf dem Po vorwärtsrutscht. Tuckere dabei wie ein Schlepper.
+    - Setz dich auf glatten Boden und zeig, wie man die Knie anzieht und so auf dem Po vorwärtsrutscht. Tuckere dabei wie ein Schlepper.
     - Rutsch ein Stück weg und öffne die Beine als Hafen.
     - Ruf dein Kind mit dem Nebelhorn herein.
     - Legt es an, schließ den Hafen um es herum und schaukle.

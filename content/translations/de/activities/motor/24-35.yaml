@@ -4,7 +4,7 @@
   why: Ein Tor, das sprechen kann, gibt dem Schießen eine Richtung.
   steps:
     - Leg deinem Kind den Ball vor die Füße und stell dich zwei Schritte entfernt breitbeinig hin.
-    - 'Sag betrübt: „Ich bin ein Tor, und den ganzen Tag hat mich noch niemand getroffen.“'
+    - 'Sag betrübt: „Ich bin ein Tor, und den ganzen Tag hat noch niemand bei mir reingeschossen.“'
     - Lass es so oft schießen, wie es braucht.
     - Geht der Ball durch, führ einen steifbeinigen Freudentanz auf.
     - Dreh dich dorthin, wo der Ball liegt, und werde wieder betrübt.
@@ -123,7 +123,7 @@
     - Reiß drei handtellergroße Stücke Papier ab und steck sie zwischen verschiedene Seiten eines Buchs.
     - Flüstere, dass dort drei kleine Schlafmützen ins Bett gegangen sind.
     - Lass dein Kind eine Ecke anheben und Seite für Seite umblättern.
-    - Schnarch leise, wenn es einer näher kommt.
+    - Schnarch leise, wenn es sich einer Schlafmütze nähert.
     - Sagt jeder Schlafmütze Gute Nacht. Dein Kind deckt sie mit der Seite zu.
   tip: Schieb einen Finger unter die obere Ecke und heb die nächste Seite einen Spalt an.
   easier: Nehmt ein Pappbilderbuch.
@@ -164,7 +164,7 @@
     - Mach mit der Zunge einen Trommelwirbel, wenn es losstürmt.
     - Halte das Tuch fest und schwing es bei der Berührung weg. Dreh dich dabei, als hätte dich der Fahrtwind erfasst.
     - Halte es für den Rückweg wieder hin.
-  tip: Lass hinter dem Handtuch so viel freien Platz wie davor. Bremsen lernt man später als Rasen.
+  tip: Lass hinter dem Handtuch so viel freien Platz wie davor. Kinder können früher rennen als bremsen.
   easier: Lass es erst hindurchgehen, damit es spürt, wie das Tuch nachgibt.
   harder: Geh nach dem Start ein paar Schritte zur Seite.
 - id: 20515
@@ -209,7 +209,7 @@
 - id: 20519
   source: 'bbe9a85c'
   title: Schneebälle über die Mauer
-  why: Ein Ziel, das auf- und abtaucht, lockt schnelle Würfe von oben hervor.
+  why: Ein Ziel, das auf- und abtaucht, verlockt zu schnellen Würfen von oben.
   steps:
     - Knüllt zusammen sechs ganze Blatt Schmierpapier zu großen Schneebällen.
     - Knie dich drei Schritte entfernt hin und halte ein Kissen als Mauer hoch.
@@ -242,7 +242,7 @@
     - Sobald es landet, wackle von den Knien bis zu den Wangen. „Hui! Du hast die Erde beben lassen!“
     - Wünsch dir einen ganz winzigen Sprung und lass nur einen Finger zittern.
     - 'Streich dir die Haare glatt und sag: „Hoffentlich kommt jetzt kein großer.“'
-    - Kommt er doch, heb selbst ab und lande verkehrt herum.
+    - Kommt er doch, heb selbst ab und lande mit dem Rücken zu deinem Kind.
   tip: Steh zwischen den Sprüngen ganz still, damit klar ist, wer das alles auslöst.
   easier: Ein Stampfen oder Kniewippen schüttelt dich genauso.
   harder: Die Erde bebt nur, wenn beide Füße gleichzeitig landen.
@@ -255,7 +255,7 @@
     - Halte deinem Kind einen Finger an die Schulter und tank gluckernd auf.
     - Schick es mit ausgebreiteten Flügeln in eine große Runde um dich herum.
     - Ruf „Der Tank ist fast leer! Langsamer, langsamer“ und wink es ein.
-    - Zum Landen bleibt es vor dir in der Hocke stehen. Prüf die Flügel und tank nach.
+    - Zum Landen hält es vor dir an und geht in die Hocke. Prüf die Flügel und tank nach.
   tip: Kracht es bei jeder Landung in dich hinein, ruf viel früher zum Bremsen.
   easier: Es fliegt geradeaus, hin und zurück.
   harder: In den Kurven soll ein Flügel tief nach unten gehen.
@@ -347,7 +347,7 @@
     - Spring selbst bei „Auf“ in die Grätsche und bei „Schnapp“ wieder zusammen.
     - Macht es mit, knie dich eine Armlänge entfernt hin und lass deine Hand zu seinen Knien schwimmen.
     - Zieh sie weg, wenn das Maul zuschnappt, oder lass dich fangen und fleh um Gnade.
-    - Um dich freizulassen, muss es wieder aufspringen.
+    - Um dich freizulassen, muss es wieder in die Grätsche springen.
   tip: Das Auseinanderspringen klappt zuerst. Die Füße wieder zusammenzuschieben ist noch wochenlang in Ordnung.
   easier: Es darf sich an einer Wand abstützen.
   harder: Dreimal ohne Pause zuschnappen.
@@ -385,7 +385,7 @@
     - Stell dein Kind einen Schritt vor eine Wand und setz dich mit einem weichen Ball gegenüber.
     - Verrate ihm, dass dieser Ball für sein Leben gern Zehen küsst.
     - Roll ihn ganz langsam mit Kussgeräuschen auf seine Füße zu.
-    - Es kann zur Seite huschen oder ihn durch die Beine lassen.
+    - Dein Kind kann zur Seite huschen oder ihn durch die Beine lassen.
     - Küsst er stattdessen die Wand, sag „Igitt!“ und versuch es wieder.
   tip: Will es drüberspringen, schlag vor, außen herumzugehen. Wer auf einem Ball landet, fällt hin.
   easier: Zeig auf die Seite, zu der es ausweichen soll.
@@ -396,7 +396,7 @@
   why: Zwei Füße müssen zusammendrücken, während der Bauch das Heben übernimmt.
   steps:
     - Dein Kind liegt auf dem Rücken am Boden und hebt die nackten Füße.
-    - 'Bring ein Kuscheltier an seine Sohlen. Die Füße sind ein Aufzug, und es fragt: „Geht’s hier hoch zum Kuscheln?“'
+    - 'Bring ein Kuscheltier an seine Sohlen. Die Füße sind ein Aufzug, und das Tier fragt: „Geht’s hier hoch zum Kuscheln?“'
     - Dein Kind klemmt es zwischen die Füße.
     - Summ, während es die Knie beugt und das Tier zu den Händen bringt. „Ping!“
     - Nach dem Kuscheln schickst du den nächsten Fahrgast.
@@ -408,7 +408,7 @@
   title: Welpe mit Matschpfoten
   why: Hebt sich im Vierfüßlerstand ein Arm oder Bein, müssen die anderen drei das Gleichgewicht halten.
   steps:
-    - Begrüß dein Kind auf allen vieren als Hündchen, das gerade aus dem Regen kommt.
+    - Dein Kind ist auf allen vieren. Begrüß es als Hündchen, das gerade aus dem Regen kommt.
     - Lass dir eine Vorderpfote weit entgegenstrecken und rubbel sie sauber, während du bis drei zählst.
     - Dann kommt die andere, danach wird jede Hinterpfote nach hinten gestreckt.
     - Entdeck eine Pfote, die noch matschig ist. Es humpelt zur Wand, ohne sie abzusetzen.

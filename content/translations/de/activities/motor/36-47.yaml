@@ -73,7 +73,7 @@
     - Ruf mit erhobener Hand „Rot!“ und lass es quietschend bremsen.
     - Wechsle die Abstände. Manchmal ist nur eine Sekunde Grün.
     - Kommt es bei dir an, wird es selbst zur Ampel.
-  tip: Schick niemanden zurück zum Start. Zählt zusammen die Schritte zu viel und versucht es mit weniger.
+  tip: Schick niemanden zurück zum Start. Zählt zusammen, wie viele Schritte es zum Bremsen braucht, und versucht es dann mit weniger.
   easier: Brems es vor jedem Rot mit „Gelb“.
   harder: Gib nur Armzeichen.
 - id: 20608
@@ -91,7 +91,7 @@
   harder: Es steht mit der Krone auf dem Kopf wieder vom Boden auf.
 - id: 20609
   source: '0d8034cb'
-  title: Fangen und ein Schritt zurück
+  title: Fangen und einen Schritt zurück
   why: Der Abstand wächst und schrumpft, bis er genau zu deinem Kind passt.
   steps:
     - Beginnt Zeh an Zeh und reicht euch einfach einen großen, weichen Ball.
@@ -144,13 +144,13 @@
 - id: 20614
   source: '349b396a'
   title: Ein Ei sieht die Welt
-  why: Der Löffel muss gerade bleiben, während dein Kind sich streckt, hockt und dreht.
+  why: Der Löffel muss gerade bleiben, während dein Kind sich streckt, hinhockt und dreht.
   steps:
     - Dein Kind steht an einem Fleck und hält einen Kochlöffel mit einem kleinen Sockenknäuel darauf. Dieses Ei hat noch nie die Welt gesehen.
-    - 'Piepse: „Zeig mir bitte deine Zehen!“ Es geht in die Hocke und senkt den Löffel, ohne die Füße zu bewegen.'
+    - 'Piepse: „Zeig mir bitte deine Zehen!“ Dein Kind geht in die Hocke und senkt den Löffel, ohne die Füße zu bewegen.'
     - Dann will das Ei die Decke sehen und danach, was hinter deinem Kind ist.
     - Staune über jede Aussicht. Fällt das Ei, kichert es, bis es wieder oben liegt.
-    - Roll nach der letzten Sehenswürdigkeit die Socke auf und lass das Küken schlüpfen.
+    - Roll nach der letzten Sehenswürdigkeit die Socke auseinander und lass das Küken schlüpfen.
   tip: Liegt der Daumen oben auf dem Stiel, verdreht sich der Löffel nicht.
   easier: Es hält den Löffel mit beiden Händen nah am Ei.
   harder: Der Löffel wechselt samt Ei in die andere Hand.
@@ -196,7 +196,7 @@
 - id: 20618
   source: '77965e8e'
   title: Ab in die Suppe
-  why: Wenn es nicht zugreifen muss, kann dein Kind ganz daran denken, richtig zu stehen.
+  why: Weil dein Kind nicht zugreifen muss, kann es sich ganz darauf konzentrieren, richtig zu stehen.
   steps:
     - Gib deinem Kind eine große Schüssel in beide Hände und stell dich zwei Schritte entfernt hin.
     - Ruf eine Zutat für die Suppe aus. „Eine Kartoffel!“
@@ -252,7 +252,7 @@
   steps:
     - Stell dich stocksteif auf eine freie Wiese, dein Kind zehn Schritte entfernt.
     - Lass es gerade auf dich zurennen.
-    - Streck auf halbem Weg einen Arm aus und zeig, an welcher Seite es vorbeisoll.
+    - Ist es auf halbem Weg, streck einen Arm aus und zeig, an welcher Seite es vorbeisoll.
     - Mach „Wusch!“ und zittere, wenn es vorbeisaust.
     - Dreh dich für den nächsten Lauf um und bleib unberechenbar.
   tip: Halte den Arm hoch, weit über seinem Kopf, und meidet nasses Gras.
@@ -300,11 +300,11 @@
 - id: 20634
   source: '4ccffc50'
   title: Fuß drauf!
-  why: Einen Ball mit der Sohle zu stoppen ist ein Einbeinstand mit festem Termin.
+  why: Einen Ball mit der Sohle zu stoppen heißt, genau im richtigen Moment auf einem Bein zu stehen.
   steps:
     - 'Zeig deinem Kind die Siegerpose: ein Fuß leicht auf dem Ball, die Hände in den Hüften.'
     - Roll ihm den Ball aus ein paar Schritten Abstand langsam zu.
-    - Es stoppt ihn leicht mit der Sohle, das Gewicht bleibt auf dem anderen Bein, und stellt sich in Pose.
+    - Es stoppt ihn sanft mit der Sohle und stellt sich in Pose. Das Gewicht bleibt auf dem anderen Bein.
     - Mach mit den Fingern ein Foto. „Klick!“
     - Lass dir den Ball für die nächste Aufnahme zurückspielen.
   tip: Spielt auf Gras und sag, der Ball sei ein Ei, das nicht zerdrückt werden darf.
@@ -390,15 +390,15 @@
   harder: Bestell einen Hopser genau bis zu deiner Hüfte.
 - id: 20643
   source: '7ce98b41'
-  title: Du bist mein Flummi
+  title: Du bist mein Ball
   why: Jede Landung muss gleich der Anfang des nächsten Sprungs werden.
   steps:
-    - Finde dein Kind platt am Boden und pump es auf, bis es steht.
+    - Dein Kind liegt platt am Boden. Pump es auf, bis es steht.
     - Tipp über seinem Kopf in die Luft, damit es loshüpft.
     - Tipp schnell für winzige Hüpfer und langsam für große.
-    - Geh los, sodass dein Flummi mitwandert.
-    - Hör ein Zischen und schau zu, wie er wieder zusammensackt.
-  tip: Lass die Luft nach etwa zehn Hüpfern heraus, bevor es die Beine von selbst tun.
+    - Geh los, sodass dein Ball mitwandert.
+    - Plötzlich zischt es. Schau zu, wie er wieder zusammensackt.
+  tip: Lass die Luft nach etwa zehn Hüpfern heraus, bevor die Beine schlappmachen.
   easier: Mach Pausen zwischen dem Tippen.
   harder: Dribble ihn rückwärts und um eine Ecke.
 - id: 20645
@@ -446,7 +446,7 @@
   why: Ein Bein drückt, das andere gibt nach, genau wie auf echten Pedalen.
   steps:
     - Setz dich und stütz dich hinten auf die Hände. Dein Kind liegt vor dir, seine Sohlen an deinen.
-    - Hebt zusammen die Füße und lass es in die Pedale treten.
+    - Hebt zusammen die Füße. Dein Kind tritt in die Pedale.
     - Sag einen Berg an und halte etwas dagegen, damit es sich anstrengen muss.
     - Auf der anderen Seite geht es locker und schnell hinunter.
     - Ruf „Bremsen!“, und ihr drückt beide, bis alles steht.

@@ -3,7 +3,7 @@
   title: Das Stehaufmännchen
   why: Zurück ins Sitzen schaukelt nur, wer rund wie eine Kugel bleibt.
   steps:
-    - Dein Kind sitzt auf dickem Teppich oder Gras, hinter sich freien Platz, umarmt die Knie und nimmt das Kinn zur Brust.
+    - Dein Kind sitzt auf dickem Teppich oder Gras, mit freiem Platz hinter sich. Es umarmt die Knie und nimmt das Kinn zur Brust.
     - Knie dich daneben, eine Hand hinter seinem Kopf bereit. „Zeit zum Hinlegen, kleines Spielzeug.“
     - Es rollt bis zu den Schulterblättern zurück und gleich wieder hoch ins Sitzen.
     - Staune, versuch es mit höflichem Bitten, dann mit einem Schlaflied. Jedes Mal kommt es wieder hoch.
@@ -86,7 +86,7 @@
     - Macht rundherum nach innen weiter, als würdet ihr einen Apfel am Stück schälen.
     - Reißt ein Streifen ab, ist er fertig.
     - Legt den längsten auf den Boden und dein Kind daneben. Wer ist größer?
-  tip: Nenn es Knabbern. Ein großer Ruck läuft immer aus dem Rand.
+  tip: Nenn es Knabbern. Bei einem großen Ruck reißt der Streifen immer ab.
   easier: Der Streifen bleibt so breit wie seine Hand.
   harder: Versucht eine Schale, die länger ist als du.
 - id: 20709
@@ -113,7 +113,7 @@
     - Schlendert mit den Händen auf dem Rücken hin und begutachtet das Ergebnis.
     - Wer weiter weg lag, platziert als Nächstes den Deckel.
   tip: Am Ende zeigt die Hand zum Deckel, die Handfläche nach oben.
-  easier: Dein Kind wirft von zwei Schritten näher als du.
+  easier: Dein Kind darf zwei Schritte näher heran als du.
   harder: Legt den Deckel eine Runde ganz nah und die nächste ganz weit weg.
 - id: 20714
   source: '4c699087'
@@ -269,17 +269,17 @@
     - Jetzt versucht jeder, auf dem anderen zu liegen, bis ihr bis drei gezählt habt.
     - Lass deinen angeben, sich zum Ausruhen hinlegen und erwischt werden.
     - Wechselt für die nächste Runde die Hand.
-  tip: Hak nur zwei Finger ein, dann ist dein Daumen eher auf seiner Höhe.
-  easier: Einmal auf den Nagel tippen gewinnt.
+  tip: Hak nur zwei Finger ein, dann ist dein Daumen eher auf der Höhe des Kinderdaumens.
+  easier: Wer einmal auf den Nagel tippt, gewinnt.
   harder: Kreuzt die Arme und ringt mit beiden Händen zugleich.
 - id: 20731
   source: '9de5b482'
   title: Ufo im Anflug
   why: Ein Rückhandwurf kommt aus dem Handgelenk und ist damit ganz anders als ein Ballwurf.
   steps:
-    - Breite eine Jacke als Erde auf der Wiese aus und geht zehn Schritte weg.
+    - Breite eine Jacke als Erde auf der Wiese aus. Geht zehn Schritte weg.
     - Dein Kind stellt sich seitlich und hält einen umgedrehten Pappteller waagerecht an den Bauch.
-    - Es schwingt den Arm auf und lässt ihn fliegen.
+    - Es streckt den Arm mit Schwung und lässt den Teller fliegen.
     - Wo er landet, ist ein fremder Mond, und dort startet der nächste Flug.
     - Begrüß die Außerirdischen, wenn sie endlich die Erde erreichen.
   tip: Zwei, drei Teller ineinander fliegen besser. Das Ufo soll so gerade bleiben, dass die Suppe an Bord nicht überschwappt.
@@ -332,7 +332,7 @@
     - Leg ein großes Blatt Papier fern von Möbeln auf einen Teppich. Dein barfüßiger Pinguin stellt sich darauf.
     - Umkreis ihn als neugierige Robbe und zähl bis fünf.
     - Schick den Pinguin schwimmen und falte die Scholle zur Hälfte.
-    - Er steigt wieder auf, ohne das Meer zu berühren, und du zählst erneut.
+    - Er steigt wieder darauf, ohne das Meer zu berühren, und du zählst erneut.
     - Lass sie weiterschmelzen, bis ein Fuß ins Meer muss. Platsch!
   tip: Einen Punkt an der Wand anzuschauen hilft mehr als der Blick nach unten.
   easier: Die Robbe bietet ihren Kopf zum Abstützen an.
@@ -358,7 +358,7 @@
     - Stell dich bei tiefer Sonne so auf eine ebene Wiese, dass dein Schatten quer über dem Weg deines Kindes liegt.
     - Nenn ihn eine bodenlose Erdspalte.
     - Es nimmt Anlauf, streckt ein Bein vor, segelt hinüber und rennt weiter.
-    - Stemm die Hände in die Hüften, dann wird sie breiter.
+    - Stemm die Hände in die Hüften, dann wird die Spalte breiter.
     - Heb beide Arme weit auseinander, dann sind es zwei Spalten hintereinander.
   tip: Hält es an, um beidbeinig zu springen, gib ihm dahinter ein Ziel zum Weiterrennen.
   easier: Dreh dich seitlich, dann wird sie schmal.
@@ -366,7 +366,7 @@
 - id: 20739
   source: '8073ef3b'
   title: Strohhalm-Mikado
-  why: Einen Halm aus dem Gewirr zu nehmen braucht einen guten Blick und eine sehr ruhige Hand.
+  why: Wer einen Halm aus dem Gewirr ziehen will, braucht einen guten Blick und eine sehr ruhige Hand.
   steps:
     - Setzt euch auf den Boden. Halte ein Dutzend Strohhalme aufrecht im Bündel und lass sie fallen.
     - Sag, der Haufen sei ein schlafendes Stachelschwein.
@@ -440,11 +440,11 @@
     - Lass es selbst überlegen, was es ändern muss, wenn er zu früh liegen blieb oder entwischt ist.
   tip: Es muss mehrere Schritte weiter laufen als der Ball, damit Zeit zum Umdrehen bleibt.
   easier: Du rollst langsam, und es muss nur überholen.
-  harder: Der Ball soll bei einem Anrollen zweimal durch die Beine.
+  harder: Der Ball wird nur einmal losgerollt und soll zweimal durch die Beine.
 - id: 20750
   source: '73bff472'
   title: Mit zwei Tüchern durch den Sumpf
-  why: Sich auf ganz kleiner Fläche nach dem letzten Tritt umzudrehen braucht Vorsicht und Gleichgewicht.
+  why: Sich auf ganz kleiner Fläche nach dem hinteren Tuch umzudrehen braucht Vorsicht und Gleichgewicht.
   steps:
     - Falte auf Teppich oder Gras, wo nichts rutscht, zwei Geschirrtücher zu Quadraten. Ringsum ist Sumpf.
     - Dein Kind steht auf dem einen und legt das andere vor sich.
@@ -452,7 +452,7 @@
     - Gluckere hoffnungsvoll, sobald eine Ferse über den Rand ragt.
     - Zählt die Züge bis zur anderen Seite.
   tip: Lass es selbst merken, dass es nicht mehr ans hintere Tuch kommt, wenn das vordere zu weit weg liegt.
-  easier: Falte die Tücher größer.
+  easier: Falte die Tücher weiter auf.
   harder: Nur eine Hand ist erlaubt.
 - id: 20751
   source: '5cf246c5'
@@ -462,7 +462,7 @@
     - Leg die gespreizte Hand auf ein Blatt Papier und schalte sie mit einem Piep scharf.
     - Dein Kind soll einmal ganz herummalen, um jeden Finger.
     - Streift der Stift deine Haut, heul los wie ein kleiner Autoalarm.
-    - Es drückt zum Ausschalten auf deinen Knöchel und malt weiter.
+    - Es drückt zum Ausschalten auf deinen Fingerknöchel und malt weiter.
     - Heb die Hand und schaut euch den dicken Handschuh an, den es gemalt hat.
   tip: In die Täler passt der Stift nur senkrecht. Das geht am leichtesten, wenn man ihn nah an der Spitze hält.
   easier: Schließ die Finger zu einem Fäustling.

@@ -8,7 +8,7 @@
     - 'Klopf neben einer Schulter mit der Rassel auf und sag: „Tick, tack.“'
     - Wandern die Hände darauf zu, rück sie im Kreis ein Stück weiter.
     - Nach einer Vierteldrehung schlägt die Uhr „Gong!“, und dein Baby bekommt die Rassel.
-    - Dreht die Uhr andersherum zurück, wenn es so weit ist.
+    - Dreh die Uhr andersherum zurück, wenn dein Baby bereit ist.
   tip: Halte die Rassel dicht an seiner Seite. Liegt sie vorn, rudert es nur mit Armen und Beinen.
   easier: Rück sie nur eine Handbreit weiter.
   harder: Der Gong kommt erst nach einer halben Drehung.
@@ -85,7 +85,7 @@
 - id: 20207
   source: '2b964626'
   title: Tauziehen mit Waschlappen
-  why: Gegen etwas Widerstand festzuhalten lässt dein Baby spüren, wie stark sein Griff ist.
+  why: Hält dein Baby gegen leichten Widerstand fest, spürt es, wie stark sein Griff ist.
   steps:
     - Dein Baby liegt auf dem Boden. Biete ihm unten bei der Hand, weg vom Gesicht, den Zipfel eines trockenen Waschlappens an.
     - Hat es ihn, zieh ihn mit zwei Fingern straff, so leicht, dass seine Schultern am Boden bleiben.
@@ -206,7 +206,7 @@
   harder: Halte nur die Hüfte und überlass ihm den Rest.
 - id: 20219
   source: '7718eeda'
-  title: Maus im Keller, Maus im Dach
+  title: Maus im Keller, Maus unterm Dach
   needs: Sitzt sicher und stützt sich nach vorn auf die Hände
   why: Folgt dein Baby einem Spielzeug von unten nach oben, kommt es aus dem Sitzen heraus und wieder hinein.
   steps:
@@ -222,14 +222,14 @@
   source: 'e56e14cc'
   title: Flucht im Schneckentempo
   needs: Krabbelt oder rutscht
-  why: Eine Jagd, die es sicher gewinnt, lässt ein Krabbelkind noch ein Stück weiter kommen.
+  why: Bei einer Jagd, die es sicher gewinnt, krabbelt dein Baby gleich ein Stück weiter.
   steps:
     - Geh auf freiem Boden knapp vor deinem Baby auf alle viere.
     - 'Schau zurück und prahle: „Mich kriegst du nie.“'
     - Kriech im Schneckentempo davon, zieh einen Fuß nach und wackle mit den Zehen.
     - Berührt es den Fuß, sinkst du stöhnend zu Boden.
     - Lass es auf seine Beute klettern, bevor du wieder fliehst.
-  tip: Lass dein Gesicht ihm zugewandt. Ein Rücken, der sich entfernt, kann nach Abschied aussehen.
+  tip: Bleib ihm mit dem Gesicht zugewandt. Ein Rücken, der sich entfernt, kann nach Abschied aussehen.
   easier: Bleib schon nach einem Schritt stecken.
   harder: Flieh im Bogen, sodass es lenken muss.
 - id: 20221
@@ -272,7 +272,7 @@
     - 'Egal, wie er fällt: Zittere am ganzen Körper wie eine angeschlagene Glocke.'
     - Sorg für Nachschub.
   tip: Anfangs drücken Babys etwas gegen den Rand, um es aus der Hand zu bekommen. Halte den Topf dafür gut fest.
-  easier: Heb den Topf an, bis der Klotz den Boden berührt.
+  easier: Heb den Topf an, bis der Klotz den Topfboden berührt.
   harder: Rück ihn zur Seite, sodass es mit gestrecktem Arm loslässt.
 - id: 20224
   source: 'f5abdb89'
@@ -289,9 +289,9 @@
   harder: Dreh die Öffnung zur Seite.
 - id: 20228
   source: '4b738955'
-  title: An dir hinauf
+  title: Du bist der Kletterbaum
   needs: Fängt an, sich hochzuziehen
-  why: An dir kann man sich besser festhalten als an jedem Möbelstück, und du kannst auffangen.
+  why: An dir findet dein Baby besseren Halt als an jedem Möbelstück, und du kannst es auffangen.
   steps:
     - Setz dich auf den Boden, dein Baby neben deinen Beinen, und klopf dir auf die Schulter.
     - Lass die Hände an seiner Hüfte, während es sich an deiner Kleidung hochzieht.

@@ -20,7 +20,7 @@
     - Faltet die beiden oberen Ecken zum Knick und klappt das Blatt zu, die Ecken innen.
     - Faltet jede Seite als Flügel herunter und knickt die Spitze ein, damit sie stumpf ist.
     - Legt ein Handtuch als Landebahn aus und startet nebeneinander.
-    - Lots jeden Flug vom Tower aus zur Landung.
+    - Lotse jeden Flug vom Tower aus zur Landung.
   tip: Setz dich zum Falten daneben, gegenüber ist alles seitenverkehrt. Den schärfsten Knick macht der Daumennagel.
   easier: Leg jede Falte zurecht und lass dein Kind sie festdrücken.
   harder: Biegt einen Flügel hinten hoch und landet aus der Kurve.
@@ -81,9 +81,9 @@
   title: Halt den Ball wach
   why: Prellen heißt, den steigenden Ball abzuholen und wieder hinunterzudrücken.
   steps:
-    - Lass auf einem Spielplatz einen gut springenden Ball fallen und schaut zu, wie er ausspringt. „Eingeschlafen.“
+    - Lass auf einem Spielplatz einen gut springenden Ball fallen. Schaut zu, wie seine Hüpfer immer kleiner werden. „Eingeschlafen.“
     - Dein Kind lässt ihn wieder fallen und prellt ihn mit einer Hand weiter.
-    - Gähne zur Warnung, sobald er flach wird.
+    - Gähne zur Warnung, sobald er nur noch niedrig springt.
     - Zählt, wie oft er springt, bevor er einschläft.
     - Schafft es zehn, geht es langsam mit ihm spazieren.
   tip: Mit gespreizten Fingern klappt es, mit flachem Patschen nicht. Hört man die Hand, patscht sie.
@@ -99,7 +99,7 @@
     - Zum Aufschlag wird der Ball vom Teller geworfen.
     - Spielt ihn euch von unten zu und zählt die Schläge als Team.
     - Stöhnt wie die Profis und gebt euch am Ende übers Netz die Hand.
-  tip: Mit gespreizten Fingern unter dem Teller knickt er nicht weg.
+  tip: Spreizt die Finger unter dem Teller, dann knickt er nicht weg.
   easier: Fangt den Ball auf dem Teller und werft ihn dann zurück.
   harder: Spielt ihn vor jedem Rückschlag einmal für euch selbst hoch.
 - id: 20809
@@ -107,7 +107,7 @@
   title: Socken-Schlagball
   why: Einen fliegenden Ball treffen und sofort losrennen verbindet zwei Fähigkeiten.
   steps:
-    - Roll eine Zeitschrift zum Schläger und sucht einen Baum als Laufziel aus.
+    - Roll eine Zeitschrift zum Schläger. Sucht einen Baum als Laufziel aus.
     - Dein Kind steht seitlich, den Schläger hinten an der Schulter.
     - Wirf ihm aus vier Schritten ein Sockenknäuel auf Hüfthöhe zu, so oft wie nötig.
     - Trifft es, lässt es den Schläger fallen und rennt zum Baum und zurück.
@@ -122,7 +122,7 @@
   steps:
     - Dein Kind hält auf einer großen, freien Fläche einen leichten Ball auf Hüfthöhe vor sich.
     - Es macht einen Schritt, lässt ihn fallen und schießt mit dem Spann.
-    - Luftlöcher gelten als hervorragende Probeschwünge.
+    - Tritte ins Leere gelten als hervorragende Probeschwünge.
     - Stell dich dorthin, wo der beste Schuss zuerst aufkam.
     - Fordere es heraus, den nächsten über deinen Kopf zu schießen.
   tip: Fast alle werfen den Ball erst hoch. Sag, es soll einfach die Hände öffnen.
@@ -185,8 +185,8 @@
   title: Das Kartenhaus
   why: Beide Hände müssen im selben Augenblick loslassen, ohne den kleinsten Stups.
   steps:
-    - Legt euch auf einen Teppich und lehn zwei Karten zu einem Zelt aneinander.
-    - 'Lass dein Kind probieren: oben berühren sie sich, unten sind drei Finger Abstand.'
+    - Legt euch auf einen Teppich. Lehn zwei Karten zu einem Zelt aneinander.
+    - 'Lass dein Kind probieren: Oben berühren sie sich, unten sind drei Finger Abstand.'
     - Sobald eins steht, wird nur noch geflüstert.
     - Baut dicht daneben ein zweites und legt eine Karte flach über beide.
     - Wer gebaut hat, darf alles umpusten.
@@ -209,7 +209,7 @@
 - id: 20825
   source: 'ad936526'
   title: Klopfen und reiben
-  why: Jede Hand will die andere nachmachen, und sie daran zu hindern ist ein komischer Kampf.
+  why: Jede Hand will die andere nachmachen, und sie daran zu hindern ist ein lustiger Kampf.
   steps:
     - Dein Kind klopft sich leicht auf den Kopf.
     - Läuft das gut, reibt die andere Hand dazu Kreise auf dem Bauch.
@@ -227,7 +227,7 @@
     - Stellt euch auf weichem Boden gegenüber, hinter euch beiden Platz.
     - Dein Kind steht auf zwei Beinen, du auf einem.
     - Legt die Handflächen aneinander, ohne die Finger zu verschränken.
-    - Ihr seid zwei Reiher und wollt denselben Fisch. Drück sanft und gib nach, bereit, dein Kind zu stützen. Wer zuerst einen Fuß bewegt, verliert ihn.
+    - Ihr seid zwei Reiher und wollt denselben Fisch. Drück sanft und gib nach, bereit, dein Kind zu stützen. Wer zuerst einen Fuß bewegt, hat den Fisch verloren.
     - Wer gewinnt, nimmt in der nächsten Runde einen schwereren Stand ein.
   tip: Gebeugte Knie und lockere Ellbogen schlagen Kraft. Lass es das selbst entdecken.
   easier: Es steht breitbeinig, und du hältst nur dagegen.
@@ -294,7 +294,7 @@
     - Noch ein Schritt, und diesmal kreuzt er dahinter.
     - Sobald du „Wache!“ zischst, erstarrt ihr beide, egal wie verdreht die Beine sind.
     - Holt an der Ecke die unsichtbaren Pläne und schleicht zurück, mit dem anderen Fuß voran.
-  tip: Murmle „Seit, vor, seit, rück“ wie eine Parole.
+  tip: Murmle „Seite, vorn, Seite, hinten“ wie eine Parole.
   easier: Kreuzt nur vorn.
   harder: Flieht im Laufschritt.
 - id: 20833
@@ -309,7 +309,7 @@
     - Heimkommen gibt einen Punkt, Abschlagen auch. Spielt bis drei.
   tip: Fall auf sein erstes Antäuschen voll herein, dann will es gar nicht mehr aufhören zu bluffen.
   easier: Dreh dich einmal im Kreis, bevor du losjagst.
-  harder: Beide Zuhause sind gleich weit weg.
+  harder: Ihr habt es beide gleich weit nach Hause.
 - id: 20834
   source: 'c64962ff'
   title: Alle an Deck!
@@ -346,7 +346,7 @@
     - Der andere Fuß folgt, sodass die Hände am Ende hinten sind.
     - Bitte das Publikum um Ruhe, während es rückwärts wieder aussteigt.
     - Versuch es selbst und bleib hoffnungslos stecken.
-  tip: Die Finger berühren sich nur, damit der Ring beim Wackeln aufspringt.
+  tip: Die Finger dürfen sich nur berühren, damit der Ring beim Wackeln aufspringt.
   easier: Es liegt dabei auf dem Rücken.
   harder: Es bleibt auf halbem Weg auf einem Bein stehen und zählt bis drei.
 - id: 20838
@@ -383,7 +383,7 @@
     - 'Dein Kind legt eine Hand flach aufs Knie: fünf Schlafmützen in einem Bett.'
     - Zeig auf einen Finger und kräh wie ein Hahn. Nur dieser darf sich heben.
     - Weck alle der Reihe nach, dann zwei zusammen.
-    - Jetzt klappt es den Mittelfinger unter, sodass sein Knöchel auf dem Knie liegt.
+    - Jetzt klappt es den Mittelfinger unter die Hand, sodass der Fingerknöchel auf dem Knie liegt.
     - Kräh für den Ringfinger und genieß das Gesicht, wenn er sich kaum rührt.
   tip: Zeig, dass deiner genauso faul ist, denn so ist jede Hand gebaut.
   easier: Leg deine Finger leicht auf die, die noch schlafen.
@@ -391,7 +391,7 @@
 - id: 20844
   source: 'b14c9708'
   title: Linienfangen
-  why: Wer auf schmalen Gleisen flieht, braucht genaue Füße und scharfe Kurven.
+  why: Wer auf schmalen Gleisen flieht, muss die Füße genau setzen und scharf abbiegen.
   steps:
     - Sucht einen leeren Schulhof oder Sportplatz mit aufgemalten Linien.
     - Erklär, dass ihr beide Züge seid und nur auf den Linien fahren könnt.
@@ -448,7 +448,7 @@
     - Stopf ein zusammengerolltes Paar Socken in die Spitze eines langen Strumpfs.
     - Dein Kind hält auf freier Fläche den Schweif und lässt ihn neben dem Bein vor- und zurückpendeln.
     - Beim dritten Schwung nach vorn lässt es los.
-    - Probiert aus, wann man loslassen muss, damit er hoch fliegt, und wann für weit.
+    - Probiert aus, wann man loslassen muss, damit er hoch fliegt, und wann, damit er weit fliegt.
     - Wirf ihn zum Fangen zurück. Am Kopf gefangen gibt einen Punkt, am Schweif drei.
   tip: Bleibt weit weg von Bäumen und Dächern oder nehmt Socken, die ihr nicht vermisst.
   easier: Es fängt mit beiden Armen.
@@ -460,7 +460,7 @@
   steps:
     - Mal abseits vom Verkehr mit Kreide je drei Kreise, Vierecke und Sterne dicht beieinander auf glattes Pflaster.
     - Dein Kind beginnt mit Händen und Füßen auf vier beliebigen.
-    - Tipp einen Arm oder ein Bein an und nenn die Form, zu der es wandern soll.
+    - Tipp einen Arm oder ein Bein an und nenn die Form, die als Nächstes dran ist.
     - Macht weiter, während es sich immer mehr verknotet, und zählt die Züge.
     - Landet ein Knie oder der Po, darf dein Kind ansagen.
   tip: Mal das ganze Feld nicht breiter als seine ausgestreckten Arme.

@@ -3,7 +3,7 @@
   title: Langsame Streifen
   why: Ein kräftiges Muster aus der Nähe gehört zu dem Wenigen, was ein Neugeborenes deutlich sieht.
   steps:
-    - Leg dein Baby auf dem Boden auf den Rücken und zieh dir deine geringeltste oder dunkelste Socke über eine Hand.
+    - Leg dein Baby auf dem Boden auf den Rücken und zieh dir deine auffälligste Ringelsocke oder deine dunkelste Socke über eine Hand.
     - Halte sie eine Unterarmlänge vor seinem Gesicht still, bis sein Blick darauf ruht.
     - Spreiz darin ganz langsam die Finger, sodass sich das Muster dehnt, und lass es wieder schrumpfen.
     - Lässt das Staunen nach, dreh die Hand, bis die Streifen andersherum liegen, und schau, ob es wiederkommt.
@@ -12,14 +12,14 @@
   harder: Halte deine bloße Hand daneben und schau, was es länger betrachtet.
 - id: 10102
   source: '68de0980'
-  title: Lange Striche, kleine Beine
+  title: Langes Streicheln, kurze Beine
   why: Bei ruhigem, wiederholtem Streichen spürt dein Baby, wie weit seine Beine reichen.
   steps:
     - Leg dein Baby in einem warmen Zimmer mit nackten Beinen auf dem Boden auf den Rücken.
     - 'Reib vor seinen Augen die Hände aneinander und frag: „Bereit?“'
-    - Umfass sanft einen Oberschenkel und gleite bis zu den Zehen. Seufze dabei, so lang der Strich dauert.
+    - Umfass sanft einen Oberschenkel und gleite bis zu den Zehen. Seufze dabei, bis du unten ankommst.
     - Folge mit der anderen Hand, sodass immer eine dein Baby berührt.
-    - Halte nach sechs Strichen kurz den Fuß und wechsle zum anderen Bein.
+    - Halte nach dem sechsten Mal kurz den Fuß und wechsle zum anderen Bein.
   tip: Federleichte Berührungen können stören. Nimm so viel Druck, wie du zum Glattstreichen einer Buchseite brauchst.
   easier: Halte einfach beide Füße durch die Kleidung.
   harder: Kreise zum Schluss mit dem Daumen über jede Sohle.
@@ -88,10 +88,10 @@
   source: 'd39c2a5e'
   title: Die Kauprobe
   needs: Bringt die Hände zum Mund
-  why: Lippen und Zahnfleisch verraten einem Baby noch mehr über eine Oberfläche als die Finger.
+  why: Lippen und Zahnfleisch verraten einem Baby vorerst mehr über eine Oberfläche als die Finger.
   steps:
     - Befeuchte einen Zipfel eines sauberen Waschlappens mit kühlem Wasser und wring ihn fest aus.
-    - Halte dein Baby aufrecht auf dem Schoß und den Lappen fest, während es einen trockenen Zipfel zum Mund führt.
+    - Halte dein Baby aufrecht auf dem Schoß. Lass den Lappen nicht los, während es einen trockenen Zipfel zum Mund führt.
     - Schau ihm ins Gesicht und sag, was du darin liest. „Flauschig. Etwas langweilig.“
     - Biete den kühlen, feuchten Zipfel an und schau, was es davon hält.
     - Leg den Lappen weg und lass es die glatte Rassel probieren.

@@ -47,7 +47,7 @@
     - Schnuppere laut daran und zuck mit den Schultern. Nicht viel los.
     - Dreh sie von seinen Augen weg und kratz mit dem Nagel an der Schale.
     - Schnuppere wieder, staune und halte ihm die Stelle knapp unter die Nase.
-    - Nimm sie ein Stück weg und schau, ob es sich nach mehr vorbeugt.
+    - Nimm sie ein Stück weg und schau, ob es sich vorbeugt, weil es mehr will.
   tip: In diesem Alter pusten die meisten Kinder durch die Nase, wenn sie schnuppern wollen. Sie riechen trotzdem etwas.
   easier: Lass es an deiner Orangenfingerspitze riechen.
   harder: Gib ihm die Frucht zum Drehen, bis es die duftende Seite findet.
@@ -68,7 +68,7 @@
   source: '118eec99'
   title: Welches Kissen rasselt?
   needs: Krabbelt oder läuft
-  why: Wenn nichts zu sehen ist, muss dein Kind die Richtung nach den Ohren wählen.
+  why: Wenn nichts zu sehen ist, muss sich dein Kind bei der Richtung auf seine Ohren verlassen.
   steps:
     - Knie dich hin, links und rechts ein Kissen, so weit auseinander, wie du reichst.
     - Schieb unter jedes eine Hand, während dein Kind wegschaut. In einer ist die Rassel.
@@ -138,7 +138,7 @@
     - Leg die Hand auf eine freie, kühle Stelle der Tür und mach Platz für seine.
     - Brumm denselben Ton und lass es deine Brust fühlen. Du brummst auch!
     - Lauscht auf das nächste Brummen und geht es suchen.
-  tip: Macht ihm ein lautes Gerät Angst, bestaunt es von der Tür aus und geht nicht näher.
+  tip: Macht ihm ein lautes Gerät Angst, bestaunt es von der Zimmertür aus und geht nicht näher.
   easier: Besucht nur ein Brummen und bleibt dort.
   harder: Lass dich von seinem Zeigefinger zum Geräusch führen.
 - id: 10313
@@ -147,13 +147,13 @@
   needs: Sitzt sicher
   why: Dein Kind spürt, wie der Halt verschwindet und nach einmal Abspülen wieder da ist.
   steps:
-    - Gib deinem sitzenden Kind zwei Finger zum Festhalten und tu so, als kämst du nicht los.
-    - Seif deine Hand ein, bis sie weiß vor Schaum ist.
+    - Lass die ganze Zeit eine Hand hinter dem Rücken deines sitzenden Kindes. Gib ihm zwei Finger der anderen Hand zum Festhalten und tu so, als kämst du nicht los.
+    - Reib diese Finger an der Seife, bis sie glitschig sind.
     - Biete die Finger wieder an und lass sie herausgleiten. „Flutsch!“
-    - Spül alle Hände ab, bevor seine an Augen oder Mund kommen, und lass dich wieder fangen.
-  tip: Kämpf mit sauberen Fingern ordentlich, damit die leichte Flucht überrascht.
-  easier: Lass es den Schaum auf deinem Handrücken streicheln.
-  harder: Seif nur eine Hand ein und biete beide an.
+    - Spül alle Hände ab, bevor es sich an Augen oder Mund fasst, und lass dich wieder fangen.
+  tip: Müh dich nur mit Gesicht und Stimme ab, damit du dein Kind nie aus dem Gleichgewicht ziehst.
+  easier: Lass es deine seifigen Finger einfach nur streicheln.
+  harder: Seif einen Finger ein und lass den Daumen sauber. Dein Kind probiert beide aus.
 - id: 10314
   source: '01081e8d'
   title: Kreise im Wasser
@@ -175,7 +175,7 @@
   why: Dieselbe kurze Rutsche fühlt sich ganz anders an, wenn es glatt, holprig oder sehr langsam geht.
   steps:
     - Setz dich auf einen Teppich, die Knie geschlossen und leicht gebeugt.
-    - Setz dein Kind mit Blick zu deinen Füßen auf die Knie. Halte es die ganze Fahrt um die Brust.
+    - Setz dein Kind mit Blick zu deinen Füßen auf deine Knie. Halte es die ganze Fahrt um die Brust.
     - Lass es mit „Huiii“ die Schienbeine hinuntergleiten, bis seine Füße am Boden sind.
     - Beim nächsten Mal geht es in drei sanften Hopsern hinunter, danach so langsam wie möglich.
     - Warte unten, bis es noch einmal will.
@@ -201,7 +201,7 @@
   why: Wangen spüren feine Unterschiede, über die eifrige Hände hinweghuschen.
   steps:
     - Hol Handtuch, Schlafanzug und ein Kuscheltier und nimm dein Kind auf den Schoß.
-    - Streich dir das Handtuch über die Wange und biete es dann seiner an. „Hm. Kratzig.“
+    - Streich dir das Handtuch über die Wange und halte es dann deinem Kind an die Wange. „Hm. Kratzig.“
     - Probiert einen Schlafanzugärmel, dann das Ohr des Tiers, jedes Mal langsamer.
     - Leg ihm alle drei auf die Knie und schau, was es ans Gesicht hebt. Frag, ob deine Wange auch mal darf.
   tip: Vielleicht gewinnt das seidige Etikett. Viele Kinder mögen das am allerliebsten.
@@ -222,7 +222,7 @@
 - id: 10319
   source: '613b9ba0'
   title: Knusper und Pst
-  needs: Kaut Essen aus der Hand
+  needs: Kaut schon Fingerfood
   why: Essen schmeckt nicht nur, es klingt auch, und dein Kind hört es von innen.
   steps:
     - Gib deinem sitzenden Kind je einen dünnen Streifen hellen Toast und Banane. Nimm dir dasselbe.
@@ -296,7 +296,7 @@
     - Zeig ihm, wie es die hohlen Hände an die eigene Nase hält.
   tip: Schnuppert zehn Minuten später noch einmal. Oft staunt es, dass der Duft noch da ist.
   easier: Klatsch selbst und halte ihm deine Hände hin.
-  harder: Bedufte nur eine deiner Hände und lass seine Nase sie finden.
+  harder: Lass nur eine deiner Hände duften. Findet seine Nase sie?
 - id: 10326
   source: '41abf786'
   title: Hügel aus Luft

@@ -56,7 +56,7 @@
     - Schau dein Kind durch die Rolle an. „Ich sehe … ein Ohr!“
     - Setz es hin und hilf ihm, die Rolle sanft unter einer Augenbraue anzusetzen.
     - Halte dein Lächeln ans andere Ende, damit es etwas zu finden gibt.
-    - Weich winkend nach und nach zurück, während es dich im Kreis behält.
+    - Geh nach und nach winkend zurück, während es dich im Kreis behält.
     - Im Sitzen kann es auch die Türklinke oder seinen Fuß anpeilen. Nimm die Rolle zurück, bevor es aufsteht.
   tip: Kleinkinder setzen die Rolle oft zwischen die Augen. Schieb sie kommentarlos zur Seite.
   easier: Schaut euch von beiden Enden aus an.
@@ -94,7 +94,7 @@
     - Dein Kind darf sich auf weichem Boden quer auf ein Ende einer Decke legen. Kopf und Arme ragen über den Rand.
     - Roll es ein- oder zweimal herum, sodass es von den Achseln bis zu den Knöcheln locker eingewickelt ist.
     - 'Klopf das Päckchen ab und frag: „Drin oder raus?“'
-    - Bei „raus“ oder jedem Zappeln rollst du es sanft mit den Händen zurück, bis es frei ist.
+    - Bei „raus“ oder beim kleinsten Zappeln rollst du es sanft mit den Händen zurück, bis es frei ist.
   tip: Falte die Decke vorher auf die richtige Breite, damit nichts Richtung Gesicht rutscht.
   easier: Schlag sie nur über seine Beine, ohne zu rollen.
   harder: Halte das lose Ende fest und lass es sich selbst ausrollen.
@@ -154,7 +154,7 @@
   why: Nach hinten zu kippen fühlt sich seltsam an, und hier bestimmt dein Kind, wie viel es davon will.
   steps:
     - Setz dich auf den Boden, hinter dir freier Platz. Dein Kind sitzt auf deinem Schoß, den Rücken an deiner Brust.
-    - Lass einen Arm um es herum und stütz dich auf den anderen. „Ich bin ein Liegestuhl. Lehn dich an.“
+    - Halte es die ganze Zeit mit einem Arm und stütz dich auf den anderen. „Ich bin ein Liegestuhl. Lehn dich an.“
     - Immer wenn es nach hinten drückt, sag „Klick“ und geh eine kleine Stufe zurück.
     - Bewundert bei jedem Halt die neue Aussicht, von der Wand über den Türrahmen bis zur Decke.
     - Sobald es sich vorbeugt, richtest du dich knarrend langsam auf.
@@ -168,7 +168,7 @@
   steps:
     - Trag dein Kind zu einer glänzenden Klinke und schau hinein. „Da ist jemand drin!“
     - Lass es nah herangehen, dem winzigen Besuch winken und den Mund aufsperren.
-    - Schau genauso hoffnungsvoll in die Wand. Niemand zu Hause.
+    - Schau genauso hoffnungsvoll auf die Wand. Niemand zu Hause.
     - Geh, wohin es zeigt, und schaut, wer im Wasserhahn oder in der Kühlschranktür wohnt.
   tip: Gesichter sieht man am besten, wenn das Licht auf dein Kind fällt statt aufs Metall.
   easier: Wackle neben der Klinke mit den Fingern, denn Bewegung fällt zuerst auf.
@@ -184,13 +184,13 @@
     - Lass es die Kleckse zusammenziehen und kosten, während sich die Farbe ändert.
   tip: Manche Kinder mögen es gar nicht, wenn sich Essen berührt. Lass von beidem etwas ungemischt am Rand.
   easier: Gib auf jeden Zeigefinger einen Geschmack.
-  harder: Frag, ob mehr Süß oder mehr Sauer fehlt, und gib dazu, worauf es zeigt.
+  harder: Frag, ob es süßer oder saurer werden soll, und gib dazu, worauf es zeigt.
 - id: 10419
   source: '368c45a7'
   title: Gras zwischen den Zehen
   why: Dasselbe Gras kitzelt, wenn man es streift, und wird kühl und flach, wenn man daraufdrückt.
   steps:
-    - Such ein Stück Wiese nach Dreck, Insekten und Scharfem ab. Dann setzt euch barfuß hin.
+    - Such ein Stück Wiese nach Kot, Abfall, Insekten und allem Scharfen oder Spitzen ab. Dann setzt euch barfuß hin.
     - Streift mit den Sohlen über die Spitzen. „Das kitzelt!“
     - Drückt fest auf und merkt, dass das Kitzeln weg ist.
     - Streu gerupftes Gras über die Füße deines Kindes, bis sie verschwunden sind.
@@ -229,7 +229,7 @@
   title: Was scheppert im Topf?
   why: Dein Kind ahnt allmählich, wie etwas klingen wird, wenn es das Ding in der Hand fühlt.
   steps:
-    - Setzt euch mit dem Topf zwischen euch. Dein Kind lässt erst den Klotz, dann den Löffel hineinfallen.
+    - Setzt euch hin und stellt den Topf zwischen euch. Dein Kind lässt erst den Klotz, dann den Löffel hineinfallen.
     - Gib ihm die Socke, zieh die Schultern hoch und halte dir die Ohren zu, bereit für einen furchtbaren Krach.
     - Sie landet lautlos. Guck verdutzt und bitte um einen neuen Versuch.
     - 'Ab jetzt drückt es jedes Ding vorher. Frag vor dem Fallenlassen: „Laut oder leise?“'
@@ -255,7 +255,7 @@
   why: Wenn das Wasser sinkt, spürt dein Kind die Grenze zwischen warm und kühl über seine Haut wandern.
   steps:
     - 'Setz dein Kind am Ende des Bads weg vom Abfluss und bleib daneben. Frag: „Sollen wir Ebbe machen?“'
-    - Zieh den Stöpsel und wartet, bis das erste Stück Bein auftaucht. „Eine Insel!“
+    - Zieh den Stöpsel. Wartet, bis das erste Stück Bein auftaucht. „Eine Insel!“
     - Puste sanft darauf. Dann fühlt es dort und unter Wasser. „Hier oben kühl. Da unten warm.“
     - Frag immer wieder, was noch im Meer ist, bis nur Fersen und Po übrig sind.
     - Heb dein gestrandetes Kind in ein Handtuch.

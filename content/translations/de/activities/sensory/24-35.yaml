@@ -28,7 +28,7 @@
   title: Socke sucht Freunde
   why: Hält dein Kind zwei Farben nebeneinander, erkennt es gleiche, lange bevor es sie benennen kann.
   steps:
-    - Nimm eine bunte, einfarbige Socke und erzähl, dass sie sich nach Dingen in ihrer Farbe sehnt.
+    - Nimm eine einfarbige Socke in einem kräftigen Ton und erzähl, dass sie sich nach Dingen in ihrer Farbe sehnt.
     - Dein Kind trägt sie herum und hält sie an alles, was passen könnte.
     - 'Passt es, quietscht die Socke: „Rot, wie ich!“'
     - 'Sonst sagt sie höflich: „Hübsch, aber du bist blau.“'
@@ -52,14 +52,14 @@
 - id: 10505
   source: 'bff7daf5'
   title: Die Spürnase
-  why: Hier beantwortet ein Schnuppern, was die Augen nicht wissen können.
+  why: Hier verrät die Nase, was die Augen nicht sehen können.
   steps:
-    - Stell zerdrückte Banane und ein zerriebenes Kraut bereit und riecht zusammen an beidem.
+    - Stell zerdrückte Banane und ein paar zerriebene Kräuterblätter bereit und riecht zusammen an beidem.
     - Gib heimlich etwas von einem in den Becher und spann das Tuch darüber.
     - Verkünde, dass sich da jemand versteckt und nur eine Nase herausfindet, wer.
-    - Dein Kind schnuppert am Becher und zeigt auf Banane oder Kraut.
+    - Dein Kind schnuppert am Becher und zeigt auf die Banane oder die Kräuter.
     - Zieh das Tuch weg. „Erwischt, Banane!“
-  tip: Versteck zuerst das Kraut, denn Bananenduft bleibt im Becher hängen.
+  tip: Versteck zuerst die Kräuter, denn Bananenduft bleibt im Becher hängen.
   easier: Riecht gleich nach dem Becher noch einmal an beiden Verdächtigen.
   harder: Lass den Becher manchmal leer.
 - id: 10506
@@ -131,7 +131,7 @@
   why: Türen, Wände und Böden antworten auf ein Klopfen mit ihrer eigenen Stimme.
   steps:
     - Klopf an eine Holztür und sprich mit passender Stimme. „BUMM, BUMM, wer ist da?“
-    - Klopf an die Wand und antworte mit kleiner, gepresster Stimme.
+    - Klopf an die Wand und antworte mit dünner, gepresster Stimme.
     - Dein Kind geht voran und klopft an stabile Dinge, und du sprichst für sie. Meidet Glas und alles Heiße.
     - Nehmt auch etwas Weiches, das nur nuscheln kann.
     - Kehrt für ein letztes Duett dorthin zurück, wo es am meisten dröhnt.
@@ -182,9 +182,9 @@
   steps:
     - Liegt bei gedämpftem Licht still beieinander, bis ein Geräusch kommt.
     - Flüstere „Wer war das?“ und lass ihm Zeit zum Überlegen.
-    - Wünscht ihm mit Namen eine gute Nacht. „Gute Nacht, Bus. Gute Nacht, Wasser in der Leitung.“
+    - Wünscht dem Geräusch mit Namen eine gute Nacht. „Gute Nacht, Bus. Gute Nacht, Wasser in der Leitung.“
     - Lauscht auf ein leiseres Geräusch und dann auf ein noch leiseres.
-    - Endet mit dem allernächsten. „Gute Nacht, Atem.“
+    - Zuletzt kommt das Geräusch, das euch am nächsten ist. „Gute Nacht, Atem.“
   tip: Kannst du ein Geräusch nicht einordnen, gib mit gelangweilter Stimme eine öde Erklärung.
   easier: Du nennst die Geräusche, und dein Kind sagt „Nacht“.
   harder: Entscheidet bei jedem, ob es von drinnen oder draußen kommt.
@@ -234,7 +234,7 @@
   steps:
     - Leg dich hin, erzähl von dem Radio in dir und lass dein Kind ein Ohr flach auf deinen Bauch legen.
     - Sei still, bis etwas gluckert, und lass dir das Geräusch dann vormachen.
-    - Es dreht an deinem Daumen einen anderen Sender ein und rückt mit dem Ohr zur Brust, um dein Herz zu hören.
+    - Es stellt an deinem Daumen einen anderen Sender ein und rückt mit dem Ohr zur Brust, um dein Herz zu hören.
     - Setz dich auf, damit es an deinem Rücken horchen kann, während du leise die Nachrichten sprichst.
   tip: Bäuche gluckern am meisten kurz vor dem Essen oder kurz nach dem Trinken.
   easier: Beginnt mit deiner Stimme, die sendet immer.
@@ -247,8 +247,8 @@
     - Beschwer dich, dass das Zimmer zu klein ist, und wählt eine feste, freie Wand zum Verschieben.
     - Versucht es mit je einem Finger. Nichts.
     - Stemmt beide Hände dagegen und schiebt zusammen. Zählt laut bis fünf.
-    - 'Lasst los und die Arme baumeln. Frag: „Kribbeln deine Arme? Schau mal deine Hände an!“'
-    - Schreite das Zimmer ab, erklär es für ein winziges bisschen größer, und versucht es mit dem Rücken.
+    - 'Hört auf und lasst die Arme baumeln. Frag: „Kribbeln deine Arme? Schau mal deine Hände an!“'
+    - Schreite das Zimmer ab und erklär es für ein winziges bisschen größer. Versucht es dann mit dem Rücken.
   tip: Nackte Füße geben Halt. Auf Socken rutscht dein Kind weg.
   easier: Legt euch hin und schiebt mit beiden Füßen.
   harder: Lass es deinen Arm fühlen, während du schiebst, und noch einmal danach.
@@ -259,7 +259,7 @@
   steps:
     - Stellt euch an einem windigen Tag auf eine freie Fläche fern von Verkehr und Wasser und dreht euch langsam.
     - Haltet an, wenn der Wind genau auf die Nase bläst und in beiden Ohren rauscht.
-    - Dreht ihm den Rücken zu und lass dir zeigen, wo er jetzt schiebt.
+    - Dreht ihm den Rücken zu. Lass dir zeigen, wo er jetzt schiebt.
     - Lasst euch ein paar Schritte wehen.
     - Versteckt euch hinter einer Mauer, wo er euch nicht findet. Dann guckt hervor und lasst euch erwischen.
   tip: Nehmt kurz die Kapuzen ab. Ohren und Haare sind die besten Windmesser.
@@ -350,10 +350,10 @@
     - Setz dich mit ausgestreckten Beinen auf weichen Boden. Dein Kind darf sich bäuchlings quer über deine Oberschenkel legen, die Hände zum Boden.
     - Halte seine Hüfte und heb ein Knie etwas, bis seine Hände aufdrücken. „Hände!“
     - Wechsle das Knie, sodass es langsam zur anderen Seite kippt. „Zehen!“
-    - 'Sucht die Mitte, in der kein Ende schwer ist, und flüstere: „Schweben.“'
+    - 'Sucht die Mitte, in der kein Ende schwer ist. Flüstere: „Schweben.“'
     - Frag, ob es mehr wippen oder mehr schweben möchte.
   tip: Ein paar Zentimeter Neigung fühlen sich da unten nach viel an. Spielt das erst lange nach dem Essen.
-  easier: Es bleibt ganz schlaff, und du wippst klein und gleichmäßig.
+  easier: Es bleibt ganz schlaff, und du wippst sachte und gleichmäßig.
   harder: Beweg dich sehr langsam, und es ruft, sobald es sich waagerecht fühlt.
 - id: 10539
   source: '5efd5532'

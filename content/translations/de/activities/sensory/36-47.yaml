@@ -87,7 +87,7 @@
     - Heb dir die große leere Schachtel gegen die kleine Orange für den Schluss auf.
   tip: Lass es zwischendurch die Arme senken, denn müde Arme finden alles schwer.
   easier: Sei zuerst selbst die Waage, mit riesigem Ausschlag.
-  harder: Die Waage sitzt am Boden und wird mit geschlossenen Augen beladen.
+  harder: Die Waage sitzt am Boden und schließt die Augen, während du sie belädst.
 - id: 10608
   source: '1383b4f6'
   title: Finde deine Trommel
@@ -136,12 +136,12 @@
     - In der Kurve zeigt es, wohin sein Körper gedrückt wird.
     - Frag „Stehen wir schon ganz?“ und lass es zum Prüfen blinzeln.
     - Pass selbst auf und erzähl ihm, wozu jeder Halt und jede Kurve da war.
-  tip: Haltet jede Runde kurz und lasst das Spiel aus, wenn ihm beim Fahren übel wird.
+  tip: Haltet jede Runde kurz und lasst das Spiel aus, wenn dein Kind zu Reiseübelkeit neigt.
   easier: Die Augen bleiben offen, und ihr sagt bei jeder Neigung „Hui“.
   harder: Frag, welcher Körperteil es zuerst gespürt hat.
 - id: 10615
   source: '8db4e6f2'
-  title: Wie viele Grüns?
+  title: Grün ist nicht gleich Grün
   why: Hinter einem einzigen Farbwort steckt eine ganze Schar von Farben.
   steps:
     - 'Leg einen Grashalm auf den Weg und erklär: Das ist Grün, und damit basta.'
@@ -195,7 +195,7 @@
   steps:
     - Such einen stumpfen Zweig und stell dich mit deinem Kind im Park an einen Zaun, abseits vom Verkehr.
     - Es steht still und zieht den Zweig tief unten über die Stäbe. Frag, wie weit das Rattern den Arm hinaufkam.
-    - Trag den Zweig zu einer Mauer, einem Stamm und einem Stück Erde und lass es überall darüberstreichen.
+    - Trag du den Zweig zu einer Mauer, einem Stamm und einem Stück Erde und lass es überall darüberstreichen.
     - Erfindet für jedes Gefühl ein Wort, etwa „drrrr“ oder „sssit“.
   tip: Ein trockener, steifer Zweig, locker gehalten, leitet am meisten weiter.
   easier: Haltet ihn zusammen und macht langsam.
@@ -312,7 +312,7 @@
     - 'Halte die Hände ein Stück auseinander und frag: „Passt dein Kopf hier durch?“'
     - Dein Kind sagt „Weiter“ oder „Enger“, bis es glaubt, dass es genau passt.
     - Halte die Hände still, während es kommt und probiert.
-    - Frag, ob es angestreift ist, und wo.
+    - Frag, ob und wo es deine Hände gestreift hat.
     - Mach neue Lücken für einen Fuß, die Schultern und das ganze Kind seitwärts.
   tip: Die meisten Kinder halten ihren Kopf für viel kleiner, als er ist. Lass die Ohren es ihm beibringen.
   easier: Biete Lücken an, die eindeutig riesig oder winzig sind.
@@ -338,7 +338,7 @@
     - Stell eine Socke als Chamäleon vor. Es kriecht nie unter etwas, sitzt aber immer auf seiner eigenen Farbe.
     - Dein Kind hält sich die Augen zu. Leg die Socke gut sichtbar auf etwas fast Gleichfarbiges.
     - Es stellt sich mitten ins Zimmer und sucht nur mit den Augen.
-    - Ist das Chamäleon entdeckt, frag, was es verraten hat.
+    - Ist das Chamäleon entdeckt, frag, wodurch es sich verraten hat.
     - Dann sucht dein Kind einen Platz für eine andere Socke.
   tip: Bleib auf oder unter seiner Augenhöhe. Kinder schauen selten nach oben.
   easier: Lass die Spitze über eine andere Farbe hängen.
@@ -365,7 +365,7 @@
     - Schwimm mit deinem Ende langsam nach links, rechts, oben oder unten. Es sagt oder zeigt, wohin.
     - Knabbere ein paarmal ganz zart. Darauf darf es nicht reagieren.
     - Bei einem langen, gleichmäßigen Zug ruft es „Hab dich!“ und zieht dich zappelnd an Land.
-  tip: Halte das Tuch gerade straff. Eine schlaffe Schnur meldet nichts.
+  tip: Halte das Tuch gerade eben straff. Eine schlaffe Schnur meldet nichts.
   easier: Lass das Knabbern weg, dann ist jeder Ruck ein Fang.
   harder: Frag, wie oft der Fisch vor dem Anbeißen geknabbert hat.
 - id: 10641
@@ -385,7 +385,7 @@
   title: Was ist unter meinen Schuhen?
   why: Selbst durch die Sohlen meldet der Boden, ob er weich, locker oder schräg ist.
   steps:
-    - Nimm dein Kind auf einem ebenen, freien Stück Park an die Hand. Es schaut geradeaus und lässt die Füße aufpassen.
+    - Nimm dein Kind im Park auf einer ebenen, freien Fläche an die Hand. Es schaut geradeaus und lässt die Füße aufpassen.
     - Geht langsam. Du achtest für euch beide auf den Weg.
     - Lenk vom Weg auf Gras, Erde oder Kies.
     - Es ruft „Neuer Boden!“ und stampft ein bisschen, bevor es sagt, was es ist.

@@ -16,7 +16,7 @@
   title: Schnupper-Schnapp
   why: Dein Kind vergleicht jeden Geruch mit der Erinnerung an den vorigen, ohne einen benennen zu müssen.
   steps:
-    - Kratz die Zitrone an, zerreib das Kraut und leg die Seife bereit. Dein Kind sitzt und schließt die Augen.
+    - Kratz die Zitrone an, zerreib die Kräuter und leg die Seife bereit. Dein Kind sitzt und schließt die Augen.
     - Halte ihm in beliebiger Reihenfolge eins nach dem anderen unter die Nase und sag jedes Mal „Schnuppern“.
     - 'Kommt derselbe Geruch zweimal hintereinander, klatscht es sich auf die Knie und ruft: „Schnapp!“'
     - Es darf nachschauen, dann geht es weiter.
@@ -27,11 +27,11 @@
 - id: 10704
   source: 'c23bc019'
   title: Leicht, mittel, schwer
-  why: Für das mittlere von dreien muss man genauer wiegen als für das schwerste.
+  why: Um von drei Gewichten das mittlere zu finden, muss man genauer fühlen als beim schwersten.
   steps:
     - Steck heimlich einen Metalllöffel in eine Tüte, drei in die zweite und sechs in die dritte. Roll sie oben zu.
     - Erklär, dass das die Pausenbrote für Maus, Hund und Elefant sind und die Namensschilder abgefallen sind.
-    - Dein Kind hebt immer zwei oben an und stellt sie der Reihe nach auf.
+    - Dein Kind hebt immer zwei Tüten am oberen Rand hoch und stellt sie der Reihe nach auf.
     - Packt zum Prüfen aus. Spiel vor, was die Maus sagt, wenn sie die falsche bekommt.
   tip: Langsames Auf und Ab verrät mehr als Stillhalten.
   easier: Lass die Tüte der Maus leer.
@@ -58,7 +58,7 @@
     - Es lässt ihn fallen und schüttelt ihn, bis er ganz durcheinander ist.
     - Bitte den Arm zurückzufinden, dann darf es schauen. Zeig mit Daumen und Finger, wie knapp es war.
   tip: Spielt an einer Wand und lass deinen Finger dort, wo seine Hand war.
-  easier: Nimm gerade nach oben oder zur Seite und lasst das Schütteln weg.
+  easier: Führ den Arm gerade nach oben oder zur Seite und lass das Schütteln weg.
   harder: Jetzt soll der andere Arm die Pose machen.
 - id: 10708
   source: 'dab8ea10'
@@ -181,7 +181,7 @@
   title: Die lebende Kamera
   why: Was man nur drei Sekunden sieht, schaut man sich meist sehr genau an.
   steps:
-    - Stell dein Kind vor etwas Sehenswertes, etwa Moos an einer Mauer. Es ist eine Kamera, und die Lider sind der Verschluss.
+    - Stell dein Kind vor etwas Sehenswertes, etwa Moos an einer Mauer. Dein Kind ist eine Kamera, und die Lider sind der Verschluss.
     - Die Füße stehen fest, der Verschluss ist zu. Dreh sanft seine Schultern zum Motiv.
     - Tipp ihm auf den Kopf und sag „Klick“. Es öffnet die Augen, zählt bis drei und schließt sie.
     - Frag, was auf dem Bild ist, auch nach den Farben und den Ecken.
@@ -220,7 +220,7 @@
   title: Der Drückregler
   why: Zwischen sanft und kräftig liegen mehrere Stufen, und dein Kind lernt, wie sich jede anfühlt.
   steps:
-    - Haltet euch an der Hand und drück ganz zart. „Das ist eins.“
+    - Haltet euch an der Hand. Drück ganz zart. „Das ist eins.“
     - Zeig eine feste, angenehme Fünf und geh dann die Zahlen dazwischen durch.
     - Schick einen Rätseldruck, und dein Kind nennt die Zahl.
     - Es schickt einen zurück, und du rätst.
@@ -246,10 +246,10 @@
   title: Wo geht’s bergab?
   why: Die Knöchel spüren ein Gefälle, das kaum zu sehen ist, und ein Rinnsal zeigt, ob sie recht hatten.
   steps:
-    - Stellt euch auf einem leicht abfallenden Parkweg erst bergauf, dann bergab. Wann drückt es die Zehen vorn in die Schuhe?
+    - Stellt euch auf einem leicht abfallenden Parkweg erst mit Blick bergauf, dann bergab hin. Wann drückt es die Zehen vorn in die Schuhe?
     - Geht zu einem Stück, das fast eben aussieht.
     - Dein Kind dreht sich in jede Richtung, fragt seine Füße und zeigt, wohin das Wasser wohl läuft.
-    - Es kippt einen Schwapp aus und folgt ihm, wenn er davonkriecht.
+    - Es kippt etwas Wasser aus und folgt dem Rinnsal.
     - Gebt den Füßen oder dem Wasser einen Punkt und sucht für die nächste Runde eine trockene Stelle.
   tip: Die meisten Wege fallen zu einer Seite ab, damit der Regen abläuft. Oft heißt die Antwort also seitwärts.
   easier: Bleibt bei Gefälle, das man sieht.
@@ -276,7 +276,7 @@
     - Zeig ihm, wie es die Handgelenke kreuzt, die Handflächen zueinanderdreht und die Finger verschränkt.
     - Zeig wieder auf einen und begrüß den, der antwortet. „Du doch nicht!“
     - Berühr nun den gemeinten und schaut, wie er sofort aufwacht.
-    - Verknote deine eigenen Hände und stell dich hoffnungslos an.
+    - Verknote deine eigenen Hände und stell dich hoffnungslos ungeschickt an.
   tip: Mittel- und Ringfinger werden am leichtesten verwechselt.
   easier: Es verschränkt die Finger, ohne die Handgelenke zu kreuzen.
   harder: Wenn es bequem geht, dreht es die verschränkten Hände nach innen hoch bis unters Kinn.
@@ -325,7 +325,7 @@
   why: Die Haut spürt eine Mütze noch, wenn sie weg ist, und vergisst eine, die bleibt.
   steps:
     - Stell dich hinter dein Kind und setz ihm eine leichte, lockere Mütze auf.
-    - Klopf sie rundherum an. Nimm sie dabei heimlich ab oder lass sie sitzen.
+    - Klopf sie rundherum sanft ab. Nimm sie dabei heimlich ab oder lass sie sitzen.
     - 'Zähl bis fünf und frag: „Mütze oder Geist?“'
     - Es muss antworten, ohne den Kopf zu bewegen, die Hände im Schoß.
     - Dann darf es nach oben fassen.
@@ -361,7 +361,7 @@
 - id: 10741
   source: '6a545791'
   title: Die Schatten berühren sich zuerst
-  why: Schatten haben weiche Ränder, und dein Kind kann zwei dabei ertappen, wie sie sich nacheinander ausstrecken.
+  why: Schatten haben weiche Ränder, und dein Kind kann zwei dabei ertappen, wie sie sich einander entgegenstrecken.
   steps:
     - Stellt euch früh oder spät an einem Sonnentag auf einen glatten Parkweg, die Sonne im Rücken.
     - Dein Kind hält eine Hand knapp über den Boden und hebt sie langsam. Wann werden die scharfen Schattenfinger pelzig?

@@ -23,7 +23,7 @@
     - Er klettert auf den Babyfuß und bleibt dort zum Grapschen sitzen.
   tip: Verliert es den Fleck aus den Augen, hol seinen Blick dort ab, wo er gerade ist.
   easier: Bleib mit dem Licht höchstens eine Handbreit vor den Zehen.
-  harder: Park es ein kurzes Krabbelstück entfernt.
+  harder: Park es eine kurze Krabbelstrecke entfernt.
 - id: 10203
   source: '9042c99c'
   title: Wo klopft es denn?
@@ -107,7 +107,7 @@
   title: Kinn, Haare, Ärmel
   why: An dir gibt es mehr zu fühlen als an jedem Spielzeug, und du bist immer zur Hand.
   steps:
-    - Setz dein Baby gut gehalten dir gegenüber und streck ihm dein Kinn hin.
+    - Setz dein Baby dir gegenüber, halte es gut fest und streck ihm dein Kinn hin.
     - Halte still, während die Finger arbeiten, und sag ein gedehntes Wort dazu, etwa „Glaaatt“ oder „Stoppelig“.
     - Biete als Nächstes eine Augenbraue oder deinen Scheitel an.
     - Dann ein Bündchen, dann die warme Innenseite deines Handgelenks. Verweil, wo dein Baby verweilt.
@@ -120,7 +120,7 @@
   needs: Sitzt mit Stütze
   why: Ein Wasserstrahl sieht aus, als könnte man ihn festhalten. Dein Baby merkt, dass das nicht geht.
   steps:
-    - Lass in der Wanne eine Hand an deinem Baby und tauch mit der anderen den Waschlappen ein.
+    - Halte dein Baby in der Wanne immer mit einer Hand und tauch mit der anderen den Waschlappen ein.
     - Halte ihn auf Brusthöhe vor dein Baby und drück einen gleichmäßigen Faden heraus.
     - Lass es danach greifen und die leere Faust untersuchen.
     - Wird die Wolke leer, sprich passend langsamer. „Tropf … tropf … tropf.“
@@ -156,7 +156,7 @@
 - id: 10214
   source: '187d2def'
   title: Die Handtuch-Maultasche
-  why: Gleichmäßiges Drücken durchs Handtuch lässt jeden Arm und jedes Bein einzeln spüren.
+  why: Drückst du gleichmäßig durchs Handtuch, spürt dein Baby jeden Arm und jedes Bein einzeln.
   steps:
     - Leg dein Baby nach dem Baden am Boden auf ein Handtuch und schlag es von den Schultern abwärts locker ein.
     - Taste nach einem Arm. „Was ist wohl in dieser Maultasche?“
@@ -175,20 +175,20 @@
     - Setz dein Baby mit nackten Armen und Beinen auf den Boden.
     - Leg ihm eine deiner Socken übers Knie, während es dir ins Gesicht schaut.
     - Warte auf das Stutzen, den Blick nach unten und den Griff. „Die war auf deinem Knie!“
-    - Leih sie dir zurück und leg sie auf einen Fuß, einen Unterarm oder eine Schulter.
+    - Hol sie dir zurück und leg sie auf einen Fuß, einen Unterarm oder eine Schulter.
   tip: Bleibt sie unbemerkt, verschieb sie etwas. Die Haut spürt Bewegung eher als Gewicht.
   easier: Lass es zusehen, wie die Socke landet.
   harder: Leg sie oben auf die Haare, wo nur eine Hand sie finden kann.
 - id: 10217
   source: 'be7730c5'
-  title: Der langsamste Fall
+  title: Das Schwebetuch
   needs: Sitzt mit Stütze
   why: Das meiste fällt für Babyaugen zu schnell, aber ein dünnes Tuch lässt sich Zeit.
   steps:
     - Setz dich auf den Boden, dein barfüßiges Baby aufrecht zwischen den Beinen, einen Arm um seinen Bauch.
-    - Halte ein kleines Mulltuch mit gestrecktem Arm jenseits seiner Füße hoch und lass es flattern, bis es aufschaut.
+    - Halte ein kleines Mulltuch mit gestrecktem Arm ein Stück vor seinen Füßen hoch und lass es flattern, bis es aufschaut.
     - Lass los, mit einem langen, sinkenden „Huiii“.
-    - Zieh es zum Wegstrampeln über seine Zehen und heb es für den nächsten Fall auf.
+    - Zieh es zum Wegstrampeln über seine Zehen und heb es für den nächsten Flug auf.
   tip: Schüttle es beim Loslassen kurz auf. Ein zerknülltes Tuch plumpst einfach herunter.
   easier: Halte einen Zipfel fest und senk es langsam.
   harder: Lass es etwas seitlich fallen, sodass sich der Kopf drehen muss.
@@ -198,7 +198,7 @@
   needs: Hält den Kopf sicher
   why: Füße, die noch nirgends gelaufen sind, finden heraus, wie sich der Boden anfühlt.
   steps:
-    - Mach deinem Baby die Füße frei, knie dich hin und halte es aufrecht um die Brust.
+    - Zieh deinem Baby die Socken aus, knie dich hin und halte es aufrecht um die Brust.
     - Zähl von drei rückwärts und senk es, bis die Sohlen gerade den Boden streifen. Sein Gewicht bleibt in deinen Händen.
     - Lass die Zehen krallen und paddeln. „Wir sind an einem kalten Ort gelandet.“
     - Hebt ab und landet auf Teppich, auf deinem Oberschenkel oder auf deinem nackten Fuß.
@@ -246,7 +246,7 @@
   harder: Stell dich zwischen zwei Flächen und geh zu der, nach der es greift.
 - id: 10224
   source: '1d68af24'
-  title: Da kommt was, da geht es
+  title: Da kommt was, weg ist es
   needs: Sitzt mit Stütze
   why: Etwas im Blick zu behalten, das näher kommt, vorbeizieht und kleiner wird, fordert Augen und Kopf gemeinsam.
   steps:
@@ -276,7 +276,7 @@
   needs: Sitzt sicher
   why: Dasselbe Wasser plätschert, trommelt oder verstummt, je nachdem, worauf es trifft.
   steps:
-    - Lass im flachen Badewasser eine Hand an deinem Baby. Gieß mit der anderen knapp vor seinen Knien einen dünnen Strahl aus dem Becher.
+    - Halte dein Baby im flachen Badewasser immer mit einer Hand. Gieß mit der anderen knapp vor seinen Knien einen dünnen Strahl aus dem Becher.
     - Stell die Dose umgedreht ins Wasser und gieß darauf. Zieh beim Trommeln die Augenbrauen hoch.
     - Leg den Waschlappen über die Dose und gieß noch einmal. Wo ist das Geräusch hin?
     - Lass es den Lappen wegziehen, während du gießt, und das Trommeln ist wieder da.

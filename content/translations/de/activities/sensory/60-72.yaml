@@ -66,7 +66,7 @@
 - id: 10807
   source: 'd46f300c'
   title: Zwei Nasen
-  why: Gekreuzte Finger melden Durcheinander, und eins kann sich wie zwei anfühlen.
+  why: Gekreuzte Finger senden verwirrende Signale, und eins kann sich wie zwei anfühlen.
   steps:
     - Frag dein Kind, wie viele Nasen es hat und ob es in letzter Zeit nachgezählt hat.
     - Hilf ihm, den Mittelfinger über den Zeigefinger zu legen, sodass an den Spitzen eine kleine Kerbe bleibt.
@@ -79,7 +79,7 @@
 - id: 10808
   source: '056eef5b'
   title: Der Schrumpfarm
-  why: Eine Schulter kann sich unbemerkt verschieben, und dein Kind spürt die verpasste Bewegung auf.
+  why: Eine Schulter kann sich unbemerkt verschieben, und dein Kind kommt dieser Bewegung auf die Spur.
   steps:
     - Dein Kind steht vor einer Wand und streckt einen Arm so aus, dass die Fingerspitzen sie gerade streifen.
     - Die Füße bleiben stehen. Es beugt den Arm und reibt den Ellbogen kräftig mit unsichtbarer Schrumpfcreme ein.
@@ -175,8 +175,8 @@
     - Dein Kind riecht an der Seife und zeigt mit den Fingern die Stärke, von null bis fünf.
     - Es hält sie nah an die Nase und atmet normal, während ihr ein, zwei Minuten plaudert.
     - Frag nach einer neuen Wertung. Hat es den Duft aufgebraucht?
-    - Riech selbst daran und melde eine glatte Fünf.
-    - Geht zusammen ans andere Ende der Wohnung, kommt zurück und lass es noch einmal riechen.
+    - Riech selbst daran und melde volle fünf Punkte.
+    - Geht zusammen ans andere Ende der Wohnung und wieder zurück. Lass es noch einmal riechen.
   tip: Nimm eine milde Seife. Prüft nach dem nächsten Ausflug, ob euer Zuhause einen Geruch hat.
   easier: 'Frag nur: „Stärker oder schwächer als vorher?“'
   harder: Findet die kürzeste Pause, nach der der ganze Duft wieder da ist.
@@ -196,7 +196,7 @@
 - id: 10823
   source: '2ea61e96'
   title: Ein Geräusch am Zipfel packen
-  why: Dein Kind bleibt bei einem verklingenden Geräusch, während lautere um seine Ohren wetteifern.
+  why: Dein Kind bleibt bei einem verklingenden Geräusch, während lautere um seine Aufmerksamkeit wetteifern.
   steps:
     - Setzt euch an einen belebten Ort und wartet auf ein wanderndes Geräusch, etwa einen Rollkoffer, ein Flugzeug oder klackernde Absätze.
     - Packt es beide mit zwei Fingern in der Luft am Zipfel.
@@ -238,12 +238,12 @@
   why: Die Augen bleiben am Ziel, wenn sich der Kopf dreht, denn der Körper spürt die Drehung und gleicht sie aus.
   steps:
     - Setzt euch. Dein Kind betrachtet die Linien in seiner Hand.
-    - Es wedelt die Hand schnell hin und her. Wo sind die Linien hin?
+    - Es wedelt mit der Hand schnell hin und her. Wo sind die Linien hin?
     - Jetzt bleibt die Hand still, und der Kopf macht ein kleines, flinkes Nein. Die Linien bleiben scharf!
     - Mach es selbst und schau dabei auf seine Nase, damit es sieht, was deine Augen treiben.
   tip: Drei, vier kleine Drehungen genügen.
   easier: Schaut euch nur bei einem langsamen Nein in die Augen.
-  harder: Sagt vorher, ob es mit Nicken auch klappt, und probiert es.
+  harder: Ratet, ob es mit Nicken auch klappt, und probiert es.
 - id: 10828
   source: '9b2d409e'
   title: Die Restaurantkritik
@@ -252,11 +252,11 @@
     - Komm nervös aus der Küche und serviere deinem sitzenden Testgast einen Streifen Toast mit zerdrücktem Obst.
     - Erklär, dass „lecker“ und „bäh“ in dieser Zeitung nicht erlaubt sind.
     - Ist ein langsamer Bissen geschluckt, frag, was zuerst kam und was danach.
-    - Wartet einen Moment. Hängt noch ein Geschmack herum?
+    - Wartet einen Moment. Schmeckt noch etwas nach?
     - Serviere den nächsten Bissen mit dem Obst nach unten und frag, ob sich etwas ändert.
   tip: 'Vergleiche fallen leichter als Eigenschaftswörter. Frag also: „Woran hat es dich erinnert?“'
   easier: Biete Paare zur Wahl an, etwa sauer oder süß.
-  harder: Es schlägt eine Änderung am Rezept vor und bespricht auch die.
+  harder: Es schlägt eine Änderung am Rezept vor und bewertet dann auch die.
 - id: 10829
   source: '973b32fc'
   title: Im Boden versinken
@@ -281,7 +281,7 @@
     - Entlarvt die Schwindler. „Aha, Tür, du warst die ganze Zeit gelblich!“
     - Prüft eine Wand am Fenster und noch einmal in der Ecke.
   tip: Stellt euch so, dass Tageslicht aufs Papier fällt.
-  easier: 'Legt das Blatt direkt an jedes Ding und frag: „Gleich oder anders?“'
+  easier: 'Legt das Blatt direkt an jedes Ding. Frag: „Gleich oder anders?“'
   harder: Untersucht Dinge, die behaupten, schwarz zu sein.
 - id: 10833
   source: 'eca56d6b'
@@ -290,9 +290,9 @@
   steps:
     - Wenn ihr irgendwo sitzt und wartet, haltet beide ganz still und schaut geradeaus.
     - 'Frag: „Spürst du, ohne dich zu bewegen, wo deine Socken aufhören?“'
-    - Sucht von innen nach mehr, etwa einem Bündchen, dem Kragen oder den Haaren auf der Stirn.
+    - Spürt noch anderen Dingen nach, etwa einem Bündchen, dem Kragen oder den Haaren auf der Stirn.
     - Versucht es mit dem mittleren Zeh. Ist er überhaupt da?
-    - Erlaubt euch ein winziges Wackeln und merkt, wie alles aufleuchtet.
+    - Erlaubt euch ein winziges Wackeln und merkt, wie auf einmal alles wieder zu spüren ist.
   tip: Lass nach jeder Frage gut zehn Sekunden Stille.
   easier: Beginnt mit dem Sitz unter dem Po.
   harder: Findet heraus, welches Nasenloch mehr Luft hereinlässt.
@@ -340,7 +340,7 @@
   title: Duftpostkarten
   why: Selbst schwache Alltagsgerüche können einen bestimmten Ort zurückholen.
   steps:
-    - Sag deinem Kind, dass es den Geruch nicht erraten soll. Es soll sagen, wohin er es bringt.
+    - Sag deinem Kind, dass es den Geruch nicht erraten soll. Es soll sagen, an welchen Ort es dabei denkt.
     - Es schließt die Augen, und du hältst ihm das offene Buch unter die Nase.
     - 'Frag: „Wo bist du? Wer ist noch da?“'
     - Reist mit dem Wachsmalstift weiter, dann mit deinem Jackenkragen.

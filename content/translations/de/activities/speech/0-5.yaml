@@ -50,7 +50,7 @@
   harder: Sag die Worte mit den Händen hinter dem Rücken.
 - id: 30105
   source: '94f062d5'
-  title: Strampeln macht Schnalz
+  title: Strampeln und schnalzen
   needs: Strampelt in Rückenlage
   why: Aus einem Strampeln, das Antwort bekommt, wird nach und nach eine Bitte.
   steps:

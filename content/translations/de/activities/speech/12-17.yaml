@@ -20,7 +20,7 @@
     - 'Lass einen Bauklotz klingeln, halte ihn ans Ohr und sag: „Hallo? Ja. Ja. Einen Moment.“'
     - Reich ihn weiter. „Für dich. Es ist eine Ente.“
     - Halte dir die Hand ans Ohr, sei die Ente und quak kurz, wenn dein Kind eine Pause macht.
-    - Ende mit einem deutlichen „Tschüss!“ und nimm die Hand herunter.
+    - Verabschiede dich mit einem deutlichen „Tschüss!“ und nimm die Hand herunter.
     - Seufze, wenn es gleich wieder klingelt.
   tip: Kleinkinder halten den Hörer oft irgendwo hinter den Kopf. Die Verbindung ist auch dort bestens.
   easier: Halte du den Klotz, und ihr sagt nur Hallo.
@@ -62,8 +62,8 @@
     - 'Knie in Reichweite deines sitzenden Kindes, halte die Hand auf und sag: „Gib mir bitte die Ente.“'
     - Fahr mit ihr eine letzte Runde um dein Kind und tute wie ein Schiff.
     - Halte auf dem Wannenrand. Sie kann erst abfahren, wenn jemand winkt.
-    - Ist gewinkt, lass sie verschwinden und bitte um das nächste Spielzeug.
-    - Heb dein Kind heraus, zieh den Stöpsel und winkt zusammen dem Wasser nach.
+    - Hat dein Kind gewinkt, lass sie verschwinden und bitte um das nächste Spielzeug.
+    - Heb dein Kind heraus und zieh den Stöpsel. Winkt zusammen dem Wasser nach.
   tip: Das Lieblingsstück kommt zuletzt und darf mit zum Abtrocknen.
   easier: Sammle die Sachen selbst ein und überlass ihm nur das Winken.
   harder: Warte, bis zum Winken ein „Tschüss“ kommt.
@@ -73,14 +73,14 @@
   needs: Brabbelt Silben wie „mama“ oder „papa“
   why: Dein Name erweist sich als Wort mit gewaltiger Wirkung.
   steps:
-    - Knie dich vor dein Kind und welk lächelnd dahin, bis dein Kopf hängt.
-    - Ruf mit kleiner Stimme deinen Namen, „Mama!“ oder „Papa!“, und schnell hoch. „Das bin ja ich!“
-    - Welk wieder und blinzle mit einem Auge zu ihm.
-    - Spring bei allem, was wie dein Name klingt, mit weiten Armen hoch.
+    - Knie dich vor dein Kind und sink lächelnd in dich zusammen, bis dein Kopf hängt.
+    - Ruf mit leiser Stimme deinen Namen, „Mama!“ oder „Papa!“, und richte dich mit einem Ruck auf. „Das bin ja ich!“
+    - Sink wieder zusammen und blinzle mit einem Auge zu ihm.
+    - Spring bei allem, was wie dein Name klingt, mit ausgebreiteten Armen hoch.
     - 'Pass dich an: Ein Flüstern hebt dich langsam, ein Ruf lässt dich hochschießen.'
   tip: Hebt es deinen Kopf mit der Hand, sag dabei den Namen für dein Kind.
   easier: Komm bei jedem Laut hoch.
-  harder: Welk am anderen Ende des Zimmers, sodass es richtig rufen muss.
+  harder: Sink am anderen Ende des Zimmers zusammen, sodass es richtig rufen muss.
 - id: 30307
   source: '468ebbc8'
   title: Nein, nein, Teddy!
@@ -100,7 +100,7 @@
   needs: Reicht dir Dinge
   why: Um Hilfe zu bitten wirkt hier schnell und ist auch noch lustig.
   steps:
-    - Lass dein Kind sehen, wie ein Spielzeugtier in eine durchsichtige Dose hüpft. Drück den Deckel zu und gib sie ihm.
+    - Lass dein Kind sehen, wie ein Spielzeugtier in eine durchsichtige Dose hüpft. Drück den Deckel zu und gib ihm die Dose.
     - Sitz nah dabei, die offenen Hände auf den Knien, während es probiert.
     - 'Sobald es zeigt, ächzt oder dir die Dose hinschiebt, sag: „Helfen? Ja, ich helfe!“'
     - Zerrt stöhnend zusammen am Deckel, bis er aufploppt und das Tier herausspringt.
@@ -116,7 +116,7 @@
     - Leg vor dem Rausgehen Schuhe, Mütze und Jacke weit auseinander auf den Boden.
     - 'Schau zur Decke und ruf: „Schuh! Wo bist du, Schuh?“'
     - 'Sobald dein Kind hinschaut, lass ihn piepsen: „Hier bin ich!“'
-    - Lass ihn herhüpfen, bedank dich fürs Finden und zieh ihn an.
+    - Lass ihn herhüpfen, bedank dich fürs Finden und zieh ihn deinem Kind an.
     - Ruf die anderen, bis alle da sind.
   tip: Lass nach dem Namen gut fünf Sekunden Zeit. In diesem Alter dauert es, bis ein Wort zu seinem Ding findet.
   easier: Leg nur ein Ding hin und lass es zucken.
@@ -141,7 +141,7 @@
   why: Eine Geste sorgt für Ruhe, ein Ruf macht sie zunichte, und über beides bestimmt dein Kind.
   steps:
     - Leg ein Kuscheltier auf den Boden und lass es pfeifend schnarchen.
-    - Leg den Finger an die Lippen und macht zusammen lang „Pssst“.
+    - Leg den Finger an die Lippen. Macht zusammen lang „Pssst“.
     - 'Hol tief Luft, fang den Blick deines Kindes und ruf: „Aufwachen!“'
     - Das Tier springt auf, brabbelt verwirrt, gähnt und kippt wieder um.
     - Mach in der nächsten Runde das „Pssst“ und lass dein Kind den Moment wählen.
@@ -257,7 +257,7 @@
     - Dein Kind wählt, wen ihr als Nächstes trefft. Gib dem Mülleimer oder dem Tor eine eigene Stimme.
   tip: Ein Kind, das verstummt, wenn Leute grüßen, kann bei einer Laterne sehr gesellig sein.
   easier: Du redest, und es winkt.
-  harder: Kommt an und sag nichts. Der Baum spricht nur, wenn man ihn anspricht.
+  harder: Bleib stehen und sag nichts. Der Baum spricht nur, wenn man ihn anspricht.
 - id: 30322
   source: 'e1e31cd0'
   title: Die Bauchklingel

@@ -6,7 +6,7 @@
     - 'Halte einen Schuh hoch und sag überzeugt: „So eine schöne Banane.“'
     - Fang an zu schälen und bemerk dann das Gesicht deines Kindes. „Nein? Ist das eine Mütze?“
     - Gib auf und bitte um Hilfe. Wie es ihn auch nennt, schlag dir an die Stirn. „Ein Schuh! Natürlich.“
-    - Irr dich genauso bei einem Becher und einem Ball.
+    - Vertu dich genauso bei einem Becher und einem Ball.
     - Lieg ab und zu richtig, damit es auch Ja sagen kann.
   tip: Nimm nur Dinge, deren Namen es sicher kennt, sonst ist es verwirrend statt lustig.
   easier: Ein Kopfschütteln genügt, und du findest den richtigen Namen selbst.
@@ -38,7 +38,7 @@
 - id: 30404
   source: 'eac94699'
   title: Der verirrte Waschlappen
-  why: Wenn dein Kind einem Waschlappen den Weg zeigt, geht es die Namen seines Körpers durch.
+  why: Wenn dein Kind einem Waschlappen den Weg zeigt, geht es die Namen seiner Körperteile durch.
   steps:
     - Steck an der Wanne die Hand in einen Waschlappen und lass ihn sich umsehen. „Entschuldigung, ich suche die Zehen.“
     - Warte, bis dein Kind den Weg zeigt. Dann schwimm hin und wasch sie dankbar.
@@ -53,12 +53,12 @@
   title: Noch ein Wagen dran
   why: Zwei Fäuste, die zusammenstoßen, zeigen deinem Kind, wie sich ein Wort ans andere hängt.
   steps:
-    - Setzt euch zusammen und warte, bis dein Kind irgendein Wort sagt, etwa „Tür“.
+    - Setzt euch zusammen. Warte, bis dein Kind irgendein Wort sagt, etwa „Tür“.
     - Fang es in einer Faust und wiederhol es.
     - Heb die andere Faust mit einem passenden Wort, etwa „zu“.
     - 'Kupple die Fäuste aneinander und lass sie sein Bein hinaufdampfen: „Tür zu, Tür zu, tut, tut!“'
     - Öffne die Hände, bereit für das nächste Wort.
-  tip: Du musst es nicht zum Nachsprechen auffordern. Der Singsang zieht meist von allein mit.
+  tip: Du musst es nicht zum Nachsprechen auffordern. Der Singsang steckt meist von allein an.
   easier: Nimm in beide Fäuste dasselbe Wort.
   harder: Halte die zweite Faust leer hoch und lass es wählen, was hineinkommt.
 - id: 30406
@@ -103,7 +103,7 @@
 - id: 30409
   source: '94c6c24e'
   title: Der Papagei auf meinem Knie
-  why: Wer zuerst selbst nachgeplappert wird, für den gehört Nachplappern einfach zum Spaß.
+  why: Plappert zuerst jemand deinem Kind nach, gehört das Nachsprechen bald einfach zum Spaß.
   steps:
     - Setz eine Hand als Schnabel auf dein Knie.
     - Was dein Kind auch sagt, der Papagei krächzt es zweimal. „Saft! Saft!“
@@ -129,7 +129,7 @@
 - id: 30412
   source: '545e56ef'
   title: Gute Nacht, Knie
-  why: Ein vertrauter Gruß lässt sich mit immer neuen Wörtern verbinden, und jedes schickt ein Stück von dir schlafen.
+  why: Ein Gruß, den dein Kind schon kann, lässt sich mit immer neuen Wörtern verbinden, und jedes schickt ein Stück von dir schlafen.
   steps:
     - Setz dich zu deinem Kind. Deine Füße wippen, die Hände flattern, der Kopf nickt.
     - Sag „Gute Nacht, Füße“ und lass sie still werden.
@@ -167,17 +167,17 @@
   harder: 'Frag weiter: „Wer war das?“ und „Wo ist er gelandet?“'
 - id: 30416
   source: 'cdf003d7'
-  title: Kein Schwänzchen!
-  why: Nein sagt dein Kind schon gern. Mit „kein“ und einem Wort dazu kann es sagen, was fehlt.
+  title: Keine Flügel!
+  why: Nein sagt dein Kind schon gern. Mit „keine“ und einem Wort dazu kann es sagen, was fehlt.
   steps:
-    - Schaut euch ein Spielzeugtier an, bis dein Kind das Schwänzchen findet. Wackle damit. „Schwänzchen!“
-    - 'Frag: „Hab ich dahinten auch eins?“ Dreh dich auf den Knien und versuch, hinter dich zu sehen.'
-    - Lass dein Kind nachschauen und breite dann die leeren Hände aus. „Kein Schwänzchen!“
+    - Schaut euch ein Spielzeugtier mit Flügeln an, etwa eine Ente, bis dein Kind die Flügel findet. Tipp sie an. „Flügel!“
+    - 'Frag: „Und wo sind meine Flügel?“ Dreh dich auf den Knien und versuch, hinter dich zu sehen.'
+    - Lass dein Kind nachschauen und breite dann die leeren Hände aus. „Keine Flügel!“
     - Sucht den Ball rundherum ab, und dein Kind schaut auch hinter sich. Warte jedes Mal auf seine Meldung.
-    - Sucht am Tier einen anderen Teil, etwa die Nase, und findet heraus, wer so etwas hat.
-  tip: Hörst du nur „nein“ oder nur „Schwänzchen“, stimm betrübt mit beiden Wörtern zu.
+    - Sucht am Tier einen anderen Teil, etwa die Augen, und findet heraus, wer so etwas hat.
+  tip: Hörst du nur „nein“ oder nur „Flügel“, stimm betrübt mit beiden Wörtern zu.
   easier: Es schüttelt den Kopf, und du sagst die Worte.
-  harder: Frag, wer keins hat, für Antworten wie „Ball kein Schwänzchen“.
+  harder: Frag, wer keine hat. Dann kommen Antworten wie „Ball keine Flügel“.
 - id: 30417
   source: '85a0f0c3'
   title: Ab in den Einkaufswagen
@@ -196,12 +196,12 @@
   title: Joghurt ohne Löffel
   why: Eine kleine Lücke im vertrauten Ablauf gibt deinem Kind etwas, das wirklich gesagt werden muss.
   steps:
-    - 'Setz dein Kind hin, stell ihm eine leere Schüssel hin und sag: „Lass dir den Joghurt schmecken!“'
+    - 'Setz dein Kind an den Tisch, stell ihm eine leere Schüssel hin und sag: „Lass dir den Joghurt schmecken!“'
     - Lächle und warte auf die Beschwerde. Ruf dann „Kein Joghurt! Na, so was“ und füll welchen ein.
     - Lehn dich zufrieden zurück. Den Löffel hast du vergessen.
     - Macht es dich darauf aufmerksam, fass es in zwei Wörter, „Löffel fehlt!“, und hol ihn schnell.
     - Bedank dich fürs Aufpassen.
-  tip: Spiel das an einem gut gelaunten Tag und behebe jeden Fehler beim ersten Versuch, ihn zu melden.
+  tip: Spiel das an einem Tag mit guter Laune und behebe jeden Fehler beim ersten Versuch, ihn zu melden.
   easier: Lass den Löffel gut sichtbar liegen, damit es darauf zeigen kann.
   harder: Bring den Löffel, aber gib ihn dir selbst.
 - id: 30420
@@ -216,16 +216,16 @@
     - 'Was es auch sagt oder zeigt: Sei wie vom Donner gerührt und frag, ob es noch mehr gibt.'
   tip: Stell das wichtige Wort ans Ende, wo es am leichtesten aufzuschnappen ist, und nimm Wörter, die es fast kann.
   easier: Ein Japsen mit den Händen an den Wangen ist eine vollständige Antwort.
-  harder: Ende mit zwei Wörtern zum Staunen, etwa „nasse Socken“.
+  harder: Setz zwei Wörter zum Staunen ans Ende, etwa „nasse Socken“.
 - id: 30421
   source: '16ea0fc1'
   title: Langsam kommt das Bild
   why: Vor Spannung platzt ein Name heraus, ohne dass jemand danach fragen muss.
   steps:
     - Schlag ein Lieblingsbuch auf, in dem schon ein Blatt Papier die Seite verdeckt.
-    - 'Schieb es Krümel für Krümel nach unten und murmle: „Ich sehe Ohren … ich sehe eine Nase … das ist ein …“'
+    - 'Schieb es Stückchen für Stückchen nach unten und murmle: „Ich sehe Ohren … ich sehe eine Nase … das ist ein …“'
     - Sobald dein Kind den Namen sagt oder das Geräusch macht, zieh das Papier weg.
-    - Begrüßt das Bild zusammen und schmuggle das Papier auf eine andere Seite.
+    - Begrüßt das Bild zusammen. Dann schmuggle das Papier auf eine andere Seite.
   tip: Will es selbst schieben, dauert das eine halbe Sekunde. Rate, so schnell du kannst.
   easier: Deck fast alles auf und sag den ersten Laut des Worts.
   harder: Fang bei den Füßen an.
@@ -244,7 +244,7 @@
   harder: Mach selbst ein Geräusch und frag, wer da gekommen ist.
 - id: 30424
   source: 'cef32d50'
-  title: Mehr was?
+  title: Mehr wovon?
   why: Wenn es zwei schöne Dinge gibt, braucht „mehr“ ein zweites Wort.
   steps:
     - 'Setz dich auf den Boden, dein Kind auf den Knien, und halte es um den Bauch. Wipp sanft und sag: „Hoppe, hoppe.“'

@@ -8,16 +8,16 @@
     - Stimm zu. „Unter dem Stuhl! Nein, Teddy, auf den Stuhl!“ Dein Kind darf es ihm auch sagen.
     - Er versucht es hinter dem Stuhl und auf deinem Kopf, bevor es klappt.
     - Gib den Bären weiter und nenn Orte, an die dein Kind ihn setzt.
-  tip: Betone das kleine Wort und sag den Rest leicht dahin, denn nur das ändert sich.
+  tip: Betone das kleine Wort, denn nur das ändert sich. Den Rest sagst du leicht dahin.
   easier: Bleibt bei „auf“ und „unter“, und es darf es ihm zeigen.
-  harder: Teddy sieht kein Zeigen und bewegt sich nur auf Worte hin.
+  harder: Teddy sieht nicht, wohin man zeigt, und bewegt sich nur auf Worte hin.
 - id: 30502
   source: '77d6af58'
   title: Wer ist auf dem Foto?
   why: Zu einem Bild aus dem eigenen Leben hat dein Kind etwas zu erzählen, womit es sich auskennt.
   steps:
     - Nimm ein ausgedrucktes Foto mit deinem Kind und verdeck es darauf mit dem Daumen.
-    - Sprecht darüber, wer und was noch zu sehen ist, und rätsle dann, wer diese letzte Person sein mag.
+    - Sprecht darüber, wer und was noch zu sehen ist. Rätsle dann, wer diese letzte Person sein mag.
     - Heb den Daumen. „Wer ist das?“ Freu dich über das „Ich!“.
     - Rate falsch, was es da gemacht hat, und lass es dir erzählen.
     - Ergänze etwas, das nicht auf dem Bild ist, etwa was gleich danach geschah.
@@ -34,7 +34,7 @@
     - Biete ein Kätzchen an, dann eine Krone, und werde schneller.
     - Biete genauso verlockend einen alten Stinkstiefel an. Zeig, wie man „Ich nicht!“ ruft.
     - Gib ihm den Sack und fall selbst herein.
-  tip: Will es den Stiefel unbedingt, überreich ihn mit langem Arm und zugehaltener Nase. Vielleicht wird das der ganze Witz.
+  tip: Will es den Stiefel unbedingt, überreich ihn mit ausgestrecktem Arm und zugehaltener Nase. Vielleicht wird das der ganze Witz.
   easier: Lass dir ansehen, welche Angebote eklig sind.
   harder: Antwortet länger, etwa „Das will ich“ und „Das kriegst du“.
 - id: 30504
@@ -145,7 +145,7 @@
   title: Was mache ich da?
   why: Die ersten Wörter sind meist Namen von Dingen. Hier sind die Tunwörter gefragt.
   steps:
-    - 'Putz dir mit nichts die Zähne und ruf: „Hilfe, ich kann nicht aufhören! Was mache ich da?“'
+    - 'Putz dir mit einer unsichtbaren Bürste die Zähne und ruf: „Hilfe, ich kann nicht aufhören! Was mache ich da?“'
     - Mach immer schneller weiter, bis dein Kind es benennt.
     - Sack erleichtert zusammen. „Putzen! Ich habe geputzt.“
     - Ertapp dich bald beim Essen, Fahren, Schwimmen oder Fegen.
@@ -182,7 +182,7 @@
 - id: 30518
   source: '29dbc9bb'
   title: Sag’s der Taube
-  why: Ein Vogel tut eine klare Sache nach der anderen, und jede passt in zwei Wörter.
+  why: Ein Vogel tut gut erkennbar eins nach dem anderen, und alles lässt sich mit zwei Wörtern sagen.
   steps:
     - Sucht einen Vogel, den ihr aus ein paar Schritten Abstand beobachten könnt.
     - Sag, was er gerade tut. „Die Taube läuft. Die Taube pickt.“
@@ -215,7 +215,7 @@
     - Schöpf neu für „Die andere Hand!“ und dann „Beide Hände!“. Der Becher zittert und wartet, bis er die richtigen sieht.
     - Ruf „Keine Hand!“ und lass es auf die Knie platschen, während sich die Hände verstecken.
     - Gib ihm den Becher und halte hin, was es verlangt.
-  tip: Halte nach der ersten Runde deine freie Hand still, damit es nach deinen Worten geht.
+  tip: Halte nach der ersten Runde deine freie Hand still, damit es sich nach deinen Worten richtet.
   easier: Nimm nur „eine“ und „beide“ und zeig es dazu.
   harder: 'Probier: „Eine von dir und eine von mir.“'
 - id: 30522
@@ -265,7 +265,7 @@
     - 'Setzt euch zusammen. Sag immer langsamer: „Die Schuhe kommen an die …“'
     - Bleib mit offenem Mund und erhobenem Finger stecken.
     - Rühr dich nicht, bis dein Kind ein Wort liefert, und erwach dann mit einem Ruck. „Füße! Danke.“
-    - Lauf wieder leer. „Wir schlafen im … Zum Frühstück mag ich …“
+    - Bleib wieder stecken. „Wir schlafen im … Zum Frühstück mag ich …“
   tip: Ist es ein Quatschwort, sag den ganzen Satz damit und stutz erst dann.
   easier: Zeig beim Erstarren auf die Antwort.
   harder: Stopp früher, bei „Im Park wollen wir …“, sodass es mehrere Wörter zum Neustart braucht.
@@ -287,7 +287,7 @@
   why: Mit einem gefräßigen kleinen Wort baut dein Kind den längsten Satz seines Lebens.
   steps:
     - 'Mach aus deinen Armen ein großes Maul und knurr: „Was gibt’s zu essen?“'
-    - Nennt dein Kind etwas, öffne es etwas weiter. „Brot und …?“
+    - Nennt dein Kind etwas, öffne das Maul ein Stück weiter. „Brot und …?“
     - Wiederhol jedes Mal die ganze Liste. „Brot und Erbsen und einen Bus und …?“
     - Gehen die Arme nicht weiter auf, schließ sie mit einem Happs, um dein Kind herum, wenn es umarmt werden mag.
     - 'Rülps leise und frag: „Und zum Nachtisch?“'
@@ -395,7 +395,7 @@
     - Bei „die da“ schwebt deine andere Hand wie ein Kran heran und greift die falsche.
     - 'Frag: „Nicht die lange? Welche dann?“ Zu jeder beschriebenen Socke fährt der Kran sofort.'
     - Senk sie surrend auf seinen Fuß.
-  tip: Mit zwei gehen Farbnamen oft noch durcheinander. Nimm also Socken, die sich anders unterscheiden. Es kann ungleiche Paare geben.
+  tip: Mit zwei gehen Farbnamen oft noch durcheinander. Nimm also Socken, die sich nicht nur in der Farbe unterscheiden. Es kann ungleiche Paare geben.
   easier: Biete eine von dir und eine von ihm an, für groß oder klein.
   harder: Nimm zwei geringelte dazu.
 - id: 30541

@@ -17,7 +17,7 @@
   steps:
     - Knie dich in eine Tür und lies die Gästeliste auf deiner Hand. „Ihr Name, bitte?“
     - Fahr mit dem Finger hinunter. „Ich habe hier Käpt’n Kohlkopf. Sind Sie das? Noch einmal, bitte.“
-    - Finde es endlich und frag dann nach Alter und Begleitung.
+    - Finde endlich den Namen und frag dann nach Alter und Begleitung.
     - Dreh dich um und verkünde alles mit Fanfare dem Saal, während es hineinrauscht.
     - Eil zur nächsten Tür und mach dort als jemand anderes den Einlass.
   tip: Schuld an jeder Verwechslung ist die Liste, nie seine Aussprache.
@@ -32,7 +32,7 @@
     - Lock ihn. „Sag mal groß.“ Hilf ihm, „Klein!“ zu krächzen.
     - Versuch oben, nass, schnell und laut und verzweifle immer mehr.
     - Werde listig und sag „klein“, damit er „groß“ sagt.
-    - Ende mit „Dieses Spiel ist ganz schlecht“, sodass der Papagei es gut finden muss.
+    - Sag zum Schluss „Dieses Spiel ist ganz schlecht“, sodass der Papagei es gut finden muss.
   tip: „Nicht nass“ ist ein guter Anfang. Stöhn „Trocken, sagt er!“, dann ist das Wort fürs nächste Mal da.
   easier: Spiel jedes Wort vor, damit es das Gegenteil erst machen und dann sagen kann.
   harder: Gib ihm ganze Sätze, etwa „Der große Mann ist fröhlich“.
@@ -51,7 +51,7 @@
   harder: Frag auch nach dem Gesicht und den Händen.
 - id: 30606
   source: '5e5efd7f'
-  title: Lots mich zu meiner Mütze
+  title: Lotse mich zu meiner Mütze
   why: Ohne Zeigefinger muss aus „da drüben“ ein „hinter der Tür“ werden.
   steps:
     - Schau zur Wand, während dein Kind deine Mütze irgendwo weit unten im Zimmer ablegt.
@@ -126,7 +126,7 @@
     - Geht zusammen hin, und du bestätigst, dass alles genau so ist.
   tip: Gemeldete Tiger sind ernst zu nehmen. Frag, wie viele.
   easier: Schick es mit einer Ja-Nein-Frage los, etwa ob dort Blätter liegen.
-  harder: Lass dir von einem Gang drei Dinge melden.
+  harder: Lass dir nach einem einzigen Erkundungsgang drei Dinge melden.
 - id: 30614
   source: 'ab614085'
   title: Im Fundbüro
@@ -137,7 +137,7 @@
     - Hol etwas hervor, das bisher passt, aber falsch ist. „Braun, sagten Sie. Ist er das?“
     - Frag nach Ohren, Größe und besonderen Kennzeichen, bis nur noch ein Tier passt.
     - Inszenier ein rührendes Wiedersehen.
-  tip: Das Schlaftier kommt nur in den Karton, wenn dein Kind es selbst hineinlegt.
+  tip: Das Kuscheltier zum Einschlafen kommt nur in den Karton, wenn dein Kind es selbst hineinlegt.
   easier: Stell Entweder-oder-Fragen, etwa lange oder runde Ohren.
   harder: Sei selbst die Kundschaft und antworte so vage, dass es nachfragen muss.
 - id: 30615
@@ -162,7 +162,7 @@
     - Such in deinem etwas Alltägliches und sag es an. „Bei mir schläft jemand. Bei dir auch?“
     - Dein Kind durchsucht sein Buch und ruft „Schnapp!“, wenn dort jemand schläft.
     - Legt die Seiten nebeneinander und lass es erzählen. „Der Hund schläft im Korb.“
-    - Jetzt sagt es, was jemand tut, und du suchst. Findest du nichts, hat es dich geschlagen.
+    - Jetzt sagt es, was jemand tut, und du suchst. Findest du nichts, hat es gewonnen.
   tip: Gib ihm das Buch, das es am besten kennt. Gegessen, gerannt und gelächelt wird in fast jeder Geschichte.
   easier: Schlag in seinem Buch eine Seite auf, auf der das Passende zu sehen ist.
   harder: Nach jedem Schnapp nennt es einen Unterschied zwischen den Bildern.
@@ -266,7 +266,7 @@
     - Nenn noch ein paar Dinge, die auf dein Kind zutreffen.
     - 'Dann versuch: „Wer einen Rüssel hat, dreht sich.“ Lass es nachsehen.'
     - Misch etwas zum Nachdenken darunter, etwa wer heute Toast gegessen hat oder älter ist als ein Baby.
-    - 'Ende mit: „Wenn ich dich lieb habe, komm her.“'
+    - 'Sag zum Schluss: „Wenn ich dich lieb habe, komm her.“'
   tip: Stillstehen ist das Schwere, also mach eine Aufgabe daraus. Es kann die Arme verschränken und „Ich nicht“ sagen.
   easier: Stell erst die Frage und nenn dann die Bewegung.
   harder: Nimm „Wer keine …“ oder lass dein Kind ansagen.
@@ -299,7 +299,7 @@
 - id: 30631
   source: '1046b2d3'
   title: Die große Reise der Ameise
-  why: Auf einem gedeckten Tisch geht es überall drüber, drumherum und zwischendurch.
+  why: Auf einem gedeckten Tisch geht es überall drüber, drumherum und dazwischen hindurch.
   steps:
     - Stell beim Warten aufs Essen eine Fingerspitze an den hinteren Rand. Diese Ameise will dein Kind besuchen.
     - Marschier bis zum Löffel und halte an. „Ein Baumstamm! Soll ich drüber oder drunter durch?“
@@ -396,8 +396,8 @@
     - Zähl die Beweise auf. „Zwei Augen, zwei Augen. Eine Nase, eine Nase. Ich bin wohl das Kind.“
     - Frag, ob es irgendeinen Unterschied findet.
     - Prüf jede Behauptung genau und sag sie im ganzen Satz. „Stimmt, deine Haare sind lockiger als meine.“
-    - Sieh nach vier oder fünf mit Bedauern ein, dass du erwachsen bist.
-  tip: Vielleicht hörst du Offenes über dein Gesicht. Es ist nur genau.
+    - Sieh nach vier oder fünf Unterschieden mit Bedauern ein, dass du erwachsen bist.
+  tip: Vielleicht hörst du sehr ehrliche Worte über dein Gesicht. Dein Kind nimmt es nur genau.
   easier: Haltet die Hände nebeneinander und frag, wessen Hand größer ist.
   harder: Frag nach Unterschieden, die kein Spiegel zeigt.
 - id: 30642

@@ -17,7 +17,7 @@
   why: Es gibt keine richtige Antwort. Spannend ist also nur der Grund.
   steps:
     - Stell etwas zur Wahl. „Hättest du lieber Flügel oder einen Rüssel?“
-    - Frag warum und denk ernsthaft über die Antwort nach.
+    - Frag nach dem Grund und denk ernsthaft über die Antwort nach.
     - Bau einen Haken ein. „Die Flügel sind so groß wie bei einer Biene. Immer noch Flügel?“
     - Es bleibt dabei oder wechselt. Dann nennst du deine Wahl und deinen Grund.
     - Wünsch dir eine Frage, die dir richtig schwerfällt.
@@ -56,7 +56,7 @@
   why: Um eine Erfindung zu verstecken, muss dein Kind dir zwei wahre Dinge von seinem Tag erzählen.
   steps:
     - Heb drei Finger und erzähl drei Dinge, die du heute gemacht hast. Eins ist erfunden.
-    - Dein Kind darf zu allem nachfragen, bevor es den Flunkerfinger packt.
+    - Dein Kind darf zu allem nachfragen, bevor es nach dem Flunkerfinger greift.
     - Gib ihm einen Moment, um sich selbst drei zu überlegen.
     - Frag bei jedem nach Einzelheiten, reib dir das Kinn und entscheide dich.
     - Komm auf eins der wahren zurück und lass dir den Rest erzählen.
@@ -66,7 +66,7 @@
 - id: 30706
   source: 'a30c4e07'
   title: Bauen hinter dem Buch
-  why: Geht die Wand hoch, sieht man sofort, wie gut die Wörter gearbeitet haben.
+  why: Geht die Wand hoch, sieht man sofort, wie gut die Beschreibung war.
   steps:
     - Setzt euch nebeneinander, ein Buch steht zwischen euch. Nehmt je einen Becher, einen Löffel und zwei Bauklötze.
     - Bau Stück für Stück auf und sag, was du tust. Dein Kind versucht, es nachzubauen.
@@ -108,7 +108,7 @@
   steps:
     - Stellt euch zusammen an eine Wand. Macht für jedes Wort von „Die Katze sitzt“ einen Schritt.
     - Schaut, wie weit die andere Wand noch ist, und geht zurück.
-    - Frag, was für eine Katze es ist, und geht den neuen Satz.
+    - Frag, was für eine Katze es ist, und schreite mit deinem Kind den neuen Satz ab.
     - Kehrt immer wieder um und ergänzt, wo sie sitzt, mit wem und warum.
     - 'Bringt euch ein Satz ganz hinüber, klatscht an die Wand und ruft: „Punkt!“'
   tip: Schritte und Wörter passen nicht genau, und das macht nichts. Pro Spiel ist ein „sehr, sehr, sehr“ erlaubt.
@@ -201,7 +201,7 @@
     - Stell leichte Fragen. „Hast du Füße? Magst du Pudding?“
     - 'Plaudere, bis es sich sicher fühlt, und frag dann: „Das kannst du gut, oder?“'
     - Rutscht das Wort heraus, mach „Gong“, und ihr tauscht.
-  tip: Fragen zu finden, die zu einem Ja führen, ist die schlauere Hälfte. Lass es dir also lange Fallen stellen.
+  tip: Fragen zu finden, die zu einem Ja führen, ist der kniffligere Teil. Lass es dir also lange Fallen stellen.
   easier: Frag langsam und hör nach fünf Fragen auf, damit es gewinnt.
   harder: Auch „Nein“ und Nicken sind verboten.
 - id: 30721
@@ -214,7 +214,7 @@
     - Der Fuß hat seine Gründe. Da drin ist es dunkel, und er sieht nicht ein, warum er raussoll.
     - Bei jeder guten Antwort rückt er näher. Wird er nur angeschrien, zieht er sich zurück.
     - Ist er überzeugt, will er erst sehen, wie die Füße deines Kindes es machen.
-  tip: Hör hin, welche deiner Sätze zurückkommen. Wahrscheinlich sind es die, die bei ihm wirken.
+  tip: Hör hin, welche deiner Sätze zurückkommen. Wahrscheinlich sind es die, die bei deinem Kind wirken.
   easier: Der Fuß gibt beim ersten Grund nach.
   harder: Der andere Fuß kennt das alles schon und braucht neue Argumente.
 - id: 30722
@@ -250,9 +250,9 @@
   steps:
     - Drück einen unsichtbaren Knopf auf der Schulter deines Kindes und mach ein leises Spulgeräusch.
     - Mach den Anfang. „Du bist rückwärts aus dem Bett gestiegen und hast dir die Zähne entputzt.“
-    - Frag, was davor war, und hilf beim Umdrehen. Das Essen kommt zurück auf den Teller, und es rutscht die Rutsche hinauf.
+    - Frag, was davor war, und hilf beim Umdrehen. Das Essen kommt zurück auf den Teller, und dein Kind rutscht die Rutsche hinauf.
     - Drück bei einem schönen Moment auf Pause und lass ihn dir richtig erzählen.
-    - Kommt bei heute früh an, als es genau hier lag und fest schlief.
+    - Spult zurück bis heute früh, als dein Kind genau hier lag und fest schlief.
   tip: Ihr dürft ruhig Stunden überspringen. Bei den Mahlzeiten findet man den Faden gut wieder.
   easier: Spult nur bis zur letzten Mahlzeit zurück.
   harder: Spielt ein Stück im Schnelldurchlauf wieder vorwärts ab, in der richtigen Reihenfolge.
@@ -314,7 +314,7 @@
   steps:
     - 'Stolzier daher und sag: „Ich bin so stark, dass ich ein Schaf heben kann.“'
     - Dein Kind soll das überbieten.
-    - Taumle vor Staunen, fang dich und setz mit einem Stück von ihm eins drauf. „Einen Bus? Ich kann einen Bus voller Schafe heben.“
+    - Taumle vor Staunen, fang dich wieder, greif seine Idee auf und setz noch eins drauf. „Einen Bus? Ich kann einen Bus voller Schafe heben.“
     - Lässt sich etwas nicht mehr überbieten, gibt es dafür eine Verbeugung.
     - Wer gewonnen hat, wählt den nächsten Wettstreit, etwa am größten, schnellsten oder müdesten.
   tip: Sobald „unendlich“ fällt, leg fest, dass Zahlen nicht gelten und man es sich vorstellen können muss.
@@ -343,7 +343,7 @@
     - 'Arbeitet es stumm, flüstere: „Das Publikum weiß nicht, was das ist.“'
     - Ruf mit einer Frage an. „Wie lange muss ich rühren? Und wenn ich keine Frösche habe?“
     - Lass dir das ganze Rezept kurz wiederholen und koste nur zum Schein.
-  tip: Streu Küchenwörter ein wie bestreuen, quirlen und träufeln und schau, wie sich die Bewegungen ändern.
+  tip: Benutz Küchenwörter wie bestreuen, quirlen und träufeln und schau, wie sich die Bewegungen ändern.
   easier: 'Moderier mit und frag immer wieder: „Was kommt jetzt hinein?“'
   harder: Koch es danach selbst nach seinem gesprochenen Rezept.
 - id: 30736
@@ -366,7 +366,7 @@
   steps:
     - Warn dein Kind, dass eins deiner Wörter kaputt ist und nur noch piept.
     - Wähl ein Wort, etwa „Wanne“, und plaudere los. „Gestern lag ich in der Piep. Die Piep war zu voll. In meiner Piep schwamm eine Ente.“
-    - Setz jeden Vorschlag in alle Sätze ein und hört, ob er passt.
+    - Setz jeden Vorschlag in alle Sätze ein. Hört, ob er passt.
     - Hat es das Wort, sag es immer wieder, glücklich über die Reparatur.
     - Frag, ob bei ihm auch eins kaputt ist.
   tip: Mittendrin wird ihm das echte Wort herausrutschen. Schau in dem Moment gerade aus dem Fenster.
@@ -403,7 +403,7 @@
   title: Leihst du mir deine Ellbogen?
   why: Um Ohren und Knie zu behalten, muss dein Kind sagen, wozu sie da sind.
   steps:
-    - 'Frag höflich: „Leihst du mir bis Freitag deine Ohren? Du scheinst sie gerade nicht zu brauchen.“'
+    - 'Frag höflich: „Leihst du mir bis Freitag deine Ohren? Du brauchst sie doch gerade nicht.“'
     - Lehnt es ab, frag, wofür es sie braucht.
     - Nimm den Grund betrübt hin und versuch es mit Daumen, Knien oder Augenbrauen.
     - Fällt ihm zu Ellbogen nichts ein, soll es sich mit gestrecktem Arm an der Nase kratzen.

@@ -8,7 +8,7 @@
     - Tauscht so weiter, bis es auf deine Antwort wartet.
     - Jetzt leg etwas drauf. Antworte auf ein „ba“ mit einem langen, purzelnden „ba-ba-ba-ba-ba“ und guck so überrascht wie dein Baby.
     - Hör, ob sein nächstes auch länger wird.
-  tip: Viele Babys verstummen und starren, wenn sie zum ersten Mal nachgeahmt werden. Sie denken nach, also lass ihm zehn Sekunden.
+  tip: Viele Babys verstummen und starren, wenn sie zum ersten Mal nachgeahmt werden. Sie denken nach, also lass deinem Baby zehn Sekunden.
   easier: Mach Quietscher und einfache Vokale nach.
   harder: Biete zweimal einen anderen Laut an und schau, ob es ihn übernimmt.
 - id: 30202
@@ -96,17 +96,17 @@
   needs: Sitzt mit Stütze
   why: Nasse Lippen prusten leicht, und hier bringt ein Prusten etwas in Fahrt.
   steps:
-    - Lass im flachen Badewasser einen Arm um dein Baby und setz bei seinen Füßen ein Spielzeug aufs Wasser.
+    - Halte dein Baby im flachen Badewasser die ganze Zeit im Arm und setz bei seinen Füßen ein Spielzeug aufs Wasser.
     - Pruste gleichmäßig und fahr das Spielzeug mit der freien Hand herum.
     - Der Motor hustet und geht aus. Das Spielzeug treibt und bleibt stehen.
     - 'Frag: „Kriegst du ihn wieder an?“ Bei jedem Prusten deines Babys tuckert es heran und stupst an seinen Bauch.'
-  tip: Hab die Panne immer an derselben Stelle, damit es seinen Einsatz kommen sieht.
+  tip: Lass den Motor immer an derselben Stelle ausgehen, damit es seinen Einsatz kommen sieht.
   easier: Der Motor springt bei jedem Laut oder Platscher an.
   harder: Beweg das Spielzeug nur so lange, wie sein Laut dauert.
 - id: 30209
   source: '82159dd5'
   title: Alle-alle!
-  needs: Sitzt sicher und isst Weiches aus der Hand
+  needs: Sitzt sicher und isst weiches Fingerfood
   why: Ein leeres Tischchen ist eine große Neuigkeit, und zwei offene Hände können sie erzählen.
   steps:
     - Leg einen einzelnen weichen, dünnen Streifen Banane aufs Tischchen des Hochstuhls.
@@ -150,7 +150,7 @@
   why: Ein stecken gebliebener Nieser lässt eine Lücke, in die genau eine Babystimme passt.
   steps:
     - Setz dich deinem Baby am Boden gegenüber, eine weiche Mütze locker auf dem Kopf.
-    - 'Hol aus: „Ha … ha …“, und nick sie bei einem sanften „tschi!“ neben seine Füße.'
+    - 'Hol aus: „Ha … ha …“, und nick bei einem sanften „tschi!“ so, dass sie neben seine Füße fällt.'
     - Nies sie dreimal genau gleich herunter.
     - Bleib beim nächsten Mal nach dem zweiten „Ha“ mit gerümpfter Nase stecken.
     - Erst ein Laut deines Babys lässt den Nieser heraus.
@@ -193,7 +193,7 @@
     - Wiederhol jeden seiner Laute und komm mit dem Gesicht etwas näher.
     - Beim dritten Laut kommst du mit einem Nasenstups an. „Du hast gerufen, und da bin ich!“
     - Lehn dich zurück und lass dich wieder rufen.
-  tip: Das ist für fröhliche Rufe. Wird daraus Quengeln, nimm es sofort hoch.
+  tip: Das Spiel ist für fröhliche Rufe gedacht. Wird daraus Quengeln, nimm dein Baby sofort hoch.
   easier: Komm schon beim ersten Laut ganz heran.
   harder: Komm sofort angesaust, wenn etwas wie dein Name klingt.
 - id: 30216
@@ -256,7 +256,7 @@
   needs: Sitzt auf deinem Schoß
   why: Wenn sich seine Laute aus der Luft pflücken lassen, schickt dein Baby gern noch mehr los.
   steps:
-    - Setz dein Baby im Wartezimmer oder auf einer Bank seitlich auf deinen Schoß und leg einen Arm darum.
+    - Setz dein Baby im Wartezimmer oder auf einer Bank seitlich auf deinen Schoß und halte es mit einem Arm.
     - Macht es einen Laut, folge ihm mit den Augen durch die Luft und schnapp ihn mit der freien Hand. „Hab einen!“
     - Horch an deiner Faust und halte sie ihm zum Patschen hin.
     - Öffne einen Finger nach dem anderen und lass jedes Mal ein Stück heraus. „Da. Da. Da. Da.“

@@ -8,7 +8,7 @@
     - Halte bei fünf an und lass dein Kind zusammenfassen, was es schon weiß.
     - Gehen die Finger aus, leih ihm einen Zeh und einen Tipp.
     - Denk laut, wenn du dran bist. „Es kann nicht fliegen, also brauche ich nicht nach der Eule zu fragen.“
-  tip: Anfangs gehen alle Fragen für einzelne Tipps drauf. Gib für jede Frage, die vieles auf einmal ausschließt, einen Finger zurück.
+  tip: Anfangs raten Kinder einfach drauflos und verbrauchen so alle Fragen. Gib für jede Frage, die vieles auf einmal ausschließt, einen Finger zurück.
   easier: Wählt unter Dingen, die ihr beide seht.
   harder: Es darf alles auf der Welt sein.
 - id: 30802
@@ -109,7 +109,7 @@
   steps:
     - Prahle vor dem Vorlesen, dass du nie etwas aus einer Geschichte vergisst.
     - Gib danach das Buch ab, sodass dein Kind die Seiten sieht und du nicht.
-    - Stell dich fünf Fragen. Lieg mal richtig und mal voller Überzeugung falsch.
+    - Lass dir fünf Fragen stellen. Lieg mal richtig und mal voller Überzeugung falsch.
     - Verlang bei jedem Fehler die richtige Antwort, mit Beweis.
     - Bitte darum, mit einer Warum-Frage an dein Kind einen Punkt zurückgewinnen zu dürfen.
   tip: Fragt es, wie viele Punkte der Marienkäfer hatte, musst du nicht einmal schauspielern.
@@ -140,23 +140,23 @@
     - Dein Kind nennt den Verdächtigen und seine Gründe. Das Tier gesteht und erklärt, warum.
   tip: Rück einen Hinweis erst auf Nachfrage heraus, etwa „Was hat dich geweckt?“.
   easier: Es gibt zwei Verdächtige, und einer lügt miserabel.
-  harder: Es macht die Stimmen und hält für dich drei Geschichten auseinander.
+  harder: Dein Kind macht die Stimmen und hält für dich drei Geschichten auseinander.
 - id: 30815
   source: '479b2ef3'
   title: Wo ist der Unterschied?
-  why: Um ein Wort vor dem Müll zu retten, muss dein Kind sagen, was es kann und sein Nachbar nicht.
+  why: Um ein Wort vor dem Müll zu retten, muss dein Kind sagen, was dieses Wort kann und das andere nicht.
   steps:
     - Verkünde, dass es zu viele Wörter gibt und du jetzt ausmistest.
     - Halte in jeder Hand eins. „Jacke und Pulli. Ist dasselbe. Eins werfe ich weg.“
     - Lass dein Kind den Unterschied erklären.
     - Wink ab, wenn der erste Versuch auf beide passt. „Hält warm? Das hier auch.“
     - Leg das Wort zurück, wenn du überzeugt bist, und nimm dir Stiefel und Schuh oder Hügel und Berg vor.
-  tip: Fliegt ein Wort wirklich raus, kommt den Rest des Ausflugs ohne aus. Es wird es bald zurückwollen.
+  tip: Fliegt ein Wort wirklich raus, kommt den Rest des Ausflugs ohne aus. Dein Kind will es bestimmt bald zurück.
   easier: Nimm Paare, die ihr sehen und vergleichen könnt.
   harder: Probiert springen und hüpfen oder leihen und nehmen.
 - id: 30816
   source: '00cb30a8'
-  title: Lots mich in den Hafen
+  title: Lotse mich in den Hafen
   why: Eine Wegangabe braucht ein Wohin und ein Wieweit, und die Linie zeigt, wenn eins fehlt.
   steps:
     - Malt zusammen einen Hafen in eine Ecke des Blatts und ein paar Inseln in den Weg.
@@ -214,7 +214,7 @@
     - Gib deinem Kind eine einzelne Socke zum Verkaufen und schlendere ohne Kauflust vorbei.
     - Lass dir erzählen, was an ihr so wunderbar ist.
     - Äußere Zweifel. „Aber das ist nur eine, und ich habe zwei Füße.“
-    - Lass etwas über dich fallen, etwa dass deine Schlange leicht friert, und schau, ob es das nutzt.
+    - Verrate nebenbei etwas über dich, etwa dass deine Schlange leicht friert, und schau, ob es das nutzt.
     - Feilsch um den Preis, zahl mit Klatschern und versuch, sie zurückzuverkaufen.
   tip: Zehn Sekunden Marktschreierei von dir zeigen am Anfang, wie dreist man sein darf.
   easier: Lass dir drei Vorzüge nennen und kauf sofort.
@@ -266,8 +266,8 @@
     - Stell dich als weit gereiste Berühmtheit vor, die niemals flunkert.
     - Erzähl ein Abenteuer, das über sich selbst stolpert. „Ich zog ganz allein los. Der Weg war lang. Mittags kochte mein Bruder.“
     - Dein Kind ruft „Moment mal!“ und erklärt, welche zwei Dinge nicht beide stimmen können.
-    - Plustere dich auf, flick die Geschichte und segle in den nächsten Widerspruch. Vielleicht trocknest du im Regen.
-    - Lass dir auch eine Geschichte mit einem Loch erzählen.
+    - Plustere dich auf, flick die Geschichte und steuere auf den nächsten Widerspruch zu. Vielleicht trocknest du im Regen.
+    - Lass dir auch eine Geschichte mit einem Widerspruch erzählen.
   tip: Drachen und Fliegen sind erlaubt. Verboten ist nur, sich selbst zu widersprechen.
   easier: Bring die beiden Teile, die sich widersprechen, direkt nacheinander.
   harder: Bring den ersten ganz am Anfang und den zweiten kurz vor Schluss.
@@ -343,7 +343,7 @@
   steps:
     - Erzähl, dass viele Schafe eine Herde sind und viele Ameisen ein Gewimmel. Warum sagt man das wohl bei Ameisen?
     - Verrate, dass vieles noch auf sein Wort wartet. Du findest, es sollte ein Gewackel Puddinge heißen.
-    - Sucht eine echte Gruppe, etwa Tauben, Einkaufswagen oder Babys, und frag, was sie alle tun oder wie sie klingen.
+    - Sucht eine echte Gruppe, etwa Tauben, Einkaufswagen oder Babys. Frag, was sie alle tun oder wie sie klingen.
     - Probiert jede Antwort laut. „Ein Geklapper Einkaufswagen? Ein Gequietsche Einkaufswagen?“ Dein Kind wählt das beste und sagt, warum.
     - Findet zum Schluss das Wort für eure Familie.
   tip: Benutz sein Wort morgen mit ernster Miene, dann hält es sich vielleicht jahrelang.
@@ -385,6 +385,6 @@
     - Nimm die Geschichte in die hohlen Hände und reich sie hinüber. Jetzt hütet dein Kind sie.
     - Hol ein Kuscheltier dazu, das sie verpasst hat, und hör zu, wie dein Kind sie auf seine Art erzählt.
     - Das Tier stellt eine Frage, und die Antwort überlässt du deinem Kind.
-  tip: Gib der Geschichte einen Satz, den jemand laut sagt. An diesem Griff wird es sie tragen.
+  tip: Gib der Geschichte einen Satz, den jemand laut sagt. Mit diesem Satz behält dein Kind die ganze Geschichte.
   easier: Erzähl sie an zwei, drei Abenden, bevor du sie übergibst.
   harder: Es holt sich bei Verwandten oder Freunden eine Geschichte und bringt sie dir mit.
