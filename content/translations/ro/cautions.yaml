@@ -36,7 +36,7 @@
   text: Folosește cuburi mari, făcute pentru bebeluși.
 - key: keep-still
   source: 'a70b23a9'
-  text: Copilul folosește obiectul stând jos sau stând pe loc.
+  text: Copilul folosește obiectul doar stând pe loc, jos sau în picioare.
 - key: cold-cookware
   source: '0b3c591c'
   text: Folosește vase ușoare și reci, fără sticlă sau margini tăioase.
@@ -54,7 +54,7 @@
   text: Folosește alimente pe care copilul le mănâncă deja fără probleme, pasate sau în fâșii moi și subțiri. Se mănâncă stând jos.
 - key: touch-and-smell
   source: 'efc53b9b'
-  text: Spală înainte de joc. Doar pentru atins și mirosit.
+  text: Se spală înainte de joc. Doar pentru atins și mirosit.
 - key: thick-sticks
   source: '15dd16c8'
   text: Alege variante groase, pentru vârsta copilului. Strânge bucățile rupte.
@@ -69,7 +69,7 @@
   text: Doar pentru joaca fără apă.
 - key: no-chemicals
   source: 'a82ad645'
-  text: Folosește una curată, care n-a atins niciodată substanțe chimice.
+  text: Folosește una curată, care n-a fost folosită niciodată cu substanțe chimice.
 - key: bubble-liquid
   source: 'def7176d'
   text: Tu ții soluția. Nu sufla spre față și șterge podeaua.
@@ -78,7 +78,7 @@
   text: Folosește plante despre care știi că sunt inofensive. Nu se gustă; spălați-vă pe mâini.
 - key: over-head
   source: 'bcd25e65'
-  text: Niciodată pe cap sau în jurul gâtului.
+  text: Nu se trage niciodată pe cap și nu se pune în jurul gâtului.
 - key: craft-age
   source: 'd9c3e337'
   text: Alege un produs pentru vârsta copilului. Ai grijă să nu ajungă în ochi sau în gură.

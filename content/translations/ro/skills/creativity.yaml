@@ -6,7 +6,7 @@
   label: Privește unele lucruri mai mult decât pe altele
 - id: 7013
   source: '930b7ced'
-  label: Se uită cum faci o urmă sau o formă
+  label: Se uită cum lași o urmă sau faci o formă
 - id: 7014
   source: 'f67a0496'
   label: Schimbă ceva lovind cu piciorul, dând din mână sau mototolind
@@ -33,7 +33,7 @@
   label: Alege ce să exploreze mai departe
 - id: 7026
   source: '23afd7f5'
-  label: Repetă un gest ca să-ți continui jocul de-a ceva
+  label: Repetă un gest ca să te prefaci mai departe
 - id: 7031
   source: '3c8133a1'
   label: Lasă o urmă și se oprește s-o privească
@@ -72,7 +72,7 @@
   label: Înșiră, stivuiește sau aranjează lucruri ca să facă ceva din ele
 - id: 7046
   source: 'd3c79711'
-  label: Adaugă un sunet sau un gest în jocul de-a ceva
+  label: Adaugă un sunet sau un gest în jocul de rol
 - id: 7047
   source: 'a927d483'
   label: Încearcă un lucru cunoscut într-un fel nou
@@ -90,7 +90,7 @@
   label: Construiește un loc simplu pentru o jucărie
 - id: 7055
   source: '46f5ccb0'
-  label: Leagă două-trei acțiuni într-un joc de-a ceva
+  label: Leagă două-trei acțiuni într-un joc de rol
 - id: 7056
   source: '37000823'
   label: Adaugă o idee la o poveste inventată
@@ -120,7 +120,7 @@
   label: Vede ce altceva ar putea fi un lucru obișnuit
 - id: 7071
   source: 'a28585b0'
-  label: Se preface în joacă că e altcineva sau altceva
+  label: În joacă, se preface că e altcineva sau altceva
 - id: 7072
   source: '4f08981b'
   label: Desenează oameni cu cel puțin trei părți ale corpului

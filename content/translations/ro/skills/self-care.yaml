@@ -177,7 +177,7 @@
   label: Pregătește sau taie o gustare simplă
 - id: 8087
   source: 'e6daabc0'
-  label: Se spală și se perie, iar tu doar verifici
+  label: Se spală și se perie, iar tu stai alături și verifici
 - id: 8088
   source: 'f8096a5f'
   label: Spune de ce are nevoie corpul său și face ceva pentru asta

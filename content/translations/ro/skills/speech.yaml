@@ -114,7 +114,7 @@
   label: Adaugă un cuvânt care descrie, ca „ud” sau „mic”
 - id: 3061
   source: '86745fc9'
-  label: Stă de vorbă cu tine, cu cel puțin două replici de fiecare
+  label: Stă de vorbă cu tine, cu cel puțin două replici de fiecare parte
 - id: 3062
   source: 'efd742f9'
   label: Pune întrebări care încep cu „cine”, „ce”, „unde” sau „de ce”
@@ -165,7 +165,7 @@
   label: Adaugă o parte potrivită la o poveste spusă împreună
 - id: 3079
   source: '0921ecf0'
-  label: Încearcă cuvinte noi și mai precise
+  label: Încearcă să folosească noi cuvinte, mai precise
 - id: 3081
   source: 'f3481805'
   label: Spune o poveste știută sau inventată, cu cel puțin două întâmplări
@@ -174,7 +174,7 @@
   label: Răspunde la întrebări simple despre o poveste abia auzită
 - id: 3083
   source: '5dbc6c77'
-  label: Poartă o conversație cu mai mult de trei replici de fiecare
+  label: Poartă o conversație cu mai mult de trei replici de fiecare parte
 - id: 3084
   source: 'cee96ae5'
   label: Dă indicii, îndrumări sau explicații pe care le poți urma

@@ -87,7 +87,7 @@
   label: Folosește în joc două sau mai multe jucării deodată
 - id: 4053
   source: 'f756d115'
-  label: Găsește o ieșire dintr-o problemă simplă
+  label: Găsește o soluție la o problemă simplă
 - id: 4054
   source: '4e41a14e'
   label: Îndeplinește o cerință cu doi pași
@@ -183,4 +183,4 @@
   label: Gândește cu un pas înainte într-un joc sau la o problemă
 - id: 4089
   source: '993224aa'
-  label: Își închipuie în minte o formă sau un traseu
+  label: Vede în minte o formă sau un traseu

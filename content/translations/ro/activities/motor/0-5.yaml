@@ -3,7 +3,7 @@
   title: Postul de observație
   why: Fața ta e cel mai bun motiv pentru care un nou-născut și-ar ridica un cap atât de greu.
   steps:
-    - Când nu vi-e somn deloc, așază-te pe jos și lasă-te bine pe spate, cu umerii de perete.
+    - Când nu vi-e somn deloc, așază-te pe jos și lasă-te bine pe spate, rezemându-te de perete.
     - Pune bebelușul pe burtică, pe pieptul tău, cu nasul și gura libere. Ține o mână sub funduleț și una în spatele umerilor, gata să-i sprijine capul.
     - 'Strigă încetișor: „E cineva acolo sus? Ce se vede?”'
     - 'Dacă saltă capul, anunță priveliștea: „O bărbie! Și un nas!”'
@@ -34,7 +34,7 @@
     - Mângâie-i de câteva ori dosul pumnului, de la încheietură spre degete, și așteaptă.
     - Când degetele se desfac, uită-te înăuntru și admiră comoara, chiar dacă nu e nimic acolo.
     - Lasă mâna să se închidă, apoi treci în vizită la cealaltă.
-  tip: Dacă atingi palma, pumnul se strânge mai tare, așa că mângâie doar dosul. Mâinile sunt cel mai moi după masă.
+  tip: Dacă atingi palma, pumnul se strânge mai tare, așa că mângâie doar dosul mâinii. Mâinile sunt cel mai moi după masă.
   easier: Mângâie tot brațul și doar urmărește mâna.
   harder: Trece-i palma deschisă peste obrazul tău înainte să se închidă.
 - id: 20104
@@ -43,7 +43,7 @@
   why: Ținut drept la pieptul tău, bebelușul învață în cel mai blând fel să-și țină capul care încă se clatină.
   steps:
     - Așază-te cu spatele la o fereastră umbrită și ține bebelușul sus, pe umăr.
-    - Ține-i o mână căuș în spatele capului și al cefei.
+    - Ține-ți mereu o mână căuș în spatele capului și al cefei sale.
     - Când simți că saltă capul, murmură „Sus periscopul!” și însoțește-l cu mâna, abia atingându-l.
     - Fă încet „ping”, ca un submarin, cât timp se uită în jur.
     - Când obosește, spune „Jos periscopul!” și lasă-i obrazul pe umărul tău, cu nasul și gura libere.
@@ -55,7 +55,7 @@
   title: Mâinile fac cunoștință
   why: Când bebelușul stă pe o parte, mâinile se întâlnesc, iar până la gură mai e doar un pas.
   steps:
-    - Când bebelușul e treaz și atent, culcă-l pe o parte, pe jos, cu mâna ta la spate.
+    - Când bebelușul e treaz și atent, culcă-l pe o parte, pe jos, sprijinindu-i spatele cu mâna.
     - Adu-i ușor brațele în față, până se ating mâinile.
     - 'Fă prezentările: „Stânga, ți-o prezint pe Dreapta. Mi se pare că sunteți vecine.”'
     - Lasă degetele să se încurce și să ajungă la gură, la supt.
@@ -72,7 +72,7 @@
     - Culcă bebelușul pe spate, desculț, și ține mijlocul foii lipit de tălpi.
     - Nu te mișca până când o lovitură face foaia să foșnească. „Tu ai făcut asta?”
     - Mut-o spre piciorul mai liniștit, ca să le vină rândul amândurora.
-  tip: Bebelușii încremenesc adesea după primul foșnet. Ascultă, iar următoarea lovitură e pe drum.
+  tip: Bebelușii încremenesc adesea după primul foșnet. Stau să asculte, iar următoarea lovitură e pe drum.
   easier: Atinge-i călcâiele cu hârtia, ca să pornească jocul.
   harder: Ține foaia puțin mai sus, ca să fie nevoie să ridice picioarele.
 - id: 20108
@@ -82,7 +82,7 @@
   steps:
     - Cu bebelușul pe spate, leagănă o jucărie mică de pluș deasupra pieptului, unde poate ajunge.
     - Ține-o acolo unde dă de obicei din mâini.
-    - La cea mai mică atingere, fă-o să zboare de-a berbeleacul, cu un „Hooopa!” încetișor.
+    - La cea mai mică atingere, fă-o să zboare de-a berbeleacul, cu un „Hooopa!” spus încetișor.
     - Adu-o în același loc, cam amețită, pentru încă o rundă.
   tip: Ține-o deasupra coastelor. O jucărie aflată deasupra ochilor e greu de văzut și mai greu de nimerit.
   easier: Coboar-o până când îi atinge degetele cu lăbuța.
@@ -99,7 +99,7 @@
     - Ridic-o un pic, apoi las-o jos, unde o poate atinge cu mâna.
     - Servește zornăitoarea la desert și închide localul când clientului îi cade capul.
   tip: O mână pusă pe funduleț mută greutatea în spate, iar pieptul se ridică mai ușor.
-  easier: Strecoară-i antebrațul tău sub piept.
+  easier: Strecoară-ți antebrațul sub pieptul său.
   harder: Servește dintr-o parte, ca să se sprijine într-un singur cot.
 - id: 20111
   source: '94d43ea5'

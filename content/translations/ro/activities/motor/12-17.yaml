@@ -18,7 +18,7 @@
   needs: Merge pe lângă mobilă
   why: Între un sprijin și altul e o clipă de curaj în care nu se ține aproape de nimic.
   steps:
-    - Când copilul stă în picioare ținându-se de canapea, îngenunchează la un braț în spate, cu un genunchi ridicat.
+    - Când copilul stă în picioare ținându-se de canapea, îngenunchează în spatele său, la un braț distanță, cu un genunchi ridicat.
     - Bate-te pe genunchi. „A sosit bacul!”
     - Lasă-l să se întoarcă, să se întindă și să treacă, cu mâinile tale pregătite de o parte și de alta.
     - Leagănă-te ușor, ca o barcă, apoi arată-i drumul înapoi la mal.
@@ -89,7 +89,7 @@
   why: Când privește în sus și se întinde, copilul își mută greutatea spre vârfuri.
   steps:
     - Îngenunchează lângă copilul aflat în picioare, ca să se poată ține de umărul tău dacă vrea.
-    - Plimbă-i o mână deasupra capului. „Vine un norișor!”
+    - Plimbă-ți o mână deasupra capului său. „Vine un norișor!”
     - Oprește-o acolo unde abia ajunge.
     - Când o atinge, fă-ți degetele ploaie pe părul și pe spatele său.
     - Adună un nor nou deasupra celuilalt braț.
@@ -108,7 +108,7 @@
     - Când atinge podeaua cu degetele, fâsâie ca frâna de camion și bate-l ușor pe spate.
     - Fă-i semn camionului să vină la încă o cursă.
   tip: Folosește mereu exact aceleași cuvinte și vă vor prinde bine mai târziu, pe mobila adevărată.
-  easier: Să coboare cu spatele din poala ta, cu tine ținându-l de șolduri.
+  easier: Să coboare cu spatele din poala ta, iar tu condu-l de șolduri.
   harder: Spune doar cuvintele și vezi dacă se întoarce.
 - id: 20310
   source: '2d09bf9c'
@@ -116,7 +116,7 @@
   needs: Stă bine în fund
   why: O cârpă udă e ușor de apucat și îi spune copilului, tare și clar, când i-a dat drumul la timp.
   steps:
-    - Cu copilul așezat în cadă și tu chiar alături, strânge un prosopel ghem.
+    - Stai chiar lângă copilul așezat în cadă și strânge un prosopel ghem.
     - Aruncă-l în peretele căzii, pe dinăuntru. „Pleosc!”
     - Priviți împreună cum se lipește, alunecă și cade.
     - Fă-l iar ghem și dă-i-l să-l arunce.
@@ -179,7 +179,7 @@
     - La urmă încetinește, ca să-și poată goli căpitanul barca.
   tip: Primele aruncări pleacă adesea înapoi, așa că vezi ce e în spatele bărcii.
   easier: Ține palma chiar lângă margine, să lase peștii în ea.
-  harder: Cere-i să arunce peștii în burta ta.
+  harder: Cere-i să arunce peștii spre burta ta.
 - id: 20317
   source: 'e53a5e01'
   title: Sania ursulețului
@@ -191,7 +191,7 @@
     - Mergi înainte și cheamă-l, chiuind de bucurie în locul ursulețului.
     - 'Când ursulețul cade, strigă cu vocea lui: „Așteaptă-mă!”'
     - Lasă copilul să se întoarcă, să-l urce la loc și să pornească iar.
-  tip: Împăturește prosopul pe lung, ca să calce mai greu pe el la curbe.
+  tip: Împăturește prosopul pe lung, ca să nu calce pe el la curbe.
   easier: Apucați câte un colț și trageți împreună.
   harder: 'Pune ursulețul în fund: așa rămâne pe sanie doar dacă drumul e lin.'
 - id: 20319
@@ -215,7 +215,7 @@
   why: Mulți copii știu să se ridice înainte să știe să se așeze ușor.
   steps:
     - Stai pe jos, cu copilul în picioare între picioarele tale și cu o coapsă chiar în spatele genunchilor săi.
-    - Ține-i antebrațul în față, ca o bară.
+    - Ține-ți antebrațul în fața sa, ca o bară.
     - 'Condu-i șoldurile înapoi până se așază pe piciorul tău și fă ca gâsca: „Ga!”'
     - Caută de unde a venit zgomotul cât se ridică.
     - 'Gâgâie la fiecare aterizare: tare dacă bufnește, încet dacă se așază ușor.'

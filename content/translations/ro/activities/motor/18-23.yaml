@@ -18,8 +18,8 @@
   steps:
     - Pe iarbă, pe teren drept, suflă câteva baloane într-o parte, pe lângă copil.
     - 'Dă alarma: „Ne scapă!”'
-    - Lasă-l să le alerge și să le spargă cum vrea.
-    - La rândul următor, arată-i cum se sparg cu un deget, apoi bătând din palme.
+    - Lasă-l să fugă după ele și să le spargă cum vrea.
+    - La tura următoare, arată-i cum se sparg cu un deget, apoi bătând din palme.
     - La sfârșit, călcați-le pe cele care au aterizat.
   tip: Trei baloane se vânează mai bine decât treizeci. Stai așa încât vântul să le ducă spre un loc liber.
   easier: Prinde unul pe bețișor și întinde-i-l.
@@ -59,8 +59,8 @@
     - 'Plimbă-te, lovește-o cu piciorul și spune: „Vai! Pardon, minge!”'
     - Pune-o în calea copilului și cheamă-l la tine.
     - Când o atinge cu piciorul, cere-i mingii scuze în numele său.
-    - Tot las-o în drum, pe măsură ce accidentele devin mai intenționate.
-  tip: Dacă o ia mereu în mână, pune-l să meargă cu mâinile pe burtă. Pe o minge cât genunchiul e greu să calce.
+    - Pune-i-o iar și iar în drum, până începe s-o lovească dinadins.
+  tip: Dacă o ia mereu în mână, pune-l să meargă cu mâinile pe burtă. Pe o minge care îi ajunge la genunchi e greu să calce.
   easier: Mergi alături și dă-i un deget să se țină.
   harder: Să se oprească în spatele mingii, apoi să-și ia avânt cu un picior.
 - id: 20406
@@ -83,7 +83,7 @@
   steps:
     - Întinde-te pe spate, pe covor, departe de muchii tari, cu ambele mâini libere.
     - 'Mormăie: „Sper să nu se urce nimeni pe balena asta.”'
-    - Nu te mișca cât trece de-a bușilea peste coapsele tale.
+    - Nu te mișca în timp ce trece de-a bușilea peste coapsele tale.
     - Ține-l de mijloc, ridică puțin genunchii și aruncă un jet de apă. „Pffff!”
     - Ține o mână pe copil cât se întoarce și alunecă în mare, cu picioarele înainte.
   tip: Dacă încearcă să se ridice în picioare pe tine, balena cască și îl dă jos. Jetul e doar pentru cine merge de-a bușilea.
@@ -92,12 +92,12 @@
 - id: 20408
   source: 'a216cb90'
   title: Baschet cu șosete
-  why: Dacă începe chiar de lângă coș, datul drumul se preface încet-încet în aruncare.
+  why: Dacă începe chiar de lângă coș, copilul întâi lasă șoseta să cadă, apoi, încet-încet, ajunge s-o arunce.
   steps:
     - Fă o grămadă de șosete ghem lângă copil și înclină un coș spre el.
     - Lasă-l să ridice una sus și s-o trântească înăuntru.
     - Zgâlțâie coșul și strigă ca o tribună întreagă.
-    - După câteva coșuri, trage-l cu o palmă mai departe.
+    - La fiecare câteva reușite, trage coșul cu o palmă mai departe.
     - Când se termină grămada, răstoarnă-i șosetele pe picioare.
   tip: Dacă poate, va veni până la coș s-o pună înăuntru. Întinde un picior pe podea, între copil și coș.
   easier: Prinde tu cu coșul orice aruncă.
@@ -211,7 +211,7 @@
   title: Călare pe buștean
   why: Aplecatul mult într-o parte și revenirea pun la treabă burta și mijlocul.
   steps:
-    - Stai pe jos, cu copilul călare pe coapsa ta, cu tălpile pe podea și mâna ta pe talia sa.
+    - Stai pe jos, cu copilul călare pe coapsa ta, așa încât să ajungă cu tălpile la podea. Ține-l cu o mână de mijloc.
     - Spune-i că plutește pe râu și leagănă puțin piciorul.
     - Mâna ta liberă trece înot, jos, într-o parte. „Un pește!”
     - Lasă-l să se aplece, să-l prindă și să se ridice cu el.
@@ -225,7 +225,7 @@
   why: Ambele mâini trebuie să țină strâns, apoi să se desfacă în aceeași clipă.
   steps:
     - Așază copilul aproape, între picioarele tale, cu fața la tine, și ține la burtă vârful unei șosete elastice.
-    - Dă-i celălalt capăt, să-l strângă în ambii pumni. Ține-i brațul liber în jurul spatelui.
+    - Dă-i celălalt capăt, să-l strângă în ambii pumni. Cu brațul liber, cuprinde-l pe la spate.
     - 'Cât trage, spune: „Luuungă, luuungă, luuungă.”'
     - Strigă „Dă-i drumul!” Când șoseta sare la tine, chiuie de mirare.
     - Întinde-i iar capătul și roagă-l fierbinte să nu mai facă asta.
@@ -276,7 +276,7 @@
   title: Batem spuma
   why: Amestecatul încet nu face nimic, deci copilul află cât de iute poate merge încheietura.
   steps:
-    - Ia puțină apă din cadă într-un castron, adaugă un strop din săpunul său delicat obișnuit și pune restul unde nu ajunge.
+    - Ia puțină apă din cadă într-un castron, adaugă un strop din săpunul delicat cu care îl speli de obicei și pune restul unde copilul nu ajunge.
     - Ține castronul jos, în fața copilului așezat, și dă-i telul.
     - Arată-i o mișcare iute, stânga-dreapta. „Fâș-fâș-fâș!”
     - Uită-te înăuntru la fiecare pauză. „Trei bule. Acum, o mulțime!”
@@ -293,7 +293,7 @@
     - Defilează printr-o cameră fără obstacole, lăudându-te cu coada ta frumoasă.
     - Când copilul pornește după ea, ia-o la trap, în curbe largi.
     - După ce ți-o fură, laudă-te mai departe, apoi pipăie la spate și tresari.
-    - Roagă-te să ți-o dea înapoi și pune-ți coadă din nou.
+    - Roagă-l frumos să ți-o dea înapoi și pune-ți coadă din nou.
   tip: 'Nu te opri brusc: hoțul e chiar în spatele genunchilor tăi.'
   easier: Mergi în patru labe.
   harder: Învârte-te încet pe loc, ca să alerge în jurul tău.

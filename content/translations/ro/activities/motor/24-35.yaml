@@ -83,7 +83,7 @@
   steps:
     - Pune copilul desculț cu mâinile pe perete și ghemuiește-te în spatele său.
     - Aleargă cu degetele până la călcâie. „Chiț! Ne lași să trecem?”
-    - Când ridică călcâiele, treci cu degetele pe dedesubt.
+    - Când le ridică, treci cu degetele pe dedesubt.
     - Strigă „Am trecut!”, ca să poată coborî.
     - Data viitoare, adu un șoarece foarte bătrân și foarte încet.
   tip: Dacă ridică tot piciorul, bate sus pe perete și cere-i să ajungă acolo.
@@ -124,7 +124,7 @@
     - Șoptește că acolo s-au culcat trei somnoroși.
     - Lasă copilul să ridice colțul și să dea câte o pagină.
     - Sforăie încet când se apropie de unul.
-    - Spuneți-i fiecăruia noapte bună, iar copilul îl învelește cu pagina, în loc de pătură.
+    - Spuneți-i fiecăruia noapte bună, iar copilul îl învelește cu pagina, ca și cum ar fi o pătură.
   tip: Strecoară un deget sub colțul de sus, ca să salți puțin pagina următoare.
   easier: Folosește o carte cu pagini de carton.
   harder: Alege o carte cu pagini subțiri și lasă-l s-o țină pe genunchi.
@@ -149,8 +149,8 @@
     - Pe covor, lângă un perete liber, pune alături o pernă subțire și tare și una groasă, ca două trepte.
     - 'Așază-te chiar lângă ele, cu spatele drept, și spune cu glas gros: „Salutare, acolo jos!”'
     - Lasă copilul să urce pe cea subțire, apoi pe cea groasă, cu mâinile tale pregătite lângă talia sa.
-    - Fă-te tot mai ghem la fiecare treaptă, până chițăi „Salutare, acolo sus!” și te poate mângâia pe cap.
-    - Crește la loc când se întoarce și coboară.
+    - Ghemuiește-te tot mai mult la fiecare treaptă, până chițăi „Salutare, acolo sus!” și te poate mângâia pe cap.
+    - Înalță-te la loc când se întoarce și coboară.
   tip: Atinge piciorul care nu pornește niciodată primul și întreabă-l dacă nu vrea și el.
   easier: Oferă-i antebrațul drept balustradă.
   harder: Să urce fără să se țină de perete sau de tine.
@@ -177,7 +177,7 @@
     - Moțăie cât vine în fugă, ia un ou și fuge înapoi.
     - Trezește-te, numără ouăle, cotcodăcește cu nedumerire și adormi la loc.
     - Când a dispărut și ultimul, du-te legănat și întreabă dacă te primește în cuibul său.
-  tip: Dacă ia un braț întreg, spune-i că fiecare ou se duce cu două mâini.
+  tip: Dacă le ia cu brațul, spune-i că fiecare ou se duce cu două mâini.
   easier: Pune cuiburile la patru pași unul de altul.
   harder: Mai ia pe furiș câte unul înapoi, ca să trebuiască să se grăbească.
 - id: 20516
@@ -242,7 +242,7 @@
     - Cum aterizează, tremură de la genunchi până la obraji. „Uau! Ai zguduit pământul!”
     - Cere o săritură mică de tot și lasă să-ți tremure un singur deget.
     - 'Netezește-ți părul și spune: „Sper din suflet să nu urmeze una mare.”'
-    - Când vine, saltă și tu de la pământ și aterizează cu spatele.
+    - Când vine, saltă și tu de la pământ și aterizează cu fața în partea opusă.
   tip: Între sărituri nu te mișca deloc, ca să fie clar cine face toate astea.
   easier: Te zguduie la fel de bine o bătaie din picior sau o îndoire de genunchi.
   harder: Pământul se mișcă doar la aterizarea pe ambele picioare deodată.
@@ -308,7 +308,7 @@
     - Lasă copilul s-o ducă mai departe prin cameră.
     - Fugi înainte și fă-i mingii o cușcă din brațe.
     - Când intră, dați din coadă cu tot corpul.
-  tip: Fă cușca în mijlocul camerei, fiindcă cățeii cu capul plecat nu văd pereții.
+  tip: Fă cușca în mijlocul camerei. Cățeii cu capul plecat nu văd pereții.
   easier: Mai îngăduie câte o labă.
   harder: Să ducă întâi mingea de jur împrejurul tău.
 - id: 20536
@@ -332,7 +332,7 @@
     - Cu copilul în patru labe, pune-i o pernă mică pe spate.
     - 'Așază-te puțin mai încolo și flutură-ți mâna: e o salată.'
     - 'Cât vine, spune tărăgănat: „Înceeet, înceeetișor.”'
-    - Dacă pică carapacea, strigă „O țestoasă dezbrăcată!” și pune-o la loc.
+    - Dacă îi cade carapacea, strigă „O țestoasă dezbrăcată!” și pune-o la loc.
     - După ce ronțăie pe săturate, poate s-o dea jos dinadins.
   tip: O pernă moale, cam turtită, stă mult mai bine decât una umflată.
   easier: Ține un deget pe carapace.
@@ -419,7 +419,7 @@
 - id: 20546
   source: '3a4f7044'
   title: Cina puiului de pasăre
-  why: Ca să nimerești de sus, trebuie să potrivești, să stai nemișcat și abia apoi să dai drumul.
+  why: Ca să nimerești de sus, trebuie să țintești, să nu te miști și abia apoi să dai drumul.
   steps:
     - Pune o carafă la picioarele copilului și piuie de foame în locul ei.
     - Dă-i o șosetă desfăcută, s-o țină de un capăt ca pe o râmă.
@@ -445,7 +445,7 @@
 - id: 20548
   source: '1ae2d692'
   title: Foaia care se ține de tine
-  needs: Aleargă cu siguranță
+  needs: Aleargă bine
   why: Trucul merge doar în viteză, deci copilul are de ce să nu se oprească.
   steps:
     - Ține la burtă o foaie mare și subțire, dă-i drumul și priviți-o cum cade.

@@ -3,9 +3,9 @@
   title: Omida din paste
   why: La înșirat, mâinile fac schimb de roluri cu fiecare piesă.
   steps:
-    - Înnoadă o pastă cu gaură la capătul unei sfori de cel mult 30 cm.
+    - Înnoadă o macaroană scurtă la capătul unei sfori de cel mult 30 cm.
     - Prezintă-i o omidă care are doar cap și tare și-ar dori un corp.
-    - Lasă copilul să bage sfoara într-o pastă, să prindă capătul când iese și să tragă.
+    - Lasă copilul să bage sfoara într-o macaroană, să prindă capătul când iese și să tragă.
     - Omida se uită înapoi și admiră fiecare bucată nouă.
     - Înnoadă capătul și lasă-l s-o scoată la o plimbare zornăitoare.
   tip: Cu o sfoară țeapănă e mult mai ușor decât cu una moale. Răsucește-i vârful de câte ori se destramă.
@@ -29,7 +29,7 @@
   title: Invazia crabilor
   why: Copilul se răsucește și se întinde după fiecare cârlig, apoi trebuie să-l strângă ca să-l deschidă.
   steps:
-    - Dacă e de acord, prinde-i copilului șase cârlige de manșete, de tiv și de spate, numai pe material, unde e larg.
+    - Dacă e de acord, prinde-i copilului șase cârlige de manșete, de tiv și de spatele bluzei, apucând doar materialul, acolo unde stă lejer.
     - Dă-i vestea că l-au năpădit crabii.
     - Explică-i că un crab dă drumul doar când îl strângi de coadă.
     - Bombăne ca un crab morocănos la fiecare cârlig scos.
@@ -94,7 +94,7 @@
   title: Prinzi și faci un pas
   why: Distanța crește și scade până ajunge exact pe măsura copilului.
   steps:
-    - Începeți vârf la vârf și doar dați-vă o minge mare și moale.
+    - Începeți cu vârfurile picioarelor lipite și dați-vă din mână în mână o minge mare și moale.
     - După fiecare prindere, faceți un pas mic înapoi.
     - Când o scăpați, faceți un pas înainte.
     - Pe măsură ce vă depărtați, fă mâinile pâlnie și strigă ca din altă țară.
@@ -279,7 +279,7 @@
     - Cere-i copilului să întindă un braț în sus și ține-ți mâna puțin deasupra degetelor sale.
     - Spune-i că acest clopot n-a mai bătut de o sută de ani.
     - Când sare și îl atinge, scoate un „Baaang” lung.
-    - După fiecare bătaie, ridică-l cu un deget.
+    - După fiecare bătaie, ridică-l cu un lat de deget.
     - Când nu mai ajunge, coboară-l pentru trei bătăi iuți de final.
   tip: Stai într-o parte, ca să nu-ți aterizeze pe picioare.
   easier: Ține-l unde aproape ajunge de pe vârfuri.
@@ -329,7 +329,7 @@
   why: Ca să treci fără să atingi, trebuie să știi unde ai fiecare mână și picior, chiar și în spate.
   steps:
     - Stai jos, cu un picior întins, și arcuiește un braț până la gambă, ca un cerc mare.
-    - Previne copilul că cercul bâzâie.
+    - Avertizează copilul că cercul bâzâie.
     - Lasă-l să se strecoare încet, bucată cu bucată.
     - Fă încet „Bzzz” la fiecare atingere.
     - După o trecere fără zgomot, micșorează puțin cercul.
@@ -398,7 +398,7 @@
     - Bate repede pentru sărituri mici și rar pentru sărituri mari.
     - Pornește la drum, cu mingea după tine.
     - 'Se aude un fâsâit: privește-l cum se dezumflă iar.'
-  tip: Fă pana după vreo zece sărituri, înainte s-o facă picioarele sale.
+  tip: Dezumflă mingea după vreo zece sărituri, înainte să-l lase picioarele.
   easier: Fă pauză între bătăi.
   harder: Driblează-l cu spatele și pe după un colț.
 - id: 20645
@@ -421,7 +421,7 @@
   steps:
     - Îngenunchează în fața copilului, destul de departe ca să nu-l poți atinge cu brațul. Stă pe o placă de surf.
     - Treci brațul la înălțimea capului și strigă „Creangă!”, ca să se aplece.
-    - Treci-l pe lângă podea și strigă „Val!”, ca să sară.
+    - Trece-l pe lângă podea și strigă „Val!”, ca să sară.
     - Amestecă-le, la început rar.
     - Dacă se încurcă, face pleosc, înoată puțin și urcă iar pe placă.
   tip: Ia-ți avânt cu brațul mult într-o parte, ca să vadă ce urmează.
@@ -484,7 +484,7 @@
   title: După gâscă!
   why: Copilul trebuie să țină pasul, să se oprească și să-și pregătească brațele, toate la timp.
   steps:
-    - Pe iarbă, pe teren drept, ia o minge moale sub braț. Ești o gâscă ce se ouă pe unde apucă, iar copilul e fermierul.
+    - Pe iarbă, pe teren drept, ia o minge moale sub braț. Joci rolul unei gâște care se ouă pe unde apucă, iar copilul e fermierul.
     - Pornește legănat, în curbe, cu fermierul pe urme.
     - Oprește-te, îndoaie genunchii și gâgâie de trei ori, tot mai tare, cât își pune brațele sub ou.
     - La al treilea „ga”, ridică aripa și lasă oul să cadă.

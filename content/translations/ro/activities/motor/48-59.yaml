@@ -71,7 +71,7 @@
     - Desenează o spirală cât o farfurie, cu liniile la două degete una de alta și doi ochi în mijloc.
     - Așază-te lângă copil și spune-i că aici doarme cineva încolăcit.
     - Lasă-l să taie dinspre margine, rotind foaia.
-    - Foaia rămâne întinsă până ajunge la ochi și lasă foarfeca jos.
+    - Foaia rămâne întinsă până când copilul ajunge la ochii desenați și lasă foarfeca jos.
     - Pune-l să apuce capul și să-l ridice încet.
   tip: Unui copil stângaci îi e mai ușor dacă spirala se strânge în sensul acelor de ceas. O tăietură greșită face doar doi șerpi.
   easier: Desenează doar două bucle largi.
@@ -79,7 +79,7 @@
 - id: 20708
   source: 'fac6191f'
   title: Cea mai lungă coajă
-  why: Ca să conduci o ruptură, trebuie mișcări mărunte, cu degetele mari apropiate.
+  why: Ca să conduci o ruptură, e nevoie de mișcări mărunte, cu degetele mari apropiate.
   steps:
     - Luați câte o foaie de care nu mai aveți nevoie.
     - Începeți să rupeți o fâșie pe lângă o margine și cotiți chiar înainte de colț.
@@ -104,7 +104,7 @@
   harder: La fiecare zbor, să dea roată unui asteroid.
 - id: 20711
   source: '22184e1d'
-  title: Petanc cu șosete
+  title: Cine aruncă mai aproape?
   why: Câștigă cine ajunge mai aproape, deci copilul trebuie să-și măsoare forța.
   steps:
     - Luați câte trei șosete ghem și lasă copilul să facă vânt unui capac pe podea.
@@ -150,7 +150,7 @@
     - Uită-te în tavan cât copilul, desculț, face lângă tine între una și cinci sărituri.
     - Spune câte ai auzit.
     - Dacă a strecurat una în plus fără s-o auzi, câștigă runda.
-    - Faceți schimb și roagă-l să te învețe să sari mai silențios.
+    - Faceți schimb și roagă-l să te învețe să sari cu mai puțin zgomot.
   tip: Înainte să-i dai sfaturi, întreabă-l cum ar face o pisică.
   easier: Jucați pe un covor gros, iar tu fredonează.
   harder: Săriturile trebuie să fie înapoi.
@@ -252,7 +252,7 @@
   why: O mână poate învăța să mute singură lucruri între vârful degetelor și palmă.
   steps:
     - Împrăștie niște paste mici și pune copilul să țină o mână la spate.
-    - Cealaltă e o lăbuță de veveriță, care ia o pastă și o ascunde în palmă.
+    - Cealaltă e o lăbuță de veveriță, care ia o bucățică și o ascunde în palmă.
     - Adună mai departe, până ține trei sau patru.
     - Apoi le aduce una câte una în vârful degetelor și le pune în sticlă, pentru iarnă.
     - Scuturați cămara și plecați după altele.
@@ -347,7 +347,7 @@
     - Porniți cu pași uriași, ca în vis, cu genunchii sus și dând din brațe.
     - 'Întoarce încet capul și spune tărăgănat: „Oooo, nuuu, sunt în faaață!”'
     - Cine câștigă se bucură cu aceeași viteză.
-  tip: Ține la pașii mari, altfel un copil isteț târșâie până dimineață.
+  tip: Cere pași mari, altfel un copil isteț târșâie până dimineață.
   easier: Să meargă cu o mână pe perete.
   harder: Fiecare picior stă sus cât numărați până la patru.
 - id: 20738
@@ -391,8 +391,8 @@
   harder: Să termine masa cu mâna ridicată în aer.
 - id: 20741
   source: '087d0037'
-  title: Pian din planșă
-  why: Când ridici o mână din planșă, mijlocul corpului trebuie să țină totul nemișcat.
+  title: Concert pe două clape
+  why: Când stai ca pentru flotări și ridici o mână, mijlocul corpului trebuie să țină totul nemișcat.
   steps:
     - Pe covor, copilul se sprijină în palme și în vârfuri, cu corpul lung și drept.
     - 'Pune-ți mâinile pe podea, chiar în fața mâinilor sale: sunt două clape.'
@@ -477,7 +477,7 @@
     - Vine cu spatele, uitându-se printre genunchi.
     - Dacă atinge un perete, huruie ca niște pietre care cad.
     - Odată intrat, ursul doarme toată iarna, adică trei secunde, iar bârlogul se mută.
-  tip: Tălpile goale prind cel mai bine, iar drumurile scurte cruță încheieturile.
+  tip: Tălpile goale nu alunecă, iar drumurile scurte cruță încheieturile.
   easier: Să dea înapoi în mâini și în genunchi.
   harder: Întoarce bârlogul într-o parte, ca să aibă de luat o curbă cu spatele.
 - id: 20753
@@ -490,7 +490,7 @@
     - Cu spatele drept, numără până la trei și își trage iute mâinile.
     - Când mingea sare, încearcă s-o prindă înainte să cadă, fără să se ridice.
     - Răsplătiți delfinul cu un pește închipuit.
-  tip: O minge abia acoperită sare adesea cel mai sus, așa că ajunge apa mică.
+  tip: O minge abia acoperită sare adesea cel mai sus, așa că apa mică e de ajuns.
   easier: Tu îi dai drumul, iar copilul o prinde.
   harder: S-o țină sub apă cu un singur deget.
 - id: 20754

@@ -61,7 +61,7 @@
   why: Bebelușul descoperă că, dacă împinge cu tălpile înapoi, tot corpul pleacă înainte.
   steps:
     - Pune bebelușul pe burtică, pe o podea netedă și liberă, și îngenunchează în spate.
-    - Când îndoaie genunchii, lipește-ți palmele de tălpi, ca un perete.
+    - Când îndoaie genunchii, lipește-ți palmele de tălpile sale, ca un perete.
     - Orăcăie încet și așteaptă, fără să împingi tu deloc.
     - 'Când se opintește și alunecă, strigă: „Țuști!”'
     - Mută iar peretele lângă tălpi.
@@ -115,7 +115,7 @@
   needs: Stă în fund cu ajutor
   why: O minge care plutește scapă dintr-o singură mână, așa că bebelușul trebuie s-o prindă cu amândouă.
   steps:
-    - Ține bebelușul în fund, în apă mică, cu brațul tău în jurul pieptului tot timpul.
+    - Așază bebelușul în cada cu apă mică și ține-l tot timpul, cu brațul în jurul pieptului său.
     - Pune-i între genunchi o minge ușoară, să plutească.
     - De câte ori îi alunecă, spune „Of, a scăpat!” și adu-o înapoi.
     - Când o prinde la burtică sau între palme, anunță captura zilei.
@@ -142,7 +142,7 @@
   needs: Își ține bine capul și împinge în picioare
   why: Când își întinde picioarele, bebelușul ajunge, în sfârșit, mai înalt decât tine.
   steps:
-    - Stai pe jos și ține bine bebelușul de piept, cu tălpile pe coapsele tale și genunchii îndoiți.
+    - Stai pe jos și ține bine bebelușul pe sub brațe, cuprinzându-i pieptul, cu tălpile pe coapsele tale și genunchii îndoiți.
     - Privește-l cu drag, de sus. „Ce mogâldeață!”
     - 'Când se împinge în sus, bagă capul între umeri și chițăie: „Vai! Un uriaș!”'
     - Când îndoaie genunchii, înalță-te iar și miră-te unde a dispărut uriașul.
@@ -174,7 +174,7 @@
     - Zăbovește chiar în fața sa.
     - Când îți prinde mâna, dă din „picioare”. „M-ai prins!”
     - Scapă din strânsoare și vino agale din partea cealaltă.
-  tip: Un atac se pregătește și cinci secunde, așa că mergi mult mai încet decât îți vine.
+  tip: Îi pot trebui și cinci secunde până se repede, așa că mergi mult mai încet decât îți vine.
   easier: Plimbărețul se oprește și bate din picior.
   harder: Treci la trap, fără oprire.
 - id: 20217
@@ -213,7 +213,7 @@
     - Stai pe jos, lângă bebeluș, cu genunchii ridicați. O jucărie mică e șoricelul care locuiește dedesubt.
     - Chițăie de acolo până când bebelușul se lasă în mâini sau pe burtică să-l atingă.
     - Urcă-l în fugă pe gambă și așază-l pe genunchi. „Acum sunt la etaj!”
-    - Lasă-i bebelușului timp să se ridice iar în fund, cu mâna ta liberă pregătită la spate.
+    - Lasă-i bebelușului timp să se ridice iar în fund și ține-ți mâna liberă pregătită în spatele său.
     - Lasă-l să strângă șoricelul în brațe înainte să fugă iar la parter.
   tip: Stai puțin într-o parte. Drept în față, îl încurcă propriile picioare.
   easier: Condu-i șoldul spre podea în timp ce se împinge în sus.
@@ -318,7 +318,7 @@
 - id: 20232
   source: 'e1885676'
   title: Cine a luat chifla?
-  needs: Stă în fund cu puțin ajutor
+  needs: Stă în fund aproape fără ajutor
   why: Ca să scoți ceva dintr-o adâncitură strâmtă, trebuie să scormonești cu degetele îndoite.
   steps:
     - Fă ghem câteva șosete de adult și îndeasă-le, ca pe niște chifle, într-o tavă de brioșe.

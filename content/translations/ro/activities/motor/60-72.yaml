@@ -121,12 +121,12 @@
   why: La șutul din mână, piciorul are o fracțiune de secundă ca să întâlnească mingea.
   steps:
     - Într-un loc larg și liber, copilul ține în față o minge ușoară, la înălțimea brâului.
-    - Face un pas, o lasă să cadă și o lovește cu șiretul.
+    - Face un pas, o lasă să cadă și o lovește cu partea de sus a labei piciorului.
     - Ia ratările drept șuturi excelente de încălzire.
     - Du-te în locul unde a căzut prima dată cea mai bună minge.
     - Provoacă-l s-o trimită pe următoarea peste capul tău.
   tip: Aproape toți aruncă întâi mingea în sus. Spune-i doar să desfacă mâinile.
-  easier: S-o lase să sară o dată și s-o lovească când coboară.
+  easier: S-o lase să sară o dată și s-o lovească la coborâre.
   harder: Să-ți trimită una ușor, drept în brațe.
 - id: 20814
   source: '57a057a0'
@@ -239,7 +239,7 @@
   steps:
     - Alege un loc de start pe iarbă uscată și pune copilul într-un picior.
     - 'Parcurgeți aterizările la pas, spunând: „Același picior, celălalt, amândouă.”'
-    - Lasă-l să încerce și cu elan din picioare.
+    - Lasă-l să încerce și cu ceva avânt.
     - Stai în dreptul locului unde a ajuns, ca semn.
     - Bate rar din palme pentru încercarea de record.
   tip: 'O primă săritură uriașă le strică pe celelalte. Sugerează-i: mică, mijlocie, enormă.'
@@ -316,13 +316,13 @@
   why: Copilul trece cât poate de repede de la întins pe jos la întins în sus și înapoi.
   steps:
     - 'Fă loc și învață echipajul comenzile. Prima e „Val mare”: culcat pe burtă.'
-    - Adaugă „Pe catarg”, adică cățărat pe loc, și „La vâsle”, adică șezut cu picioarele ridicate.
+    - Adaugă „Pe catarg”, care înseamnă cățărat pe loc, și „La vâsle”, adică șezut cu picioarele ridicate.
     - 'Ultima e „Crab pe deget”: sărit într-un picior.'
     - Strigă-le în orice ordine, tot mai repede pe măsură ce crește furtuna.
     - Încheie cu „Mare liniștită” și faceți pluta.
   tip: La val se pun întâi mâinile jos. Arată-i o dată, încet, ca să-și cruțe genunchii.
   easier: Navigați doar cu două comenzi.
-  harder: Adaugă o fugă spre partea corabiei pe care o arăți.
+  harder: Adaugă o fugă spre partea corăbiei pe care o arăți.
 - id: 20836
   source: '9d4692bf'
   title: Tirbușonul
@@ -332,7 +332,7 @@
     - Ridică-te pe vârfuri și răsucește-te până se descurcă picioarele. Acum ești cu spatele.
     - Lasă copilul să încerce încet, până găsește singurul sens în care se desfac.
     - Spune în ritm „Depărtat, cruce, roată”, tot mai repede.
-    - Să încheie de fiecare dată cu o poză și altă expresie.
+    - Să încheie fiecare rotire pozând, mereu cu altă mutră.
   tip: Trebuie să se răsucească spre piciorul din spate.
   easier: Să încrucișeze picioarele pășind, nu sărind.
   harder: Două la rând, odată cu tine.
@@ -409,7 +409,7 @@
     - Stați jos împreună, iar copilul taie o fâșie lată de două degete și lungă cât palma ta.
     - O despică pe mijloc de la un capăt, oprindu-se puțin înainte de jumătate.
     - Îndoiți o aripă în față și una în spate, iar capătul de jos de trei ori, ca greutate.
-    - După ce ai strâns foarfeca, dă-i drumul de cât de sus poți.
+    - Pune foarfeca la locul ei, apoi ridică elicopterul cât poți de sus și lasă-l să cadă.
     - Copilul încearcă să-l facă să aterizeze în palma deschisă.
   tip: Dacă fâlfâie fără să se învârtă, mai îndoiți din capătul de jos.
   easier: Să-l prindă cu ambele mâini căuș.
@@ -452,7 +452,7 @@
     - 'Arunc-o înapoi s-o prindă: un punct pentru cap, trei pentru coadă.'
   tip: Stați departe de copaci și de acoperișuri sau luați șosete după care n-o să plângeți.
   easier: S-o prindă în brațe.
-  harder: Cu tine la distanță bună, să rotească șoseta un cerc întreg înainte de lansare.
+  harder: Depărtează-te bine, iar copilul să rotească șoseta un cerc întreg înainte de lansare.
 - id: 20852
   source: '90a4f408'
   title: Mâini și picioare încurcate
@@ -478,7 +478,7 @@
     - Strigă „Motor!” și pune-l să le facă pe toate trei pentru film.
   tip: Dubla e bună doar dacă ține aterizarea două secunde. Așa jocul nu scapă de sub control.
   easier: Doar să bată din palme deasupra capului când sare.
-  harder: Să-și ciocnească călcâiele într-o parte.
+  harder: Să bată din călcâie într-o parte.
 - id: 20854
   source: 'e6fbd96b'
   title: Prinde-mă din trei sărituri

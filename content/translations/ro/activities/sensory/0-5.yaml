@@ -42,7 +42,7 @@
   why: Bebelușii nu mai iau în seamă un sunet care se repetă, dar se înviorează când se schimbă, iar tu poți vedea asta.
   steps:
     - Îngenunchează lângă bebeluș, într-o cameră liniștită, cu cartonul la un braț de el.
-    - Zgârie-l ușor cu unghiile, în reprize scurte, până când nu-l mai interesează.
+    - Zgârie ușor cartonul cu unghiile, în reprize scurte, până când nu-l mai interesează.
     - Fă o pauză, apoi ciocăne cu un deget. Vezi dacă clipește sau face ochii mari.
     - Când nu mai bagă în seamă nici ciocănitul, treci cu toată palma peste carton.
   tip: Un bebeluș care își suge pumnul se oprește adesea ca să asculte.

@@ -5,7 +5,7 @@
   why: Tălpile goale dau de o surpriză la fiecare doi pași.
   steps:
     - Pune cap la cap un prosop, un carton întins și un pulover, pe covor, unde nu alunecă.
-    - Ține copilul desculț de piept tot drumul, în caz că fuge ceva de sub el, și porniți pe cărare.
+    - Ține copilul desculț pe sub brațe, cuprinzându-i pieptul tot drumul, în caz că alunecă ceva sub el, și porniți pe cărare.
     - 'Dă fiecărui pas sunetul suprafeței: „puf, puf”, „toc, toc”, „mmm, mmm”.'
     - Oprește-te când se oprește să-și privească picioarele, iar la capăt întoarceți-vă.
   tip: Mulți copii trec iar și iar peste aceeași îmbinare. Asta e partea cea mai bună, așa că lasă-l.
@@ -31,10 +31,10 @@
   needs: Stă bine în fund
   why: Un șuvoi gros și o sută de firicele se simt cu totul altfel, deși apa e aceeași.
   steps:
-    - Toarnă un pahar de apă din cadă pe genunchii copilului. „Pleoșc!”
+    - Toarnă un pahar de apă din cadă pe genunchii copilului. „Pleosc!”
     - Toarnă următorul pahar prin strecurătoare. „Pic, pic, pic!”
     - Ține-o pe loc, să-și poată băga mâinile dedesubt și să simtă furnicăturile în palme.
-    - Înainte de fiecare pahar, întinde-i strecurătoarea. O trage aproape pentru ploaie sau o împinge pentru „pleoșc”.
+    - Înainte de fiecare pahar, întinde-i strecurătoarea. O trage aproape pentru ploaie sau o împinge pentru „pleosc”.
   tip: Cu cât strecurătoarea e mai sus, cu atât picăturile pișcă mai tare. Ține-o sub nivelul bărbiei.
   easier: Plouă pe brațul tău, cât te privește.
   harder: Dă-i paharul și ține strecurătoarea deasupra celuilalt braț.
@@ -45,7 +45,7 @@
   steps:
     - Lasă copilul să țină o portocală spălată și să-i simtă gropițele reci. Ia-o înapoi dacă începe să muște.
     - Miroase-o zgomotos și ridică din umeri. Nu cine știe ce.
-    - Ferește-o de ochii săi și zgârie puțin coaja cu unghia.
+    - Zgârie puțin coaja cu unghia, pe partea opusă copilului, ca să nu-i sară stropi în ochi.
     - Miroase iar, minunează-te și ține-i locul zgâriat chiar sub nas.
     - Depărteaz-o puțin și vezi dacă se apleacă după ea.
   tip: La vârsta asta, cei mai mulți copii suflă pe nas când vor să miroasă. Mirosul ajunge oricum.
@@ -80,10 +80,10 @@
 - id: 10307
   source: '320e9a7b'
   title: Pluta din pătură
-  why: Să aluneci stând întins e o senzație rară, mai ales când trece și tavanul pe deasupra.
+  why: Să aluneci stând pe spate e o senzație rară, mai ales când trece și tavanul pe deasupra.
   steps:
     - Întinde o pătură groasă pe o podea netedă și liberă și așază copilul pe spate, în mijloc.
-    - Apucă colțurile de la picioare, lăsând restul lipit de podea, și sună ca un vapor.
+    - Prinde colțurile de la picioare, lăsând restul lipit de podea, și sună ca un vapor.
     - Mergi foarte încet înapoi, trăgându-l după tine. Oprește-te imediat dacă se rostogolește sau se ridică.
     - După câțiva pași, stai și așteaptă să dea din picior sau să scoată un sunet înainte să pornești iar.
   tip: La prima călătorie, stai așa încât să-ți vadă fața.
@@ -95,7 +95,7 @@
   needs: Împunge cu un deget
   why: Un singur deget ajunge ca să împarți lumea în lucruri care cedează și lucruri care nu.
   steps:
-    - Ridică un deget și înfige-l în burta ta. „Puuuf.”
+    - Ridică un deget și afundă-l în burta ta. „Puuuf.”
     - Încearcă pe podeaua tare. „Toc.”
     - Urmează copilul cât împunge ce vrea și fă de fiecare dată sunetul potrivit.
     - Încheiați pe fața ta, unde obrazul face „puf”, iar fruntea, „toc”. Ține-i degetul departe de ochii tăi.
@@ -150,8 +150,8 @@
     - Ține tot timpul o mână la spatele copilului așezat. Dă-i să strângă două degete de la cealaltă și prefă-te că nu poți scăpa.
     - Freacă acele degete de săpun până alunecă.
     - Dă-i iar degetele și lasă-le să alunece afară. „Țuști!”
-    - Clătește toate mâinile înainte ca ale sale să ajungă la ochi sau la gură și lasă-l să te prindă iar.
-  tip: Zbate-te doar din mimică și din voce, ca să nu tragi niciodată de copil și să-l dezechilibrezi.
+    - Clătește-i mâinile înainte să le ducă la ochi sau la gură, clătește-le și pe ale tale, apoi lasă-l să te prindă iar.
+  tip: Zbate-te doar din mimică și din voce. Nu trage niciodată de copil, ca să nu-l dezechilibrezi.
   easier: Lasă-l doar să-ți mângâie degetele săpunite.
   harder: Săpunește un deget și lasă degetul mare curat, apoi dă-i să le încerce pe rând.
 - id: 10314
@@ -175,7 +175,7 @@
   why: Aceeași pantă scurtă se simte altfel când e lină, cu hopuri sau foarte înceată.
   steps:
     - Stai pe covor, cu genunchii lipiți și puțin îndoiți.
-    - Așază copilul pe genunchi, cu fața spre tălpile tale. Ține-l de piept tot drumul.
+    - Așază copilul pe genunchi, cu fața spre tălpile tale. Ține-l tot drumul pe sub brațe, cuprinzându-i pieptul.
     - Lasă-l să alunece pe gambe cu un „Iuuu”, până atinge podeaua cu picioarele.
     - Data viitoare, coboară-l cu trei hopuri ușoare. Apoi, cât de încet poți.
     - Așteaptă jos până mai cere o tură.
@@ -187,7 +187,7 @@
   title: Dealul care mormăie
   why: Întins pe tine, copilul simte respirația și vocea ca pe o mișcare.
   steps:
-    - Întinde-te pe spate, pe jos, cu copilul pe burtă pe pieptul tău și brațele în jurul său.
+    - Întinde-te pe spate, pe jos, și cuprinde cu brațele copilul culcat cu burtica pe pieptul tău.
     - Ești un deal. Respiră adânc, ca să urce și să coboare cu tine.
     - Scoate cel mai gros mormăit și simte cum se oprește să-l asculte.
     - Adaugă un „Ho, ho, ho” rar, ca un mic cutremur.
@@ -201,7 +201,7 @@
   why: Obrajii simt diferențe fine de moliciune, peste care mâinile grăbite trec.
   steps:
     - Adună prosopul, pijamaua și o jucărie de pluș și ia copilul în poală.
-    - Trece prosopul peste obrazul tău, apoi peste al său. „Hmm. Zgârie.”
+    - Treci prosopul peste obrazul tău, apoi peste al său. „Hmm. Zgârie.”
     - Încearcă o mânecă de pijama, apoi urechea jucăriei, tot mai încet.
     - Pune-i-le pe toate trei pe genunchi și vezi pe care o duce la față. Întreabă dacă primește și obrazul tău.
   tip: S-ar putea să câștige eticheta mătăsoasă. Multor copii le place cel mai mult.
@@ -268,7 +268,7 @@
     - Pune-i altă pernă pe gambe, întreabă „Apăs?” și apasă ușor cât numeri până la trei.
     - Prefă-te că ronțăi degetele rămase afară și necăjește-te când umplutura fuge.
   tip: Dacă pune la loc perna de deasupra, ai aflat dacă mai vrea.
-  easier: Fă un sandviș cu o mână.
+  easier: Pune în sandviș doar o mânuță.
   harder: Oferă-i picioarele tale și lasă-l să apese cu toată greutatea.
 - id: 10323
   source: '89041069'
@@ -291,7 +291,7 @@
   steps:
     - 'Miroase palmele copilului și anunță: „Doar mâini.”'
     - Pune-ți în palmă un fir de mentă sau de busuioc și lasă-l să-l plesnească de câteva ori.
-    - Pune firul unde nu ajunge.
+    - Pune firul unde copilul nu ajunge.
     - Miroase-i iar mâinile și topește-te de încântare.
     - Arată-i cum să-și ducă palmele căuș la nas.
   tip: Cere să le mai miroși o dată după zece minute. Adesea se miră că mirosul e tot acolo.

@@ -129,7 +129,7 @@
   why: Copilul are voie să aibă păreri despre mirosuri, chiar dacă nu se potrivesc cu ale tale.
   steps:
     - Zgârie coaja lămâii și ține-o puțin sub nasul copilului.
-    - Nu face nicio față și așteapt-o pe a sa.
+    - Nu lăsa să ți se citească nimic pe față și așteaptă-i reacția.
     - Imită ce vezi. „Deci asta e mutra ta de lămâie!”
     - Află și mutra de săpun, și pe cea de verdeață, ținând tu fiecare lucru.
     - Înșiră-le pe toate trei și lasă-l să arate pe care vrea s-o mai miroasă.
@@ -196,7 +196,7 @@
     - Presară iarbă ruptă pe picioarele copilului până le îngropi.
     - Pândește degetele care ies ca niște râme.
   tip: Dacă își ferește picioarele, poate sta la tine în poală și poate coborî un călcâi când vrea.
-  easier: Îngroapă-ți picioarele tale și lasă-l pe el să presare.
+  easier: Lasă-l să presare iarbă pe picioarele tale, până le îngroapă.
   harder: Apucați câteva fire cu degetele de la picioare și trageți.
 - id: 10421
   source: 'bad2d87d'
@@ -260,7 +260,7 @@
     - Tot întreabă ce a mai rămas în mare, până nu mai sunt decât călcâiele și fundul.
     - Scoate naufragiatul și învelește-l în prosop.
   tip: Dacă îl sperie gâlgâitul, pune dopul la loc și golește cada după ce iese.
-  easier: Lasă dopul și ridică-i și coboară-i un genunchi.
+  easier: Nu scoate dopul; doar ridică-i și coboară-i un genunchi.
   harder: Să țină un deget pe linia apei cât coboară.
 - id: 10428
   source: '672539cb'

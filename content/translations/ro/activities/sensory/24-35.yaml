@@ -5,12 +5,12 @@
   steps:
     - Lasă copilul să pipăie lingura, mingea și șoseta și să le pună într-o sacoșă fără șnur.
     - Strânge gura sacoșei cu mâna, cât să încapă doar un braț.
-    - 'Roagă-te: „Mi-a înghețat piciorul. Poate mâna ta să găsească șoseta?”'
+    - 'Spune rugător: „Mi-a înghețat piciorul. Poate mâna ta să găsească șoseta?”'
     - Folosește orice iese. Dacă e lingura, încearcă s-o încalți, cu o față tristă.
     - Pune-o la loc și găsește un motiv să ai nevoie de altceva.
   tip: Trasul cu ochiul face parte din învățarea jocului. Trece când capătă încredere în degete.
   easier: Începeți doar cu mingea și șoseta.
-  harder: Cere-i să spună ce ține înainte să scoată.
+  harder: Cere-i să spună ce ține înainte să scoată mâna.
 - id: 10502
   source: '3a0981ae'
   title: Unde s-a așezat buburuza?
@@ -132,7 +132,7 @@
   steps:
     - Bate la o ușă de lemn și fă o voce pe măsură. „BUM, BUM, cine-i acolo?”
     - Bate în perete și răspunde cu o voce mică și seacă.
-    - Lasă copilul să meargă înainte și să bată în lucruri solide, iar tu vorbește în locul lor. Ocoliți sticla și tot ce e fierbinte.
+    - Lasă copilul să meargă înainte și să bată în lucruri solide, iar tu vorbește în locul lor. Ocoliți tot ce e din sticlă sau fierbinte.
     - Încercați și ceva moale, care poate doar să mormăie.
     - Întoarceți-vă la cel mai răsunător pentru un ultim duet.
   tip: Dacă încep să-l doară degetele, arată-i cum să bată cu marginea pumnului.
@@ -173,7 +173,7 @@
     - Apoi să le ia, fără să deschidă ochii. „Dimineață!”
     - Acum trece-ți încet mâna prin fața sa, ca un nor, și lasă-l să strige când se întunecă.
   tip: La doi ani, copiii strâng tare din ochi și lumina nu mai trece. Cere-i ochi de somn.
-  easier: Rămâneți la pus și luat mâinile sale.
+  easier: Doar să-și pună mâinile la ochi și să le ia.
   harder: Întreabă ce culoare are dimineața acolo, înăuntru.
 - id: 10519
   source: 'c9212358'
@@ -249,7 +249,7 @@
     - Proptiți ambele palme și împingeți împreună, numărând cu voce tare până la cinci.
     - 'Lăsați brațele să atârne. Întreabă: „Te furnică brațele? Uită-te la palme!”'
     - Măsurați camera cu pasul, declar-o un pic mai mare și încercați cu spatele.
-  tip: Tălpile goale prind bine. În șosete îi fug picioarele.
+  tip: Tălpile goale nu alunecă. În șosete îi fug picioarele.
   easier: Întindeți-vă și împingeți cu ambele tălpi.
   harder: Pune-l să-ți pipăie brațul când împingi și după ce te oprești.
 - id: 10526
@@ -309,7 +309,7 @@
   why: 'Lucrurile moi nu sunt toate la fel: unele își revin, altele rămân cum le-ai apăsat.'
   steps:
     - Înșiră buretele, perna și o bilă de plastilină.
-    - 'Copilul își înfige degetul mare în burete, îl ia și strigă: „Vino înapoi!” Și buretele vine.'
+    - 'Copilul își înfige degetul mare în burete, îl ridică și strigă: „Vino înapoi!” Și buretele vine.'
     - Încercați perna, care poate trebuie chemată de două ori.
     - Încercați plastilina. Oricât ați chema-o și ați ruga-o, gropița rămâne.
     - Aflați de care fel e brațul tău.
@@ -360,7 +360,7 @@
   title: Tabloul din baltă
   why: Trebuie să privești altfel ca să nu mai vezi balta, ci ce se oglindește în ea.
   steps:
-    - 'Ghemuiți-vă lângă o baltă mică, departe de mașini, și întreabă: „Cum a intrat copacul acolo?”'
+    - 'Ghemuiți-vă lângă o baltă puțin adâncă, departe de mașini, și întreabă: „Cum a intrat copacul acolo?”'
     - Aplecați-vă până apar și două fețe.
     - Lasă copilul să atingă apa cu vârful piciorului și să amestece tot tabloul.
     - Stați fără să vă mișcați și priviți cum se repară, bucată cu bucată.

@@ -84,7 +84,7 @@
     - Pune-i portocala într-o mână și buretele în cealaltă.
     - Se înclină scârțâind spre partea grea și spune „Clanc”.
     - Schimbă câte un lucru și cântărește din nou.
-    - Lasă la urmă cutia mare și goală față de portocala mică.
+    - Lasă la urmă întrecerea dintre cutia mare, dar goală, și portocala mică.
   tip: Să lase brațele jos între cântăriri, fiindcă brațelor obosite totul li se pare greu.
   easier: Fii tu întâi cântarul și înclină-te mult.
   harder: Așază cântarul pe podea și încarcă-l cât ține ochii închiși.
@@ -133,7 +133,7 @@
   steps:
     - Când stați jos, în siguranță, în autobuz sau în tren, roagă copilul să închidă ochii.
     - Să murmure „Pornim” sau „Oprim” când simte o schimbare.
-    - La curbe, să arate încotro i se apleacă corpul.
+    - La curbe, să arate încotro i se înclină corpul.
     - Întreabă „Ne-am oprit de tot?” și lasă-l să verifice.
     - Tu ține ochii deschiși și spune-i de ce a fost fiecare oprire sau curbă.
   tip: Faceți ture scurte și săriți peste joc dacă are rău de mișcare.
@@ -251,7 +251,7 @@
     - Odihniți-vă, apoi încercați o dată în sens invers.
   tip: Două-trei runde sunt de ajuns. Opriți-vă mai devreme dacă tace sau pălește.
   easier: Să se învârtă stând pe podea.
-  harder: Aflați dacă se oprește camera mai repede când își fixează degetul mare.
+  harder: Aflați dacă se oprește camera mai repede când se uită țintă la degetul mare.
 - id: 10628
   source: '64953eb1'
   title: Cine se furișează până la nas?
@@ -296,10 +296,10 @@
   title: Cea mai zgomotoasă îmbucătură
   why: Cu urechile astupate, aproape toate sunetele scad, dar unul crește mult.
   steps:
-    - Stând la micul dejun, roagă copilul să-și astupe urechile cât mesteci pâine prăjită. Se aude?
+    - Când stați la masă, la micul dejun, roagă copilul să-și astupe urechile cât mesteci pâine prăjită. Se aude?
     - Acum ia și el o îmbucătură mică și își astupă iar urechile.
     - Privește-i ochii când începe tunetul.
-    - Să asculte până nu mai ronțăie nimic, apoi să înghită.
+    - Să asculte până nu se mai aude niciun cranț, apoi să înghită.
     - Susține că tu n-ai auzit mai nimic și întreabă cum a fost acolo, înăuntru.
   tip: Stabiliți că degetul mare ridicat înseamnă „jos mâinile”, fiindcă n-o să te audă.
   easier: 'Fără mâncare: doar ciocniți ușor dinții.'

@@ -3,14 +3,14 @@
   title: Povestea unui cub de gheață
   why: În câteva minute, copilul simte cum un lucru colțuros și uscat devine rotund, alunecos, apoi dispare.
   steps:
-    - Clătește un cub de gheață, pune-l în castron și lasă copilul să-i găsească colțurile cu degetul.
-    - Treceți-l din mână în mână, câte trei secunde, și încălziți-vă mâinile în prosop între ture.
+    - Clătește un cub de gheață, pune-l în castron și lasă copilul să-i caute colțurile cu degetul.
+    - Treceți-l din mână în mână, ținându-l fiecare câte trei secunde, și încălziți-vă mâinile în prosop între ture.
     - Căutați iar colțurile. Cine le-a luat?
     - Toarnă puțină apă călduță în castron și lasă-l să simtă zona rece din jurul gheții.
     - Îl tot atinge și strigă în clipa în care nu mai rămâne nimic.
   tip: 'Faceți liniște când torni apa: cubul trosnește adesea.'
   easier: Să-l împingă prin castron, fără să-l ridice.
-  harder: Să topească o gropiță într-o parte doar cu degetul mare, câte puține secunde odată.
+  harder: Să topească o gropiță într-o parte doar cu degetul mare, ținându-l numai câteva secunde de fiecare dată.
 - id: 10703
   source: '700558d1'
   title: Același miros!
@@ -23,7 +23,7 @@
     - După trei perechi, schimbați locurile.
   tip: Pune mereu lucrul jos și ridică-l din nou, ca o repetare să dureze cât o schimbare.
   easier: Jucați doar cu lămâia și săpunul.
-  harder: Mergi mai repede sau ține lucrurile mai departe de nas.
+  harder: Grăbește ritmul sau ține lucrurile mai departe de nas.
 - id: 10704
   source: 'c23bc019'
   title: Ușor, potrivit, greu
@@ -78,7 +78,7 @@
   title: Nas oprit, nas pornit
   why: Mare parte din gust e de fapt miros, iar copilul poate prinde clipa în care sosește.
   steps:
-    - Așezați-vă cu un fruct copt care îi place, pasat fin.
+    - Așezați-vă cu un fruct bine copt care îi place, pasat fin.
     - Roagă copilul să-și oprească nasul, strângându-l ușor, și să respire pe gură.
     - Copilul linge puțin de pe lingură și îți spune ce simte. Ceva dulce, poate, dar ce?
     - Spune „Pornește nasul!”, iar el îi dă drumul și expiră.
@@ -117,7 +117,7 @@
   title: Stop, până nu dă pe afară!
   why: O sticlă care se umple cântă tot mai subțire, așa că urechile știu până unde a ajuns apa.
   steps:
-    - Îngenunchează lângă cadă și toarnă în sticlă un fir subțire din apa ei, iar copilul așezat privește și ascultă.
+    - Îngenunchează lângă cadă și toarnă în sticlă un fir subțire de apă din cadă, iar copilul așezat privește și ascultă.
     - Cântați împreună sunetul, de la gros la subțire.
     - Golește sticla și toarnă iar, de data asta cu ochii copilului închiși.
     - Copilul strigă „Stop!” cât de târziu îndrăznește. Dacă întârzie, îi curge apa pe picioare.
@@ -208,7 +208,7 @@
   why: Statul pe loc e plin de mișcări mărunte, pe care copilul nu s-a oprit niciodată să le simtă.
   steps:
     - Stați cu tălpile goale într-un loc liber și spune-i că în fiecare talpă lucrează o echipă de pitici care îl țin în picioare.
-    - Cu mâinile tale pregătite, pune-l să privească înainte, să nu se miște și să simtă zvâcniturile.
+    - Fii gata să-l prinzi și pune-l să privească înainte, să nu se miște și să simtă zvâcniturile.
     - Cere-i să se aplece foarte puțin în față. Cine lucrează acum? Degetele!
     - Să se lase puțin pe spate, apoi în lături, și să-ți spună ce echipă a fost chemată.
     - Lasă-l să se întindă și să-ți privească gleznele cât încerci tu.

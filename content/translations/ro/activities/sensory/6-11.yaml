@@ -56,7 +56,7 @@
   needs: Își ține bine capul
   why: La înclinări lente, bebelușul simte clipa în care nu mai stă drept.
   steps:
-    - Stai pe jos cu bebelușul pe coapse, cu fața la tine, ținându-l de piept.
+    - Stai pe jos cu bebelușul pe coapse, cu fața la tine, cuprinzându-i pieptul cu mâinile.
     - Porniți pe o mare liniștită, abia mișcându-vă.
     - Ridică o coapsă ca să se încline barca, zăbovește cu un „Oooo” și revino.
     - Înclin-o în partea cealaltă și lasă valurile să crească puțin.
@@ -108,10 +108,10 @@
   why: Ai mai multe texturi decât orice jucărie și ești mereu la îndemână.
   steps:
     - Ține bine bebelușul, cu fața la tine, și apropie-ți bărbia.
-    - Nu te mișca cât o pipăie și spune un singur cuvânt lungit, ca „Fiiină” sau „Țepoooasă”.
+    - Stai așa cât o pipăie și spune un singur cuvânt lungit, ca „Fiiină” sau „Țepoooasă”.
     - Oferă-i apoi o sprânceană sau creștetul.
     - Adu o manșetă, apoi încheietura caldă a mâinii, zăbovind unde zăbovește și bebelușul.
-  tip: Dacă ți se încleștează un pumn în păr, mângâie-i dosul și de obicei se desface.
+  tip: Dacă ți se încleștează un pumn în păr, mângâie dosul mânuței și de obicei se desface.
   easier: Strecoară-ți obrazul sub palma sa.
   harder: Oferă-i deodată un braț gol și unul cu mânecă.
 - id: 10210
@@ -121,7 +121,7 @@
   why: Un fir de apă pare că poate fi apucat, iar bebelușul află că nu e așa.
   steps:
     - Ține o mână pe bebelușul din cadă și înmoaie prosopelul cu cealaltă.
-    - Ține-l în fața sa, în dreptul pieptului, și stoarce un fir continuu.
+    - Ține prosopelul în fața sa, în dreptul pieptului, și stoarce un fir continuu.
     - Lasă-l să dea să-l prindă și să-și cerceteze pumnul gol.
     - Când norul seacă, rărește și tu vorba. „Pic… pic… pic.”
   tip: Dacă lași un colț să atârne, curge un singur fir, fără stropi.
@@ -198,7 +198,7 @@
   needs: Își ține bine capul
   why: Niște tălpi care n-au umblat încă nicăieri află cum e pământul.
   steps:
-    - Descalță bebelușul și îngenunchează, ținându-l drept, de piept.
+    - Descalță bebelușul și îngenunchează, ținându-l drept, cu mâinile în jurul pieptului său.
     - Numără invers de la trei și coboară-l până abia atinge podeaua cu tălpile. Greutatea rămâne în mâinile tale.
     - Lasă degetele să se strângă și să pipăie. „Am aterizat într-un loc rece.”
     - Decolați și aterizați pe covor, pe coapsa ta sau pe piciorul tău gol.
@@ -224,8 +224,8 @@
   needs: Stă drept în fund și a început diversificarea
   why: Un miros care vine chiar înaintea gustului devine un indiciu despre ce urmează.
   steps:
-    - Pasează în castron un fruct copt, cât bebelușul te privește din scaunul de masă.
-    - Trece castronul pe sub nasul tău și miroase-l lung, cu încântare.
+    - Pasează în castron un fruct bine copt, cât bebelușul te privește din scaunul de masă.
+    - Treci castronul pe sub nasul tău și miroase-l lung, cu încântare.
     - Ține-l puțin sub nasul său, cât două-trei respirații.
     - Când plescăie sau dă din mâini, oferă-i o linguriță. „Asta mirosea!”
   tip: Bebelușii încă nu știu să adulmece. Respirația obișnuită ajunge, dacă îi lași timp.

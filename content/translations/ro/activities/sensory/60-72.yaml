@@ -33,7 +33,7 @@
     - Cât ține ochii închiși, urcă de la încheietură cu un deget, în zigzaguri mărunte.
     - Copilul spune „Stop” când degetul e exact în stație.
     - Ține degetul pe loc, să vadă cât mai avea de mers.
-    - Întinde-ți brațul și nu te descurca mai bine.
+    - Întinde și tu brațul și păcălește-te la fel.
   tip: Fă drumul în cincisprezece secunde întregi. Cu cât e mai lent, cu atât păcălește mai bine.
   easier: Atinge stația chiar înainte să pornești.
   harder: Coboară dinspre umăr sau mergi repede și vedeți cum e mai ușor de ghicit.
@@ -185,7 +185,7 @@
   title: Sonda din adâncuri
   why: Cu puțin exercițiu, simțul pare să se mute din mână în vârful uneltei.
   steps:
-    - Așază copilul pe jos, cu ochii închiși, ținând lingura de capătul lat. E o sondă care cercetează fundul întunecat al mării.
+    - Așază copilul pe jos, cu ochii închiși, și dă-i să țină lingura de capătul lat. E o sondă care cercetează fundul întunecat al mării.
     - Pune jos buretele, pieptenele sau paharul, ține-l pe loc și condu coada lingurii până la el.
     - Copilul îl împunge, îl râcâie și îi urmează conturul, transmițând ce găsește. „Are o margine. E o gaură!”
     - Întreabă ce crede că e, apoi lasă-l să se uite.
@@ -263,7 +263,7 @@
   why: Când picioarele sunt coborâte destul de încet, podeaua parcă nu mai e unde a lăsat-o copilul.
   steps:
     - Copilul se întinde pe spate, pe jos, cu ochii închiși.
-    - Îngenunchează și ia-i călcâiele în palme. Ridică-le cam două palme, cu spatele copilului lipit de podea, și așteaptă patruzeci de secunde.
+    - Îngenunchează și ia-i călcâiele în palme. Ridică-le cam la două palme înălțime, cu spatele copilului lipit de podea, și așteaptă patruzeci de secunde.
     - Coboară-le cât de încet poți.
     - Cere-i să spună „Podea” când crede că o atinge. Tu coboară mai departe, tot mai jos.
     - După aterizare, întreabă unde i s-a părut că i-au ajuns picioarele.
@@ -327,11 +327,11 @@
   title: Musca dispare
   why: Fiecare ochi are un mic loc în care nu vede nimic, iar copilul poate ascunde acolo o muscă.
   steps:
-    - Desenează o broscuță în stânga foii și, la o palmă în dreapta ei, o muscă cât un bob de mazăre.
+    - Desenează o broscuță în stânga foii și, la o palmă în dreapta ei, o muscă de mărimea unui bob de mazăre.
     - Copilul își acoperă ochiul stâng și privește doar broasca.
     - Ține foaia la un braț de el și apropie-o încet.
     - 'Când dispare musca, spune: „Hap!”'
-    - Apropie foaia mai departe și musca scapă.
+    - Apropie foaia și mai mult, iar musca scapă.
   tip: O singură privire spre muscă o aduce înapoi. Tot întreabă-l de broască, ca să-și țină ochiul acolo.
   easier: Fă musca mai mică și mișcă foaia mai încet.
   harder: Întoarce foaia cu susul în jos și încercați cu celălalt ochi.

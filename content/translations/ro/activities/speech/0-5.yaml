@@ -84,7 +84,7 @@
     - La căscat, spune un „căscăăăm” lung, iar la strănut, un „hapciu” scurt.
     - Dacă scârțâie sau icnește, mulțumește-i pentru comentariu.
     - Fă bilanțul dimineții. „Două întinderi și un căscat. Frumos început!”
-  tip: Cea mai mare întindere vine de obicei când îi descheii pijamaua, așa că pregătește-ți vocea.
+  tip: Cea mai mare întindere vine de obicei când îi deschei pijamaua, așa că pregătește-ți vocea.
   easier: Comentează doar întinderile.
   harder: Întinde-te apoi și tu, cu exact același cuvânt.
 - id: 30108
@@ -93,11 +93,11 @@
   needs: Își desface mâinile
   why: Vorbirea are pufuri și zumzete, iar o mână mică le poate prinde.
   steps:
-    - Joacă-te doar când te simți bine și nu ai herpes. Ține bebelușul în brațe, cu capul sprijinit, și apleacă-te până îți atinge buzele cu degetele.
+    - Joacă-te așa doar când nu ai niciun semn de boală și nici herpes. Ține bebelușul în brațe, cu capul sprijinit, și apleacă-te până îți atinge buzele cu degetele.
     - Spune încet „pa, pa, pa”, ca fiecare puf să-i ajungă în palmă.
     - Treci la un „mmma” lent, care vibrează.
     - Lasă buzele nemișcate. Când mișcă degetele, vorbește iar în ele.
-  tip: Un pumn strâns se desface adesea dacă îi mângâi dosul.
+  tip: Un pumn strâns se desface adesea dacă mângâi dosul mâinii.
   easier: Vorbește pe dosul pumnului strâns.
   harder: Stai puțin mai departe decât ajunge, ca să se întindă după sunetul următor.
 - id: 30110

@@ -4,12 +4,12 @@
   needs: Stă bine în fund
   why: Începutul e atât de cunoscut, încât ultimul cuvânt aproape că se spune singur.
   steps:
-    - Stai lângă copil și ambalează o mașinuță pe podea, înainte și înapoi.
+    - Stai lângă copil și turează o mașinuță pe podea, înainte și înapoi.
     - Strigă „Un, doi și… hai!” și trimite-o prin cameră. Fă așa de trei ori.
     - A patra oară, spune „Un, doi și…” și ține mașina, care tremură de nerăbdare.
     - 'Dă-i drumul la orice sunet sau semn al copilului și strigați împreună: „Hai!”'
   tip: Cât aștepți, ține mașina lângă obraz, ca să se uite și la tine.
-  easier: O privire spre tine ajunge ca să pornească cursa.
+  easier: O privire spre tine ajunge ca să înceapă cursa.
   harder: Spune doar „Un…” și lasă-i restul.
 - id: 30302
   source: 'f1cb7538'
@@ -43,7 +43,7 @@
   source: '8c2045cb'
   title: Taxi, încolo!
   needs: Se întinde sau arată spre lucruri
-  why: Un deget mic ajunge să conducă un om mare întreg.
+  why: Un deget mic ajunge să conducă ditamai omul mare.
   steps:
     - 'Stai în mijlocul camerei, cu copilul pe șold, și întreabă: „Unde mergem?”'
     - Rămâi pe loc, torcând ca un motor, până arată sau se apleacă.
@@ -87,7 +87,7 @@
   why: E mai ușor să te obișnuiești cu „nu” când i se spune altcuiva.
   steps:
     - Adu un ursuleț lângă un pantof curat și apleacă-l să guste.
-    - 'Dă din cap și spune calm: „Nu, ursulețule. Pantoful e pentru picior.” Ursulețul încremenește.'
+    - 'Clatină din cap și spune calm: „Nu, ursulețule. Pantoful e pentru picior.” Ursulețul încremenește.'
     - Lasă-l să fredoneze, să se uite în jur și să se furișeze înapoi.
     - Întoarce-te spre copil. Orice clătinat din cap, deget ridicat sau „nu!” oprește ursulețul pe loc.
     - Când renunță, în sfârșit, dă-i ursulețului puțină mâncare închipuită.
@@ -212,7 +212,7 @@
     - Ține copilul în poală lângă un geam închis, în autobuz sau la cafenea.
     - Priviți afară în tăcere, până arată ceva sau exclamă.
     - Spune „Ia uite!”, apoi dă lucrului un nume și un sunet. „Bicicleta. Țâr, țâr!”
-    - Taci din nou, ca să trebuiască să arate iar ca să te pornească.
+    - Taci din nou, până te pornește arătând altceva.
     - Când mai trece o bicicletă, spune numele și lasă-i lui sunetul.
   tip: Apropie-ți capul de al său, să vezi încotro privește. Poate e tomberonul, nu mașina de pompieri.
   easier: Numește ce urmărește cu ochii.
@@ -257,7 +257,7 @@
     - Lasă copilul să aleagă pe cine mai salutați și dă-i coșului sau porții o voce proprie.
   tip: Un copil care amuțește când îl salută oamenii poate fi foarte sociabil cu un stâlp.
   easier: Vorbește tu, iar copilul face cu mâna.
-  harder: Ajungeți și nu spune nimic. Copacul vorbește doar dacă i se vorbește.
+  harder: Când ajungeți, nu spune nimic. Copacul vorbește doar dacă i se vorbește.
 - id: 30322
   source: 'e1e31cd0'
   title: Soneria de pe burtă

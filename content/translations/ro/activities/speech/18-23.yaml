@@ -9,7 +9,7 @@
     - Încurcă la fel un pahar și o minge.
     - Din când în când nimerește, ca să poată spune și „da”.
   tip: Folosește doar lucruri ale căror nume le știe sigur, altfel îl încurci în loc să-l amuzi.
-  easier: E de ajuns să dea din cap; găsește tu numele bun.
+  easier: E de ajuns să facă „nu” din cap; găsește tu numele bun.
   harder: Greșește de puțin, de pildă spune-i pantofului șosetă.
 - id: 30402
   source: 'da36fb80'
@@ -77,12 +77,12 @@
 - id: 30407
   source: '36f365e5'
   title: Pune căciula, scoate căciula
-  why: Un singur cuvânt schimbat schimbă ce faci, ori de câte ori vrea copilul.
+  why: Cu un singur cuvânt, copilul schimbă ce faci, ori de câte ori vrea.
   steps:
     - Pune-ți o căciulă, spunând „Pune căciula”. Curând, începe să-ți faci vânt și să gâfâi.
     - Spune „Scoate căciula”, scoate-o și începe să tremuri.
     - 'Întreabă clănțănind din dinți: „Ce să fac cu căciula?”'
-    - Ascultă imediat fiecare comandă și să-ți fie mereu prea cald sau prea frig.
+    - Fă imediat ce îți spune și arată că ți-e ba prea cald, ba prea frig.
     - Când comenzile se întețesc, încurcă-te de tot.
   tip: Dacă nu înțelegi ce cuvânt a spus, presupune că vrea opusul a ce faci acum.
   easier: Se atinge pe cap pentru „pune” și arată în lături pentru „scoate”.
@@ -149,7 +149,7 @@
     - Ascunde iar mâna și fă-o să sâsâie.
     - Privește copilul cu sprâncenele ridicate și ține mâna acoperită până întreabă, în orice fel.
     - Scoate un șarpe, apoi un păianjen, apoi o rață.
-  tip: Prima întrebare e adesea doar un „Ci-e?” sau un „Asta?” cu vocea ridicată.
+  tip: Prima întrebare e adesea doar un „Ci-e?” sau un „Asta?” pe ton întrebător.
   easier: Descoperă mâna când ți-o atinge.
   harder: Vietatea îți fuge la spate, ca să fie nevoie de „Unde?”
 - id: 30415
@@ -176,14 +176,14 @@
     - Căutați peste tot pe minge și lasă copilul să și-o caute pe a sa. Așteaptă de fiecare dată să-ți dea vestea.
     - Întoarceți-vă la animal pentru altă parte, ca nasul, și aflați cine mai are așa ceva.
   tip: Dacă auzi doar „nu” sau doar „coadă”, aprobă cu tristețe, spunându-le împreună.
-  easier: Copilul dă din cap, iar tu spui cuvintele.
+  easier: Copilul face „nu” din cap, iar tu spui cuvintele.
   harder: Întreabă cine n-are coadă, pentru răspunsuri ca „mingea nu coadă”.
 - id: 30417
   source: '85a0f0c3'
   title: Poftiți în cărucior!
   why: Magazinul e o paradă de lucruri cu nume, iar cineva trebuie să le anunțe.
   steps:
-    - Cu copilul prins în scaunul căruciorului, ridică următorul lucru de pe listă.
+    - Cu copilul prins cu centura în scaunul căruciorului, ridică următorul lucru de pe listă.
     - Șoptește-i numele cu mâna la gură, de parcă ar sosi la un mare bal. „Broccoli.”
     - Așteaptă să-l anunțe în felul său.
     - Invitatul face o plecăciune și intră în cărucior.

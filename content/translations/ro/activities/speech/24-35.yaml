@@ -256,7 +256,7 @@
     - Hotărâți împreună unde va sta fiecare cuvânt în casă.
   tip: Dacă unul nu vrea să iasă, du-l la ureche și spune ce sunet face.
   easier: Luați un singur cuvânt și uitați-vă des la el pe drum.
-  harder: Adunați-le câte două, ca „cățel murdar”.
+  harder: Adunați-le câte două, de pildă „cățel murdar”.
 - id: 30525
   source: '2eba4992'
   title: Spune tu mai departe

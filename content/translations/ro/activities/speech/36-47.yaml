@@ -1,7 +1,7 @@
 - id: 30601
   source: 'a3524a19'
   title: Văd ceva care…
-  why: Pentru ghicitoarea asta nu trebuie litere, ci doar să asculți ce face un lucru și cum arată.
+  why: Pentru ghicitoarea asta nu e nevoie de litere, ci doar să asculți ce face un lucru și cum arată.
   steps:
     - 'Alege ceva aflat la vedere, de pildă ușa, și spune: „Văd ceva care se deschide și se închide.”'
     - După fiecare încercare, spune ce a nimerit. „Și gura face asta! Dar al meu e din lemn.”
@@ -120,7 +120,7 @@
   why: Copilul vede ceva într-un loc și povestește în altul.
   steps:
     - Faceți tabăra în parc și alege un copac sau o bancă din apropiere, unde nu-l scapi din ochi.
-    - Trimite cercetașul să afle ce e pe jos acolo, doar cu privirea.
+    - Trimite cercetașul să afle ce e pe jos acolo, fără să atingă nimic.
     - Când se întoarce în fugă, salută și cere raportul.
     - Mai cere un amănunt. „O pană? Ce culoare?” Poate trebuie să fugă să verifice.
     - Mergeți împreună să vedeți și confirmă că e întocmai cum a spus.

@@ -4,7 +4,7 @@
   why: Când corpul tău zice una și vocea alta, copilul trebuie să se ia după cuvinte.
   steps:
     - Dă comenzi și fă-le și tu. Copilul le urmează doar pe cele care încep cu „Păcală spune”.
-    - Când merge bine, previne-l că Păcală se pune pe păcălit.
+    - Când merge bine, avertizează-l că Păcală se pune pe păcălit.
     - 'Spune „Păcală spune: atinge-ți genunchii”, dar atinge-ți urechile.'
     - Nimeni nu iese din joc. Cine se păcălește dă o dată din aripi ca găina și joacă mai departe.
     - După cinci comenzi, copilul devine Păcală.
@@ -169,9 +169,9 @@
 - id: 30716
   source: 'e21d047b'
   title: Misiune în trei pași
-  why: Copilul exersează să repete instrucțiunile și să spună când lipsește o parte din ele.
+  why: Copilul învață să repete instrucțiunile și să spună când lipsește o parte din ele.
   steps:
-    - În parc, cu totul aproape și la vedere, vorbește în pumn ca într-o stație. „Atinge copacul, ocolește banca, apoi așază-te pe iarbă. Recepție.”
+    - În parc, alege doar locuri apropiate, aflate la vedere, și vorbește în pumn ca într-o stație. „Atinge copacul, ocolește banca, apoi așază-te pe iarbă. Recepție.”
     - Agentul repetă în pumnul său înainte să pornească.
     - La misiunea următoare, paraziții înghit un cuvânt. „Sari până la hhhrrr. Recepție.”
     - Așteaptă să ceară bucata pierdută și laudă-l pentru o transmisie de nota zece.
@@ -197,7 +197,7 @@
   title: Fără „da”
   why: Când cel mai ușor răspuns e interzis, copilul trebuie să găsească feluri mai lungi de a aproba.
   steps:
-    - Explică-i că poate spune orice, în afară de „da”. Încercați câteva scăpări, ca „sigur” și „așa e”.
+    - Explică-i că poate spune orice, în afară de „da”. Încercați câteva portițe, ca „sigur” și „așa e”.
     - Pune întrebări ușoare. „Ai picioare? Îți plac clătitele?”
     - 'Sporovăiește până se destinde, apoi întreabă: „Te pricepi la jocul ăsta, nu?”'
     - Când îi scapă cuvântul, fă ca un gong și schimbați rolurile.
@@ -207,7 +207,7 @@
 - id: 30721
   source: '64c3c14f'
   title: Convinge piciorul
-  why: Copilul trece de partea ta obișnuită a disputei și trebuie să răspundă la fiecare obiecție.
+  why: De data asta, copilul e în locul tău și trebuie să răspundă la fiecare obiecție.
   steps:
     - 'Când dai să te încalți, piciorul tău se ferește și se smiorcăie: „Nu vreau!”'
     - Spune că ai încercat totul și roagă copilul să vorbească cu el.
@@ -246,7 +246,7 @@
 - id: 30724
   source: 'e9744b4d'
   title: Ziua de-a-ndoaselea
-  why: Pornind de acum și întrebând „ce a fost înainte?”, se întorc bucăți din zi care se pierduseră.
+  why: Pornind de acum și întrebând „ce a fost înainte?”, regăsiți bucăți din zi care se pierduseră.
   steps:
     - Apasă un buton închipuit pe umărul copilului și fă încet un sunet de derulare.
     - Începe tu. „Ai ieșit din pat cu spatele și pasta de dinți a intrat înapoi în tub.”
@@ -364,7 +364,7 @@
   title: Cuvântul face bip
   why: Să ghicești un cuvânt după cele din jur e tocmai ce fac copiii când dau de unul nou.
   steps:
-    - Previne copilul că ți s-a stricat un cuvânt și iese ca un „bip”.
+    - Anunță copilul că ți s-a stricat un cuvânt și iese ca un „bip”.
     - Alege unul, de pildă „baie”, și vorbește. „Aseară am făcut bip. La bip a fost multă spumă. Am luat și rățușca la bip.”
     - Încearcă fiecare răspuns în toate propozițiile, să auziți dacă se potrivește.
     - Când ghicește, repetă cuvântul iar și iar, de bucurie că s-a reparat.

@@ -92,14 +92,14 @@
   harder: Ajută-l să facă tremurul cu dosul propriei mâini.
 - id: 30208
   source: '8cd66f8e'
-  title: Barca cu motor
+  title: Bărcuța cu motor
   needs: Stă în fund cu sprijin
-  why: Buzele ude pârâie ușor, iar aici pârâitul pune ceva în mișcare.
+  why: Cu buzele ude, „prrr” iese ușor, iar aici pune ceva în mișcare.
   steps:
     - Ține un braț în jurul bebelușului, în apă mică, și pune-i o jucărie să plutească la picioare.
     - Fă un „prrr” continuu și plimbă jucăria cu mâna liberă.
     - Motorul tușește și se oprește. Jucăria rămâne pe loc.
-    - 'Întreabă: „O pornești tu?” La orice pârâit al bebelușului, barca vine și îl atinge pe burtică.'
+    - 'Întreabă: „O pornești tu?” La orice „prrr” al bebelușului, barca vine și îl atinge pe burtică.'
   tip: Rămâi în pană mereu în același loc, ca să știe când îi vine rândul.
   easier: Motorul pornește la orice sunet sau strop.
   harder: Mișcă jucăria doar cât ține sunetul său.

@@ -3,12 +3,12 @@
   title: Zece degete, zece întrebări
   why: Când ai doar zece întrebări, fiecare trebuie să pornească de la ce știi deja.
   steps:
-    - Gândește-te la un animal sau la o mâncare, spune care dintre ele e și ridică zece degete.
+    - Gândește-te la un animal sau la o mâncare, spune doar dacă e animal sau mâncare și ridică zece degete.
     - Îndoaie câte unul la fiecare întrebare la care se poate răspunde cu da sau nu.
     - La cinci, oprește-te și pune copilul să spună ce știe până acum.
     - Dacă se termină degetele, împrumută-i unul de la picior și un indiciu.
     - Când e rândul tău, gândește cu voce tare. „Nu zboară, deci n-are rost să întreb dacă e bufniță.”
-  tip: Începătorii cheltuiesc totul ghicind la întâmplare. Dă-i un deget înapoi pentru orice întrebare care elimină multe variante deodată.
+  tip: Începătorii își irosesc întrebările ghicind la întâmplare. Dă-i un deget înapoi pentru orice întrebare care elimină multe variante deodată.
   easier: Alegeți dintre lucrurile pe care le vedeți.
   harder: Poate fi orice pe lume.
 - id: 30802
@@ -66,7 +66,7 @@
 - id: 30806
   source: 'bb0fdef5'
   title: Marea dezbatere a lingurii
-  why: Copilul exersează să contrazică politicos, pe un subiect fără nicio însemnătate.
+  why: Copilul învață să contrazică politicos, pe un subiect fără nicio însemnătate.
   steps:
     - Anunță că lumea poate păstra lingurile sau furculițele, dar nu pe amândouă. Lasă copilul să aleagă o tabără.
     - Dați pe rând câte un motiv.
@@ -203,7 +203,7 @@
     - Întoarce-o la fel, numărând loviturile cu voce tare.
     - Dacă cineva răspunde, dar uită să întrebe, priviți cum se duce mingea și serviți din nou.
     - Încercați să vă bateți recordul.
-  tip: „Dar tu?” e voie o singură dată pe schimb. După aceea trebuie o întrebare nouă.
+  tip: Îngăduie „Dar tu?” o singură dată pe schimb. După aceea trebuie o întrebare nouă.
   easier: Îngăduie „Dar tu?” de fiecare dată.
   harder: Fiecare întrebare trebuie să conțină un cuvânt din ultimul răspuns.
 - id: 30821
@@ -244,7 +244,7 @@
     - Primește leacul și sună iar ca o vrăjitoare a cărei mătură merge doar înapoi.
   tip: Sună mai târziu să spui cum a mers. Sfătuitorilor le place să afle urmarea.
   easier: Explică toată problema și întreabă doar ce să faci.
-  harder: Înainte de sfat, trebuie să-ți rezume problema așa cum trebuie.
+  harder: Înainte de sfat, să-ți rezume problema, până spui că a înțeles-o bine.
 - id: 30826
   source: '1f7c3020'
   title: Cuvântul tocit
@@ -267,7 +267,7 @@
     - Povestește o aventură care se bate cap în cap. „Am pornit fără niciun însoțitor. Drumul a fost lung. La prânz, fratele meu a făcut de mâncare.”
     - Copilul strigă „Ia stai!” și explică ce două lucruri nu pot fi amândouă adevărate.
     - Bâlbâie-te, drege povestea și treci la următoarea gogoașă, poate uscându-te în ploaie.
-    - Invită-l să spună și el o poveste cu o gaură în ea.
+    - Invită-l să spună și el o poveste în care ceva nu se leagă.
   tip: E voie și cu balauri, și cu zbor. Singura vină e să te contrazici.
   easier: Pune una lângă alta cele două părți care nu se potrivesc.
   harder: Pune-o pe prima chiar la început și pe a doua spre sfârșit.
@@ -383,7 +383,7 @@
     - Spune-i o întâmplare scurtă și adevărată, auzită de la cineva sau din copilăria ta.
     - Lasă copilul să întrebe tot ce are de lămurit.
     - Ia povestea în căușul palmelor și dă-i-o. De acum o are în grijă.
-    - Adu o jucărie de pluș care n-a auzit-o și ascultă cum o spune în felul său.
+    - Adu o jucărie de pluș care n-a auzit-o și ascultă cum i-o spune copilul, în felul său.
     - Jucăria pune o întrebare, iar tu lasă-l pe păstrător să răspundă.
   tip: Pune în poveste o replică rostită de cineva. E toarta de care o va duce.
   easier: Spune-o două-trei seri la rând înainte să i-o încredințezi.
