@@ -84,7 +84,7 @@
   text: Wybierz produkt przeznaczony dla dzieci w tym wieku. Pilnuj, żeby nie trafił do oczu ani do buzi.
 - key: shop-bought-dough
   source: 'df82317e'
-  text: Tylko kupna, nie do jedzenia. Zwykle zawiera pszenicę.
+  text: Używaj tylko gotowej, ze sklepu. Nie wolno jej jeść. Zwykle zawiera pszenicę.
 - key: small-pieces
   source: 'c5c8c2a6'
   text: Pilnuj, żeby drobne elementy nie trafiły do buzi, nosa ani uszu. Trzymaj je z dala od dzieci poniżej 3 lat.

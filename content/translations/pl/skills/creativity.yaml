@@ -33,7 +33,7 @@
   label: Wybiera, co teraz zbadać
 - id: 7026
   source: '23afd7f5'
-  label: Powtarza ruch, żeby twoje udawanie trwało dalej
+  label: Powtarza ruch, żeby twoja zabawa na niby trwała dalej
 - id: 7031
   source: '3c8133a1'
   label: Zostawia ślad i zatrzymuje się, żeby go obejrzeć
@@ -78,7 +78,7 @@
   label: Próbuje użyć znanej rzeczy w nowy sposób
 - id: 7051
   source: 'ea0879f6'
-  label: Udaje, że jedna rzecz jest inną, na przykład klocek jedzeniem
+  label: Udaje, że jedna rzecz jest inną, na przykład że klocek to jedzenie
 - id: 7052
   source: '2bbc23b7'
   label: Mówi, co przedstawia kreska albo kształt

@@ -1,12 +1,12 @@
 - id: 5011
   source: '99dee403'
-  label: Uspokaja się, gdy mówisz albo bierzesz na ręce
+  label: Uspokaja się, gdy do niego mówisz albo bierzesz je na ręce
 - id: 5012
   source: '13d899c7'
   label: Cieszy się, gdy podchodzisz
 - id: 5013
   source: '95661577'
-  label: Cicho chichocze, gdy próbujesz wywołać śmiech
+  label: Cicho chichocze, gdy próbujesz je rozśmieszyć
 - id: 5014
   source: 'e9fb5bb4'
   label: Odwraca wzrok, żeby odpocząć, a potem znów patrzy

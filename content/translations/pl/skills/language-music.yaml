@@ -81,7 +81,7 @@
   label: Rusza, zatrzymuje się albo zmienia ruch razem z muzyką
 - id: 9053
   source: '90226dc8'
-  label: Próbuje głośno i cicho, szybko i wolno, wysoko i nisko
+  label: Próbuje grać lub śpiewać głośno i cicho, szybko i wolno, wysoko i nisko
 - id: 9054
   source: '4db2afc3'
   label: Stuka albo kroczy do rytmu przez kilka uderzeń
@@ -126,7 +126,7 @@
   label: Wymyśla ruchy pasujące do melodii
 - id: 9074
   source: '56528106'
-  label: Słyszy i wprowadza zmiany wysokości, tempa i głośności
+  label: Słyszy zmiany wysokości dźwięku, tempa i głośności i umie je wprowadzać
 - id: 9075
   source: 'f83c53e6'
   label: Zauważa słowa, które podobnie się zaczynają albo kończą

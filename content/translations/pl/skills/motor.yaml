@@ -63,7 +63,7 @@
   label: Podnosi przedmioty kciukiem i palcem wskazującym
 - id: 2035
   source: '6b10cd69'
-  label: Schyla się, kuca albo wyciąga i odzyskuje równowagę
+  label: Schyla się, kuca albo się wyciąga, a potem odzyskuje równowagę
 - id: 2036
   source: 'c95d488c'
   label: Pcha, ciągnie albo przenosi rzeczy przez pokój

@@ -90,7 +90,7 @@
   label: Zdejmuje bez pomocy niektóre ubrania, na przykład luźne spodnie albo rozpiętą kurtkę
 - id: 8054
   source: '881ea749'
-  label: Wykonuje część mycia, wycierania albo szczotkowania
+  label: Radzi sobie częściowo z myciem, wycieraniem albo szczotkowaniem zębów czy włosów
 - id: 8055
   source: '505c91d2'
   label: Mówi, że czuje głód, gorąco lub zmęczenie albo chce na nocnik
@@ -117,7 +117,7 @@
   label: Zauważa, że potrzebuje toalety, picia albo odpoczynku
 - id: 8065
   source: 'e3cac46f'
-  label: Próbuje się myć, szczotkować albo zasłaniać przy kichaniu
+  label: Próbuje się myć, szczotkować zęby lub włosy albo zasłaniać usta przy kichaniu
 - id: 8066
   source: 'db8e17fe'
   label: Pracuje obok ciebie przy domowych zajęciach
@@ -141,7 +141,7 @@
   label: Rozpina niektóre guziki
 - id: 8074
   source: '07211051'
-  label: Myje się, wyciera albo szczotkuje krok po kroku
+  label: Myje się, wyciera albo szczotkuje zęby czy włosy krok po kroku
 - id: 8075
   source: 'ff7e8c48'
   label: Poprawia ubranie przekręcone, włożone krzywo albo tyłem na przód
@@ -177,7 +177,7 @@
   label: Przygotowuje albo kroi prostą przekąskę
 - id: 8087
   source: 'e6daabc0'
-  label: Myje się i szczotkuje, a ty tylko sprawdzasz
+  label: Myje się oraz szczotkuje zęby i włosy, a ty jesteś obok i sprawdzasz
 - id: 8088
   source: 'f8096a5f'
   label: Mówi, czego potrzebuje ciało, i o to dba

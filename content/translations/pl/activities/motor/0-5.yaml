@@ -61,7 +61,7 @@
     - Niech paluszki się splotą i powędrują do buzi na małe ssanie.
     - Spróbuj na drugim boku, a na koniec połóż dziecko na plecach.
   tip: Najpierw podwiń długie rękawki. Gdy górne kolanko jest zgięte do przodu, dziecko leży stabilniej.
-  easier: Trzymaj dziecko w ramionach z zaokrąglonymi barkami, tak żeby dłonie spotkały się na piersi.
+  easier: Ułóż dziecko w ramionach tak, żeby jego barki się zaokrągliły, a dłonie spotkały na piersi.
   harder: Zacznij na plecach i poczekaj, aż rączki same się odnajdą.
 - id: 20107
   source: 'a7bdb6ce'
@@ -93,7 +93,7 @@
   needs: unosi głowę, leżąc na brzuchu
   why: Podparte na przedramionach dziecko więcej widzi, a z czasem zyskuje też wolną rękę.
   steps:
-    - Połóż dziecko na brzuchu na twardej podłodze i wsuń mu łokcie pod barki.
+    - Połóż dziecko na brzuchu na podłodze, na stabilnym podłożu, i wsuń mu łokcie pod barki.
     - 'Połóż się naprzeciwko: „Łokcie na stół, bardzo proszę. U nas tak wypada”.'
     - Podaj na dłoni pluszaka jako danie dnia, dokładnie na wysokości oczu.
     - Unieś go odrobinę, a potem połóż tam, gdzie rączka może go trącić.

@@ -61,7 +61,7 @@
   why: Kierowca autobusu musi umieć i ruszyć, i stanąć, a to drugie jest trudniejsze.
   steps:
     - Posadź trzy pluszaki w odstępach na pustej, równej podłodze.
-    - Gdy dziecko wstaje za koszem, trzymaj go z przodu, żeby się nie przewrócił ani nie odjechał.
+    - Trzymaj przód kosza, żeby się nie przewrócił ani nie odjechał, a dziecko niech wstanie po drugiej stronie.
     - Dziecko pcha, a ty powoli się cofasz.
     - 'Przy każdym pluszaku wołaj: „Przystanek!”. Niech kierowca się schyli i wrzuci go do środka.'
     - Na pętli wysyp wszystkich pasażerów.
@@ -93,7 +93,7 @@
     - Zatrzymaj ją tam, gdzie ledwo dosięgnie.
     - Gdy jej dotknie, pokrop palcami po jego włosach i plecach jak deszczyk.
     - Zbierz nową chmurkę nad drugą ręką.
-  tip: Trzymaj chmurkę trochę przed dzieckiem. Gdy jest dokładnie nad głową, leci ono do tyłu.
+  tip: Trzymaj chmurkę trochę przed dzieckiem. Gdy jest dokładnie nad głową, dziecko przechyla się do tyłu.
   easier: Niech chmurka płynie na wysokości czoła.
   harder: Unieś ją tak, żeby pięty musiały oderwać się od podłogi.
 - id: 20309
@@ -114,7 +114,7 @@
   source: '2d09bf9c'
   title: Plask o wannę
   needs: siedzi stabilnie
-  why: Mokrą myjkę łatwo chwycić, a do tego głośno daje ona znać, że udało się puścić w dobrej chwili.
+  why: Mokrą myjkę łatwo chwycić, a głośny plask od razu mówi, że udało się ją puścić w dobrej chwili.
   steps:
     - Dziecko siedzi w wannie, a ty jesteś tuż obok. Ściśnij myjkę w kulkę.
     - 'Rzuć nią w wewnętrzną ściankę wanny: „Plask!”.'
@@ -172,8 +172,8 @@
   needs: siedzi stabilnie
   why: Choć raz wyrzucanie wszystkiego jest dokładnie tym, o co chodzi.
   steps:
-    - Posadź dziecko w niskim koszu na pranie stojącym na podłodze i cały czas trzymaj jego brzeg.
-    - 'Wrzuć pięć czy sześć zwiniętych par dorosłych skarpetek: „Ryby w łódce!”.'
+    - Posadź dziecko w niskim koszu na pranie stojącym na podłodze i cały czas trzymaj brzeg kosza.
+    - 'Wrzuć pięć czy sześć zwiniętych par skarpetek w rozmiarze dla dorosłych: „Ryby w łódce!”.'
     - 'Wyrzuć jedną na pokaz i wołaj: „Plusk!” za każdym razem, gdy rzuci dziecko.'
     - Niech najbliższe ryby wskakują z powrotem.
     - W końcu zwolnij, żeby kapitanowi udało się opróżnić łódkę.
@@ -214,7 +214,7 @@
   needs: stoi, trzymając się czegoś
   why: Wiele dzieci umie wstać, zanim nauczy się miękko siadać.
   steps:
-    - Usiądź na podłodze i postaw dziecko między swoimi nogami, z jednym udem tuż za jego kolanami.
+    - Usiądź na podłodze i postaw dziecko między swoimi nogami, tak żeby twoje udo było tuż za jego kolanami.
     - Trzymaj przed nim przedramię jako poręcz.
     - Poprowadź jego biodra do tyłu, aż usiądzie ci na nodze, i zagęgaj.
     - Gdy się podciąga, rozglądaj się, skąd ten hałas.
@@ -231,7 +231,7 @@
     - Przed siedzącym dzieckiem połóż lekką piłkę na kubku.
     - 'Niech piłka śpiewa zadowolona z siebie: „La, la, la, nikt mnie nie strąci”.'
     - Daj dziecku długą tekturową rolkę i odchyl się poza jej zasięg.
-    - Przy pudłach śpiewaj dalej, a po trafieniu urwij ze skrzekiem.
+    - Gdy dziecko pudłuje, śpiewaj dalej, a po trafieniu urwij ze skrzekiem.
     - Posadź śpiewaczkę z powrotem na scenie.
   tip: Pierwsze zamachy idą prosto z góry, jak młotkiem. Piłka dużo szersza od kubka i tak spadnie.
   easier: Niech dziecko strąca ręką.
@@ -346,7 +346,7 @@
     - Gdy wstanie, zbliż się i powąchaj swój piękny kwiatek.
     - Kichnij, klapnij na podłogę i zobacz, czy zrobi to samo.
   tip: Na szeroko rozstawionych stopach dużo łatwiej ustać, gdy ręce odrywają się od podłogi.
-  easier: Połóż przed dzieckiem nogę, żeby miało się od czego odepchnąć.
+  easier: Wyciągnij przed dzieckiem nogę, żeby miało się od czego odepchnąć.
   harder: Niech kwiatek sam podejdzie do wąchania.
 - id: 20334
   source: '3ec6822b'
@@ -354,7 +354,7 @@
   why: Do małego celu potrzebny jest jeden wyciągnięty palec, a potem palec i kciuk.
   steps:
     - Przytulcie się. Wyciągnij dłoń z rozstawionymi palcami.
-    - 'Naciśnij jeden opuszek, zaśpiewaj cicho: „Plim” i zegnij ten palec.'
+    - 'Naciśnij czubek jednego palca, zaśpiewaj cicho: „Plim” i zegnij ten palec.'
     - Niech dziecko naciska pozostałe. Każdy ma swoją cichą nutkę.
     - Gdy wszystkie będą zgięte, pokaż, jak chwycić jeden dwoma palcami i go podnieść.
     - W ostatniej rundzie delikatnie zamknij rączkę dziecka w swojej dłoni.

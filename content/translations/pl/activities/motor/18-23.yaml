@@ -87,7 +87,7 @@
     - 'Złap je w pasie, unieś lekko kolana i puść fontannę: „Pffff!”.'
     - Przytrzymuj je ręką, gdy się obraca i zsuwa do morza, nogami naprzód.
   tip: Jeśli próbuje stanąć na górze, wieloryb ziewa i zdejmuje je z siebie. Fontanna jest tylko dla tych na czworakach.
-  easier: Udostępnij tylko nogi poniżej kolan, czyli ogon.
+  easier: Podstaw tylko nogi poniżej kolan, czyli ogon.
   harder: Załóż nogę na nogę, żeby wieloryb był wyższy.
 - id: 20408
   source: 'a216cb90'
@@ -146,7 +146,7 @@
   title: Ptaszek w trzepaczce
   why: Między drucikami mieszczą się tylko czubki palców, więc jest po co ćwiczyć chwyt.
   steps:
-    - Wepchnij do trzepaczki czystą, cienką dorosłą skarpetkę. To ptaszek w klatce.
+    - Wepchnij do trzepaczki czystą, cienką skarpetkę w rozmiarze dla dorosłych. To ptaszek w klatce.
     - Podaj ją siedzącemu dziecku z cichym, pełnym nadziei „Ćwir?”.
     - Niech trzyma za rączkę i wyskubuje skarpetkę spomiędzy drucików.
     - Obleć ptaszkiem raz wokół jego głowy i wyląduj mu na ramieniu.
@@ -175,7 +175,7 @@
     - W parku, daleko od ulicy i wody, kucnij jakieś pięć kroków od drzewa.
     - 'Dmuchnij dziecku buziaka do rączki: „Zanieś go drzewu!”.'
     - Niech pobiegnie i przyklepie go do pnia.
-    - Rozłóż szeroko ręce na powrót.
+    - Gdy biegnie z powrotem, rozłóż szeroko ręce.
     - Zapytaj, czy drzewo coś odesłało, i wybierz nowy adres.
   tip: Najpierw sprawdź, czy nie wystają korzenie, bo rozpędzony maluch tego nie zrobi.
   easier: Idźcie razem, a z powrotem biegnij tuż przed dzieckiem.
@@ -242,7 +242,7 @@
     - Gdy stopa ją klepnie, podmuchaj na rękę, jakby zapiekło.
     - Nadstaw dłoń drugiej stopie.
     - 'Zmieniaj miejsce: trochę w bok, trochę wyżej, potem całkiem nisko.'
-  tip: Wysokość kostki w zupełności wystarczy. Powyżej kolana dziecko za mocno odchyli się do tyłu.
+  tip: Wysokość kostki w zupełności wystarczy. Jeśli uniesiesz dłoń powyżej kolana dziecka, za mocno odchyli się do tyłu.
   easier: Niech dziecko siedzi na podłodze.
   harder: Spróbujcie szybkiej piątki bez trzymania.
 - id: 20428

@@ -144,7 +144,7 @@
 - id: 20512
   source: '0bc60c7c'
   title: O dwa stopnie wyżej
-  why: Na każdym stopniu całe ciało dźwiga jedna noga, a w nagrodę można cię przerosnąć.
+  why: Na każdym stopniu jedna noga dźwiga całe ciało, a w nagrodę można cię przerosnąć.
   steps:
     - Na dywanie, wzdłuż pustej ściany, połóż obok siebie cienką, twardą poduszkę i grubą, jak dwa schodki.
     - 'Usiądź prosto tuż obok i zagrzmij: „Halo, tam na dole!”.'
@@ -323,7 +323,7 @@
     - 'Jeśli korzeń się wyrwie, powiedz: „Ojej” i zasadź go od nowa.'
   tip: W kolejce ta zabawa utrzyma dziecko w miejscu dłużej niż prośby.
   easier: Kołysz się razem z dzieckiem, trzymając je w pasie.
-  harder: Zasadź stopy złączone.
+  harder: Posadź drzewko ze złączonymi stopami.
 - id: 20537
   source: '0923a886'
   title: Żółw w skorupie
@@ -367,7 +367,7 @@
 - id: 20542
   source: 'e2d410b1'
   title: Kciuk mówi dzień dobry
-  why: Gdy kciuk dotyka po kolei opuszków, palce uczą się ruszać osobno.
+  why: Gdy kciuk dotyka po kolei opuszek, palce uczą się ruszać osobno.
   steps:
     - 'Unieś dłoń, stuknij kciukiem w palec wskazujący i powiedz basem: „Dzień dobry”.'
     - Odwiedź po kolei pozostałe palce, witając się coraz wyższym głosem.

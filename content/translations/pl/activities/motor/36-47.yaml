@@ -18,7 +18,7 @@
   steps:
     - Zbierzcie górkę opadłych liści i jeden cienki, tępy patyk, a potem usiądźcie.
     - 'Zamów obiad dla jeża: „Poproszę dziesięć liści, ciasno nabitych”.'
-    - Dziecko trzyma patyk końcem z dala od twarzy i naciska na niego liść, aż go przebije.
+    - Dziecko trzyma patyk tak, żeby nie celował w niczyją twarz, i dociska liść do czubka, aż się przebije.
     - Zsuwa go niżej i nabija następny.
     - Gotowy szaszłyk zostawcie klientowi pod krzakiem.
   tip: Giętkie liście się nadają, suche się kruszą. Z okruchów będzie dobra przyprawa.
@@ -94,10 +94,10 @@
   title: Złap i krok w tył
   why: Odległość rośnie i maleje, aż będzie dla dziecka w sam raz.
   steps:
-    - Stańcie tuż przed sobą i po prostu podaj dziecku dużą, miękką piłkę.
+    - Stańcie naprzeciw siebie, stopa przy stopie. Po prostu podaj dziecku dużą, miękką piłkę.
     - Po każdym złapaniu zrób mały krok w tył.
     - Gdy piłka upadnie, zrób krok do przodu.
-    - Im jesteś dalej, tym bardziej wołaj przez złożone dłonie, jak z innego kraju.
+    - Gdy się oddalisz, wołaj przez złożone dłonie, jak z innego kraju.
     - Na koniec zmierzcie krokami waszą największą odległość.
   tip: Rzucaj od dołu, celując w brzuch. Gdy piłka leci na wysokości twarzy, oczy same się zamykają.
   easier: Cofaj się tylko o pół buta.
@@ -138,7 +138,7 @@
     - Odwróć na chwilę wzrok, a stolik niech ucieka jak rak.
     - 'Idź za nim i narzekaj: „Halo, ja jeszcze jem!”.'
     - Między daniami stolik może się złożyć i odpocząć.
-  tip: Najłatwiej iść do tyłu. Po każdej ucieczce strząśnijcie nadgarstki.
+  tip: Najłatwiej iść do tyłu. Po każdej ucieczce potrząśnijcie dłońmi, żeby rozluźnić nadgarstki.
   easier: Stolik może przysiadać między krokami.
   harder: Niech ucieka bokiem i nie zgubi talerza.
 - id: 20614
@@ -178,7 +178,7 @@
     - Stańcie przy drzewie albo ławce, żeby mogła powęszyć.
     - Na koniec spaceru spuśćcie ją ze smyczy jednym potężnym kopnięciem.
   tip: W wyższej trawie pies jest dużo grzeczniejszy.
-  easier: Idźcie prosto, a ty bądź z boku płotem.
+  easier: Niech dziecko idzie prosto, a ty idź obok i rób za płot.
   harder: Niech obejdzie z nią drzewo, używając obu nóg.
 - id: 20617
   source: 'db3f1217'
@@ -215,7 +215,7 @@
     - Usiądźcie jak dwie małpy, podpierając się z tyłu rękami.
     - Chwyć jednego banana palcami stopy i go podnieś.
     - Niech dziecko podniesie drugiego i poda ci do ręki albo do stopy.
-    - Po każdej dostawie pohukujcie i się drapcie.
+    - Po każdej dostawie pohukujcie i drapcie się jak małpy.
   tip: Najłatwiej złapać cienką, zmiętą skarpetkę.
   easier: Można podnieść ją na wierzchu stopy.
   harder: Spróbujcie na stojąco, z jedną ręką na ścianie.
@@ -397,7 +397,7 @@
     - Klep powietrze nad jego głową, żeby zaczęło się odbijać.
     - Szybkie klepanie to małe podskoki, wolne to duże.
     - Idź przed siebie, a piłeczka niech skacze z tobą.
-    - Usłysz syk i patrz, jak znów opada na podłogę.
+    - Nagle słychać syk. Patrz, jak piłeczka znów opada na podłogę.
   tip: Przebij piłkę po jakichś dziesięciu podskokach, zanim zrobią to za ciebie zmęczone nogi.
   easier: Rób przerwy między klepnięciami.
   harder: Kozłuj do tyłu i za róg.

@@ -53,7 +53,7 @@
 - id: 20705
   source: 'ea8544c9'
   title: Łapacz na końcu stołu
-  why: Dziecko przewiduje tor kulki i zdąża podstawić kubek we właściwe miejsce.
+  why: Dziecko przewiduje tor kulki i w porę podstawia kubek we właściwe miejsce.
   steps:
     - Ugnieć z folii aluminiowej trzy okrągłe kulki.
     - Ustaw dziecko na końcu stołu, z kubkiem tuż pod krawędzią blatu.
@@ -94,7 +94,7 @@
   title: Lot między asteroidami
   why: Dziecko wybiera trasę i prowadzi ołówek przez coraz ciaśniejsze przejścia.
   steps:
-    - Usiądźcie. Rozrzuć po kartce dziesięć narysowanych skał, a w dwóch przeciwległych rogach narysuj planety.
+    - Usiądźcie. Narysuj w różnych miejscach kartki dziesięć skał, a w dwóch przeciwległych rogach po planecie.
     - Niech dziecko przeleci z jednej planety na drugą, nie odrywając ołówka.
     - Rób „Brzdęk!”, ilekroć linia dotknie skały.
     - Dorysuj trzy nowe skały dokładnie na przebytej trasie.
@@ -149,7 +149,7 @@
     - Pochwal się, że usłyszysz każdy skok na świecie.
     - Patrz w sufit, a bose dziecko niech podskoczy obok ciebie od jednego do pięciu razy.
     - Powiedz, ile skoków było słychać.
-    - Jeśli przemyciło o jeden więcej, wygrywa rundę.
+    - Jeśli dziecko przemyciło o jeden więcej, wygrywa rundę.
     - Zamieńcie się i poproś o lekcję cichego skakania.
   tip: Zanim coś doradzisz, zapytaj, jak zrobiłby to kot.
   easier: Bawcie się na grubym dywanie, a ty nuć pod nosem.
@@ -249,12 +249,12 @@
 - id: 20726
   source: 'c5f8fc37'
   title: Pracowita łapka
-  why: Przesuwania rzeczy z opuszków do wnętrza dłoni jedna ręka może nauczyć się bez pomocy drugiej.
+  why: Przesuwania rzeczy z opuszek do wnętrza dłoni jedna ręka może nauczyć się bez pomocy drugiej.
   steps:
     - Rozsyp trochę drobnego makaronu. Niech dziecko schowa jedną rękę za plecami.
     - Druga to łapka wiewiórki, która podnosi kawałek i chowa go w dłoni.
     - Zbiera dalej, aż będzie mieć trzy albo cztery.
-    - Teraz przesuwa je pojedynczo z powrotem do opuszków i wrzuca do butelki, na zimę.
+    - Teraz przesuwa je pojedynczo z powrotem do opuszek i wrzuca do butelki, na zimę.
     - Zagrzechoczcie zapasami i ruszajcie po więcej.
   tip: Wydostać kawałki jest dużo trudniej, niż je schować. Gdy dłoń jest odwrócona do góry, może je popychać kciuk.
   easier: Tylko po dwa naraz.
@@ -269,7 +269,7 @@
     - Teraz każdy próbuje przytrzymać przeciwnika od góry, aż doliczycie do trzech.
     - Niech twój się popisuje, położy na odpoczynek i da się złapać.
     - Do następnej walki zmieńcie ręce.
-  tip: Podaj do sczepienia tylko dwa palce, a twój kciuk będzie bliżej dziecięcego rozmiaru.
+  tip: Podaj do sczepienia tylko dwa palce, a twój kciuk nie będzie tak górował nad kciukiem dziecka.
   easier: Wygrywa już jedno stuknięcie w paznokieć.
   harder: Skrzyżujcie ręce i stoczcie dwie walki naraz.
 - id: 20731
@@ -404,7 +404,7 @@
   harder: Każda ręka gra na klawiszu po przeciwnej stronie.
 - id: 20744
   source: '6dd98792'
-  title: Stopy w krówce
+  title: Stopy w karmelu
   why: Przenosząc ciężar z pięt na palce, dziecko wędruje, nie robiąc ani kroku.
   steps:
     - Stańcie obok siebie na gładkiej podłodze, w małym odstępie, i odkryjcie, że stopy się przykleiły.

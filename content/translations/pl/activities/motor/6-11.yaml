@@ -4,7 +4,7 @@
   needs: podpiera się, leżąc na brzuchu
   why: Kręcenie się w miejscu to często pierwszy sposób, w jaki dziecko dokądkolwiek dociera.
   steps:
-    - Połóż dziecko na brzuchu na twardej podłodze, z wolnym miejscem dookoła.
+    - Połóż dziecko na brzuchu na podłodze, na stabilnym podłożu, z wolnym miejscem dookoła.
     - 'Postukaj grzechotką obok jego ramienia, mówiąc: „Tik, tak”.'
     - Gdy zacznie przestawiać ręce w jej stronę, przesuń ją kawałek dalej po okręgu.
     - 'Po ćwierci obrotu wybij: „Bim, bam!” i oddaj dziecku grzechotkę.'
@@ -133,9 +133,9 @@
     - Zostań tak, aż dziecko się wyciągnie, złapie czapkę i ją ściągnie.
     - 'Zadrżyj: „Brr, moja biedna głowa!”.'
     - Daj mu obejrzeć czapkę, potem włóż ją i ukłoń się znowu.
-  tip: Nałóż czapkę luźno i schowaj długie włosy, bo dziecko złapie i je.
+  tip: Nałóż czapkę luźno i schowaj długie włosy, bo za nie też pociągnie.
   easier: Ukłoń się aż do jego rąk.
-  harder: Za każdym razem kłaniaj się płycej.
+  harder: Za każdym razem pochylaj się trochę mniej.
 - id: 20212
   source: '56086f34'
   title: Olbrzym na kolanach
@@ -171,7 +171,7 @@
   steps:
     - Posadź sobie dziecko na kolanach plecami do siebie i obejmij je w pasie.
     - Przespaceruj się dwoma palcami po swoich kolanach, nucąc beztrosko.
-    - Pomarudź chwilę tuż przed dzieckiem.
+    - Tuż przed dzieckiem zwolnij kroku.
     - 'Gdy rączka spadnie na twoją dłoń, zamachaj palcami jak nogami: „Masz mnie!”.'
     - Wyśliźnij się i nadejdź z drugiej strony.
   tip: Przygotowanie ataku może zająć pięć sekund, więc idź dużo wolniej, niż podpowiada odruch.
@@ -225,7 +225,7 @@
   why: Pościg, którego nie da się przegrać, zachęca, żeby poraczkować jeszcze kawałek.
   steps:
     - Stań na czworakach tuż przed dzieckiem, na pustej podłodze.
-    - 'Obejrzyj się i pochwal: „Nigdy mnie nie złapiesz”.'
+    - 'Obejrzyj się i rzuć z pewną miną: „Nigdy mnie nie złapiesz”.'
     - Ruszaj jak ślimak, wlokąc za sobą jedną stopę i przebierając jej palcami.
     - Gdy dziecko dotknie stopy, padnij z jękiem.
     - Niech wdrapie się na swoją zdobycz, zanim znów uciekniesz.
@@ -305,7 +305,7 @@
   source: 'c9b72ff6'
   title: Gol na siedząco
   needs: siedzi z pomocą
-  why: Siedząc, dziecko wreszcie widzi, co wyprawiają te rozkopane stopy.
+  why: Siedząc, dziecko wreszcie widzi, co wyprawiają te wierzgające stópki.
   steps:
     - Usiądź na ziemi w cieniu, posadź sobie dziecko na udzie i trzymaj je w pasie.
     - Przystaw mu lekką piłkę do palców stóp.
@@ -321,7 +321,7 @@
   needs: siedzi z niewielką pomocą
   why: Żeby wydobyć coś z ciasnego dołka, trzeba zgiąć palce i podłubać.
   steps:
-    - Zwiń kilka dorosłych skarpetek w babeczki i wciśnij je do formy na muffinki.
+    - Zwiń w babeczki kilka skarpetek w rozmiarze dla dorosłych i wciśnij je do formy na muffinki.
     - 'Postaw ją przed dzieckiem i bądź tak blisko, żeby móc je podtrzymać: „Świeżutkie, dzisiejsze!”.'
     - Przytrzymuj brzeg formy, gdy dziecko skrobie i wydłubuje babeczkę.
     - 'Zajrzyj do pustego dołka i zawołaj: „Kto zabrał moją babeczkę?”.'

@@ -157,7 +157,7 @@
 - id: 20816
   source: '5f176974'
   title: Supeł za supeł
-  why: Rozwiązując supeł, widać, jak powstał, a zawiązać go dla ciebie to słodki rewanż.
+  why: Przy rozwiązywaniu supła widać, jak powstał, a zawiązać go dla ciebie to słodki rewanż.
   steps:
     - Weźcie po kawałku wstążki o długości najwyżej 30 cm.
     - Pokaż, jak skrzyżować końce, przełożyć jeden przez pętelkę i pociągnąć.
@@ -186,7 +186,7 @@
   why: Obie ręce muszą puścić w tej samej chwili, bez najmniejszego trącenia.
   steps:
     - Połóżcie się na dywaniku. Oprzyj o siebie dwie karty, tak żeby powstał namiot.
-    - 'Niech spróbuje dziecko: górne brzegi się stykają, a dolne dzielą trzy palce.'
+    - 'Niech spróbuje dziecko: górne brzegi się stykają, a dolne są rozsunięte na trzy palce.'
     - Odkąd pierwszy namiot stoi, mówcie tylko szeptem.
     - Postawcie obok drugi i połóżcie na obu płasko jedną kartę.
     - Kto zbudował, ten może wszystko zdmuchnąć.
@@ -264,8 +264,8 @@
   why: Dziecko musi się zatrzymać, schylić i znów ruszyć, wciąż na tej samej nodze.
   steps:
     - Rozstaw na pustej podłodze sześć kubków dnem do góry. To grzyby.
-    - Dziecko rusza od ciebie na jednej nodze, zrywa grzyb i zbiera kolejne w stosik w ręce.
-    - Może wrócić i oddać ci go na przechowanie albo zaryzykować i skakać po następne.
+    - Dziecko rusza od ciebie na jednej nodze, zrywa grzyb i trzyma go w ręce.
+    - Może wrócić i oddać ci go na przechowanie albo zaryzykować i skakać po następne, wkładając jeden w drugi.
     - Jeśli postawi drugą nogę, grzyby z ręki wracają do lasu.
     - Na każdą wyprawę zmienia nogę, aż wyzbiera wszystko.
   tip: Najlepiej skakać boso. Noga ma zwykle dość po ośmiu, dziesięciu skokach.
@@ -359,7 +359,7 @@
     - 'Odliczcie: „Raz, dwa, zmiana” i rzućcie jednocześnie.'
     - Punkt jest tylko wtedy, gdy złapiecie obie.
     - Po pięciu spróbujcie specjalnie zderzyć je pośrodku.
-  tip: Dziecko będzie chciało patrzeć na swój rzut. Powiedz, że odkąd piłka wyleci, to już twoje zmartwienie.
+  tip: Dziecko będzie chciało patrzeć na swój rzut. Powiedz, że rzucona piłka to już twoje zmartwienie.
   easier: Jedną piłkę turlajcie po ziemi, a drugą rzucajcie.
   harder: Przestańcie odliczać i trzymajcie rytm.
 - id: 20842
@@ -404,7 +404,7 @@
 - id: 20845
   source: '5dcf5fd9'
   title: Papierowy helikopter
-  why: Trochę cięcia i składania, a powstaje coś tak wirującego, że złapać to jest prawdziwą sztuką.
+  why: Trochę cięcia i składania, a powstaje wirujące śmigiełko, które naprawdę trudno złapać.
   steps:
     - Usiądźcie razem. Dziecko wycina pasek szeroki na dwa palce i długi jak twoja dłoń.
     - Nacina go wzdłuż od jednego końca i zatrzymuje się tuż przed połową.
@@ -469,7 +469,7 @@
 - id: 20853
   source: '86de5d9f'
   title: Szkoła kaskaderów
-  why: Dziecko robi sztuczkę w powietrzu i zdąża jeszcze wylądować na nogach.
+  why: Dziecko robi sztuczkę w powietrzu i musi jeszcze zdążyć wylądować na nogach.
   steps:
     - 'Na równym trawniku przećwiczcie najpierw lądowanie: ugięte kolana, ręce do przodu.'
     - Numer pierwszy to rozgwiazda, która składa się przed lądowaniem.
@@ -488,7 +488,7 @@
     - Dziecko robi w twoją stronę trzy skoki na jednej nodze i staje na obu.
     - Ty odskakujesz na jednej nodze raz, w dowolną stronę.
     - Skaczcie tak na zmianę. Dziecko za każdym razem zmienia nogę.
-    - Jeśli po swojej kolejce dosięgnie cię ręką, ma cię.
+    - Jeśli po swojej kolejce dosięgnie cię ręką, wygrywa.
   tip: Wymach uniesionym kolanem zaskakująco wydłuża skok.
   easier: Daj dziecku pięć skoków na twój jeden.
   harder: Musi cię dotknąć, stojąc jeszcze na jednej nodze.

@@ -7,7 +7,7 @@
     - Trzymaj ją nieruchomo na długość przedramienia od twarzy dziecka, aż zatrzyma na niej wzrok.
     - Bardzo powoli rozsuń palce, żeby wzór się rozciągnął, a potem pozwól mu się skurczyć.
     - Gdy dziecko przestanie się wpatrywać, obróć nadgarstek, żeby paski biegły inaczej, i zobacz, czy znów spojrzy.
-  tip: Zmarszczone czoło i nieruchome nóżki zwykle oznaczają zachwyt. Odwrócona główka znaczy „dość”.
+  tip: Zmarszczone czoło i nieruchome nóżki zwykle oznaczają wielkie zaciekawienie. Odwrócona główka znaczy „dość”.
   easier: Trzymaj skarpetkę całkiem nieruchomo na tle gładkiej ściany.
   harder: Pokaż obok gołą dłoń i zobacz, na co dziecko patrzy dłużej.
 - id: 10102
@@ -43,7 +43,7 @@
   steps:
     - W cichym pokoju uklęknij przy dziecku i trzymaj tekturę na wyciągnięcie ręki od niego.
     - Skrob ją cicho paznokciami, krótkimi seriami, aż dziecko straci zainteresowanie.
-    - Zrób przerwę, a potem postukaj opuszkiem. Wypatruj mrugnięcia albo szeroko otwartych oczu.
+    - Zrób przerwę, a potem postukaj czubkiem palca. Wypatruj mrugnięcia albo szeroko otwartych oczu.
     - Gdy i stukanie spowszednieje, poszuraj po tekturze całą dłonią.
   tip: Dziecko, które ssie piąstkę, często przestaje, żeby posłuchać.
   easier: Zostań przy skrobaniu i ciszy.

@@ -17,8 +17,8 @@
   needs: siedzi prosto i je już owsiankę
   why: Lepkość to dziwne odkrycie, bo własne palce trzymają, choć nikt ich o to nie prosił.
   steps:
-    - Pod koniec śniadania umocz opuszek w ostudzonej owsiance i pozwól dziecku zrobić to samo.
-    - Zetknijcie opuszki i powoli unieś swój, warcząc jak dźwig, żeby palec dziecka pojechał za nim.
+    - Pod koniec śniadania umocz czubek palca w ostudzonej owsiance i pozwól dziecku zrobić to samo.
+    - Zetknijcie palce czubkami i powoli unieś swój, warcząc jak dźwig, żeby palec dziecka pojechał za nim.
     - 'Odklej się: „Mlask!”.'
     - Pokaż, jak skleić własny palec z kciukiem.
     - Wytrzyj palce mokrą myjką i spróbujcie znowu. Dźwig już nie trzyma.
@@ -150,7 +150,7 @@
     - Przez cały czas trzymaj jedną dłoń za plecami siedzącego dziecka. Podaj mu dwa palce drugiej i udawaj, że nie możesz się wyrwać.
     - Potrzyj tymi palcami o mydło, aż będą śliskie.
     - 'Znów podaj palce i pozwól im się wyśliznąć: „Siup!”.'
-    - Opłucz wasze ręce, zanim rączki trafią do oczu albo buzi, i daj się złapać jeszcze raz.
+    - Opłucz ręce sobie i dziecku, zanim dotknie oczu albo buzi, i daj się złapać jeszcze raz.
   tip: Szamotaninę odgrywaj tylko miną i głosem, żeby nigdy nie pociągnąć dziecka i nie pozbawić go równowagi.
   easier: Niech dziecko tylko pogłaszcze twoje namydlone palce.
   harder: Namydl jeden palec, a kciuk zostaw czysty. Niech dziecko wypróbuje oba.

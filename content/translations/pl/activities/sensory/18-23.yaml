@@ -66,7 +66,7 @@
   title: W słońcu i w cieniu
   why: Brzeg cienia to linia, którą dziecko może i zobaczyć, i poczuć.
   steps:
-    - W łagodny poranek, z dala od ulicy, znajdź miejsce, gdzie kończy się cień muru. Sprawdź, czy słoneczna strona jest tylko ciepła.
+    - W łagodny poranek, z dala od ulicy, znajdź miejsce, gdzie kończy się cień muru. Sprawdź, czy ziemia w słońcu jest tylko ciepła, a nie gorąca.
     - 'Kucnijcie i połóżcie dłonie na jasnej części: „Cieeepło”.'
     - 'Przesuńcie się za linię i znów przyłóżcie ręce: „Chłodno!”.'
     - Zawołaj jedno z tych dwóch słów i pędźcie razem sprawdzić, czy to nadal prawda.

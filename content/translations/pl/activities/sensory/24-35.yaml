@@ -107,7 +107,7 @@
   why: Dziecko pamięta fakturę, gdy jego ręka szuka jej gdzie indziej.
   steps:
     - Pogłaszczcie razem coś puchatego, na przykład dywan. Powiedz dziecku, że ma teraz tę puchatość w ręce.
-    - Niech zaciśnie piąstkę, żeby nie wypadła.
+    - Niech zaciśnie piąstkę, żeby puchatość nie wypadła.
     - 'Obejdźcie szybko pokój, otwierając dłoń na kolejnych rzeczach: „Takie samo czy inne?”.'
     - Gdy znajdzie coś takiego samego, wytrząśnijcie rękę i zacznijcie od nowa z czymś gładkim.
   tip: Uznawaj każdą parę, którą dziecko wyczuje, nawet jeśli dla ciebie nie pasuje.
@@ -118,7 +118,7 @@
   title: Motylek czy niedźwiedź?
   why: Gdy dziecko poczuje lekki i mocny dotyk jeden po drugim, umie o każdy poprosić.
   steps:
-    - 'Muśnij rękę dziecka jednym opuszkiem: „Motylek”.'
+    - 'Muśnij rękę dziecka czubkiem jednego palca: „Motylek”.'
     - 'Naciśnij to samo miejsce powoli, całą dłonią: „Niedźwiedź”.'
     - Zapytaj, kto ma przyjść teraz, i niech dziecko pokaże gdzie.
     - 'Wyciągnij własną rękę i zamów motylka. Jeśli wyląduje ciężko, powiedz: „To chyba niedźwiedź ze skrzydełkami!”.'
@@ -158,7 +158,7 @@
   steps:
     - 'Postaw na ręczniku dwie miski: do jednej nalej trochę letniej wody, do drugiej chłodnej.'
     - Przyprowadź zwierzątko, które kąpie się tylko w ciepłej.
-    - 'Niech dziecko sprawdzi obie ręką i włoży je do jednej. Zwierzątko wzdycha błogo albo wyskakuje: „Brrr!”.'
+    - 'Niech dziecko sprawdzi ręką obie miski i wybierze mu kąpiel. Włożone do wody zwierzątko wzdycha błogo albo wyskakuje: „Brrr!”.'
     - Pozamieniaj miski miejscami i poproś, żeby sprawdziło znowu.
   tip: Wkrótce dziecko zacznie specjalnie wybierać zimną. To znak, że je rozróżnia.
   easier: Włóż mu po jednej ręce do każdej miski naraz.
@@ -352,7 +352,7 @@
     - 'Zmień kolano, żeby powoli przechyliło się w drugą stronę: „Nóżki!”.'
     - 'Poszukaj miejsca pośrodku, w którym żaden koniec nie przeważa, i szepnij: „Fruniemy”.'
     - Zapytaj, czy woli się jeszcze pohuśtać, czy pofruwać.
-  tip: Tam na dole kilka centymetrów przechyłu to bardzo dużo. Bawcie się dopiero dłuższy czas po jedzeniu.
+  tip: Tam na dole kilka centymetrów przechyłu to bardzo dużo. Po posiłku odczekajcie z tą zabawą dłuższy czas.
   easier: Niech dziecko leży luźno, a ty kołysz je lekko i równo.
   harder: Ruszaj się bardzo powoli, a dziecko niech zawoła, gdy poczuje, że leży równo.
 - id: 10539

@@ -7,7 +7,7 @@
     - Posadź je na podłodze i przykryj mu bose stopy ręcznikiem.
     - Wsuń pod spód jedną rzecz, żeby palce mogły ją trącać i turlać.
     - 'Zrób wywiad z dużym palcem: „Czy to zimne? Czy się rusza? Jak myślisz, co to?”.'
-    - Niech dziecko skopie ręcznik i zobaczy.
+    - Niech dziecko zrzuci ręcznik nogami i sprawdzi.
   tip: Gdy dziecko podpiera się z tyłu rękami, stopy są wolne, a dłonie nie pomagają.
   easier: Niech wybiera tylko między gąbką a autkiem.
   harder: Wsuń własną dłoń jako czwartą rzecz, niespodziankę.
@@ -27,7 +27,7 @@
 - id: 10603
   source: '09c77bcc'
   title: Gdzie cyka świerszcz?
-  why: Uszy potrafią zaskakująco celnie skierować palec, a dziecko może to samo sprawdzić.
+  why: Uszy potrafią zaskakująco celnie skierować palec, a dziecko może się o tym przekonać na własne oczy.
   steps:
     - Niech dziecko usiądzie na środku pokoju i zamknie oczy.
     - Jesteś świerszczem. Przejdź gdzieś na palcach i cyknij trzy razy.
@@ -100,7 +100,7 @@
     - Usiądźcie i poczujcie, jak dobosz powoli znów zasypia.
   tip: Najszybciej znajdzie go dłoń wsunięta pod kurtkę i dość mocno przyciśnięta.
   easier: Znajdź bicie serca i wsuń dłoń dziecka pod swoją.
-  harder: Dotknijcie naraz obu serc i powiedzcie, czyje bije szybciej.
+  harder: Niech dziecko dotknie naraz swojej i twojej klatki piersiowej i powie, czyje serce bije szybciej.
 - id: 10609
   source: '79458a4e'
   title: Obrazek przez dziurkę
@@ -108,7 +108,7 @@
   steps:
     - Wydrzyj na środku kartki dziurkę szeroką mniej więcej na dwa palce.
     - Otwórz pod nią ulubioną książeczkę, nie pokazując strony.
-    - 'Niech dziecko przesuwa dziurkę: „Coś futrzastego… coś z pazurem…”.'
+    - 'Niech dziecko przesuwa dziurkę: „Coś kudłatego… coś z pazurem…”.'
     - Gdy będzie pewne, kto to, policzcie do trzech i zerwijcie kartkę.
   tip: Zacznij od kawałka tła, żeby było dokąd wędrować.
   easier: Zrób większą dziurkę i zacznij blisko twarzy.
@@ -166,7 +166,7 @@
 - id: 10617
   source: '9445b946'
   title: Ciepły ślad
-  why: Dzięki ciepłu, które zostaje w metalu, dziecko może pokazać coś jak czytanie w myślach.
+  why: Dzięki ciepłu, które zostaje w metalu, dziecko może udawać, że czyta w myślach.
   steps:
     - Połóż trzy metalowe łyżki i poproś dziecko, żeby się odwróciło.
     - Zaciśnij w dłoni okrągły koniec jednej z nich i policzcie razem powoli do dwudziestu.
@@ -371,7 +371,7 @@
 - id: 10641
   source: 'c1098c2c'
   title: Który to kawałek mnie?
-  why: Ktoś, kogo dziecko zna na pamięć, staje się zagadką, gdy poznaje się go jednym opuszkiem.
+  why: Ktoś, kogo dziecko zna na pamięć, staje się zagadką, gdy poznaje się go czubkiem jednego palca.
   steps:
     - Poproś dziecko, żeby zamknęło oczy i wyciągnęło palec wskazujący.
     - Przysuń do niego łokieć, płatek ucha, paznokieć kciuka albo czubek nosa.

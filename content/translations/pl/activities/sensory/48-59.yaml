@@ -3,7 +3,7 @@
   title: Podróż kostki lodu
   why: W kilka minut dziecko czuje, jak coś kanciastego i suchego robi się okrągłe, śliskie i znika.
   steps:
-    - Opłucz kostkę lodu, włóż ją do miski i niech dziecko znajdzie opuszkiem jej rogi.
+    - Opłucz kostkę lodu, włóż ją do miski i niech dziecko znajdzie czubkiem palca jej rogi.
     - Podawajcie ją sobie, trzymając po trzy sekundy, a w przerwach grzejcie ręce w ręczniku.
     - Sprawdźcie znowu rogi. Kto je zabrał?
     - Wlej do miski trochę letniej wody i niech dziecko wyczuje zimne miejsce wokół lodu.
@@ -238,7 +238,7 @@
     - 'Przedstaw trzech rozmówców: skrobanie to mysz, lekkie stukanie to kura, a pocieranie to wąż.'
     - 'Zrób jeden z trzech dźwięków i zapytaj: „Kto dzwoni?”.'
     - Teraz ty przyłóż ucho i odbierz telefon.
-  tip: Umówcie się, że używacie tylko opuszków. Dla ucha na blacie uderzenie jest bardzo głośne.
+  tip: Umówcie się, że używacie tylko opuszek. Dla ucha na blacie uderzenie jest bardzo głośne.
   easier: Dziecko unosi kciuk, gdy cokolwiek usłyszy.
   harder: Niech zadzwoni cała trójka z rzędu. Trzeba wymienić ich po kolei.
 - id: 10727
@@ -300,7 +300,7 @@
   steps:
     - W dobrym świetle niech dziecko położy dłonie obok siebie, wnętrzem do góry. Ustalcie, że są do pary.
     - Jedna jedzie na wakacje, wysoko nad głowę, a druga zwisa. Zaśpiewajcie całą piosenkę.
-    - 'Zawołaj: „Do domu!” i znów zestawcie dłonie. Która jest bledsza? Czy czuje się też inaczej?'
+    - 'Zawołaj: „Do domu!” i znów zestawcie dłonie. Która jest bledsza? Czy dziecko czuje też różnicę?'
     - Patrzcie dalej, aż dziecko powie, że znów są do pary.
     - Gdy stoi tyłem, wyślij w górę jedną swoją dłoń, a potem pokaż obie. Czy pozna, która wyjeżdżała?
   tip: Różnicę widać tylko przez kilka sekund, więc patrzcie od razu.

@@ -68,7 +68,7 @@
   source: 'c92ec33d'
   title: Słodka łyżeczka, kwaśna łyżeczka
   needs: siedzi prosto i je już oba te produkty
-  why: Dwa smaki łatwiej odróżnić jeden po drugim niż dzień po dniu.
+  why: Dwa smaki łatwiej odróżnić, gdy są tuż po sobie, niż gdy dzieli je cały dzień.
   steps:
     - Na jedną łyżeczkę nabierz trochę rozgniecionego banana, a na drugą jogurtu naturalnego.
     - 'Podsuń siedzącemu dziecku banana i poczekaj, aż otworzy buzię: „Słodkie”.'
@@ -86,7 +86,7 @@
     - Rozłóż płasko na podłodze ręcznik, a tuż obok śliską kurtkę, plecami do góry. Wybierz cienką i podwiń pod spód kaptur oraz zapięcia.
     - Połóż całkiem rozbudzone dziecko na brzuchu wzdłuż linii, na której się stykają.
     - Połóż się naprzeciwko i poskrob raz jedną, raz drugą stronę. Jedna milczy, a druga robi „szur, szur”.
-    - Niech teraz pracują paluszki dziecka. Podnieś je, gdy główka zacznie opadać.
+    - Niech teraz pracują małe paluszki. Gdy główka zacznie opadać, weź dziecko na ręce.
   tip: Podwiń mu rękawy, żeby przedramiona też coś poczuły.
   easier: Posadź sobie dziecko na kolanach i przykryj każde kolano innym materiałem.
   harder: Obróć dziecko w przeciwną stronę, żeby ręce zamieniły się powierzchniami.

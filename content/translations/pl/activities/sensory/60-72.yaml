@@ -30,7 +30,7 @@
   why: Powolny dotyk zdaje się wyprzedzać sam siebie i prawie każdy daje się nabrać.
   steps:
     - Niech dziecko wyciągnie gołą rękę dłonią do góry. Pokaż mu zgięcie łokcia. To stacja.
-    - Gdy zamknie oczy, pełznij opuszkiem od nadgarstka w górę, drobnym zygzakiem.
+    - Gdy zamknie oczy, pełznij czubkiem palca od nadgarstka w górę, drobnym zygzakiem.
     - Dziecko mówi „Stop”, gdy palec jest dokładnie na stacji.
     - Nie ruszaj palca, żeby zobaczyło, ile jeszcze zostało.
     - Nadstaw własną rękę. Nie pójdzie ci lepiej.
@@ -75,7 +75,7 @@
     - Spróbujcie podwoić kostkę dłoni albo czubek twojego małego palca.
   tip: Oba opuszki muszą dotykać naraz, a zapasowy nos może rosnąć nawet dziesięć sekund.
   easier: Przytrzymaj dziecku skrzyżowane palce.
-  harder: Dotykaj skrzyżowanych opuszków jednym albo dwoma palcami i niech dziecko zgaduje.
+  harder: Dotykaj skrzyżowanych opuszek jednym albo dwoma palcami i niech dziecko zgaduje.
 - id: 10808
   source: '056eef5b'
   title: Ręka się skurczyła
@@ -108,7 +108,7 @@
   why: Małe pudło pokazuje dziecku, do czego służy drugie oko.
   steps:
     - Unieś czubek palca na wysokość oczu dziecka, prawie na długość jego ręki od niego. To lądowisko.
-    - Dziecko zasłania jedno oko i opuszcza na nie palec jak helikopter, prosto z góry.
+    - Dziecko zasłania jedno oko. Palec drugiej ręki to helikopter, który opada prosto z góry na lądowisko.
     - Przesuwaj lądowisko bliżej albo dalej i daj pięć prób.
     - Potem pięć lotów z obojgiem otwartych oczu.
     - Zapytaj pilota, co się zmieniło.
@@ -212,7 +212,7 @@
   why: Głaszcząc twój palec razem ze swoim, dziecko ma dziwne wrażenie, że jego palec zdrewniał.
   steps:
     - Poproś dziecko, żeby uniosło palec wskazujący i pogłaskało go z obu stron kciukiem i palcem drugiej ręki.
-    - Teraz przyłóż do niego swój palec wskazujący, opuszek do opuszka, żeby powstał jeden gruby palec.
+    - Teraz przyłóż do niego swój palec wskazujący, opuszka do opuszki, żeby powstał jeden gruby palec.
     - Dziecko głaszcze tak samo całą parę, w górę i w dół. Która strona zasnęła?
     - Niech wymaca dokładną granicę, na której kończy się ono, a zaczynasz ty.
     - Wysuń palec, żeby zdjąć czar, a potem ty głaszczesz.
@@ -275,7 +275,7 @@
   title: Białe nie takie białe
   why: Oglądana przez małe okienko biała rzecz często okazuje się kremowa, szara albo niebieska.
   steps:
-    - Wydrzyj w białej kartce dziurkę wielkości opuszka.
+    - Wydrzyj w białej kartce dziurkę wielkości czubka palca.
     - Poproś dziecko, żeby wskazało w pokoju pięć białych rzeczy.
     - Trzyma kartkę w wyciągniętej ręce, ogląda każdą przez dziurkę i porównuje z papierem.
     - 'Zdemaskujcie oszustów: „Aha, drzwi! Cały czas jesteście żółtawe!”.'

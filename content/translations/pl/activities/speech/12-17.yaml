@@ -15,7 +15,7 @@
   source: 'f1cb7538'
   title: Halo, to do ciebie
   needs: trzyma przedmioty i gaworzy
-  why: Telefon na niby ma kształt prawdziwej rozmowy, a nie potrzeba do niego prawdziwych słów.
+  why: Telefon na niby przebiega jak prawdziwa rozmowa, a nie potrzeba do niego prawdziwych słów.
   steps:
     - 'Niech klocek zadzwoni. Przyłóż go do ucha i powiedz: „Halo? Tak. Tak. Chwileczkę”.'
     - 'Podaj go dziecku: „To do ciebie. Kaczka dzwoni”.'
@@ -57,7 +57,7 @@
   source: '9eaaf07f'
   title: Pożegnanie floty
   needs: siedzi stabilnie
-  why: Gdy każdą zabawkę się oddaje i macha jej na pożegnanie, koniec kąpieli staje się uroczystością.
+  why: Gdy dziecko oddaje po kolei zabawki i macha im na pożegnanie, koniec kąpieli staje się uroczystością.
   steps:
     - 'Uklęknij na wyciągnięcie ręki od siedzącego dziecka, nadstaw dłoń i powiedz: „Daj mi, proszę, kaczkę”.'
     - Opłyń nią dziecko ostatni raz, bucząc jak statek.
@@ -275,7 +275,7 @@
 - id: 30326
   source: '4f0c0c83'
   title: Ta sama maleńka bajka
-  why: Trzy zdania o tym, co zdarzyło się naprawdę, to opowieść, w której dziecko może pomóc.
+  why: Trzy zdania o tym, co zdarzyło się naprawdę, to historia, którą dziecko może opowiadać razem z tobą.
   steps:
     - Przytulcie się. Wybierz z dzisiejszego dnia jedną chwilę, w której był jakiś odgłos.
     - 'Opowiedz ją bardzo prosto: „Był spacer. Przyszedł kot. Kot zrobił miau”.'

@@ -14,9 +14,9 @@
 - id: 30402
   source: 'da36fb80'
   title: Rządzisz moimi nogami
-  why: Warto mówić czasowniki, gdy para długich nóg natychmiast ich słucha.
+  why: Warto nazywać czynności, gdy para długich nóg natychmiast je wykonuje.
   steps:
-    - 'Na trawniku powiedz swoim nogom: „Idź” i obejdź dziecko dookoła.'
+    - 'Na trawniku wydaj swoim nogom komendę: „Idź” i obejdź dziecko dookoła.'
     - Tak samo pokaż „Skacz” i „Stój”.
     - 'Ogłoś, że nogi przestały cię słuchać. Zapytaj: „Idź czy skacz?”.'
     - Rób to, co powie dziecko, i sapiąc, nie przestawaj, dopóki nie powie czegoś innego.
@@ -184,7 +184,7 @@
   why: Zakupy to parada rzeczy, które mają nazwy, i ktoś musi je zapowiadać.
   steps:
     - Gdy dziecko siedzi przypięte w wózku sklepowym, pokaż mu następną rzecz z listy.
-    - 'Podaj mu jej nazwę zza dłoni, jakby przybywała na wielki bal: „Brokuł”.'
+    - 'Osłoń usta dłonią i zdradź mu jej nazwę, jakby przybywała na wielki bal: „Brokuł”.'
     - Poczekaj, aż dziecko zapowie ją po swojemu.
     - Niech gość mu się ukłoni i wkroczy do wózka.
     - Przy kasie zobacz, których gości dziecko umie przywitać jeszcze raz.
@@ -201,7 +201,7 @@
     - Usiądź z zadowoloną miną, zapominając o łyżce.
     - 'Gdy dziecko da znać, ujmij jego wiadomość w dwa słowa: „Daj łyżkę!” i pędź po nią.'
     - Podziękuj, że ma na wszystko oko.
-  tip: Baw się tak w dzień dobrego humoru i naprawiaj każdy błąd już przy pierwszej próbie zwrócenia uwagi.
+  tip: Baw się tak, gdy dziecko ma dobry dzień, i naprawiaj każdy błąd już przy pierwszej próbie zwrócenia uwagi.
   easier: Zostaw łyżkę na widoku, żeby dziecko mogło ją wskazać.
   harder: Przynieś łyżkę, ale daj ją sobie.
 - id: 30420

@@ -150,7 +150,7 @@
     - 'Opadnij z ulgą: „Myję! Ja myję zęby”.'
     - Po chwili okazuje się, że jesz, prowadzisz auto, pływasz albo zamiatasz.
     - Zapytaj, czy to zaraźliwe, i ratuj dziecko z tego, co ono zacznie robić.
-  tip: 'Jeśli powie „zęby”, trochę zwolnij i podsuń resztę: „Tak, ja je my…”.'
+  tip: 'Jeśli powie „zęby”, trochę zwolnij i podsuń resztę: „Tak, zęby sobie my…”.'
   easier: Dodaj odgłosy i podaj dwie odpowiedzi do wyboru.
   harder: Dziecko musi też powiedzieć, co jesz albo co myjesz.
 - id: 30516
@@ -278,7 +278,7 @@
     - 'Chwyć jedno i udawaj, że ci się wyrywa. O króliku powiedz: „Ma długie uszy. Kica”.'
     - Dodawaj proste fakty, a odgłos zostaw na koniec.
     - Gdy tylko padnie jego nazwa, zwierzątko się wyrywa i pędzi do dziecka.
-  tip: 'Po błędnej odpowiedzi niech to zwierzątko zawoła zza twoich pleców: „To nie ja, ja mam zakręcony ogonek!”.'
+  tip: 'Jeśli dziecko wymieni inne zwierzątko, niech tamto zawoła zza twoich pleców: „To nie ja, ja mam zakręcony ogonek!”.'
   easier: Zostaw zwierzątka na widoku, żeby można było wskazać.
   harder: Niech dziecko schowa jedno i powie ci o nim jedną rzecz.
 - id: 30529

@@ -110,7 +110,7 @@
     - Niech powtórzy szeptem, żeby było wiadomo, że wiadomość dotarła w całości.
     - Udawaj, że nic się nie dzieje, gdy idzie na palcach i wykonuje zadanie.
     - Skińcie do siebie powoli głowami.
-    - Nadstaw własne ucho i zrób to, co ci się wydaje, że słyszysz.
+    - Nadstaw własne ucho i zrób to, co uda ci się dosłyszeć.
   tip: Trzylatkowi trudno szeptać i może wychodzić samo chuchanie. Bardzo cichy głos też wystarczy.
   easier: Dawaj zwyczajne zadania, na przykład dotknięcie drzwi.
   harder: Za każdym razem szepcz z miejsca o krok dalej.
@@ -159,7 +159,7 @@
   why: Miś i dzidziuś mogą być parą, o ile dziecko powie, co obaj robią.
   steps:
     - Usiądźcie obok siebie, każde z inną książeczką.
-    - 'Znajdź w swojej codzienną czynność i ogłoś: „U mnie ktoś śpi. A u ciebie?”.'
+    - 'Znajdź w swojej książeczce jakąś codzienną czynność i ogłoś: „U mnie ktoś śpi. A u ciebie?”.'
     - 'Dziecko szuka w swojej, a gdy znajdzie śpiocha, woła: „Para!”.'
     - 'Połóżcie strony obok siebie i posłuchaj, co jest u niego: „Pies śpi w koszyku”.'
     - Teraz ono mówi, co ktoś robi, a ty szukasz. Jeśli nie masz pary, punkt dla dziecka.
@@ -175,7 +175,7 @@
     - 'Podaj przykład: „Połóż rękę za głową”.'
     - Wykonuj każde polecenie ze zgrzytem, nie zapominając o poprzednich.
     - Jeśli dziecko powie „zrób tak”, odpowiedz przez nieruchome usta, że pomniki nie widzą.
-    - Gdy całkiem się zapleciesz, zapytaj, jak się ten pomnik nazywa, a potem się rozsyp.
+    - Gdy całkiem się zaplączesz, zapytaj, jak się ten pomnik nazywa, a potem się rozsyp.
   tip: 'Gdy dziecko utknie, zapytaj: „Na, pod czy obok?”, żeby miało słowa pod ręką.'
   easier: Najpierw ty ustaw dziecko, żeby usłyszało kilka poleceń.
   harder: Dziecko przybiera pozę za twoimi plecami i słowami ustawia cię tak samo.
@@ -213,9 +213,9 @@
     - Po powrocie do domu podnieś misia i zauważ, że jest zdyszany.
     - Podpowiedz dziecku, żeby zapytało, co on robił.
     - 'Niech miś przyznaje się po kawałku: „Byłem bardzo daleko”. Gdzie? „Na Księżycu”. Po co?'
-    - 'Gdy prawda wyjdzie na jaw, miś pyta: „A u ciebie też był dziś Księżyc? To co było?”.'
+    - 'Gdy prawda wyjdzie na jaw, miś pyta: „A u ciebie też był dziś lot na Księżyc? Nie? To co się działo?”.'
     - Niech nowiny dziecka wydadzą mu się dużo ciekawsze od własnych.
-  tip: Gdy dziecko odpowiada, patrz na misia, a nie na nie.
+  tip: Gdy dziecko odpowiada, nie patrz na nie, tylko na misia.
   easier: Podpowiadaj szeptem pytania do przekazania.
   harder: Jutro dziecko mówi za misia, a ty prowadzisz śledztwo.
 - id: 30622
@@ -233,7 +233,7 @@
   harder: 'Gub też czasowniki: „Musimy zwihajstrować na autobus”.'
 - id: 30624
   source: 'a9d7f7ee'
-  title: O nie, akurat mrugam
+  title: Jedno mrugnięcie i po wszystkim
   why: O wyczynie, który już się skończył, da się opowiedzieć tylko w czasie przeszłym.
   steps:
     - Na równym trawniku stań blisko i poproś dziecko o jeden niesamowity ruch w miejscu.
@@ -305,7 +305,7 @@
     - 'Domaszeruj do łyżki i stań: „Kłoda! Mam przejść nad nią czy pod nią?”.'
     - Zrób, co dziecko powie, z wielkim wysiłkiem.
     - 'Przy kubku i talerzu pytaj tylko: „Co teraz?”.'
-    - Na miejscu mrówka jest zbyt zmęczona, żeby pamiętać drogę. Trzeba ją opowiedzieć, żeby trafiła do domu.
+    - Na miejscu mrówka jest zbyt zmęczona, żeby pamiętać drogę. Trzeba jej opisać trasę, żeby trafiła do domu.
   tip: Jeśli dziecko powie „przez” kubek, spróbuj i stuknij się w głowę. Niewykonalne rady to połowa zabawy.
   easier: Niech prowadzi palec dziecka, a ty mów słowa.
   harder: Wprowadź „między”, „wzdłuż” i „dookoła”.
@@ -319,7 +319,7 @@
     - 'Złap następne: od kierowcy autobusu, głodnego kota albo kogoś z rodziny.'
     - Dorzuć jedno z powiedzonek dziecka.
     - Niech teraz ono złapie zdanie, a ty zgaduj.
-  tip: Przygotuj się na to, jak dziecko pokaże ciebie. Będzie celnie.
+  tip: Przygotuj się na to, że dziecko zacznie naśladować ciebie. Będzie celnie.
   easier: Naśladuj też głos i podaj dwie osoby do wyboru.
   harder: Zapytaj, do kogo to było i co ta osoba odpowiedziała.
 - id: 30633
@@ -373,7 +373,7 @@
     - 'Powtórzcie plan szeptem i powiedz: „Do zobaczenia na miejscu”.'
   tip: Rano przeproś za spóźnienie i zapytaj, co cię ominęło.
   easier: Daj do wyboru dwa miejsca, które dziecko dobrze zna.
-  harder: Niech powtórzy wszystkie ustalenia, żeby nie zdarzyło ci się zabłądzić.
+  harder: Niech powtórzy wszystkie ustalenia, bo inaczej zabłądzisz.
 - id: 30640
   source: '07de4b01'
   title: Proszę pisać

@@ -14,7 +14,7 @@
 - id: 30702
   source: '237b7b6c'
   title: Co wolisz?
-  why: Nie ma dobrej odpowiedzi, więc najciekawsze jest uzasadnienie.
+  why: Każda odpowiedź jest dobra, więc najciekawsze jest uzasadnienie.
   steps:
     - 'Daj wybór: „Wolisz mieć skrzydła czy ogon?”.'
     - Zapytaj dlaczego i poważnie się nad tym zastanów.
@@ -207,14 +207,14 @@
 - id: 30721
   source: '64c3c14f'
   title: Przekonaj stopę
-  why: Dziecko staje po twojej zwykłej stronie sporu i musi odpowiedzieć na każde „ale”.
+  why: Dziecko przejmuje w sporze twoją zwykłą rolę i musi odpowiedzieć na każde „ale”.
   steps:
     - 'Gdy wkładasz but, niech twoja stopa się cofnie i zajęczy: „Ja nie chcę”.'
     - Powiedz, że nic na nią nie działa, i poproś dziecko, żeby z nią porozmawiało.
     - Stopa ma swoje powody. W środku jest ciemno i w ogóle po co wychodzić.
     - Po każdej dobrej odpowiedzi przysuwa się trochę, a gdy ktoś tylko na nią krzyczy, ucieka.
     - Kiedy da się przekonać, chce najpierw zobaczyć, jak robią to stopy dziecka.
-  tip: Posłuchaj, które twoje zdania wracają. Te, które dziecko wybiera, pewnie działają na nie samo.
+  tip: Posłuchaj, które twoje zdania wracają. Te, które dziecko wybiera, pewnie najlepiej na nie działają.
   easier: Stopa ustępuje po pierwszym argumencie.
   harder: Druga stopa już to wszystko słyszała i potrzebuje nowych argumentów.
 - id: 30722
@@ -229,7 +229,7 @@
     - Teraz wiatr porywa dziecko i ono dzwoni do ciebie.
   tip: Wybieraj miejsca, w których dziecko niedawno było. Gdy przyjdzie jego kolej, najwięcej da pytanie „Co robią ludzie?”.
   easier: Ląduj w pomieszczeniach waszego domu.
-  harder: Wyląduj w pomniejszeniu w środku czegoś, na przykład buta albo kanapki.
+  harder: Zmniejsz się i wyląduj na przykład w bucie albo w kanapce.
 - id: 30723
   source: 'd207cf2c'
   title: Tłumacz z bleblańskiego
@@ -280,7 +280,7 @@
     - 'Teraz zwróć się do niego swoim imieniem i zapytaj: „A jak tobie minął dzień?”.'
   tip: Graj dziecko jako kogoś ciekawego i zaradnego, bez seplenienia. Nie licz na podobną litość.
   easier: Nauczcie się tylko po jednej nowinie.
-  harder: Zapytaj o coś, czego zapomniało się dowiedzieć. Zanim odpowie, musi szeptem zapytać o to ciebie.
+  harder: Zapytaj o coś, czego dziecko wcześniej nie ustaliło. Zanim odpowie, musi szeptem zapytać o to ciebie.
 - id: 30729
   source: 'f15f22c5'
   title: Czyj język nic nie mówi?
@@ -328,7 +328,7 @@
     - Pomachajcie razem na kilka sposobów, na przykład dumnie, ukradkiem, delikatnie i gorączkowo.
     - Wybierz jedno z tych słów i go nie zdradzaj.
     - 'Dziecko daje ci zadania: „Podrap się tak po głowie. A teraz tak usiądź”.'
-    - Wykonuj je na swój sposób, aż poda właściwe słowo.
+    - Wykonuj je tak, jak mówi twoje słowo, aż dziecko je odgadnie.
     - Teraz niech ono wybierze słowo, a ty wymyślaj zadania.
   tip: Jeśli powie „jak złodziej”, to zrozumiało. Przytaknij i podaruj mu do tego słowo „ukradkiem”.
   easier: Wybierajcie spośród „wolno”, „szybko” i „sennie”.
@@ -336,13 +336,13 @@
 - id: 30734
   source: 'b8751fa0'
   title: Gotowanie w wannie, na żywo
-  why: Kto prowadzi program, musi mówić widzom każdy krok, głośno i po kolei.
+  why: Kto prowadzi program, musi opisywać widzom każdy krok, głośno i po kolei.
   steps:
     - Puść miskę na wodę i daj dziecku kubek oraz łyżkę. Zostań tuż obok i kadruj szefa kuchni palcami.
     - Odlicz do wejścia na antenę i zapytaj, co dziś gotujemy.
     - 'Ilekroć dziecko pracuje w ciszy, szepnij: „Widzowie nie wiedzą, co to jest”.'
     - 'Zadzwoń z pytaniem: „Jak długo mieszać? A jeśli nie mam żab?”.'
-    - Poproś o krótkie przypomnienie całego przepisu. Próbujcie tylko na niby.
+    - Poproś o krótkie przypomnienie całego przepisu. Dania kosztujcie tylko na niby.
   tip: Podsuwaj kuchenne słowa, takie jak „posypać”, „ubić” i „skropić”, i patrz, jak zmieniają się ruchy.
   easier: 'Prowadź program razem z dzieckiem i pytaj: „Co teraz dodajemy?”.'
   harder: Na koniec ugotuj to danie według przepisu, który dziecko ci poda.

@@ -14,7 +14,7 @@
 - id: 30202
   source: 'd92c7547'
   title: Parskane pogaduszki
-  why: Żeby wydać naprawdę niegrzeczny dźwięk, wargi, język i oddech muszą współpracować.
+  why: Żeby wydać naprawdę nieelegancki dźwięk, wargi, język i oddech muszą współpracować.
   steps:
     - Zwróć się twarzą do dziecka, wystaw czubek języka i krótko parsknij.
     - 'Powiedz: „O, najmocniej przepraszam” i poczekaj.'
@@ -128,7 +128,7 @@
     - 'Ogłoś, że stopa musi już iść. Pomachaj tak, żeby dziecko widziało twoją dłoń, i zawołaj: „Pa, pa, stopo!”.'
     - Bardzo powoli wciągnij ją pod koc. Palce odmachują.
     - Po chwili stopa wraca, bo czegoś zapomniała.
-  tip: Pierwsze machanie bywa odwrócone do siebie albo robione całą ręką. Stopa powinna być zachwycona każdym.
+  tip: Na początku dzieci często machają dłonią zwróconą do siebie albo całą ręką. Niech stopa zachwyca się jednym i drugim.
   easier: Niech stopa odchodzi po każdym ruchu rączek.
   harder: Powiedz „pa, pa” bez machania i zobacz, kto pomacha pierwszy.
 - id: 30211
@@ -203,7 +203,7 @@
   steps:
     - Prowadź wózek parkową alejką, aż coś zaszczeka, zakracze albo zawarczy.
     - Zaciągnij hamulec i stań tak, żeby dziecko cię widziało.
-    - 'Podaj wersję dla malucha: „Hau, hau, robi piesek”.'
+    - 'Podaj wersję dla malucha: „Piesek robi hau, hau”.'
     - Zostań przez kilka oddechów i serdecznie przytakuj wszystkiemu, co dziecko o tym powie.
     - Jedźcie dalej, szukać następnego mówcy.
   tip: Odpowiedź może przyjść po minucie, gdy psa dawno już nie ma. I tak odszczeknij.
@@ -224,7 +224,7 @@
   harder: Połóż ją z boku, odczekaj chwilę, powiedz „piłka” i śledź wzrok dziecka.
 - id: 30218
   source: '8c1f4787'
-  title: Znak, który woła śniadanie
+  title: Śniadanie na znak
   needs: siedzi prosto i je już pierwsze stałe pokarmy
   why: Dziecko widzi, że mały ruch ręki może coś znaczyć i że rozumie go nawet łyżeczka.
   steps:

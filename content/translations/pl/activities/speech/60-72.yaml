@@ -52,7 +52,7 @@
   harder: Wezwij potem świadka, na przykład sprzedawcę cegieł.
 - id: 30805
   source: '236fa380'
-  title: Jedno słowo, dwie posady
+  title: Słowo na dwóch etatach
   why: Odkrycie, że jedno słowo może znaczyć dwie rzeczy, to klucz do połowy dowcipów, które dziecko usłyszy.
   steps:
     - Stańcie plecami do siebie. Zawołaj słowo, które ma więcej niż jedno znaczenie, na przykład „pilot”.
@@ -94,7 +94,7 @@
   title: Ręce do wynajęcia
   why: Jedna osoba ma głos, a druga ręce, więc słowa i gesty trzeba do siebie dopasować.
   steps:
-    - Posadź dziecko na podłodze z rękami z tyłu. Uklęknij za nim i wsuń swoje ręce pod jego pachami.
+    - Posadź dziecko na podłodze z rękami z tyłu. Uklęknij za nim i wysuń swoje ręce do przodu pod jego pachami.
     - Poproś o przemowę na temat wycieczki. Twoje ręce machają, wskazują i drapią je po głowie, stosownie do słów.
     - Niech ręce wpadną na własny pomysł, na przykład pokażą coś ogromnego. Mówca musi to wpleść.
     - Zamieńcie się. Dziecko wysuwa ręce po twoich bokach.
@@ -239,7 +239,7 @@
   steps:
     - 'Zadzwoń do dziecka po poradę jako smok: „Nie mogę zasnąć”.'
     - Wymyśl przyczynę, na przykład spanie na stercie spiczastych koron, ale jej nie zdradzaj.
-    - 'Jeśli rada pada od razu, powiedz, że to już nie pomogło: „Może chcesz mnie o coś zapytać?”.'
+    - 'Jeśli rada pada od razu, powiedz, że znasz ten sposób i nie pomaga: „Może chcesz mnie o coś zapytać?”.'
     - Odpowiadaj niewinnie na pytania, aż dziecko dojdzie do sedna.
     - Zastosuj się do rady i zadzwoń znowu jako czarownica, której miotła lata tylko do tyłu.
   tip: Oddzwoń później i powiedz, jak poszło. Doradcy to uwielbiają.
@@ -326,14 +326,14 @@
 - id: 30833
   source: 'e737d559'
   title: Warsztat dowcipów
-  why: Do opowiedzenia dowcipu potrzeba dokładnych słów, pauzy i oka na słuchacza.
+  why: Do opowiedzenia dowcipu potrzeba dokładnych słów, pauzy i wyczucia słuchacza.
   steps:
     - 'Opowiedz krótki dowcip: „Dokąd krowy chodzą w sobotę? Do muuu-zeum”.'
     - Rozbierzcie go razem na części i znajdźcie tę, dzięki której działa.
     - Niech dziecko opowie go tobie. Naucz je czekać na „nie wiem” i liczyć do dwóch przed puentą.
     - Zbudujcie tak samo nowy, ze słów „muzyka” albo „muszelki”. Czego krowy słuchają? Co zbierają na plaży?
     - Zapowiedz gwiazdę kabaretu i bądź wspaniałą publicznością.
-  tip: Własne dowcipy bez sensu to normalny etap. Dziecko zna już kształt, a puenta przyjdzie później.
+  tip: Własne dowcipy bez sensu to normalny etap. Dziecko zna już schemat, a puenta przyjdzie później.
   easier: Ty zadajesz pytanie, a dziecko mówi puentę.
   harder: Weźcie odgłos innego zwierzęcia i poszukajcie słów, w których się chowa, jak „beee-ret” albo „meee-dal”.
 - id: 30835
