@@ -3,7 +3,7 @@
   text: Da non lasciare mai sul viso del bambino o intorno al collo.
 - key: loose-threads
   source: '2e36fb90'
-  text: Controlla che non ci siano fili tirati, cordini o parti piccole.
+  text: Controlla che non ci siano fili penzolanti, cordini o parti piccole.
 - key: toy-age
   source: '3259cbd5'
   text: Usa giocattoli indicati per la sua età, senza parti che si staccano.
@@ -78,7 +78,7 @@
   text: Usa piante che sai essere innocue. Niente assaggi; poi lavatevi le mani.
 - key: over-head
   source: 'bcd25e65'
-  text: Mai da infilare in testa o da mettere intorno al collo.
+  text: Da non infilare mai sulla testa né mettere intorno al collo.
 - key: craft-age
   source: 'd9c3e337'
   text: Usa un prodotto indicato per la sua età. Tienilo lontano da occhi e bocca.

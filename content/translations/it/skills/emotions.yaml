@@ -1,6 +1,6 @@
 - id: 5011
   source: '99dee403'
-  label: Si calma con la tua voce o venendo in braccio
+  label: Si calma quando sente la tua voce o viene in braccio a te
 - id: 5012
   source: '13d899c7'
   label: Mostra gioia quando ti avvicini
@@ -33,7 +33,7 @@
   label: Cerca conforto da te
 - id: 5026
   source: 'f83629d9'
-  label: Reagisce all’umore del tuo viso e della tua voce
+  label: Reagisce all’umore che mostri con il viso e con la voce
 - id: 5027
   source: '3be527e1'
   label: Ritrova la calma con te dopo un gioco vivace

@@ -84,7 +84,7 @@
   label: Prova forte e piano, veloce e lento, acuto e grave
 - id: 9054
   source: '4db2afc3'
-  label: Batte o cammina a tempo per qualche battito
+  label: Tiene il tempo per qualche istante, battendo o camminando
 - id: 9055
   source: '4bfb81ac'
   label: Ripete parole solo per il loro suono buffo

@@ -153,7 +153,7 @@
   label: Porta a termine un piccolo riordino
 - id: 8078
   source: '9db43da5'
-  label: Completa una routine nota con pochi promemoria
+  label: Completa una routine che conosce, senza tanti richiami
 - id: 8079
   source: 'd37250cb'
   label: Mostra che cosa fare se si perde, ha un dubbio o si sente a disagio

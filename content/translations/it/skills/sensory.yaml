@@ -30,7 +30,7 @@
   label: Fa capire che cosa pensa di un sapore o di un odore
 - id: 1025
   source: 'df9d33da'
-  label: Mostra di accorgersi quando si inclina, scende o scivola
+  label: Mostra di accorgersi quando lo si inclina, lo si abbassa o lo si fa scivolare
 - id: 1026
   source: '4bd10afa'
   label: Guarda o cerca con la mano il punto del corpo che tocchi

@@ -126,7 +126,7 @@
   label: Consola chi è triste o si è fatto male
 - id: 6073
   source: '0343cff8'
-  label: Ama essere la persona che aiuta
+  label: Ama dare una mano e rendersi utile
 - id: 6074
   source: '843f739f'
   label: Cambia comportamento secondo il luogo, come in biblioteca e al parco giochi

@@ -65,7 +65,7 @@
     - Indietreggia piano mentre spinge.
     - A ogni peluche annuncia «Fermata!» e lascia che l’autista si chini e lo butti dentro.
     - Al capolinea rovescia la cesta e fai scendere tutti.
-  tip: I freni sei tu. Premi sul bordo ogni volta che i suoi piedi restano indietro rispetto alle mani.
+  tip: Il freno sei tu. Premi sul bordo ogni volta che i suoi piedi restano indietro rispetto alle mani.
   easier: Può guidare in ginocchio.
   harder: Metti una fermata dietro un angolo.
 - id: 20306
@@ -105,7 +105,7 @@
     - Metti per terra un cuscino del divano, grande e sodo, e lascia che il bambino ci salga gattonando.
     - Quando va verso il bordo, di’ «Girati, prima i piedi» e aiutalo a ruotare sulla pancia.
     - Fai «bip, bip» per tutta la retromarcia.
-    - Quando i piedi toccano terra, sbuffa come i freni di un camion e dagli una pacchetta sulla schiena.
+    - Quando i piedi toccano terra, sbuffa come i freni di un camion e dagli un colpetto sulla schiena.
     - Fai cenno al camion di ripassare per un altro viaggio.
   tip: 'Usa ogni volta le stesse identiche parole: più avanti serviranno sui mobili veri.'
   easier: La retromarcia si fa dalle tue gambe, con te che guidi i fianchi.
@@ -116,7 +116,7 @@
   needs: Sta a sedere con sicurezza
   why: Un panno bagnato si afferra bene, e fa sentire forte e chiaro quando lo si è lasciato al momento giusto.
   steps:
-    - Con il bambino seduto nella vasca e tu lì accanto, strizza una lavetta a forma di palla.
+    - Con il bambino seduto nella vasca e te proprio lì accanto, strizza una lavetta a forma di palla.
     - Lanciala contro l’interno della vasca. «Ciaf!»
     - Guardate insieme come si attacca, scivola e casca.
     - Appallottolala di nuovo e passala per il suo lancio.
@@ -136,13 +136,13 @@
     - Resisti un attimo, poi separali di colpo con un bello schiocco di labbra.
     - Lascia che spinga di nuovo i pugni finché si riattaccano con un risucchio.
   tip: Apri solo quanto le sue spalle, perché starà ancora tenendo i tuoi pollici.
-  easier: Scollati appena tira con una mano.
+  easier: Lascia che i pugni si stacchino appena tira con una mano sola.
   harder: Metti i pugni uno sopra l’altro, così uno deve andare su e l’altro giù.
 - id: 20313
   source: '1320c3bf'
   title: Si schiude l’uovo
   needs: Sta a sedere con sicurezza
-  why: Per aprire un guscio di carta serve una mano che tiene e due dita che lavorano sui bordi.
+  why: Per aprire un guscio di carta servono una mano che tiene e due dita che lavorano sui bordi.
   steps:
     - Sotto gli occhi del bambino, accartoccia un foglio intorno a un animale giocattolo per fare un uovo.
     - Portalo all’orecchio e fai un «pio» soffocato.
@@ -175,7 +175,7 @@
     - Fai sedere il bambino in una cesta del bucato bassa, per terra, e tieni una mano sul bordo.
     - Buttaci dentro cinque o sei paia di calzini da adulto appallottolati. «Pesci nella barca!»
     - Lanciane fuori uno per far vedere come si fa, e grida «Pluf!» a ogni suo lancio.
-    - Fai risaltare dentro il pesce più vicino.
+    - Fai saltare di nuovo dentro il pesce più vicino.
     - Alla fine rallenta, così chi è al timone riesce a svuotare la barca.
   tip: 'I primi lanci finiscono spesso all’indietro: guarda che cosa c’è dietro la barca.'
   easier: Tieni la mano appena fuori dal bordo, perché ci lasci cadere i pesci.
@@ -200,7 +200,7 @@
   needs: Sta in piedi senza aiuto
   why: Piegarsi in due e tornare su è una bella prova di equilibrio, con un panorama buffissimo.
   steps:
-    - Su un pavimento morbido, allarga i piedi e saluta il bambino da in mezzo alle ginocchia.
+    - Su un pavimento morbido, allarga i piedi e saluta il bambino guardandolo tra le ginocchia.
     - 'Accovacciati alle sue spalle e chiama dal basso: «Sono qua sotto!»'
     - Aspetta che le mani scendano a terra e spunti il viso.
     - Saluta la faccina tra le gambe. «Ciao! Sei sottosopra!»
@@ -212,7 +212,7 @@
   source: '26ef8475'
   title: La sedia che fa qua
   needs: Sta in piedi tenendosi
-  why: Tanti bambini sanno alzarsi prima di sapere come scendere con dolcezza.
+  why: Tanti bambini sanno alzarsi prima di sapersi risedere piano.
   steps:
     - Siediti per terra e metti il bambino in piedi tra le tue gambe, con una tua coscia subito dietro le sue ginocchia.
     - Tieni l’avambraccio davanti come una sbarra.
@@ -230,7 +230,7 @@
   steps:
     - Metti una palla leggera in equilibrio su un bicchiere, davanti al bambino seduto.
     - 'Falla cantare tutta tronfia: «La la la, nessuno mi prenderà.»'
-    - Consegna un tubo lungo e tirati indietro, fuori tiro.
+    - Consegna un tubo lungo e spostati indietro, fuori tiro.
     - Continua a cantare a ogni colpo mancato e interrompiti con uno strillo a quello giusto.
     - Rimetti la cantante sul piedistallo.
   tip: I primi colpi vengono giù dritti come martellate. Una palla molto più larga del bicchiere cade lo stesso.

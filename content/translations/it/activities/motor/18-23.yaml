@@ -198,7 +198,7 @@
   title: Oh, issa!
   why: Per alzare una palla sopra la testa e poi restare in piedi serve tutto il corpo.
   steps:
-    - Siediti sull’erba di fianco al bambino, con le ginocchia piegate a fare da muro.
+    - Siediti sull’erba dando il fianco al bambino, con le ginocchia piegate a fare da muro.
     - Dagli una palla grande e leggerissima.
     - Fai «Oooh» con fatica mentre la alza sopra la testa, e «Issa!» quando lancia.
     - Se supera le ginocchia, seguila con gli occhi come se volasse per chilometri.
@@ -283,7 +283,7 @@
     - Ammucchia la schiuma sulle sue ginocchia, lascia che la spazzi via a schizzi e ricominciate.
   tip: Chiamala neve o nuvola. Se la chiami panna, vorrà assaggiarla.
   easier: Lascia che agiti le dita nella ciotola.
-  harder: Tiene il bordo con una mano e sbatte con l’altra.
+  harder: Il bambino tiene il bordo con una mano e sbatte con l’altra.
 - id: 20431
   source: 'd9846099'
   title: Rubacoda

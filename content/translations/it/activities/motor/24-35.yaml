@@ -99,7 +99,7 @@
     - Mostra come girare piano le dita intorno alla manopola, e schiocca la lingua a ogni giro.
     - Dopo tre scatti, la cassaforte si apre cigolando.
     - Consegna quello che c’era dentro, per esempio un bacio o un gattino invisibile.
-  tip: 'Se tira o scuote resta in silenzio: capirà presto quale movimento fa clic.'
+  tip: 'Se tira o scuote, tu resta in silenzio: capirà presto quale movimento fa clic.'
   easier: Apri dopo un solo giro.
   harder: Servono due giri in un senso e due nell’altro.
 - id: 20509
@@ -160,7 +160,7 @@
   why: Con qualcosa da sfondare, il bambino corre a tutta velocità fino in fondo.
   steps:
     - Su un prato aperto, fai penzolare di lato un piccolo asciugamano, con il bordo superiore all’altezza del suo petto.
-    - Fallo partire da dieci passi, raspando il terreno con il piede.
+    - Il bambino parte da dieci passi, raspando il terreno con il piede.
     - Durante la carica, fai un rullo di tamburi con la lingua.
     - Appena lo tocca, scostalo senza lasciarlo e fai una giravolta, come per lo spostamento d’aria.
     - Rialzalo per la corsa di ritorno.
@@ -329,7 +329,7 @@
   title: La tartaruga e il guscio
   why: Con un carico che può scivolare, vale la pena gattonare piano e senza scossoni.
   steps:
-    - Con il bambino a quattro zampe, posa un cuscinetto sulla sua schiena.
+    - Con il bambino a quattro zampe, posa un piccolo cuscino sulla sua schiena.
     - 'Siediti poco più in là e agita la mano: è la lattuga.'
     - 'Mentre avanza, di’ lentamente: «Chi va piaaano va lontaaano.»'
     - Se il guscio cade, esclama «Una tartaruga nuda!» e rimettilo su.
@@ -408,7 +408,7 @@
   title: Zampe infangate
   why: Se a quattro zampe se ne alza una, all’equilibrio devono pensare le altre tre.
   steps:
-    - Accogli il bambino a quattro zampe come un cagnolino appena rientrato dalla pioggia.
+    - 'Il bambino, a quattro zampe, è un cagnolino appena rientrato dalla pioggia: dagli il benvenuto.'
     - Chiedi una zampa davanti, ben tesa, e puliscila contando fino a tre.
     - Passa all’altra, poi chiedi di stendere indietro le zampe posteriori, una alla volta.
     - 'Scopri che una è ancora infangata: bisogna arrivare al muro senza appoggiarla.'
@@ -423,7 +423,7 @@
   steps:
     - Metti una caraffa vicino ai piedi del bambino e falla pigolare di fame.
     - Dagli un calzino disteso, da far penzolare per un capo come un verme.
-    - Chiedi di stare ben dritto e di aspettare che il verme smetta di agitarsi.
+    - Chiedi di tenere la schiena ben dritta e di aspettare che il verme smetta di agitarsi.
     - Lascia che lo faccia cadere. Se entra fai «gnam», se resta sul bordo risucchialo.
     - Pigola per averne ancora.
   tip: Si chinerà sempre più vicino. Ricorda che gli uccelli portano la pappa dall’alto del cielo.
@@ -448,7 +448,7 @@
   needs: Corre con sicurezza
   why: Il trucco riesce solo in velocità, così c’è un motivo per continuare a correre.
   steps:
-    - Appoggiati sulla pancia un foglio grande e sottile, lascialo e guardalo cadere.
+    - Mettiti sulla pancia un foglio grande e sottile, lascialo e guardalo cadere.
     - Riprova correndo sul prato e mostra che resta su.
     - Mettilo sulla pancia del bambino, con la sua mano sopra.
     - 'Corri al suo fianco e, quando va veloce, di’: «Via le mani!»'

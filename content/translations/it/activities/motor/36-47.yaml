@@ -29,7 +29,7 @@
   title: Mollette granchio
   why: Il bambino si torce e si allunga per raggiungere ogni molletta, poi deve stringerla per aprirla.
   steps:
-    - Se il bambino è d’accordo, attacca sei mollette ai polsini, agli orli e sulla schiena, prendendo solo la stoffa larga.
+    - Se il bambino è d’accordo, attacca sei mollette ai polsini, agli orli e sulla schiena, pizzicando solo la stoffa, dove non aderisce.
     - 'Dai la brutta notizia: ha granchi dappertutto.'
     - Spiega che un granchio molla solo se gli si pizzica la coda.
     - Brontola con voce da granchio ogni volta che ne stacca uno.
@@ -84,7 +84,7 @@
     - Piega uno strofinaccio in un quadratino e incorona il bambino.
     - Chiedi a Sua Maestà di camminare fino alla finestra e salutare il popolo.
     - Chiedi una giravolta reale, e poi di sedersi regalmente per terra.
-    - Ogni volta che la corona cade, accorri in gran affanno, da servitù di corte, e rimettila su.
+    - Ogni volta che la corona cade, accorri con l’affanno della servitù di corte e rimettila su.
     - Si finisce con un inchino profondo, che gliela fa cadere nelle mani.
   tip: Indica qualcosa da guardare all’altezza degli occhi. La corona cade proprio quando si cerca di vederla.
   easier: Piegala più larga, così ricade un po’.
@@ -174,7 +174,7 @@
   steps:
     - Chiedi al bambino di dare un nome alla palla, che adesso è un cagnolino.
     - 'Partite sul prato: il bambino la spinge a colpetti con il piede.'
-    - Se scappa avanti, abbaia a più non posso finché non la raggiunge.
+    - Se la palla scappa avanti, tu abbaia a più non posso finché il bambino non la raggiunge.
     - Fermatevi a un albero o a una panchina per un’annusatina.
     - A fine passeggiata si toglie il guinzaglio, con un calcio enorme.
   tip: Nell’erba alta il cane è molto più ubbidiente.
@@ -269,7 +269,7 @@
     - 'Se il sedere si alza, scrutalo. «È una lucertola, quella?» Quando scende, sospira: «Solo un tronco.»'
     - Quando arriva alla roccia, resta di stucco.
   tip: Le maniche lunghe salvano i gomiti, e i piedi nudi danno la spinta.
-  easier: Sposta la roccia a due volte la sua altezza.
+  easier: 'Avvicina la roccia: basta una distanza doppia della sua altezza.'
   harder: Si torna a casa strisciando all’indietro.
 - id: 20630
   source: '85abb757'
@@ -382,7 +382,7 @@
   steps:
     - Su un terreno duro, lontano dal traffico, il bambino lascia cadere una palla leggera che rimbalza bene.
     - Mostra sul tuo corpo fin dove è arrivata. «Solo al ginocchio.»
-    - Ora la alza sopra la testa e la scaglia su un punto a un passo lungo dai suoi piedi.
+    - Ora il bambino la alza sopra la testa e la scaglia su un punto a un passo lungo dai suoi piedi.
     - 'Annuncia ogni nuovo record: pancia, mento, sopra la tua testa.'
     - Lascia che la insegua e la blocchi tra le braccia.
   tip: Indica quel punto ogni volta. Una palla tirata sui piedi torna sul naso.
@@ -408,7 +408,7 @@
   steps:
     - Lascia che il bambino costruisca una piramide di tre bicchieri su una sedia.
     - Grida come al luna park, «Tre tiri! Ricchi premi!», e consegna dei calzini appallottolati.
-    - Da tre passi, indica i bicchieri con una mano e lancia con l’altra.
+    - Da tre passi, il bambino indica i bicchieri con una mano e lancia con l’altra.
     - Per ogni centro assegna un enorme premio invisibile.
     - Il primo premio va al tiro che butta giù solo il bicchiere in cima.
   tip: Il piede davanti è quello dal lato della mano che indica. Toccalo per ricordarlo.
@@ -497,10 +497,10 @@
   title: Sul tronco in mezzo al fiume
   why: Su una trave morbida e tonda i piedi si aggiustano di continuo, soprattutto quando ci si abbassa.
   steps:
-    - Arrotola per il lungo un telo da bagno e stendilo su un tappeto.
+    - Arrotola per il lungo un asciugamano grande e stendilo su un tappeto.
     - Metti due animali nel fiume, uno per lato, raggiungibili dal tronco.
     - Lascia che il bambino ci avanzi sopra a piedi nudi.
-    - A ogni animale piega le ginocchia, lo raccoglie e si rialza.
+    - A ogni animale il bambino piega le ginocchia, lo raccoglie e si rialza.
     - Aspettalo sull’altra riva per prendere i passeggeri gocciolanti.
   tip: Di lato si va più sicuri, ed è un buon modo per cominciare.
   easier: Piega l’asciugamano come un’asse piatta.

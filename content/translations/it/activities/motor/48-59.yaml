@@ -42,7 +42,7 @@
   title: Posta con rimbalzo
   why: Nel passaggio con rimbalzo si mira a un punto per arrivare in un altro.
   steps:
-    - Disegna con il gesso un grande francobollo quadrato su un terreno duro, lontano dal traffico.
+    - Disegna con un gessetto un grande francobollo quadrato su un terreno duro, lontano dal traffico.
     - Mettetevi ai due lati, a due passi.
     - Spiega che il pacco deve colpire il francobollo prima di essere consegnato.
     - Il bambino lo spinge dal petto con due mani.
@@ -73,7 +73,7 @@
     - Lascia che tagli dall’esterno verso il centro, girando il foglio man mano.
     - Tenetelo disteso finché arriva agli occhi e posa le forbici.
     - Fagli pizzicare la testa e sollevarla piano.
-  tip: Per chi usa la sinistra è più facile una spirale che entra in senso orario. Se scappa un taglio di troppo, i serpenti diventano due.
+  tip: Per chi taglia con la sinistra è più facile una spirale che entra in senso orario. Se scappa un taglio di troppo, i serpenti diventano due.
   easier: Disegna solo due giri larghi.
   harder: Fai le linee a un dito di distanza, per un serpente molto più lungo.
 - id: 20708
@@ -134,8 +134,8 @@
   why: Saltando di lato, i bordi dei piedi lavorano come non fanno mai nei salti in avanti.
   steps:
     - Trova una lunga linea su un terreno asciutto e in piano, lontano dal traffico, e metti il bambino accanto a un’estremità.
-    - Aggancia gli sci immaginari, a piedi uniti, e consegna due racchette invisibili.
-    - Salta di qua e di là della linea, avanzando un po’ ogni volta.
+    - Agganciagli gli sci immaginari, a piedi uniti, e consegna due racchette invisibili.
+    - Il bambino salta di qua e di là della linea, avanzando un po’ ogni volta.
     - Fai un fruscio a ogni curva e suona un campanaccio vicino al traguardo.
     - Risalite insieme in skilift, strisciando i piedi.
   tip: Le punte devono guardare sempre a valle. Mettiti in fondo, così ha te da guardare.
@@ -238,7 +238,7 @@
   title: La chiave di dita
   why: Per ogni forma della mano alcune dita devono stare su e altre ben giù.
   steps:
-    - Alza la mano come una serratura, con solo l’indice e il mignolo dritti.
+    - Alza la mano come una serratura, con solo l’indice e il medio dritti.
     - Il bambino fa la stessa forma e appoggia i polpastrelli ai tuoi.
     - Se combacia, fai un ronzio e apri la mano di scatto.
     - 'Imposta una nuova serratura: pollice e mignolo, o le tre dita centrali.'
@@ -278,7 +278,7 @@
   why: Il lancio di rovescio parte dal polso, ed è tutta un’altra cosa rispetto a tirare una palla.
   steps:
     - Stendi una giacca sull’erba, è il pianeta Terra, e allontanatevi di dieci passi.
-    - Il bambino si mette di fianco, con un piatto di carta capovolto tenuto in piano vicino alla pancia.
+    - Il bambino si mette di profilo, con un piatto di carta capovolto tenuto in piano vicino alla pancia.
     - Distende il braccio e lo lascia volare.
     - Dove atterra c’è una luna sconosciuta, e il volo successivo parte da lì.
     - Quando finalmente arrivano sulla Terra, dai il benvenuto agli alieni.
@@ -318,7 +318,7 @@
   steps:
     - Piega un asciugamano su un pavimento liscio e sgombro, ben lontano dai gradini.
     - Il bambino ci si sdraia a pancia in giù, con i piedi sollevati.
-    - Pianta i palmi in avanti e tira, così il tappeto scivola.
+    - Deve piantare i palmi in avanti e tirare, così il tappeto scivola.
     - Nomina dei posti da visitare nella stanza, e in ognuno fai la gente del luogo.
     - Prima di alzarsi deve rotolare giù, sul pavimento.
   tip: Tieni il bordo anteriore sotto il suo petto, o ci metterà le mani sopra senza andare da nessuna parte.
@@ -333,7 +333,7 @@
     - Giragli intorno come una foca curiosa, contando fino a cinque.
     - Manda il pinguino a fare una nuotata e piega il ghiaccio a metà.
     - Risale senza toccare il mare, e si conta di nuovo.
-    - Continua a sciogliere finché un piede finisce in acqua. Pluf!
+    - Continua a far sciogliere il ghiaccio finché un piede finisce in acqua. Pluf!
   tip: Fissare un punto sul muro aiuta più che guardare in basso.
   easier: La foca offre la testa come appoggio.
   harder: Restando in equilibrio deve pescare e ingoiare un pesce immaginario.
@@ -357,7 +357,7 @@
   steps:
     - Quando il sole è basso, mettiti su un prato in piano in modo che la tua ombra tagli la strada al bambino.
     - Di’ che è un crepaccio senza fondo.
-    - Prende la rincorsa, allunga una gamba, vola oltre e continua a correre.
+    - Il bambino prende la rincorsa, allunga una gamba, vola oltre e continua a correre.
     - Metti le mani sui fianchi per allargarlo.
     - Alza le braccia ben distanti per fare due crepacci di fila.
   tip: Se si ferma per saltare a piedi pari, indica qualcosa da raggiungere più in là.
@@ -398,7 +398,7 @@
     - 'Posa le tue mani a terra davanti alle sue: sono due tasti di pianoforte.'
     - Canta una nota bassa quando ne tocca una, e una alta per l’altra.
     - Lascia che suoni finché riesce a restare su.
-    - Quando si stanca appoggia prima le ginocchia, e tu fai suonare tutte le note insieme.
+    - Quando si stanca deve appoggiare prima le ginocchia, e tu fai suonare tutte le note insieme.
   tip: Con i piedi ben larghi il bacino non ruota. Dieci secondi sono un concerto intero.
   easier: Le ginocchia restano a terra.
   harder: Ogni mano suona il tasto dal lato opposto.
@@ -487,8 +487,8 @@
   steps:
     - Resta accanto alla vasca e dai al bambino seduto una pallina cava.
     - Fagliela premere sul fondo, vicino alle ginocchia.
-    - Con la schiena dritta, conta fino a tre e toglie le mani di scatto.
-    - Quando salta, prova a prenderla prima che ricada, senza alzarsi.
+    - Seduto con la schiena dritta, il bambino conta fino a tre e toglie le mani di scatto.
+    - Quando la pallina salta, il bambino prova a prenderla prima che ricada, senza alzarsi.
     - Premiate il delfino con un pesce immaginario.
   tip: 'Spesso la palla salta più in alto se è appena coperta: basta poca acqua.'
   easier: Tu la lasci andare e il bambino la prende.

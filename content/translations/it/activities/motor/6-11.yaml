@@ -44,7 +44,7 @@
   source: 'c4392cb6'
   title: Teatrino in prima fila
   needs: Regge bene la testa e sta a sedere con un aiuto
-  why: Un bello spettacolo tiene su la testa, mentre le braccia sostengono le prime sedute.
+  why: Un bello spettacolo tiene su la testa, mentre le braccia sostengono i primi tentativi di stare a sedere.
   steps:
     - Metti il bebè a sedere per terra tra le tue gambe, di spalle a te.
     - 'Appena oltre i suoi piedi metti una ciotola capovolta: è il palco.'
@@ -74,7 +74,7 @@
   needs: Tiene un giocattolo e unisce le mani
   why: 'Un pugno pieno non passa nella manica: ecco un buon motivo per cambiare mano.'
   steps:
-    - Siediti per terra con il bebè in grembo e dagli un sonaglio. Infila piano la mano vuota nella manica della giacca.
+    - Siediti per terra con il bebè in grembo e dagli un sonaglio. Infila piano la sua mano vuota nella manica della giacca.
     - Avvicina l’altra manica al sonaglio. «Bip, bip! Carico troppo largo per la galleria.»
     - Tocca la mano libera e aspetta. Il sonaglio potrebbe passare di là, magari facendo tappa in bocca.
     - Annuncia «Via libera!» e infila la manica con un fruscio.
@@ -104,7 +104,7 @@
     - Metti il bebè a sedere tra le tue gambe e infilati tra le dita, senza stringere, tre dei tuoi calzini puliti.
     - Abbassa il braccio davanti ai suoi occhi come un ramo carico.
     - Lascia che si appoggi su una mano e colga con l’altra.
-    - A ogni calzino che si stacca, fai scattare il ramo in su. «Doing!»
+    - A ogni calzino che si stacca, fai scattare il ramo in su. «Sdoing!»
     - Quando l’albero è spoglio rabbrividisci, e fai spuntare un nuovo raccolto.
   tip: 'Tieni fermo il ramo mentre allunga la mano: un bersaglio mobile è molto più difficile di quanto sembri.'
   easier: Lascia che si appoggi a te e usi due mani.
@@ -115,7 +115,7 @@
   needs: Sta a sedere con un aiuto
   why: Una palla che galleggia sfugge a una mano sola, e allora bisogna accerchiarla con due.
   steps:
-    - Tieni il bebè seduto in poca acqua, con il tuo braccio sempre intorno al petto.
+    - Tieni il bebè seduto nella vasca con poca acqua, con un braccio intorno al suo petto per tutto il tempo.
     - Fai galleggiare una palla leggera tra le sue ginocchia.
     - Ogni volta che prova a prenderla e schizza via, di’ «Uh, è scappata!» e riportala indietro.
     - Quando la blocca contro la pancia o tra i palmi, annuncia il pescato del giorno.
@@ -128,7 +128,7 @@
   needs: Sta a sedere con un aiuto
   why: Per arrivare più in alto delle spalle, il bebè deve raddrizzare bene la schiena.
   steps:
-    - Fai sedere il bebè sulle tue gambe, di fronte a te, con le tue mani intorno alle costole.
+    - Fai sedere il bebè sulle tue gambe, di fronte a te, con le tue mani intorno alle sue costole.
     - Con un cappello morbido in testa, inchinati finché è appena sopra i suoi occhi. «I miei omaggi.»
     - Resta così mentre si allunga, lo agguanta e te lo sfila.
     - Rabbrividisci. «Brr, la mia povera testa!»
@@ -142,7 +142,7 @@
   needs: Regge bene la testa e spinge con i piedi
   why: Stendendo le gambe, per una volta il bebè può guardarti dall’alto.
   steps:
-    - Siediti per terra e tieni saldamente il bebè intorno al petto, con i piedi sulle tue cosce e le ginocchia piegate.
+    - Siediti per terra e reggi saldamente il bebè per il torace, con i suoi piedi sulle tue cosce e le ginocchia piegate.
     - Guarda in giù con tenerezza. «Ma che scricciolo.»
     - 'Quando si spinge su, incassa la testa nelle spalle e squittisci: «Oh! Un gigante!»'
     - Quando le ginocchia si piegano, raddrizzati e chiediti dove sia finito il gigante.
@@ -169,7 +169,7 @@
   needs: Sta a sedere con un aiuto
   why: Per afferrare una cosa che si muove serve tempismo, oltre alla mira.
   steps:
-    - Sistema il bebè in grembo, rivolto in avanti, con un braccio intorno alla vita.
+    - Sistema il bebè in grembo, rivolto in avanti, con un braccio intorno alla sua vita.
     - Fai passeggiare due dita sulle tue ginocchia, canticchiando un motivetto spensierato.
     - Gironzola proprio lì davanti.
     - Quando una mano cala sulla tua, fai scalciare le dita. «Ci hai prese!»
@@ -238,7 +238,7 @@
   needs: Gattona o striscia
   why: Passando in un varco il bebè scopre quanto spazio occupa il suo corpo.
   steps:
-    - Mettiti a quattro zampe, di fianco al bebè, con la schiena ben inarcata.
+    - Mettiti a quattro zampe, dando il fianco al bebè, con la schiena ben inarcata.
     - Tamburella con le dita sul pavimento, dall’altra parte dell’arco.
     - Mentre passa sotto, suona una sirena di nave, lunga e bassa.
     - Affacciati da sotto l’altro braccio per accoglierlo all’uscita.
@@ -322,10 +322,10 @@
   why: Per tirar fuori qualcosa da un incavo stretto servono dita curve, che scavano.
   steps:
     - Arrotola qualche calzino da adulto a forma di panino e premilo in una teglia per muffin.
-    - Mettila davanti al bebè, restando a distanza utile per sorreggerlo. «Freschi di giornata!»
+    - Mettila davanti al bebè, restando abbastanza vicino da poterlo sorreggere. «Freschi di giornata!»
     - Tieni fermo il bordo mentre gratta e ne scalza uno.
     - 'Guarda nel buco vuoto ed esclama: «Chi ha preso il mio panino?»'
     - Continua finché è sparita tutta l’infornata.
   tip: Se sollevi un po’ il lato lontano, riesce a vedere anche l’ultima fila.
-  easier: Lascia spuntare una punta che faccia da maniglia.
+  easier: Lascia fuori una punta che faccia da maniglia.
   harder: Spingi i panini a filo della teglia, solo negli incavi più lontani.

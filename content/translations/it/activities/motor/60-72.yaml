@@ -3,7 +3,7 @@
   title: Campana
   why: Il vecchio gioco da cortile alterna un piede e due, con una prova di equilibrio nel mezzo.
   steps:
-    - 'Lontano dal traffico, disegna con il gesso una fila di caselle: singola, singola, doppia, singola, doppia.'
+    - 'Lontano dal traffico, disegna con un gessetto una fila di caselle: singola, singola, doppia, singola, doppia.'
     - Il bambino lancia un calzino arrotolato nella prima casella.
     - La salta e prosegue su un piede fino in fondo, atterrando con due piedi sulle doppie.
     - Al ritorno si ferma, si china e raccoglie il calzino.
@@ -57,7 +57,7 @@
   steps:
     - Lascia che il bambino lanci una palla morbida poco sopra la testa e la riprenda, per qualche volta.
     - Chiedi se lì in mezzo ci starebbe un battito di mani.
-    - Prima di ogni lancio dichiara quanti battiti farà.
+    - Prima di ogni lancio, il bambino dichiara quanti battiti farà.
     - Quando tocca a te, sparala grossa e fallisci.
     - Segnate il record di famiglia, da battere un altro giorno.
   tip: Se la palla vola in avanti, l’ha lasciata troppo presto. Le mani devono finire all’altezza delle sopracciglia.
@@ -108,7 +108,7 @@
   why: Colpire una palla in volo e partire subito mette insieme due abilità.
   steps:
     - Arrotola una rivista per fare la mazza e scegliete un albero da raggiungere.
-    - Metti il bambino di fianco, con la mazza indietro vicino alla spalla.
+    - Metti il bambino di profilo, con la mazza indietro vicino alla spalla.
     - Da quattro passi, lancia piano un calzino appallottolato all’altezza della vita, tutte le volte che serve.
     - Quando colpisce, lascia la mazza e corre fino all’albero e ritorno.
     - Tu cerchi di recuperare il calzino e di tornare alla base prima.
@@ -134,7 +134,7 @@
   why: Con i fazzoletti la giocoleria rallenta, e il bambino ha il tempo di pensare.
   steps:
     - Fagli pizzicare un fazzoletto di carta al centro, con il palmo in giù.
-    - Lo lancia in alto, in diagonale, e lo artiglia al volo con l’altra mano.
+    - Il bambino lo lancia in alto, in diagonale, e lo artiglia al volo con l’altra mano.
     - Aggiungine un secondo, così ne ha uno per mano.
     - Cantilena «Lancia, lancia, prendi, prendi» mentre i due si incrociano.
     - Quando riesce, annuncia il numero e lascia che si esibisca.
@@ -149,7 +149,7 @@
     - Stringi le estremità di tre calzini lunghi di colori diversi e stendili verso il bambino.
     - Nitrisci che la sfilata sta per cominciare e hai la coda tutta in disordine.
     - Spiega che quelli esterni vogliono sempre stare in mezzo.
-    - Ne porta al centro uno da sinistra, poi uno da destra, e così fino in fondo.
+    - Il bambino ne porta al centro uno da sinistra, poi uno da destra, e così fino in fondo.
     - Tieni le due estremità e sventola con orgoglio il risultato.
   tip: Lavorate per terra, così le ciocche restano a posto quando le lascia.
   easier: Di’ tu a quale colore tocca.
@@ -227,10 +227,10 @@
     - Mettetevi di fronte su un terreno morbido, con spazio alle spalle di tutti e due.
     - Il bambino sta su due piedi, tu su uno.
     - Appoggia i palmi ai suoi, senza intrecciare le dita.
-    - Siete due aironi e c’è un solo pesce. Spingi piano e allenta, sempre in tempo per sorreggerlo. Chi muove un piede per primo lo perde.
+    - Siete due aironi e c’è un solo pesce. Spingi piano e allenta, con le mani pronte a sorreggere il bambino. Chi muove un piede per primo perde il pesce.
     - Chi vince prende una posizione più difficile per il turno dopo.
   tip: 'Ginocchia piegate e gomiti morbidi battono la forza: vale la pena lasciarglielo scoprire.'
-  easier: Pianta i piedi ben larghi, e tu ti limiti a resistere.
+  easier: Il bambino pianta i piedi ben larghi, e tu ti limiti a resistere.
   harder: Sta con un piede davanti all’altro, tacco contro punta.
 - id: 20827
   source: '5486743f'
@@ -254,7 +254,7 @@
     - 'Mostra il codice con tre salti: per esempio piedi larghi, piedi uniti, un piede avanti.'
     - Il bambino deve saltarlo a ritmo regolare.
     - Fai «bip» a ogni atterraggio giusto, e alla fine apriti.
-    - Per farti tornare indietro, sceglie il codice per te.
+    - Al ritorno è il bambino a scegliere il codice per te.
   tip: Dire le posizioni ad alta voce mentre si salta aiuta le gambe a stare al passo.
   easier: Usa due posizioni, ripetute.
   harder: Arriva a cinque, con piedi incrociati e un atterraggio su una gamba.
@@ -303,7 +303,7 @@
   why: Qui una buona finta e una svolta rapida contano più della velocità.
   steps:
     - Lascia un calzino sull’erba e scegliete una casa a testa, la tua lontana il doppio.
-    - Appostatevi ai due lati, a un braccio di distanza. Allungatevi di fianco e a testa alta, così le teste restano ben lontane.
+    - Appostatevi ai due lati, a un braccio di distanza. Allungate la mano stando di profilo e a testa alta, così le teste restano ben lontane.
     - Ognuno può afferrarlo e correre a casa.
     - Si può acchiappare l’altro solo dopo che ha toccato il calzino.
     - Fa punto chi arriva a casa, e anche chi acchiappa. Si arriva a tre.
@@ -339,7 +339,7 @@
 - id: 20837
   source: 'b2d03878'
   title: Attraverso le braccia
-  why: Per un numero di evasione servono ginocchio alto, schiena tonda e nessuna fretta.
+  why: Per un numero da contorsionisti servono ginocchio alto, schiena tonda e nessuna fretta.
   steps:
     - Su un tappeto, il bambino a piedi nudi unisce le punte delle dita in un anello basso.
     - Resta lì accanto mentre alza un piede e lo fa passare.
@@ -369,7 +369,7 @@
   steps:
     - 'Su un prato piano e aperto, mostra al bambino il testimone: un calzino. Non deve mai fermarsi fino al traguardo.'
     - Metti il bambino dieci passi davanti a te, un po’ di lato.
-    - Arriva di corsetta e grida «Vai!» Parte al trotto, con gli occhi avanti e una mano tesa.
+    - Arriva di corsetta e grida «Vai!» Il bambino parte al trotto, con gli occhi avanti e una mano tesa.
     - Affiancalo e premi il calzino nella sua mano. È il segnale dello scatto.
     - Commentate da compagni di squadra, poi lascia che porti il testimone a te.
   tip: All’inizio quasi tutti si fermano per riceverlo. Basta una prova al rallentatore.
@@ -421,7 +421,7 @@
   steps:
     - Su un tavolo sgombro metti un foglio che sporga per metà, con un cubo sopra.
     - Lascia che il bambino tiri piano, e guardate il cubo che viaggia con il foglio.
-    - 'Rimetti a posto: ora pizzica il bordo e tira di scatto in giù e in fuori.'
+    - 'Rimetti a posto: ora il bambino pizzica il bordo e tira di scatto in giù e in fuori.'
     - Riprovate finché il cubo resta sul tavolo.
     - Ora fatene uno spettacolo, con un discorso sul vaso dal valore inestimabile.
   tip: Tirando anche solo un po’ verso l’alto, il cubo decolla. Di’ di puntare al ginocchio.
@@ -452,17 +452,17 @@
     - 'Rilanciala perché la prenda: un punto per la testa, tre per la coda.'
   tip: State ben lontani da alberi e tetti, o usate calzini che non rimpiangerete.
   easier: Si prende tra le braccia.
-  harder: Con te ben distante, prima del lancio fa fare al calzino un giro completo.
+  harder: 'Tieniti a buona distanza: prima del lancio il bambino fa fare al calzino un giro completo.'
 - id: 20852
   source: '90a4f408'
   title: Groviglio di mani e piedi
   why: Spostando una mano o un piede mentre gli altri tre restano fermi nascono equilibri stranissimi.
   steps:
-    - Su un lastricato liscio, lontano dal traffico, disegna con il gesso cerchi, quadrati e stelle, tre per tipo e tutti vicini.
+    - Su un lastricato liscio, lontano dal traffico, disegna con un gessetto cerchi, quadrati e stelle, tre per tipo e tutti vicini.
     - Il bambino parte con mani e piedi su quattro forme qualsiasi.
     - Tocca un braccio o una gamba e di’ su quale forma deve andare.
     - Continua mentre si annoda sempre di più, contando le mosse.
-    - Quando un ginocchio o il sedere tocca terra, passa a dare i comandi.
+    - Quando un ginocchio o il sedere tocca terra, i comandi passano al bambino.
   tip: Tutto il disegno non dev’essere più largo delle sue braccia aperte.
   easier: Lascia che scelga che cosa spostare.
   harder: Trova una mossa che lo faccia finire a pancia in su.

@@ -4,7 +4,7 @@
   why: Un motivo ben contrastato, visto da vicino, è una delle poche cose che un neonato distingue bene.
   steps:
     - Stendi il bebè sulla schiena per terra e infilati su una mano il calzino più a righe, o più scuro, che hai.
-    - Tienilo fermo a un avambraccio dal suo viso, finché ci posa lo sguardo.
+    - Tienilo fermo alla distanza di un avambraccio dal suo viso, finché ci posa lo sguardo.
     - Apri pianissimo le dita, così il motivo si allarga, poi lascialo restringere.
     - Quando lo sguardo si stanca, ruota il polso per girare le righe nell’altro senso, e guarda se torna.
   tip: Fronte aggrottata e gambe immobili di solito vogliono dire grande interesse. Se si gira dall’altra parte, ne ha abbastanza.
@@ -77,7 +77,7 @@
   title: Pioggia tiepida sui piedini
   why: Un filo d’acqua fa notare al bebè un pezzetto di pelle alla volta.
   steps:
-    - In un bagnetto basso e tiepido, tieni sempre un braccio sotto la testa e le spalle del bebè.
+    - Fai il bagnetto in poca acqua tiepida e tieni sempre un braccio sotto la testa e le spalle del bebè.
     - Raccogli l’acqua con la mano libera, di’ «Piove sui piedini» e falla gocciolare lì.
     - Aspetta che le dita si aprano o si arriccino.
     - Sposta la pioggia sulle ginocchia, poi sulla pancia, restando ben lontano dal viso.

@@ -5,7 +5,7 @@
   why: Ogni due passi, una sorpresa per le piante dei piedi.
   steps:
     - Metti in fila un asciugamano, un cartone piatto e un maglione su un tappeto, dove non scivolano.
-    - Tieni il bambino scalzo intorno al petto per tutto il tragitto, nel caso qualcosa slitti, e partite.
+    - Partite con il bambino scalzo, e reggilo per il torace lungo tutto il tragitto, nel caso qualcosa slitti.
     - 'Dai a ogni passo il rumore della sua superficie: «puf, puf», «toc, toc», «mmm, mmm».'
     - Fermati ogni volta che si ferma a guardarsi i piedi; in fondo giratevi e tornate indietro.
   tip: 'Molti bambini fanno avanti e indietro cento volte sulla stessa giuntura. È la parte migliore: lascia fare.'
@@ -45,7 +45,7 @@
   steps:
     - Lascia che tenga un’arancia lavata e ne senta i buchini freschi. Se comincia a morderla, riprendila.
     - Annusala rumorosamente e alza le spalle. Niente di che.
-    - Girala lontano dai suoi occhi e gratta un po’ di buccia con l’unghia.
+    - Rivolgila dalla parte opposta ai suoi occhi e gratta un po’ di buccia con l’unghia.
     - Annusa di nuovo, meravigliati e tieni quel punto appena sotto il suo naso.
     - Allontanala un po’ e guarda se si sporge per sentire ancora.
   tip: A quest’età quasi tutti soffiano dal naso invece di annusare. Il profumo arriva lo stesso.
@@ -121,7 +121,7 @@
   why: Il bambino sente un giro che comincia e finisce, e decide se ce ne sarà un altro.
   steps:
     - Mettiti in piedi in uno spazio libero, con il bambino petto contro petto.
-    - 'Fai un giro lento su un punto, cantilenando: «Gira, gira, gira e stop.»'
+    - 'Fai un giro lento sul posto, cantilenando: «Gira, gira, gira e stop.»'
     - Fermati quanto basta perché si fermi anche la stanza.
     - Srotolatevi con un giro nell’altro senso.
     - Ora aspetta, e gira dalla parte verso cui si inclina.
@@ -147,13 +147,13 @@
   needs: Sta a sedere con sicurezza
   why: Il bambino sente la presa che sparisce e ritorna, nel tempo di un risciacquo.
   steps:
-    - Offri al bambino seduto due dita da stringere, e fingi di non riuscire a liberarti.
-    - Insaponati la mano finché è bianca di schiuma.
+    - Tieni per tutto il tempo una mano dietro la schiena del bambino seduto. Offri due dita dell’altra da stringere, e fingi di non riuscire a liberarti.
+    - Strofina quelle due dita sul sapone finché sono scivolose.
     - Offri di nuovo le dita e falle sgusciare via. «Sguisc!»
     - Sciacqua tutte le mani prima che le sue arrivino a occhi o bocca, e fatti catturare di nuovo.
-  tip: Lotta con impegno finché le dita sono pulite, così la fuga facile sarà una sorpresa.
-  easier: Lascia che accarezzi la schiuma sul dorso della tua mano.
-  harder: Insaponati una mano sola e offrile tutte e due.
+  tip: Lotta solo con la faccia e con la voce, così non dai mai al bambino uno strattone che gli faccia perdere l’equilibrio.
+  easier: Lascia che accarezzi soltanto le tue dita insaponate.
+  harder: Insapona un dito e tieni pulito il pollice, poi lascia che li provi uno alla volta.
 - id: 10314
   source: '01081e8d'
   title: Cerchi nell’acqua
@@ -294,7 +294,7 @@
     - Metti il rametto fuori portata.
     - Annusa di nuovo le sue mani e vai in estasi.
     - Mostra come portarsi i palmi a coppa sul naso.
-  tip: Dopo dieci minuti proponi un’altra annusata. Spesso si stupiscono che ci sia ancora.
+  tip: Dopo dieci minuti proponi un’altra annusata. Spesso i bambini si stupiscono che il profumo ci sia ancora.
   easier: Batti le mani tu e falle annusare.
   harder: Profumati una mano sola e lascia che la trovi con il naso.
 - id: 10326

@@ -47,7 +47,7 @@
     - Fagli lanciare quelli bagnati nella ciotola, dove atterrano con un ciaf.
   tip: I calzini neri o bianchi nascondono meglio il bagnato. Quelli grigi lo tradiscono.
   easier: Usa un calzino gocciolante e uno asciutto.
-  harder: Bagna solo la punta, così deve tastarli tutti.
+  harder: Bagna solo la punta, così deve tastarli da cima a fondo.
 - id: 10406
   source: 'c3c511f0'
   title: Il cannocchiale di cartone
@@ -191,7 +191,7 @@
   why: La stessa erba fa il solletico se la sfiori, e diventa fresca e piatta se la premi.
   steps:
     - Controlla che in un pezzo di prato non ci siano sporcizia, insetti o cose taglienti, poi sedetevi a piedi nudi.
-    - Sfiorate le punte dell’erba con le piante. «Che solletico!»
+    - Sfiorate appena l’erba con le piante dei piedi. «Che solletico!»
     - 'Premete forte: il solletico non c’è più.'
     - Fai piovere erba strappata sui piedi del bambino fino a seppellirli.
     - Aspettate che le dita spuntino come lombrichi.
@@ -230,7 +230,7 @@
   why: Il bambino comincia ad aspettarsi un suono da come sente una cosa in mano.
   steps:
     - Sedetevi con la pentola in mezzo e lascia che ci faccia cadere il cubo, poi il cucchiaio.
-    - Dagli il calzino, stringiti nelle spalle e tappati le orecchie, in attesa di un gran fracasso.
+    - Dagli il calzino, incassa la testa nelle spalle e tappati le orecchie, in attesa di un gran fracasso.
     - Atterra senza un suono. Resta di stucco e chiedi di riprovare.
     - 'D’ora in poi fagli prima stringere ogni cosa. Prima che cada chiedi: «Rumore o silenzio?»'
   tip: Metti la pentola su un tappeto, così il rumore non dà fastidio.
@@ -265,7 +265,7 @@
 - id: 10428
   source: '672539cb'
   title: La lavetta che abbraccia
-  why: Con un solo tuffo, un panno leggero diventa pesante, caldo e appiccicoso.
+  why: Con un solo tuffo, un panno leggero diventa pesante e caldo, e si attacca alla pelle.
   steps:
     - Posa la lavetta asciutta sul braccio del bambino seduto e lascia che la scrolli nella vasca.
     - Guardatela scurirsi e affondare.

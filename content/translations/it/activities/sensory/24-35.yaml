@@ -81,7 +81,7 @@
   why: Tre modi di farsi portare, tre sensazioni tra cui scegliere.
   steps:
     - Prendi in braccio il bambino, tienilo stretto e di’ che tre animali offrono un passaggio.
-    - Attraversa un pavimento sgombro da cammello, con lunghi ondeggiamenti.
+    - Su un pavimento sgombro, fai l’andata da cammello, con lunghi ondeggiamenti.
     - Torna da cigno, così dolcemente che i passi quasi non si sentono.
     - Zampetta di lato come un granchio.
     - Chiedi quale vuole prendere per andare in bagno, e lascia che cambi animale per strada.
@@ -161,7 +161,7 @@
     - Il bambino le prova con la mano e ci mette l’animale, che sospira o salta fuori con un «Brrr!»
     - Scambia le ciotole facendole scivolare e chiedi di ricontrollare.
   tip: Presto sceglierà apposta quella fredda. Vuol dire che le distingue.
-  easier: Metti insieme una sua mano in ogni ciotola.
+  easier: Fagli mettere una mano in ogni ciotola, nello stesso momento.
   harder: Si tocca solo l’esterno delle ciotole.
 - id: 10518
   source: 'd90f74f7'
@@ -178,7 +178,7 @@
 - id: 10519
   source: 'c9212358'
   title: Buonanotte, rumori
-  why: I suoni della notte fanno più compagnia, quando il bambino sa che cosa sono.
+  why: I suoni della notte fanno più compagnia quando il bambino sa che cosa sono.
   steps:
     - Con la luce bassa, restate sdraiati e immobili finché arriva un suono.
     - Sussurra «Chi era?» e lascia il tempo di pensare.
@@ -200,7 +200,7 @@
     - Passa il bicchiere e porgi il tuo polso.
   tip: 'L’acqua fresca si sente meglio sulla pelle asciutta: scegliete ogni volta un punto nuovo.'
   easier: Posa la goccia direttamente sulla pelle.
-  harder: Guarda altrove e ti dice quando è atterrata.
+  harder: Il bambino guarda altrove e ti dice quando è atterrata.
 - id: 10522
   source: '9de7921d'
   title: Nasi a passeggio
@@ -238,7 +238,7 @@
     - Mettiti a sedere, così può provare la schiena mentre leggi piano il giornale radio.
   tip: La pancia gorgoglia di più subito prima di mangiare o poco dopo aver bevuto.
   easier: Comincia dalla tua voce, che è sempre in onda.
-  harder: Chiedi di batterti sul braccio a tempo con i battiti.
+  harder: Chiedi di tamburellarti sul braccio a tempo con il cuore.
 - id: 10525
   source: '10b36af4'
   title: Spostiamo il muro
@@ -337,7 +337,7 @@
     - 'Fai sedere il bambino di spalle: è un fiore.'
     - Comincia un ronzio leggero e continuo dal fondo della stanza.
     - Avvicinati, allontanati e avvicinati ancora.
-    - Quando pensa che l’ape sia a portata di mano, grida «Ciao, ape!» e si gira.
+    - Quando pensa che l’ape sia a portata di mano, il bambino grida «Ciao, ape!» e si gira.
     - Se sei lì vicino, consegna una coccola con il naso. Se no, saluta da lontano e continua a ronzare.
   tip: Ronza sempre allo stesso volume e lascia fare alla distanza. Se le api non piacciono, fai il piccione.
   easier: Vola dritto al fiore, senza deviazioni.

@@ -8,7 +8,7 @@
     - Infila sotto un oggetto, da tastare e far rotolare con i piedi.
     - Intervista l’alluce. «È freddo? Si muove? Secondo lei che cos’è?»
     - Lascia che scalci via l’asciugamano per vedere.
-  tip: Se si appoggia indietro sulle mani, i piedi sono liberi e le dita non possono aiutare.
+  tip: Se si appoggia indietro sui palmi, i piedi sono liberi e le mani non possono aiutare.
   easier: Si sceglie tra spugna e macchinina.
   harder: Infila sotto la tua mano, come quarto oggetto a sorpresa.
 - id: 10602
@@ -131,9 +131,9 @@
   title: In viaggio a occhi chiusi
   why: Il corpo sa quando un mezzo rallenta o curva, senza bisogno di guardare fuori.
   steps:
-    - Quando siete ben seduti su un autobus o un treno, chiedi al bambino di chiudere gli occhi.
+    - Quando siete tutti e due seduti al sicuro su un autobus o un treno, chiedi al bambino di chiudere gli occhi.
     - Fagli mormorare «Si parte» o «Si frena» ogni volta che sente un cambiamento.
-    - In curva, indica da che parte viene spinto il suo corpo.
+    - In curva, fagli indicare da che parte viene spinto il suo corpo.
     - Chiedi «Siamo proprio fermi?» e lascia che sbirci per controllare.
     - Tu tieni gli occhi aperti e racconta il perché di ogni fermata o curva.
   tip: Fate turni brevi, e lasciate stare se soffre il mal d’auto.
@@ -171,7 +171,7 @@
     - Disponi tre cucchiai di metallo e chiedi al bambino di girarsi.
     - Stringi nel pugno la parte tonda di uno, mentre contate piano fino a venti.
     - Rimettilo a posto e di’ che può voltarsi per la magia.
-    - Si appoggia ogni cucchiaio alla guancia e rivela quale hai scelto.
+    - Il bambino si appoggia ogni cucchiaio alla guancia e rivela quale hai scelto.
     - Pretendi di sapere qual è il trucco.
   tip: Tra un turno e l’altro sostituisci il cucchiaio usato con uno freddo, o le risposte giuste saranno due.
   easier: Giocate con due cucchiai.
@@ -223,7 +223,7 @@
     - Dice «Ora!» appena lo sente. Sbalordisci.
     - Stacca un ciuffetto più piccolo e riprova su una mano, un tallone o la fronte.
     - Scoprite se c’è un punto in cui riesci a farla franca.
-  tip: Varia l’attesa, o andrà a tempo. Gomiti e talloni sono la tua speranza migliore.
+  tip: Varia l’attesa, o indovinerà dal ritmo. Gomiti e talloni sono la tua speranza migliore.
   easier: Accarezza invece di toccare.
   harder: Sfiora solo i peletti, senza arrivare alla pelle.
 - id: 10625
@@ -247,7 +247,7 @@
     - Libera un ampio spazio su un pavimento morbido e resta dove puoi prenderlo al volo.
     - Il bambino fa tre giri su sé stesso, poi si siede subito.
     - 'Chiedi: «Tu non giri più. E la stanza?»'
-    - Mescola l’aria con un dito per mostrare il vortice, rallenta man mano e dice «Ferma» quando finisce.
+    - Il bambino mescola l’aria con un dito per mostrare il vortice, rallenta man mano e dice «Ferma» quando finisce.
     - Riposate, poi provate una volta nell’altro senso.
   tip: Due o tre turni bastano. Smettete prima se ammutolisce o impallidisce.
   easier: Si gira stando seduti per terra.
@@ -259,7 +259,7 @@
   steps:
     - Gratta la buccia dell’arancia, apri la banana e prendi un calzino pulito. Tutti e tre vogliono arrivare di nascosto al suo naso.
     - Il bambino sta seduto a occhi chiusi e annusa.
-    - Avvicina l’arancia pianissimo, dal basso. Appena la sente, grida «Alt!» e dice chi è.
+    - Avvicina l’arancia pianissimo, dal basso. Appena la sente, il bambino grida «Alt!» e dice chi è.
     - Tienila ferma, così vede fin dove è arrivata. Falla brontolare, poi tocca alla banana.
     - Manda il calzino per ultimo. Probabilmente arriverà in fondo. Come avrà fatto?
   tip: Usa una mano per la frutta e l’altra per il calzino, o le dita ti tradiranno.
@@ -297,7 +297,7 @@
   why: Con le orecchie tappate quasi tutti i suoni si abbassano, ma uno diventa molto più forte.
   steps:
     - Seduti a colazione, chiedi al bambino di tapparsi le orecchie mentre mastichi del pane tostato. Lo sente?
-    - Ora dà un piccolo morso al suo e si tappa di nuovo le orecchie.
+    - Ora il bambino dà un piccolo morso al suo e si tappa di nuovo le orecchie.
     - Guarda i suoi occhi quando comincia il tuono.
     - Il bambino ascolta finché lo scrocchio sparisce, poi deglutisce.
     - Giura di non aver sentito quasi niente, e chiedi com’era lì dentro.
@@ -364,7 +364,7 @@
     - Sedetevi di fronte, con uno strofinaccio teso tra voi. Il bambino pesca a occhi chiusi, e tu sei il pesce.
     - Fai nuotare piano il tuo capo a sinistra, a destra, su o giù, e fatti dire o indicare dove sei.
     - Dai qualche morsetto leggero, che deve lasciar correre.
-    - A una tirata lunga e decisa grida «Abbocca!» e ti tira su mentre ti dibatti.
+    - A una tirata lunga e decisa il bambino grida «Abbocca!» e ti tira su mentre ti dibatti.
   tip: Tieni la stoffa appena tesa. Una lenza molle non porta notizie.
   easier: 'Niente morsetti: ogni strappo è un pesce.'
   harder: Chiedi quanti morsetti ci sono stati prima che abboccassi.
@@ -376,7 +376,7 @@
     - Chiedi al bambino di chiudere gli occhi e tendere l’indice.
     - Avvicina al dito il gomito, il lobo dell’orecchio, l’unghia del pollice o la punta del naso.
     - Lascia che il dito prema e giri. «Duro o morbido? Caldo o fresco?»
-    - Indovina, poi guarda, e ti trova in una posizione ridicola.
+    - Il bambino indovina, poi guarda e ti trova in una posizione ridicola.
   tip: Muoviti un po’ prima di ogni turno, così il fruscio dei vestiti non dà indizi.
   easier: Concedi tutta la mano.
   harder: Risponde trovando la stessa parte su di sé, sempre a occhi chiusi.
@@ -390,7 +390,7 @@
     - Passa dal vialetto all’erba, alla terra o alla ghiaia.
     - Il bambino grida «Terreno nuovo!» e pesta un po’ prima di dire che cos’è.
     - Guardate giù insieme per controllare.
-  tip: Prima fate una curva larga, così perde il conto di dov’era il vialetto.
+  tip: Prima fate una curva larga, così non sa più dov’era il vialetto.
   easier: 'Chiedi solo: «Duro o morbido?»'
   harder: Trova una leggera pendenza e chiedi se state salendo o scendendo.
 - id: 10644
@@ -400,7 +400,7 @@
   steps:
     - Quando togli i calzini al bambino, guarda da vicino le caviglie. «Chi ti ha disegnato queste righe?»
     - Lascia che senta le righine, poi cercate la parte del calzino che le ha fatte.
-    - 'Ora fate un disegno apposta: preme un palmo su un asciugamano ruvido mentre conti fino a venti.'
+    - 'Ora fate un disegno apposta: il bambino preme un palmo su un asciugamano ruvido mentre conti fino a venti.'
     - Accarezzate quel palmo e l’altro. Quale è ruvido e quale liscio?
     - Premete una mano sul fondo di uno scolapasta di plastica per fare i pallini, e guardateli svanire.
   tip: Il cuscinetto sotto il pollice prende meglio il disegno. Se i suoi calzini non lasciano segni, probabilmente i tuoi sì.

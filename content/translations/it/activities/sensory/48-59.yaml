@@ -58,7 +58,7 @@
     - Faglielo abbassare e scuotere finché è ben confuso.
     - Chiedi al braccio di ritrovare la strada, poi lascia che guardi. Mostra con indice e pollice di quanto ci è andato vicino.
   tip: Giocate accanto a un muro e tieni il dito sul punto in cui era la sua mano.
-  easier: Scegli dritto in alto o dritto in fuori, e niente scossoni.
+  easier: Scegli dritto in alto o dritto in fuori, senza scuotere il braccio.
   harder: Chiedi di rifare la posa con l’altro braccio.
 - id: 10708
   source: 'dab8ea10'
@@ -81,7 +81,7 @@
     - Sedetevi con un po’ di frutta matura che gli piace, ben schiacciata.
     - Chiedi al bambino di spegnersi il naso stringendolo piano, e di respirare con la bocca.
     - Ne lecca un pochino dal cucchiaio e ti dice che cosa sente. Dolce, forse, ma dolce di che?
-    - 'Di’ «Naso acceso!»: lascia la presa e butta fuori l’aria.'
+    - 'Di’ «Naso acceso!»: il bambino lascia la presa e butta fuori l’aria.'
     - Chiedi che cosa è appena arrivato.
   tip: Con fragola o mango la sorpresa è grande. Scegliete un giorno senza raffreddore.
   easier: Fallo prima tu, con una reazione spettacolare.
@@ -93,7 +93,7 @@
   steps:
     - Il bambino si copre un occhio e stende l’altra mano con il pollice in su.
     - Mettiti a qualche passo e chiedi di nascondere il tuo naso dietro il pollice.
-    - Tenendolo immobile, sposta la mano sull’altro occhio.
+    - Tenendolo immobile, il bambino sposta la mano sull’altro occhio.
     - Accusa il pollice di aver saltato. Lascia che cambi occhio più volte per coglierlo sul fatto.
     - Avvicinatelo al viso. Salta più lontano?
   tip: Con il gomito appoggiato a un ginocchio, il pollice sta più fermo.
@@ -120,7 +120,7 @@
     - Inginocchiati accanto alla vasca e versa un filo d’acqua del bagno nella bottiglia, mentre il bambino seduto guarda e ascolta.
     - Ricantate insieme il suono, scivolando dal grave all’acuto.
     - Svuotala e versa di nuovo, mentre tiene gli occhi chiusi.
-    - Il bambino grida «Stop!» più vicino all’orlo che osa. Se è tardi, l’acqua gli finisce sui piedi.
+    - Il bambino grida «Stop!» il più vicino possibile all’orlo. Se è tardi, l’acqua gli finisce sui piedi.
     - Segna il livello con un dito e vedete se il turno dopo lo batte.
   tip: Mira al centro. L’acqua che scivola lungo la parete non suona.
   easier: A occhi aperti, con la tua mano che nasconde la cima della bottiglia.
@@ -145,7 +145,7 @@
   steps:
     - Inginocchiati dietro al bambino seduto e indica qualcosa da fissare proprio davanti.
     - Fai un coniglio con due dita, a braccio teso, e fallo avanzare di nascosto da dietro il suo orecchio.
-    - Appena lo intravede grida «Coniglio!» Bloccati, così può girarsi e vedere quanto è indietro.
+    - Appena lo intravede, il bambino grida «Coniglio!» Bloccati, così può girarsi e vedere quanto è indietro.
     - Prova dall’altro lato e dall’alto.
     - Scoprite se arriva più lontano con le orecchie ferme o in movimento.
   tip: Fai frusciare tutte e due le maniche, o sentirà da che lato arriva.
@@ -192,7 +192,7 @@
 - id: 10720
   source: '81756976'
   title: Un posto per il pinguino
-  why: Nella stessa stanza le cose possono sembrare più calde o più fresche, a seconda di come sono fatte.
+  why: Nella stessa stanza le cose possono sembrare più calde o più fresche, a seconda del materiale di cui sono fatte.
   steps:
     - Di’ al bambino che la sua mano è un pinguino con la nostalgia di casa, in cerca del posto più freddo per sedersi.
     - Fagli provare il coperchio di metallo, il libro e il maglione.
@@ -239,7 +239,7 @@
     - 'Fai uno dei tre suoni e chiedi: «Chi chiama?»'
     - Appoggia il tuo orecchio per ricevere la sua telefonata.
   tip: Stabilite che si usano solo i polpastrelli. Un pugno è fortissimo per un orecchio sul tavolo.
-  easier: Alza il pollice ogni volta che sente qualcosa.
+  easier: Il bambino alza il pollice ogni volta che sente qualcosa.
   harder: Manda tre chiamate di fila, da ripetere in ordine.
 - id: 10727
   source: 'fc23106d'
@@ -248,7 +248,7 @@
   steps:
     - Su un vialetto del parco in leggera pendenza, giratevi verso la salita e poi verso la discesa. Da che parte le dita del bambino si schiacciano nelle scarpe?
     - Spostatevi su un tratto che sembra quasi piano.
-    - Si gira in ogni direzione, interroga i piedi e poi indica dove pensa che scorrerà l’acqua.
+    - Il bambino si gira in ogni direzione, interroga i piedi e poi indica dove pensa che scorrerà l’acqua.
     - Lascia che ne versi un po’ e la segua mentre si incammina.
     - Segnate un punto ai piedi o all’acqua, e cercate un posto asciutto per il turno dopo.
   tip: Quasi tutti i vialetti pendono un po’ da un lato per far scolare la pioggia, quindi spesso la risposta è di traverso.
@@ -279,7 +279,7 @@
     - Ingarbuglia le tue mani e sbaglia tutto.
   tip: Medio e anulare sono quelli che si confondono di più.
   easier: Si intrecciano le dita senza incrociare i polsi.
-  harder: Se non dà fastidio, ruota le mani intrecciate in dentro e in su, fin sotto il mento.
+  harder: Se non gli dà fastidio, il bambino ruota da sé le mani intrecciate in dentro e in su, fin sotto il mento.
 - id: 10732
   source: '8dbdbb4e'
   title: Una casa tra due dita
@@ -382,5 +382,5 @@
     - 'Conta alla rovescia, togli lo zaino e annuncia: «Sei sulla Luna. Salta!»'
     - Lascia che balzi in giro e ti dica quando ritorna la Terra.
   tip: 'La leggerezza dura pochi secondi: tieni gli spallacci lenti per un lancio rapido. Con il carico deve stare dritto senza fatica.'
-  easier: Abbraccia i libri, poi te li passa e sente le braccia che salgono.
+  easier: Il bambino abbraccia i libri, poi te li passa e sente le braccia che salgono.
   harder: Sfila un libro, o fai finta, e chiedi che cosa hai fatto.

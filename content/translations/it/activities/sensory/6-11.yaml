@@ -83,7 +83,7 @@
   needs: Si appoggia sugli avambracci a pancia in giù
   why: Con una superficie diversa sotto ogni mano, il bebè sente due cose insieme.
   steps:
-    - Stendi per terra, ben piatti e affiancati, un asciugamano e il dorso di una giacca liscia. Scegline una sottile e rimbocca sotto cappuccio e chiusure.
+    - Stendi per terra, ben piatti e affiancati, un asciugamano e il dietro di una giacca liscia. Scegline una sottile e rimbocca sotto cappuccio e chiusure.
     - Metti il bebè, ben sveglio, a pancia in giù lungo la giuntura.
     - Sdraiati di fronte e gratta un lato e poi l’altro. Uno è silenzioso, l’altro fa «zip, zip».
     - Lascia fare alle sue dita, e prendilo in braccio quando la testa comincia a cedere.
@@ -120,7 +120,7 @@
   needs: Sta a sedere con un sostegno
   why: Un filo d’acqua sembra una cosa da afferrare, e il bebè scopre che non è così.
   steps:
-    - Nella vasca, tieni una mano sul bebè e con l’altra inzuppa la lavetta.
+    - Nella vasca, tieni sempre una mano sul bebè e con l’altra inzuppa la lavetta.
     - Tienila davanti al suo petto e strizzala in un filo continuo.
     - Lascia che provi a prenderlo e si esamini il pugno vuoto.
     - Mentre la nuvola si svuota, rallenta anche la voce. «Plic... plic... plic.»
@@ -176,7 +176,7 @@
     - Mentre ti guarda in viso, posa un tuo calzino su un suo ginocchio.
     - Aspetta la pausa perplessa, lo sguardo in giù e la presa. «Era sul ginocchio!»
     - Fattelo ridare e lascialo su un piede, un avambraccio o una spalla.
-  tip: Se non se ne accorge, fallo scivolare un po’. La pelle sente prima il movimento del peso.
+  tip: Se non se ne accorge, fallo scivolare un po’. La pelle nota il movimento prima del peso.
   easier: Lascia che veda atterrare il calzino.
   harder: Posalo sui capelli, dove solo una mano può trovarlo.
 - id: 10217
@@ -198,7 +198,7 @@
   needs: Regge bene la testa
   why: Due piedi che non hanno mai camminato scoprono com’è fatto il suolo.
   steps:
-    - Scopri i piedi del bebè e inginocchiati, tenendolo dritto intorno al petto.
+    - Scopri i piedi del bebè e inginocchiati, reggendolo dritto per il torace.
     - Conta alla rovescia da tre e abbassalo finché le piante sfiorano il pavimento. Il peso resta nelle tue mani.
     - Lascia che le dita si arriccino e zampettino. «Siamo atterrati in un posto freddo.»
     - Decollate e atterrate su un tappeto, sulla tua coscia o sul tuo piede nudo.
@@ -235,7 +235,7 @@
   source: 'daf98334'
   title: Corteccia, mattone, ringhiera
   needs: Allunga le mani quando è in braccio
-  why: Le cose grandi che di solito il bebè vede solo passare hanno ognuna il suo tocco.
+  why: Le cose grandi che di solito il bebè vede solo passare sono tutte diverse da toccare.
   steps:
     - Porta il bebè davanti a un tronco e appoggiaci il tuo palmo.
     - Avvicinati finché ci arriva e lascia che batta e gratti. Di’ «Ruvido» con voce roca.
@@ -276,7 +276,7 @@
   needs: Sta a sedere con sicurezza
   why: La stessa acqua tintinna, tamburella o tace, a seconda di dove cade.
   steps:
-    - Tieni una mano sul bebè, in poca acqua. Con l’altra versa un filo dal bicchiere, appena oltre le sue ginocchia.
+    - Nella vasca con poca acqua, tieni sempre una mano sul bebè. Con l’altra versa un filo d’acqua dal bicchiere, appena oltre le sue ginocchia.
     - 'Metti il contenitore capovolto nell’acqua e versaci sopra. Alza le sopracciglia: che tamburo!'
     - Stendi la lavetta sul contenitore e versa ancora. Dov’è finito il rumore?
     - Lascia che tiri via la lavetta mentre versi, e il tamburo ritorna.

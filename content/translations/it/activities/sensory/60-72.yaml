@@ -3,8 +3,8 @@
   title: Un buco nella mano
   why: Se ogni occhio vede una cosa diversa, il bambino le vede unite in qualcosa di impossibile.
   steps:
-    - Arrotola il foglio a tubo. Il bambino, seduto, ci guarda attraverso qualcosa in fondo alla stanza.
-    - Appoggia la mano libera al lato del tubo, a metà, con il palmo verso di sé.
+    - Arrotola il foglio a tubo. Il bambino, seduto, lo usa per guardare qualcosa in fondo alla stanza.
+    - Fagli appoggiare la mano libera al lato del tubo, a metà, con il palmo verso di sé.
     - Chiedi di aprire tutti e due gli occhi e continuare a guardare lontano.
     - Quando strilla, controlla che la mano non abbia danni.
     - Fagli chiudere un occhio alla volta per capire chi vede che cosa.
@@ -70,7 +70,7 @@
   steps:
     - Chiedi al bambino quanti nasi ha, e se ha controllato di recente.
     - Aiutalo a incrociare il medio sull’indice, lasciando un piccolo incavo tra le punte.
-    - A occhi chiusi, passa piano l’incavo sulla punta del naso.
+    - A occhi chiusi, il bambino si passa piano l’incavo sulla punta del naso.
     - Chiedi di ricontare.
     - Provate a raddoppiare una nocca o la punta del tuo mignolo.
   tip: I due polpastrelli devono toccare insieme, e al naso di scorta possono servire dieci secondi per crescere.
@@ -82,12 +82,12 @@
   why: Una spalla può spostarsi senza farsi sentire, e il bambino va a caccia del movimento che gli è sfuggito.
   steps:
     - Il bambino si mette davanti a un muro con un braccio teso, in modo da sfiorarlo appena con le dita.
-    - A piedi fermi, piega quel braccio e si spalma bene sul gomito una crema restringente immaginaria.
+    - Senza spostare i piedi, il bambino piega quel braccio e si spalma bene sul gomito una crema restringente immaginaria.
     - Chiedi di stenderlo di nuovo. Di solito non ci arriva più. «Oh, no. Ne abbiamo messa troppa.»
     - Lascia che scuota il braccio e lo allunghi finché tocca.
     - Rifatelo piano. Riesce a sentire quale parte se ne va indietro di nascosto?
   tip: 'Fallo partire proprio al limite. Strofinando, la spalla arretra un po’: il trucco è tutto qui.'
-  easier: Accorcia il tuo braccio mentre guarda di lato.
+  easier: Accorcia il tuo braccio mentre ti guarda di lato.
   harder: Sfidalo a stare così immobile che la crema non faccia effetto.
 - id: 10809
   source: 'e5d602f2'
@@ -100,7 +100,7 @@
     - Dice qual è il guasto, poi viene a ripararlo con un colpetto sulla tua spalla.
     - Riparti e guastati da un’altra parte.
   tip: I pezzi non devono andare a tempo. Una macchina sgangherata è più facile da fare e si ascolta altrettanto bene.
-  easier: Funziona con due pezzi soli.
+  easier: Fai una macchina con due pezzi soli.
   harder: Un pezzo rallenta soltanto.
 - id: 10812
   source: 'ae865381'
@@ -108,7 +108,7 @@
   why: Mancando il bersaglio di poco, il bambino scopre a che cosa serve il secondo occhio.
   steps:
     - Alza un dito come piattaforma, all’altezza dei suoi occhi e a quasi un braccio di distanza.
-    - Si copre un occhio e ci fa scendere sopra, dritto dall’alto, un dito-elicottero.
+    - Il bambino si copre un occhio e ci fa scendere sopra, dritto dall’alto, un dito-elicottero.
     - Avvicina o allontana la piattaforma e concedi cinque tentativi.
     - Altri cinque voli con tutti e due gli occhi aperti.
     - Chiedi a chi pilota che cosa è cambiato.
@@ -161,7 +161,7 @@
   steps:
     - 'Il bambino, seduto, allarga le braccia: ogni indice è un’astronave.'
     - A occhi chiusi le avvicina piano davanti alla pancia, punta contro punta.
-    - Se l’aggancio riesce, sibila come un portellone. Se fallisce, si blocca e guarda.
+    - Se l’aggancio riesce, sibila come un portellone. Se fallisce, il bambino si blocca e guarda.
     - Provate in alto sopra la testa, poi dietro la schiena.
     - Vedete se muovendo il dito che aspetta è più facile trovarlo.
   tip: Ogni aggancio va fatto ben lontano dal viso.
@@ -213,19 +213,19 @@
   steps:
     - Chiedi al bambino di alzare un indice e accarezzarlo davanti e dietro con pollice e indice dell’altra mano.
     - Ora appoggia il tuo indice al suo, polpastrello contro polpastrello, per fare un unico ditone.
-    - Accarezza la coppia su e giù nello stesso modo. Quale lato si è addormentato?
+    - Il bambino accarezza la coppia su e giù nello stesso modo. Quale lato si è addormentato?
     - Fagli cercare la linea esatta in cui finisce il suo dito e comincia il tuo.
     - Sfila il dito per rompere l’incantesimo, poi prova tu ad accarezzare.
   tip: È molto più strano se guarda il soffitto. Prima scaldati la mano, così passa per la sua.
-  easier: Accarezza il suo dito, poi il tuo, e confronta.
-  harder: Intrecciate tutte le dita. Senza guardare, tocca ogni nocca e dice di chi è.
+  easier: Il bambino accarezza il suo dito, poi il tuo, e li confronta.
+  harder: Intrecciate tutte le dita. Senza guardare, il bambino tocca ogni nocca e dice di chi è.
 - id: 10826
   source: '2f256c87'
   title: La collina viene con noi
   why: In viaggio le cose vicine sembrano correre indietro, mentre quelle lontane ci fanno compagnia.
   steps:
     - Seduti al finestrino di un autobus o di un treno, fai scegliere al bambino una cosa vicina, una più lontana e una all’orizzonte.
-    - 'Indici una gara: chi resta con voi più a lungo?'
+    - 'Lancia una gara: chi resta con voi più a lungo?'
     - Salutate ognuna quando si ritira.
     - Chiedi di fissare un albero a media distanza. Da che parte sembrano scorrere le cose dietro?
     - Lascia che scelga un vincitore sicuro per il turno dopo.
@@ -238,7 +238,7 @@
   why: Quando la testa gira gli occhi restano sul bersaglio, perché il corpo sente il movimento e lo corregge.
   steps:
     - Sedetevi, e fai guardare al bambino le linee del suo palmo.
-    - Agita in fretta quella mano di qua e di là. Dove sono finite le linee?
+    - Fagli agitare in fretta quella mano di qua e di là. Dove sono finite le linee?
     - Ora la mano sta ferma e la testa fa un «no» piccolo e svelto. Le linee restano nitide!
     - Fallo tu, fissando il suo naso, così può vedere che cosa combinano i tuoi occhi.
   tip: Bastano tre o quattro piccoli movimenti.
@@ -264,7 +264,7 @@
   steps:
     - Il bambino si sdraia per terra sulla schiena, a occhi chiusi.
     - Inginocchiati e prendi i suoi talloni nei palmi aperti. Alzali di circa due spanne, con la sua schiena ben appoggiata a terra, e resta così per quaranta secondi.
-    - Abbassali più lentamente che riesci.
+    - Abbassali più lentamente che puoi.
     - Chiedi di dire «Pavimento» quando si aspetta di toccare. Continua a scendere, e a scendere ancora.
     - Dopo l’atterraggio, chiedi dove sembravano finite le gambe.
   tip: Le gambe devono essere del tutto molli. Scuotile un po’ finché ne senti tutto il peso.
@@ -317,7 +317,7 @@
     - Riempite insieme un quadratino di righe sottili rosse e gialle, una accanto all’altra.
     - Tienilo alzato in fondo alla stanza più lunga che avete.
     - 'Il bambino si allontana di qualche passo, si gira e riferisce: «Ancora a righe.»'
-    - Continua finché le righe si sciolgono. Di che colore è adesso il quadrato?
+    - Continua ad allontanarsi finché le righe si sciolgono. Di che colore è adesso il quadrato?
     - Fallo riavvicinare piano fino al passo esatto in cui ricompaiono; poi trovate il tuo.
   tip: Se lo spazio non basta, fate una macchia di puntini minuscoli, che si sciolgono molto prima.
   easier: Disegna tu le righe, e allontanati tu.
@@ -367,10 +367,10 @@
   why: Un libro è muto, eppure il bambino può sentirlo da come rimbalza la voce.
   steps:
     - Spiega che i pipistrelli trovano le cose lanciando un richiamo e ascoltando. Fai sedere il tuo in una stanza silenziosa.
-    - Fa un leggero «shhh» mentre avvicini piano al suo viso un libro grande, come un muro. Fermati a un palmo. Il suono è cambiato?
+    - Il bambino fa un leggero «shhh» mentre avvicini piano al suo viso un libro grande, come un muro. Fermati a un palmo. Il suono è cambiato?
     - Ora chiude gli occhi. Tieni il libro davanti al suo viso, oppure in grembo.
     - Fa «shhh», decide «Muro!» o «Cielo aperto!» e guarda.
     - Dopo cinque turni, il pipistrello lo fai tu.
   tip: Scegli una copertina rigida. Muovi le braccia prima di ogni turno, così il fruscio delle maniche non dà indizi.
   easier: Tiene il libro da sé, avvicinandolo e allontanandolo per far ondeggiare il suono.
-  harder: 'Avvicina il muro durante un solo «shhh»: alza la mano quando lo sente.'
+  harder: 'Avvicina il muro durante un solo «shhh»: il bambino alza la mano quando lo sente.'

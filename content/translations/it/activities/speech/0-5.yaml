@@ -45,7 +45,7 @@
     - Fermati così e senti se si dimena o si tende.
     - Al «su», sollevalo dolcemente in un abbraccio.
     - Rimettilo a terra con un «giùùù» che scende, e riproponi.
-  tip: Usa queste parole anche quando lo prendi in braccio di solito. Un giorno si muoverà prima che arrivino le tue mani.
+  tip: Usa queste parole anche tutte le altre volte che lo prendi in braccio. Un giorno si muoverà prima che arrivino le tue mani.
   easier: Togli la pausa e abbina solo le parole al gesto.
   harder: Di’ le parole tenendo le mani dietro la schiena.
 - id: 30105

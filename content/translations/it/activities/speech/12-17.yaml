@@ -104,7 +104,7 @@
     - Siediti vicino, con le mani aperte sulle ginocchia, mentre ci prova.
     - 'Appena indica, mugugna o te lo spinge, di’: «Aiuto? Sì, ti aiuto!»'
     - Tirate insieme il coperchio, sbuffando, finché salta e l’animale balza fuori.
-    - Quello sciocchino ci risalta subito dentro.
+    - Quello sciocchino ci salta subito dentro di nuovo.
   tip: Intervieni al primo sguardo verso di te, ben prima che la perplessità diventi rabbia.
   easier: 'Tendi la mano e proponi: «Aiuto?»'
   harder: Prendi il contenitore, poi aspetta che ti mostri o ti dica che cosa farne.
@@ -209,7 +209,7 @@
   needs: Si allunga verso le cose o le indica
   why: Spesso un dito puntato vuol dire «parlami di quello», e qui riceve sempre risposta.
   steps:
-    - Tieni il bambino in grembo accanto a un vetro chiuso, in autobus o al bar.
+    - Tieni il bambino in grembo accanto a un finestrino o a una finestra chiusi, in autobus o al bar.
     - Guardate fuori in silenzio finché indica o esclama.
     - Di’ «Ooh!», poi dai alla cosa un nome e un rumore. «Bici. Drin, drin!»
     - Torna in silenzio, così per riaccenderti deve indicare di nuovo.
@@ -266,7 +266,7 @@
   steps:
     - 'A metà vestizione, premiti la pancia e di’: «Pancia. Din don!»'
     - 'Indica la sua e chiedi: «Sai suonare la tua pancia?» Suona appena la tocca.'
-    - Monta un secondo campanello sul naso, che fa «pee-pee».
+    - Monta un secondo campanello sul naso, che fa «pot pot».
     - Chiedi ora l’uno ora l’altro, in ordine sparso.
     - Infilata la maglia, controllate che la pancia funzioni ancora. Adesso è un po’ ovattata.
   tip: Se preme un’altra parte, dinne il nome e dalle un piccolo «clonc». Nessun tocco va sprecato.

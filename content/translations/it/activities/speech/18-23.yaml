@@ -82,11 +82,11 @@
     - 'Mettiti un cappello dicendo: «Metti cappello.» Poco dopo comincia a sventolarti e ansimare.'
     - Di’ «Togli cappello», toglilo e comincia a tremare.
     - 'Chiedi battendo i denti: «Che faccio? Metti o togli?»'
-    - Esegui subito ogni ordine, e ogni volta abbi troppo caldo o troppo freddo.
+    - Esegui subito ogni ordine, e ogni volta lamentati del caldo o del freddo.
     - Quando gli ordini accelerano, vai in confusione totale.
   tip: Se non capisci quale parola ha detto, fai il contrario di quello che stai facendo.
   easier: Si tocca la testa per «metti» e indica lontano per «togli».
-  harder: Lascia che dica dove va, come «metti piede» o «metti me».
+  harder: Lascia che dica dove va, come «metti piede» o «metti a me».
 - id: 30408
   source: 'f9d9d43a'
   title: Il topolino si è perso
@@ -265,6 +265,6 @@
     - 'Sussurra al bambino: «Digli: calzino mio!»'
     - Appena parla, il granchio sobbalza, si scusa e aiuta a infilarlo.
     - Un attimo dopo sta già adocchiando la maglietta.
-  tip: Il granchio dev’essere lento e facile da battere. Se il bambino si preoccupa, fagli prima chiedere il permesso e sentirsi dire di no.
+  tip: Il granchio dev’essere lento e facile da battere. Se il bambino si preoccupa, il granchio chiede prima il permesso e si sente dire di no.
   easier: Per cacciarlo basta un «no» o un «mio».
   harder: Fagli tirare anche la tua manica, così il bambino può dirgli di chi è.

@@ -164,7 +164,7 @@
     - Salutatevi e fallo rotolare via.
     - Fai entrare l’altro pugno, sua sorella dalla voce stridula, che vuole presentarsi anche lei.
   tip: Tieni le battute nello stesso ordine per ogni parente, così il bambino può anticiparti.
-  easier: Fagli indovinare il nome, così basta un cenno.
+  easier: Fai indovinare il nome al signor Nocca, così basta un cenno.
   harder: Manda un cugino timido, che tace finché non comincia il bambino.
 - id: 30517
   source: 'ec974c28'
@@ -250,7 +250,7 @@
   why: Da una passeggiata non si può portare a casa una ruspa, ma il suo nome sì.
   steps:
     - Quando il bambino ammira qualcosa per strada, dinne il nome nella mano a coppa.
-    - Lo dice anche nella sua, chiude il pugno e lo spinge in fondo a una tasca o a una manica.
+    - Il bambino lo dice nella sua, chiude il pugno e lo spinge in fondo a una tasca o a una manica.
     - Raccoglietene tre o quattro. Barcolla un po’ sotto quelle pesanti.
     - 'Sulla porta di casa tiratele fuori una per una, e chiedi: «Questa qual è?»'
     - Decidete insieme in che punto della casa abiterà ogni parola.
@@ -262,13 +262,13 @@
   title: Finisci la mia frase
   why: Il bambino usa l’inizio di una frase per capire come finisce.
   steps:
-    - 'Sedetevi, e osserva sempre più lentamente: «Le scarpe me le metto ai...»'
+    - 'Sedetevi, e di’ sempre più lentamente: «Le scarpe me le metto ai...»'
     - Bloccati a bocca aperta, con un dito alzato.
     - Resta così finché il bambino dice una parola, poi riparti di scatto. «Piedi! Grazie.»
     - Scaricati di nuovo. «Si dorme nel... A colazione mi piace...»
   tip: Se la parola è assurda, ripeti tutta la frase con quella dentro, e solo dopo fai una faccia perplessa.
   easier: Bloccati indicando la risposta.
-  harder: Fermati prima, ad «Al parco noi...», così per farti ripartire servono più parole.
+  harder: Fermati prima, dopo «Al parco noi...», così per farti ripartire servono più parole.
 - id: 30528
   source: 'bf54827d'
   title: Fa muu e mangia l’erba
@@ -312,9 +312,9 @@
   title: Dove va quel furgone?
   why: Fantasticare su chi passa porta la chiacchierata un passo oltre quello che avete davanti.
   steps:
-    - Al bar o in autobus, sedetevi accanto a un vetro chiuso che dà sulla strada.
+    - Al bar o in autobus, sedetevi accanto a una finestra o a un finestrino chiusi, con vista sulla strada.
     - 'Scegli qualcosa che si muove e rifletti: «Chissà dove va quel furgone.»'
-    - Lascia una lunga pausa. Se non arriva niente, suggerisci a fare la spesa o da sua nonna.
+    - Lascia una lunga pausa. Se non arriva niente, suggerisci che va a fare la spesa o da sua nonna.
     - Raccogli la sua idea e aggiungi qualcosa. «A casa! Per pranzo, immagino. Che cosa mangiano i furgoni?»
     - Augurategli buon viaggio e scegliete un altro viaggiatore.
   tip: «Chissà» ottiene più risposte di una domanda diretta, perché non si può sbagliare.
@@ -395,7 +395,7 @@
     - Se dice «quello», fai calare l’altra mano come una gru e prendi il calzino sbagliato.
     - 'Chiedi: «Non quello lungo? E quale, allora?» La gru va dritta a ogni calzino che viene descritto.'
     - Calalo sul suo piede con un ronzio.
-  tip: 'A due anni i nomi dei colori si confondono ancora: scegli calzini diversi in altro. Possono uscirne paia spaiate.'
+  tip: 'A due anni i nomi dei colori si confondono ancora: scegli calzini che si distinguano per qualcos’altro. Possono uscirne paia spaiate.'
   easier: 'Offrine uno tuo e uno suo: grande o piccolo.'
   harder: Mettine due a righe.
 - id: 30541
@@ -407,7 +407,7 @@
     - 'Annuncia: «A colazione ti piacciono... le foglie.»'
     - 'Quando nega, pulisci il palmo e chiedi: «E allora che cosa ti piace?»'
     - Guarda di nuovo. «Ah sì, eccolo. Il latte. Piace anche a me.»
-    - Leggi male il suo animale, il gioco e la persona preferiti, poi offri il tuo palmo.
+    - Sbaglia a leggere anche l’animale, il gioco e la persona che preferisce, poi offri il tuo palmo.
   tip: Mentre leggi, traccia dei cerchietti. Trattiene per un altro turno anche chi non sta mai fermo.
   easier: Dopo l’ipotesi sbagliata, proponine due probabili.
   harder: Leggi sull’altra mano le cose che non gli piacciono.

@@ -119,8 +119,8 @@
   title: Vedetta, a rapporto!
   why: Il bambino vede una cosa in un posto e la racconta in un altro.
   steps:
-    - Accampatevi in un parco e scegliete un albero o una panchina vicini, dove resta sotto i tuoi occhi.
-    - Manda la tua vedetta a scoprire che cosa c’è lì sotto, solo guardando.
+    - Accampatevi in un parco e scegliete un albero o una panchina vicini, dove il bambino resti sempre sotto i tuoi occhi.
+    - Manda la tua vedetta a scoprire che cosa c’è lì sotto, usando solo gli occhi.
     - Quando torna di corsa, fai il saluto e chiedi il rapporto.
     - Pretendi un altro dettaglio. «Una piuma? Di che colore?» Forse dovrà correre a controllare.
     - Andate a vedere insieme, e conferma che è proprio come ha detto.
@@ -162,7 +162,7 @@
     - Trova nel tuo un’azione comune e annunciala. «Io ho uno che dorme. E tu?»
     - 'Il bambino sfoglia il suo e, quando trova un dormiglione, grida: «Ce l’ho!»'
     - Affiancate le pagine e fatti raccontare la sua. «Il cane dorme in una cesta.»
-    - Ora ti dice che cosa fa qualcuno, e a cercare sei tu. Se non ce l’hai, ha vinto.
+    - Ora il bambino ti dice che cosa fa qualcuno, e a cercare sei tu. Se non ce l’hai, ha vinto.
   tip: Dagli il libro che conosce meglio. Mangiare, correre e sorridere ci sono in quasi ogni storia.
   easier: Apri il suo libro a una pagina in cui la coppia si vede.
   harder: Dopo ogni coppia, dice una differenza tra le due figure.
@@ -178,7 +178,7 @@
     - Quando la statua è tutta un nodo, chiedi come si intitola l’opera e poi sgretolati.
   tip: Se si blocca, chiedi «Sopra, sotto o accanto?» per mettere le parole a portata di mano.
   easier: Prima metti in posa il bambino, così sente diversi ordini.
-  harder: Si mette in posa alle tue spalle e ti guida a parole a fare lo stesso.
+  harder: Il bambino si mette in posa alle tue spalle e ti guida a parole a fare lo stesso.
 - id: 30619
   source: 'af301974'
   title: Ferma lo scarabeo
@@ -319,7 +319,7 @@
     - 'Acchiappane altre: di un autista di autobus, di un gatto affamato, di qualcuno di famiglia.'
     - Mettici anche una delle frasi tipiche del bambino.
     - Lascia che ne acchiappi una da far indovinare a te.
-  tip: Preparati alla tua imitazione. Sarà fedele.
+  tip: Preparati a quando imiterà te. Sarà un ritratto fedele.
   easier: Fai anche la voce e proponi due persone tra cui scegliere.
   harder: Chiedi a chi è stata detta, e che cosa ha risposto.
 - id: 30633
@@ -405,12 +405,12 @@
   title: Assurdo o sensato?
   why: Il bambino valuta una frase intera, poi la ricostruisce perché abbia senso.
   steps:
-    - Siediti a portata di braccio dalla vasca. Stabilite che una frase assurda merita uno schizzo e una sensata un cenno.
+    - Siediti accanto alla vasca, con il bambino a portata di braccio. Stabilite che una frase assurda merita uno schizzo e una sensata un cenno.
     - 'Di’ con faccia seria: «I pesci nuotano nel mare.» Poi: «Mi lavo i denti con una banana.»'
     - Dopo lo schizzo, chiedi di aggiustartela.
     - Provane qualcuna solo capovolta, come «Il latte ha bevuto il gatto».
     - Lascia che ne inventi qualcuna, e dai il verdetto sguazzando con una mano.
-  tip: Non c’è una sola riparazione. «Do da mangiare alla scimmia una banana» va altrettanto bene.
+  tip: Si può aggiustare in più modi. «Sfamo la mia scimmia con una banana» va altrettanto bene.
   easier: Metti la parola assurda in fondo.
   harder: Chiedi due modi diversi di aggiustare la stessa frase.
 - id: 30643

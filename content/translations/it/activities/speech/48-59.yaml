@@ -190,7 +190,7 @@
     - Continuate finché siete d’accordo che più lento di così non si può.
     - Ricominciate con la fame, il freddo o il sonno che avete.
   tip: Qualche giorno dopo usa sul serio il suo paragone migliore. Può diventare un modo di dire di famiglia.
-  easier: Chiedi «Dimmi una cosa lentissima» e componi tu la frase.
+  easier: Chiedi «Che cosa va pianissimo?» e componi tu la frase.
   harder: Dite solo il paragone, e l’altro indovina la parola che manca.
 - id: 30719
   source: '37bdad79'
@@ -276,7 +276,7 @@
     - Prima che arrivi la cena, annuncia che state per scambiarvi i ruoli, ed è meglio imparare le parti.
     - Chiedi al bambino tre cose della sua giornata, come dove ha giocato e con chi.
     - Lascia che ne chieda tre della tua. Se serve una spinta, suggerisci «dove», «chi» o «che cosa è andato storto».
-    - Scambiatevi di posto, siediti nel suo modo e racconta la sua giornata come fosse tua. «Ho costruito una torre enorme.» Può correggerti.
+    - Scambiatevi di posto, siediti come fa il bambino e racconta la sua giornata come fosse tua. «Ho costruito una torre enorme.» Può correggerti.
     - 'Ora chiamalo con il tuo nome e chiedi: «E tu che cosa hai fatto oggi?»'
   tip: Interpretalo come una persona interessante e capace, senza vocine. In cambio aspettati meno pietà.
   easier: Imparate una sola notizia a testa.
@@ -380,7 +380,7 @@
     - Spargi calzini, libri e cuscini. Stravaccati come una pigrissima Altezza Reale, con in mente un desiderio preciso.
     - 'Di’ con voce strascicata: «Metti il coso sul coso.»'
     - 'Se tira a indovinare, sospira: «No, no, l’altro coso.» Se fa una domanda, rispondi con sincerità.'
-    - Lascia che scopra quale oggetto, quale tra quelli, e dove va.
+    - Lascia che scopra che tipo di oggetto vuoi, quale di preciso e dove va.
     - A lavoro finito, di’ «Proprio come avevo detto» e cedi il trono.
   tip: La prossima volta che ti chiede «quel coso», fai la voce di Sua Altezza. Capirà che cosa manca.
   easier: Resta nel vago su una sola parte.

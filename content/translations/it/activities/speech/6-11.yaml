@@ -4,7 +4,7 @@
   why: Essere imitati è una gioia, e dà al bebè un motivo per ridirlo.
   steps:
     - Mettiti all’altezza dei suoi occhi e ascolta che cosa dice oggi.
-    - 'Restituisci il resto esatto: un «ba» vale un «ba», tre ne valgono tre.'
+    - 'Ripaga con la stessa moneta: un «ba» vale un «ba», tre ne valgono tre.'
     - Continuate così finché aspetta la tua risposta.
     - Ora esagera. A un solo «ba» rispondi con una cascata di «ba-ba-ba-ba-ba», e stupisciti quanto il bebè.
     - Aspetta di sentire se anche il suo prossimo verso è più lungo.
@@ -96,7 +96,7 @@
   needs: Sta a sedere con un sostegno
   why: Le labbra bagnate spernacchiano facilmente, e qui una pernacchia fa partire qualcosa.
   steps:
-    - Tieni un braccio intorno al bebè, in poca acqua, e fai galleggiare un giocattolo vicino ai suoi piedi.
+    - Nella vasca con poca acqua, tieni sempre un braccio intorno al bebè e fai galleggiare un giocattolo vicino ai suoi piedi.
     - Fai una pernacchia continua e guida il giocattolo con la mano libera.
     - Il motore tossisce e si spegne. Il giocattolo si ferma pian piano.
     - 'Chiedi: «Lo fai ripartire tu?» A ogni sua pernacchietta arriva scoppiettando fino alla pancia.'

@@ -62,7 +62,7 @@
     - Provate a mettere i due significati in una frase sola. «In coda ho pestato la coda al cane.»
   tip: Anche le parole che suonano solo uguali, come «lago» e «l’ago», a orecchio valgono benissimo.
   easier: Mima tu i due significati e lascia che trovi la parola.
-  harder: Per tutto il giorno tiene le orecchie aperte, in cerca di una parola nuova con cui metterti in difficoltà.
+  harder: Per tutto il giorno il bambino tiene le orecchie aperte, in cerca di una parola nuova con cui metterti in difficoltà.
 - id: 30806
   source: 'bb0fdef5'
   title: Cucchiai contro forchette
@@ -123,7 +123,7 @@
     - Sedetevi con le teste vicine. Ora siete un’unica creatura sapientissima, che dice una parola per bocca, a turno.
     - Scaldatevi con qualcosa di facile, come «Ciao... io... mi... chiamo...»
     - Pensate a una grande domanda, per esempio perché i gatti hanno i baffi.
-    - Rispondete una parola a testa, senza suggerire all’altra.
+    - Rispondete con una parola per uno, senza suggerimenti da una testa all’altra.
     - Quando la frase sembra finita, incrociate le braccia e annuite.
   tip: Prenditi tu le parole noiose, come «il» e «di», così al bambino restano quelle succose.
   easier: Al tuo turno di’ più parole, e lascia che ne aggiunga una.
@@ -144,7 +144,7 @@
 - id: 30815
   source: '479b2ef3'
   title: Che differenza c’è?
-  why: Per salvare una parola dal cestino, il bambino deve dire che cosa sa fare più della sua vicina.
+  why: Per salvare una parola dal cestino, il bambino deve dire che cos’ha in più rispetto alla sua vicina.
   steps:
     - Annuncia che ci sono troppe parole e che farai un po’ di pulizia.
     - Tienine una per mano. «Giacca e maglione. Stessa cosa. Ne butto via una.»
@@ -226,10 +226,10 @@
   steps:
     - Sedetevi ai due lati della stanza, su due treni fermi in stazione. Dai finestrini non passa nessun suono.
     - Mima qualcosa di urgente, un pezzo alla volta, come «Una capra... ti sta mangiando... il cappello.»
-    - Il bambino dice tra sé ogni ipotesi ad alta voce, e tu annuisci o provi in un altro modo.
+    - Il bambino fa le sue ipotesi ad alta voce, e tu annuisci o provi in un altro modo.
     - Quando ha la frase intera, abbassa il finestrino e conferma.
     - Alla stazione successiva, ha qualcosa da dire a te.
-  tip: Se ripete lo stesso gesto sempre più forte, fai una faccia vuota e mima «mostramelo in un altro modo».
+  tip: Se ripete lo stesso gesto sempre più forte, fai la faccia di chi non capisce e mima «mostramelo in un altro modo».
   easier: Manda messaggi in due parti, come «Ho freddo».
   harder: Mima una domanda, e ottieni una risposta a gesti prima che i treni ripartano.
 - id: 30825
@@ -289,7 +289,7 @@
   title: Il genio dispettoso
   why: Per chiudere ogni scappatoia servono alcune delle frasi più lunghe che si possano dire a cinque anni.
   steps:
-    - Fatti strofinare il gomito, e levati come fumo a offrire un desiderio.
+    - Fatti strofinare il gomito, poi spunta come una nuvola di fumo e offri un desiderio.
     - Esaudiscilo alla lettera, nel modo meno utile. «Un cucciolo? Fatto. È sulla luna.»
     - Lascia che lo esprima di nuovo, con più attenzione.
     - Trova un altro buco. Ora è qui, ma è grande come un autobus.
@@ -307,7 +307,7 @@
     - Fai sedere il bambino a un tavolo, con qualche foglio da riordinare, e canticchia la sigla.
     - Legge i titoli e poi ogni servizio per intero, chiamandoti come testimone se serve.
     - Chiudete con le previsioni per domani, del tempo o della colazione.
-  tip: Se non ha mai visto un telegiornale, leggi prima tu una notizia sul bucato, con grande gravità.
+  tip: Se non ha mai visto un telegiornale, leggi prima tu una notizia sul bucato, con tono gravissimo.
   easier: Siediti accanto, a condurre in due, e chiedi che cosa è successo dopo.
   harder: Passagli sottovoce una notizia dell’ultima ora, da dare con parole sue.
 - id: 30832
