@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SignJWT, type JWTPayload } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { instant } from '@daily-play/domain/api/fields';
 import type { Clock } from '@daily-play/server/ports';
 import { createCertificateChain } from './certificate-chain';

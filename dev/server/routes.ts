@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { date, instant } from '@daily-play/domain/api/fields';
 import { getAccount } from '@daily-play/server/account/queries';
 import { recordPurchase } from '@daily-play/server/entitlement/record';

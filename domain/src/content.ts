@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ENERGIES, SETTINGS } from './activities';
 import { LAST_MONTH } from './age';
 import { AREAS } from './areas';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { endpoints, splitRoute, type Endpoint, type Route } from '@daily-play/domain/api/endpoints';
 import { date } from '@daily-play/domain/api/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LAST_MONTH } from '../age';
 import * as field from './fields';
 import {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { AREAS } from '../areas';
 import { NAME_LIMIT, nameProblem } from '../family';
 import { LOCALES } from '../locales';

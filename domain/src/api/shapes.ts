@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ENERGIES, SETTINGS } from '../activities';
 import { ERROR_STATUS, type ErrorCode } from './errors';
 import { area, contentId, date, instant, locale, rating, tier, timeOfDay, uuid } from './fields';

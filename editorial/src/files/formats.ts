@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { AREAS, type Area } from '@daily-play/domain/areas';
 import { BANDS, bandKey, bandOf, type Band } from '@daily-play/domain/bands';
 import { contentRows, type Content } from '@daily-play/domain/content';

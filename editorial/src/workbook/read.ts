@@ -37,9 +37,10 @@ export async function openWorkbook(path: string) {
   );
 }
 
+/** A no-break space between words comes from pasting. Beside a number or punctuation it is meant. */
 export const tidy = (text: string) =>
   text
-    .replace(/[ \t\r\n]+/g, ' ')
+    .replace(/(?<=\p{L})\s+(?=\p{L})|[ \t\r\n]+/gu, ' ')
     .trim()
     .normalize();
 

@@ -1,5 +1,5 @@
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ApiError } from '@daily-play/domain/api/errors';
 import { token } from '@daily-play/domain/api/fields';
 import type { IdentityVerifier } from '../ports';

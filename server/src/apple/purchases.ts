@@ -4,7 +4,7 @@ import {
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ApiError } from '@daily-play/domain/api/errors';
 import { token, uuid } from '@daily-play/domain/api/fields';
 import { invalid, parse } from '../http/input';

@@ -1,6 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { TokenRevoker } from '../ports';
 import { APPLE_ISSUER } from './identity';
 
