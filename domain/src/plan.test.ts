@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import seedrandom from 'seedrandom';
 import { AREAS, FREE_AREAS } from './areas';
 import { areaWeights, pickPlan, pickReplacement, pickSwap, poolFor } from './plan';
 
@@ -19,7 +20,6 @@ function planning(
   games,
   { tier = 'free', date = '2027-01-08', age = 14, offered, done, disliked, unticked, missing, seed = 1 } = {},
 ) {
-  const draws = fc.sample(fc.noBias(fc.nat(999_999)), { seed, numRuns: 60 });
   return {
     pool: poolFor(games, age, tier),
     tier,
@@ -29,7 +29,7 @@ function planning(
     disliked: new Set(disliked),
     untickedSkills: byId(unticked),
     missingMaterials: new Set(missing),
-    random: () => draws.pop() / 1e6,
+    random: seedrandom(String(seed)),
   };
 }
 const ids = (games, options) => pickPlan(planning(games, options)).map(({ activity }) => activity.id);

@@ -12,48 +12,59 @@ interface Choice<A> {
   missingMaterials: ReadonlySet<string>;
 }
 
-/** An order that differs from day to day, with games that need a missing thing at the end. */
-function inDailyOrder<A extends ActivityFacts>(
+/** The first acceptable game in an order that differs from day to day. It needs nothing missing, unless `mayLack`. */
+function firstToday<A extends ActivityFacts>(
   { activities, date, missingMaterials }: Choice<A>,
-  keep: (activity: A) => boolean,
+  accepts: (activity: A) => boolean,
+  { mayLack = false } = {},
 ) {
   const day = Math.imul(dayNumber(date), 0x85ebca6b);
-  const place = (activity: A) =>
-    (Math.imul(activity.id ^ day, 0x9e3779b1) >>> 0) +
-    (needsMissing(activity, missingMaterials) ? 2 ** 32 : 0);
-  return activities
-    .filter(keep)
-    .map((activity) => ({ activity, place: place(activity) }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ activity }) => activity);
+  let first: A | undefined;
+  let firstPlace = Infinity;
+  for (const activity of activities) {
+    const place = Math.imul(activity.id ^ day, 0x9e3779b1);
+    if (place < firstPlace && accepts(activity) && (mayLack || !needsMissing(activity, missingMaterials))) {
+      [first, firstPlace] = [activity, place];
+    }
+  }
+  return first;
 }
 
 /** Three games for three unticked skills, from different areas where it can. */
 export function recommend<A extends ActivityFacts>(
   choice: Choice<A> & { ageMonths: number; untickedSkills: ReadonlyMap<number, Area> },
 ) {
-  const { ageMonths, untickedSkills, missingMaterials } = choice;
-  const candidates = inDailyOrder(choice, (activity) => fitsAge(activity, ageMonths));
   const picks: { activity: A; skillId: number }[] = [];
-  const isWanted = (id: number) => untickedSkills.has(id) && picks.every((pick) => pick.skillId !== id);
-  const isAtHand = (activity: A) => !needsMissing(activity, missingMaterials);
+  const isWanted = (id: number) =>
+    choice.untickedSkills.has(id) && picks.every((pick) => pick.skillId !== id);
+  const helps = (activity: A) =>
+    fitsAge(activity, choice.ageMonths) &&
+    activity.skillIds.some(isWanted) &&
+    picks.every((pick) => pick.activity !== activity);
   const isNewArea = (activity: A) => picks.every((pick) => pick.activity.area !== activity.area);
 
-  for (const accepts of [(activity: A) => isAtHand(activity) && isNewArea(activity), isAtHand, () => true]) {
-    for (const activity of candidates) {
-      if (picks.length === SUGGESTIONS) return picks;
-      const skillId = activity.skillIds.find(isWanted);
-      if (skillId !== undefined && accepts(activity) && picks.every((pick) => pick.activity !== activity)) {
-        picks.push({ activity, skillId });
-      }
-    }
+  while (picks.length < SUGGESTIONS) {
+    const activity =
+      firstToday(choice, (one) => isNewArea(one) && helps(one)) ??
+      firstToday(choice, helps) ??
+      firstToday(choice, helps, { mayLack: true });
+    const skillId = activity?.skillIds.find(isWanted);
+    if (!activity || !skillId) break;
+    picks.push({ activity, skillId });
   }
   return picks;
 }
 
 /** Three fitting games for a day whose plan could not be fetched. */
-export const suggestWithoutPlan = <A extends ActivityFacts>(choice: Choice<A> & { ageMonths: number }) =>
-  inDailyOrder(choice, (activity) => fitsAge(activity, choice.ageMonths)).slice(0, SUGGESTIONS);
+export function suggestWithoutPlan<A extends ActivityFacts>(choice: Choice<A> & { ageMonths: number }) {
+  const picks: A[] = [];
+  while (picks.length < SUGGESTIONS) {
+    const activity = firstToday(choice, (one) => fitsAge(one, choice.ageMonths) && !picks.includes(one));
+    if (!activity) break;
+    picks.push(activity);
+  }
+  return picks;
+}
 
 /** One game within the ages of two or more children, using nothing unsafe for the family's youngest. */
 export function pickTogether<A extends ActivityFacts, C extends { ageMonths: number; archived: boolean }>(
@@ -63,9 +74,6 @@ export function pickTogether<A extends ActivityFacts, C extends { ageMonths: num
   const players = (activity: A) =>
     choice.children.filter((child) => !child.archived && fitsAge(activity, child.ageMonths));
   const isSafe = (activity: A) => activity.materials.every((material) => material.minAgeMonths <= youngest);
-  const [activity] = inDailyOrder(
-    choice,
-    (one) => players(one).length >= 2 && isSafe(one) && !needsMissing(one, choice.missingMaterials),
-  );
+  const activity = firstToday(choice, (one) => players(one).length >= 2 && isSafe(one));
   return activity ? { activity, children: players(activity) } : null;
 }

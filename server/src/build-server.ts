@@ -52,7 +52,7 @@ export async function buildServer(ports: Ports, options: ServerOptions) {
   const db = connect(options.databaseUrl);
   app.addHook('onClose', () => db.destroy());
 
-  const catalogue = await liveCatalogue(db, app.log);
+  const catalogue = await liveCatalogue(db, options.databaseUrl, app.log);
   const services: Services = {
     ...ports,
     db,

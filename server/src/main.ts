@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { appleIdentityVerifier, appleKeys } from './apple/identity';
 import { applePurchaseVerifier } from './apple/purchases';
 import { appleTokenRevoker } from './apple/revoker';
@@ -36,6 +37,7 @@ async function main() {
       signingKeys: settings.ACCESS_TOKEN_KEYS,
       encryptionKey: settings.ENCRYPTION_KEY,
       logLevel: settings.LOG_LEVEL,
+      logStream: destination({ sync: false, minLength: 8192, periodicFlush: 500 }),
       trustedProxies: settings.TRUSTED_PROXIES,
       limits: LIMITS,
     },

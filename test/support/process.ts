@@ -8,6 +8,8 @@ import { eventually } from './server';
 
 const pem = (key) => key.export({ type: 'pkcs8', format: 'pem' });
 
+const NPM_START = JSON.parse(readFileSync('package.json', 'utf8')).scripts.start.split(' ').slice(1);
+
 export const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
 
 export const buildProductionServer = () => execSync('npm run --silent build');
@@ -27,7 +29,7 @@ const productionSettings = (databaseUrl) => ({
 });
 
 /** The built server as a process of its own, logging to a file. */
-export async function startProcess(databaseUrl, args = ['server/dist/main.js']) {
+export async function startProcess(databaseUrl, args = NPM_START) {
   const folder = mkdtempSync(join(tmpdir(), 'daily-play-'));
   const file = openSync(join(folder, 'log'), 'w');
   const child = spawn(process.execPath, args, {

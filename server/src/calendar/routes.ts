@@ -1,19 +1,17 @@
 import type { CalendarEntry } from '@daily-play/domain/api/shapes';
 import { calendarDay } from '@daily-play/domain/calendar';
 import { datesOfMonth } from '@daily-play/domain/dates';
-import { notFound } from '../http/errors';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
-import { selectMonth } from './queries';
+import { getMonth } from './queries';
 
 export function calendarRoutes(router: Router, { db, catalogue }: Services) {
   router.selfChecking('GET /calendar', async ({ userId, query }) => {
-    const [month] = await selectMonth(db, { userId, childId: query.childId, first: `${query.month}-01` });
-    if (!month) throw notFound('child');
+    const month = await getMonth(db, userId, query.childId, query.month);
 
     const edition = catalogue().in(query.locale ?? month.locale);
     const days = new Map(datesOfMonth(query.month).map((date) => [date, [] as CalendarEntry[]]));
-    for (const [date, itemId, activityId, status, rating] of month.entries ?? []) {
+    for (const { date, itemId, activityId, status, rating } of month.entries) {
       const activity = edition.activity(activityId, 'free');
       if (activity)
         days

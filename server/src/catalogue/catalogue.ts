@@ -18,7 +18,18 @@ function remembered<Key, Value>(make: (key: Key) => Value) {
 export function buildCatalogue(content: Content) {
   const edition = remembered((locale: Locale) => buildEdition(content, locale));
   const english = edition('en');
-  const published: readonly ActivityFacts[] = english.published;
+  // Small objects of one shape, since planning runs over them.
+  const published = english.published.map(
+    ({ id, area, minAgeMonths, maxAgeMonths, isFree, skillIds, materials }): ActivityFacts => ({
+      id,
+      area,
+      minAgeMonths,
+      maxAgeMonths,
+      isFree,
+      skillIds,
+      materials,
+    }),
+  );
   return {
     in: edition,
     published: new Map(published.map((activity) => [activity.id, activity])),

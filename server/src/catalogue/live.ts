@@ -1,16 +1,18 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CONTENT_TABLES, contentRows } from '@daily-play/domain/content';
-import type { Db } from '../db/connection';
+import { withDatabase, type Db } from '../db/connection';
 import { buildCatalogue } from './catalogue';
 import { contentVersion, inSnapshot, readContent } from './queries';
 
+const FOR_LOADING = { connectMs: 2000, queryMs: 20_000 };
+
+const readVersioned = (db: Db) =>
+  inSnapshot(db, async (tx) => ({ version: await contentVersion(tx), content: await readContent(tx) }));
+
 /** The catalogue in memory, and the step that brings it up to date with the content tables. */
-export async function liveCatalogue(db: Db, log: FastifyBaseLogger) {
+export async function liveCatalogue(db: Db, databaseUrl: string, log: FastifyBaseLogger) {
   async function load() {
-    const { version, content } = await inSnapshot(db, async (tx) => ({
-      version: await contentVersion(tx),
-      content: await readContent(tx),
-    }));
+    const { version, content } = await withDatabase(databaseUrl, readVersioned, FOR_LOADING);
     for (const table of CONTENT_TABLES) {
       const sound = content[table].filter((row) => {
         const { error } = contentRows[table].safeParse(row);

@@ -14,9 +14,9 @@ export const connect = (url: string, patience = FOR_REQUESTS): Db =>
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
-/** For migrations and editors' commands, which may take their time. */
-export async function withDatabase<T>(url: string, work: (db: Db) => Promise<T>) {
-  const db = connect(url, FOR_MAINTENANCE);
+/** A connection of its own, for work that may take longer than a request. */
+export async function withDatabase<T>(url: string, work: (db: Db) => Promise<T>, patience = FOR_MAINTENANCE) {
+  const db = connect(url, patience);
   try {
     return await work(db);
   } finally {

@@ -5,6 +5,8 @@ import { BODY_LIMIT_BYTES } from './limits';
 
 export interface HttpOptions {
   logLevel: string;
+  /** By default, standard output, a line at a time. */
+  logStream?: { write(line: string): void };
   /** The addresses of the proxies whose X-Forwarded-For is believed. */
   trustedProxies?: string;
 }
@@ -33,9 +35,9 @@ class RequestLog extends LogController {
   }
 }
 
-export function createApp({ logLevel, trustedProxies }: HttpOptions) {
+export function createApp({ logLevel, logStream, trustedProxies }: HttpOptions) {
   const app = fastify({
-    logger: { level: logLevel, serializers: { err: withoutValues } },
+    logger: { level: logLevel, serializers: { err: withoutValues }, stream: logStream },
     logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,

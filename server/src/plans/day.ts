@@ -11,7 +11,7 @@ import type { Edition } from '../catalogue/edition';
 import type { Db } from '../db/connection';
 import { notFound } from '../http/errors';
 import type { Caller } from '../http/router';
-import { lockPlan, selectDay, type Item } from './queries';
+import { daysAgoById, lockPlan, selectDay, type Item } from './queries';
 
 export type Day = Awaited<ReturnType<typeof readDay>>;
 
@@ -58,8 +58,8 @@ export function planningFor({ tier, date, age, history }: Day, catalogue: Catalo
     pool: pools[tier],
     tier,
     date,
-    offered: new Map(history?.offered),
-    done: new Map(history?.done),
+    offered: daysAgoById(history?.offered),
+    done: daysAgoById(history?.done),
     disliked: new Set(history?.disliked),
     untickedSkills: untickedAreas(skills, new Set(history?.tickedSkills)),
     missingMaterials: new Set(history?.missingMaterials),

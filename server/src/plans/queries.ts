@@ -19,9 +19,9 @@ export interface Item {
 }
 
 interface History {
-  /** Pairs of activity id and days ago, the most recent last. */
-  offered: [number, number][];
-  done: [number, number][];
+  /** For `daysAgoById`. */
+  offered: number[];
+  done: number[];
   disliked: number[];
   tickedSkills: number[];
   missingMaterials: string[];
@@ -43,6 +43,17 @@ export interface DayKey {
   date: LocalDate;
 }
 
+// An activity id and its days ago travel as one number, which is far cheaper to write and read than a pair.
+const PACKING = LOOK_BACK_DAYS + 1;
+const packed = sql`activity_id::bigint * ${sql.lit(PACKING)} + (today - date)`;
+
+/** The most recent of a game's entries comes last, and so is the one kept. */
+export function daysAgoById(entries: number[] = []) {
+  const daysAgo = new Map<number, number>();
+  for (const entry of entries) daysAgo.set(Math.floor(entry / PACKING), entry % PACKING);
+  return daysAgo;
+}
+
 /** All that a child's day depends on. The history comes along if there is no plan yet, or on request. */
 export const selectDay = statement<DayKey & { userId: string; withHistory: boolean }, DayRow>(
   ({ userId, childId, date, withHistory }) => sql`
@@ -56,10 +67,10 @@ export const selectDay = statement<DayKey & { userId: string; withHistory: boole
       ) item) as items,
       case when plan.id is null or ${withHistory} then json_build_object(
         'offered', array(
-          select array[activity_id, today - date] from plan_items
+          select ${packed} from plan_items
           where child_id = child.id and date between today - ${sql.lit(LOOK_BACK_DAYS)} and today order by date),
         'done', array(
-          select array[activity_id, today - date] from (
+          select ${packed} from (
             select child_id, date, activity_id from plan_items where status = 'done'
             union all select child_id, date, activity_id from plays where done
           ) played

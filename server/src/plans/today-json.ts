@@ -1,18 +1,23 @@
-import type { Activity, Today } from '@daily-play/domain/api/shapes';
+import type { Activity, PlanItem, Today } from '@daily-play/domain/api/shapes';
 import { getOrMake } from '@daily-play/domain/collections';
 
 const serialised = new WeakMap<Activity, string>();
 
 const activityJson = (activity: Activity) => getOrMake(serialised, activity, () => JSON.stringify(activity));
 
-/** An object's JSON, with more members that are JSON already. */
-const extended = (object: object, members: string) => `${JSON.stringify(object).slice(0, -1)},${members}}`;
+const itemJson = ({ id, position, status, rating, skill, activity }: PlanItem) =>
+  `{"id":"${id}","position":${position},"status":"${status}","rating":${rating},` +
+  `"skill":${JSON.stringify(skill)},"activity":${activityJson(activity)}}`;
 
-/** `JSON.stringify(today)`, but each game's text, which is nearly all of it, is serialised only once. */
-export function todayJson({ plan, babyActivities, ...day }: Today) {
-  const items = plan?.items.map(({ activity, ...item }) =>
-    extended(item, `"activity":${activityJson(activity)}`),
+/**
+ * `JSON.stringify(today)`, but each game's text, which is nearly all of it, is serialised only once.
+ * What goes in unescaped is ours: ids, numbers, a status and a checked date.
+ */
+export function todayJson({ date, ageMonths, outgrown, plan, babyActivities }: Today) {
+  const planJson =
+    plan && `{"id":"${plan.id}","swapsLeft":${plan.swapsLeft},"items":[${plan.items.map(itemJson)}]}`;
+  return (
+    `{"date":"${date}","ageMonths":${ageMonths},"outgrown":${outgrown},` +
+    `"plan":${planJson},"babyActivities":[${babyActivities.map(activityJson)}]}`
   );
-  const planJson = plan && extended({ ...plan, items: undefined }, `"items":[${items}]`);
-  return extended(day, `"plan":${planJson},"babyActivities":[${babyActivities.map(activityJson)}]`);
 }

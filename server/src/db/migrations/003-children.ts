@@ -78,6 +78,8 @@ create table latest_ratings (
   primary key (child_id, activity_id)
 );
 
+create index on latest_ratings (child_id, activity_id) where rating <= 2;
+
 create function keep_latest_rating() returns trigger language plpgsql as $$
 begin
   insert into latest_ratings values (new.child_id, new.activity_id, new.rating, new.written_at)

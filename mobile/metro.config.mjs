@@ -1,0 +1,3 @@
+import { metroConfig } from '../metro.base.mjs';
+
+export default metroConfig(import.meta.dirname);
