@@ -1,11 +1,15 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Activity } from '@daily-play/domain/api/shapes';
 import { space } from '../../ui/theme';
 import { GameCard } from '../activity/game-card';
 
 const styles = StyleSheet.create({ row: { paddingHorizontal: space.page, paddingBottom: 10 } });
+
+const ON_SCREEN_KEYBOARD = Platform.select({
+  native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
+});
 
 const keyOf = ({ id }: Activity) => String(id);
 const renderRow = ({ item }: { item: Activity }) => (
@@ -32,8 +36,7 @@ export const GameList = memo(function GameList({
       renderItem={renderRow}
       recycleItems
       estimatedItemSize={84}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...ON_SCREEN_KEYBOARD}
       style={{ flex: 1 }}
     />
   );

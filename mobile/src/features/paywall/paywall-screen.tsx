@@ -6,6 +6,7 @@ import { useOnline } from '../../data/contexts';
 import { useFamily } from '../../data/family';
 import { useAction } from '../../data/use-action';
 import { useLanguage } from '../../i18n/language';
+import type { Product } from '../../ports';
 import { Benefit } from '../../ui/benefit';
 import { Button, TextButton } from '../../ui/button';
 import { CloudOffIcon, HeartIcon, LibraryIcon, SproutIcon, UsersIcon } from '../../ui/icons';
@@ -36,6 +37,7 @@ export function PaywallScreen() {
     if (isFinished) goBack();
   }, [isFinished]);
 
+  const priceOf = ({ id, displayPrice: price }: Product) => t(`paywall.${PERIODS[id]}Price`, { price });
   const isWaiting = stage === 'pending' || stage === 'slow';
   const footer = (
     <>
@@ -43,6 +45,11 @@ export function PaywallScreen() {
         <LiveText kind="label" centred>
           {t(stage === 'inUse' ? 'problem.purchaseInUse' : `paywall.state.${stage}`)}
         </LiveText>
+      )}
+      {chosen && !stage && (
+        <Text kind="label" centred>
+          {priceOf(chosen)}
+        </Text>
       )}
       <OnlineButton
         label={t('paywall.buy')}
@@ -72,13 +79,13 @@ export function PaywallScreen() {
       )}
       {chosen && (
         <Group choiceOf={t('settings.plan')}>
-          {products?.map(({ id, displayPrice: price }) => (
+          {products?.map((product) => (
             <ChoiceRow
-              key={id}
-              title={t(`paywall.${PERIODS[id]}Price`, { price })}
-              detail={t(`paywall.${PERIODS[id]}`)}
-              checked={id === chosen.id}
-              onPress={() => setWanted(id)}
+              key={product.id}
+              title={priceOf(product)}
+              detail={t(`paywall.${PERIODS[product.id]}`)}
+              checked={product === chosen}
+              onPress={() => setWanted(product.id)}
             />
           ))}
         </Group>
