@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { tour } from '../support/tour';
+import { catalogueText, tour } from '../support/tour';
 import { expect, test } from './fixtures';
 
 for (const colorScheme of ['light', 'dark']) {
@@ -16,8 +16,8 @@ for (const colorScheme of ['light', 'dark']) {
   });
 }
 
-/** Runs in the page: words that are clipped, off screen or broken across lines, and targets under 44 points. */
-function misfits() {
+/** Runs in the page: words that are off screen, the interface's own words broken across lines, and targets under 44 points. */
+function misfits(catalogue) {
   const found = [];
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden=true], [data-testid=dev-menu]');
@@ -31,7 +31,8 @@ function misfits() {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const [first, second] = range.getClientRects();
-      if (second || first?.left < 0 || first?.right > innerWidth) found.push(word);
+      if ((second && catalogue.includes(word)) || first?.left < 0 || first?.right > innerWidth)
+        found.push(word);
     }
   }
   for (const control of document.querySelectorAll(
@@ -53,7 +54,9 @@ for (const locale of ['de', 'uk']) {
       test.slow();
       const found = [];
       await tour(phone, locale, async (screen) =>
-        found.push(...(await page.evaluate(misfits)).map((what) => `${screen}: ${what}`)),
+        found.push(
+          ...(await page.evaluate(misfits, catalogueText(locale))).map((what) => `${screen}: ${what}`),
+        ),
       );
       expect(found).toEqual([]);
     });

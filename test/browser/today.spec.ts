@@ -3,7 +3,8 @@ import { expect, test } from './fixtures';
 test('a game is done and rated, another swapped, and a restart finds it all', async ({ phone, home }) => {
   await phone.openCard(0);
   const { why, steps, tip, easier, harder } = home.items[0].activity;
-  for (const text of [why, ...steps, tip, easier, harder]) await expect(phone.text(text)).toBeVisible();
+  for (const text of [why, ...steps, tip, easier, harder])
+    await expect(phone.text(text).first()).toBeVisible();
   await phone.tap('Mark done');
   await phone.radio('4 stars').click();
   await phone.tap('Back');

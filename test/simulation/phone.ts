@@ -7,7 +7,7 @@ const FAULTS = { dropped: 0.05, unavailable: 0.03, loginPage: 0.02, lostReply: 0
 export async function createPhone({ server, sub, random, clock, tally }) {
   const disk = memoryPorts();
   const phone = { isReliable: true, acknowledged: [], notices: [] };
-  let device;
+  let device, reconnect;
 
   function drawFault() {
     let draw = phone.isReliable ? 1 : random();
@@ -51,7 +51,7 @@ export async function createPhone({ server, sub, random, clock, tally }) {
       storage: whileAlive(disk.storage),
       keychain: whileAlive(disk.keychain),
       clock,
-      network: { fetch, onChange() {} },
+      network: { fetch, onChange: (listener) => (reconnect = listener) },
       signIn: {
         request: async (nonce) => ({ identityToken: await server.issuer.sign({ sub, nonce }) }),
         onRevoked() {},
@@ -71,10 +71,12 @@ export async function createPhone({ server, sub, random, clock, tally }) {
         .api.call(route, request)
         .catch(() => undefined),
     async send() {
-      const { queue } = account();
+      const [{ queue }, signalReturns] = [account(), reconnect];
       const stop = queue.start({ onSent: async () => {}, onEmptied() {} });
       await Promise.all([queue.flush(), queue.flush()]);
       stop();
+      // This ends the probing of an app that was killed meanwhile.
+      signalReturns(true);
     },
   });
 }

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+export const catalogueText = (language) =>
+  readFileSync(`mobile/src/i18n/catalogues/${language}.json`, 'utf8');
+
 /** Goes through every screen and sheet in one language, calling `visit` with the name of each. */
 export async function tour(phone, language, visit) {
   const { page } = phone;
-  const words = JSON.parse(readFileSync(`mobile/src/i18n/catalogues/${language}.json`, 'utf8'));
+  const words = JSON.parse(catalogueText(language));
   const tap = (name) => page.getByRole('button', { name }).last().click();
   const [back, close] = [() => phone.tap(words.common.back), () => phone.tap(words.common.close)];
   async function stop(name, arrive, leave) {

@@ -17,6 +17,7 @@ import type { Done } from './use-done';
 
 /** From this text size on, a title needs the room that the tile would take. */
 const LARGE_TEXT = 1.5;
+const ROOMY_WIDTH = 360;
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
@@ -37,7 +38,7 @@ interface LinkProps {
 
 export function GameLink({ game, detail, reason, together, badge, done }: LinkProps) {
   const { t } = useLanguage();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const open = () =>
     router.push({
       pathname: '/activity/[id]',
@@ -47,7 +48,9 @@ export function GameLink({ game, detail, reason, together, badge, done }: LinkPr
     <Card testID="game-card" style={[layout.row, styles.card]}>
       <Touchable onPress={open} style={[layout.fill, styles.link, done && styles.besideTick]}>
         <Row>
-          {fontScale < LARGE_TEXT && <AreaTile area={game.area} size={done ? 54 : 44} />}
+          {fontScale < LARGE_TEXT && (
+            <AreaTile area={game.area} size={done && width >= ROOMY_WIDTH ? 54 : 42} />
+          )}
           <Column fill>
             <Text kind="strong">{game.title}</Text>
             <Text kind="small" color="muted">
