@@ -31,7 +31,8 @@ export function usePurchase() {
       setOrdering(true);
       setStage('pending');
       const outcome = await store.buy(productId, userId).catch(() => 'refused' as const);
-      if (outcome === 'ordered') return;
+      // Buying what is already owned brings no new transaction, so the ones that the store holds are sent too.
+      if (outcome === 'ordered') return purchases.recheckQuietly();
       setOrdering(false);
       setStage(outcome === 'cancelled' ? null : outcome);
     },
