@@ -29,5 +29,12 @@ export const fitsAge = (activity: Pick<ActivityFacts, 'minAgeMonths' | 'maxAgeMo
 export const isUnlocked = (activity: Pick<ActivityFacts, 'area' | 'isFree'>, tier: Tier) =>
   tier === 'premium' || (activity.isFree && FREE_AREAS.includes(activity.area));
 
+/** For sorting: unlocked games before locked ones, and within each those that fit the age first. */
+export const playableRank = (
+  activity: Omit<ActivityFacts, 'skillIds' | 'materials'>,
+  tier: Tier,
+  ageMonths: number,
+) => (isUnlocked(activity, tier) ? 0 : 2) + (fitsAge(activity, ageMonths) ? 0 : 1);
+
 export const needsMissing = (activity: ActivityFacts, missing: ReadonlySet<string>) =>
   missing.size > 0 && activity.materials.some(({ key }) => missing.has(key));

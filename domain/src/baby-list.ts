@@ -1,4 +1,4 @@
-import { fitsAge, isUnlocked, type ActivityFacts } from './activities';
+import { playableRank, type ActivityFacts } from './activities';
 import { FIRST_PLAN_MONTH } from './age';
 import { groupBy } from './collections';
 
@@ -7,8 +7,7 @@ export function babyList<A extends Omit<ActivityFacts, 'skillIds' | 'materials'>
   activities: readonly A[],
   ageMonths: number,
 ) {
-  const rank = (activity: A) =>
-    (isUnlocked(activity, 'free') ? 0 : 2) + (fitsAge(activity, ageMonths) ? 0 : 1);
+  const rank = (activity: A) => playableRank(activity, 'free', ageMonths);
   const group = activities.filter((activity) => activity.minAgeMonths < FIRST_PLAN_MONTH);
   return [...groupBy(group, (activity) => `${rank(activity)} ${activity.area}`).values()]
     .flatMap((ofArea) => ofArea.map((activity, turn) => ({ activity, turn })))

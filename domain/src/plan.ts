@@ -54,7 +54,7 @@ export function pickPlan(planning: Planning): Pick[] {
     return true;
   };
 
-  const areas = planning.tier === 'free' ? rotatedFreeAreas(planning.date) : weightedAreas(planning);
+  const areas = areaOrder(planning);
   // An area goes to the back of the line after each pick, and leaves it once it has nothing fresh.
   for (let area = areas.shift(); area && picks.length < PLAN_SIZE; area = areas.shift()) {
     if (take(pickFresh(planning.pool.get(area) ?? [], taken, planning))) areas.push(area);
@@ -72,7 +72,7 @@ export const pickSwap = (planning: Planning, area: Area, inPlan: ReadonlySet<num
 /** For a place whose game is no longer allowed: a game from the area that the plan has least of. */
 export function pickReplacement(planning: Planning, keptAreas: readonly Area[], inPlan: ReadonlySet<number>) {
   const uses = (area: Area) => keptAreas.filter((kept) => kept === area).length;
-  const areas = planning.tier === 'free' ? rotatedFreeAreas(planning.date) : weightedAreas(planning);
+  const areas = areaOrder(planning);
   for (const area of areas.sort((a, b) => uses(a) - uses(b))) {
     const pick = pickFresh(planning.pool.get(area) ?? [], inPlan, planning);
     if (pick) return pick;
@@ -81,6 +81,9 @@ export function pickReplacement(planning: Planning, keptAreas: readonly Area[], 
 }
 
 const everyArea = (pool: Pool) => [...pool.values()].flat();
+
+const areaOrder = (planning: Planning) =>
+  planning.tier === 'free' ? rotatedFreeAreas(planning.date) : weightedAreas(planning);
 
 /** Dealt round by round, this order gives 2-2-1, with the last area as the single. */
 function rotatedFreeAreas(date: LocalDate) {

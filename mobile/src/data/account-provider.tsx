@@ -11,7 +11,7 @@ export function AccountProvider({ account, children }: { account: Account; child
   const config = useMemo(
     () => ({
       provider: () => account.cache,
-      // Screens only read. What is fetched, and when, is decided in sync.tsx.
+      // Reading a resource fetches nothing. `useFreshResource` does, mostly from sync.tsx.
       revalidateOnMount: false,
       revalidateIfStale: false,
       // Being offline needs no retries: the client finds out when the server is back.

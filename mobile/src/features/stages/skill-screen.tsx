@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { fitsAge, isUnlocked } from '@daily-play/domain/activities';
+import { playableRank } from '@daily-play/domain/activities';
 import type { Activity } from '@daily-play/domain/api/shapes';
 import { useChild, useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
@@ -22,8 +22,7 @@ export function SkillScreen() {
   const skill = library?.skills.find(({ id }) => id === Number(params.id));
   if (!library || !skill) return <NotFoundScreen />;
 
-  const rank = (activity: Activity) =>
-    (isUnlocked(activity, tier) ? 0 : 2) + (fitsAge(activity, age.months) ? 0 : 1);
+  const rank = (activity: Activity) => playableRank(activity, tier, age.months);
   const games = library.activities
     .filter(({ id }) => skill.activityIds.includes(id))
     .sort((a, b) => rank(a) - rank(b));
