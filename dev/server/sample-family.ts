@@ -4,8 +4,8 @@ import { addDays, addMonths, type LocalDate } from '@daily-play/domain/dates';
 import { upsertUser } from '@daily-play/server/auth/queries';
 import { insertChild } from '@daily-play/server/children/queries';
 import { writeIfNewest } from '@daily-play/server/db/newest-wins';
+import { markItem } from '@daily-play/server/plans/done';
 import { getToday } from '@daily-play/server/plans/today';
-import { markItem } from '@daily-play/server/plays/queries';
 import type { Services } from '@daily-play/server/services';
 
 const DAYS = 122;
@@ -34,15 +34,14 @@ export async function createSampleFamily({ db, catalogue }: Services, lastDay: L
   for (let ago = DAYS; ago > 0; ago--) {
     const today = addDays(lastDay, -ago);
     const now = new Date(`${today}T10:00Z`);
-    const { plan } = await getToday(db, catalogue(), { userId, now, today }, { childId });
+    const caller = { userId, now, today };
+    const { plan } = await getToday(db, catalogue(), caller, { childId });
     for (const item of plan?.items.slice(0, HABIT[ago % HABIT.length]) ?? []) {
-      await markItem(db, {
-        userId,
-        itemId: item.id,
+      await markItem(db, caller, item.id, {
         localDate: today,
         done: true,
         rating: ago % 4 === 0 ? 5 : null,
-        writtenAt: now,
+        at: now.toISOString(),
       });
     }
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import seedrandom from 'seedrandom';
 import { AREAS, FREE_AREAS } from './areas';
-import { areaWeights, pickPlan, pickReplacement, pickSwap, poolFor } from './plan';
+import { areaWeights, pickPlan, pickReplacement, pickSwap } from './plan';
+import { poolFor } from './planning';
 
-const game = (id, area = 'motor', more = {}) => ({
+const activity = (id, area = 'motor', more = {}) => ({
   id,
   area,
   minAgeMonths: 12,
@@ -13,15 +14,15 @@ const game = (id, area = 'motor', more = {}) => ({
   materials: [],
   ...more,
 });
-const library = AREAS.flatMap((area, a) => [1, 2, 3, 4, 5, 6].map((n) => game(10 * a + n, area)));
+const library = AREAS.flatMap((area, a) => [1, 2, 3, 4, 5, 6].map((n) => activity(10 * a + n, area)));
 const byId = (entries = {}) => new Map(Object.entries(entries).map(([id, value]) => [Number(id), value]));
 
 function planning(
-  games,
+  activities,
   { tier = 'free', date = '2027-01-08', age = 14, offered, done, disliked, unticked, missing, seed = 1 } = {},
 ) {
   return {
-    pool: poolFor(games, age, tier),
+    pool: poolFor(activities, age, tier),
     tier,
     date,
     offered: byId(offered),
@@ -32,9 +33,11 @@ function planning(
     random: seedrandom(String(seed)),
   };
 }
-const ids = (games, options) => pickPlan(planning(games, options)).map(({ activity }) => activity.id);
-const areas = (games, options) => pickPlan(planning(games, options)).map(({ activity }) => activity.area);
-const motor = (count) => Array.from({ length: count }, (_, index) => game(index + 1));
+const ids = (activities, options) =>
+  pickPlan(planning(activities, options)).map(({ activity }) => activity.id);
+const areas = (activities, options) =>
+  pickPlan(planning(activities, options)).map(({ activity }) => activity.area);
+const motor = (count) => Array.from({ length: count }, (_, index) => activity(index + 1));
 
 test('a free plan splits 2-2-1, and the single rotates by date', () => {
   const plans = ['2027-01-08', '2027-01-09', '2027-01-10'].map((date) =>
@@ -73,27 +76,27 @@ test('ties are random', () => {
 });
 
 test('for premium, a game for an unticked skill comes first once it has rested 30 days, and names the skill', () => {
-  const games = [game(1), game(2, 'motor', { skillIds: [7, 8] })];
+  const activities = [activity(1), activity(2, 'motor', { skillIds: [7, 8] })];
   const first = (tier, rested) =>
-    pickPlan(planning(games, { tier, unticked: { 8: 'motor' }, offered: { 2: rested } }))[0];
+    pickPlan(planning(activities, { tier, unticked: { 8: 'motor' }, offered: { 2: rested } }))[0];
   expect(first('premium', 31)).toMatchObject({ activity: { id: 2 }, skillId: 8 });
   expect(first('premium', 30)).toMatchObject({ activity: { id: 1 }, skillId: null });
   expect(first('free', 31)).toMatchObject({ activity: { id: 1 }, skillId: null });
 });
 
 test('a short pool gives up the spread of areas first', () => {
-  const games = [...motor(5), game(9, 'speech')];
-  expect(ids(games, { done: { 9: 14 } }).sort()).toEqual([1, 2, 3, 4, 5]);
-  expect(ids(games, { done: { 9: 15 } })).toContain(9);
+  const activities = [...motor(5), activity(9, 'speech')];
+  expect(ids(activities, { done: { 9: 14 } }).sort()).toEqual([1, 2, 3, 4, 5]);
+  expect(ids(activities, { done: { 9: 15 } })).toContain(9);
 });
 
 test('then the 14 days, oldest done first, and missing things last', () => {
-  const games = [...motor(4), game(5, 'motor', { materials: [{ key: 'ball' }] })];
-  expect(ids(games, { done: { 1: 2, 2: 13, 3: 7 }, missing: ['ball'] })).toEqual([4, 2, 3, 1, 5]);
+  const activities = [...motor(4), activity(5, 'motor', { materials: [{ key: 'ball' }] })];
+  expect(ids(activities, { done: { 1: 2, 2: 13, 3: 7 }, missing: ['ball'] })).toEqual([4, 2, 3, 1, 5]);
 });
 
 test('a swap stays in its area, gives up the 14 days if it must, and never brings a game back', () => {
-  const day = planning([...motor(2), game(9, 'speech')], { done: { 2: 1 } });
+  const day = planning([...motor(2), activity(9, 'speech')], { done: { 2: 1 } });
   expect(pickSwap(day, 'motor', new Set([1])).activity.id).toBe(2);
   expect(pickSwap(day, 'motor', new Set([1, 2]))).toBeNull();
 });
@@ -105,7 +108,7 @@ test('a replacement comes from the area that the plan has least of', () => {
 });
 
 test('whatever the library and history, a plan is as full as it can be and breaks no firm rule', () => {
-  const anyGame = fc.record({
+  const anyActivity = fc.record({
     area: fc.constantFrom(...AREAS),
     minAgeMonths: fc.nat(16),
     maxAgeMonths: fc.integer({ min: 12, max: 30 }),
@@ -120,14 +123,14 @@ test('whatever the library and history, a plan is as full as it can be and break
     seed: fc.nat(),
   });
   fc.assert(
-    fc.property(fc.array(anyGame, { maxLength: 60, size: 'max' }), options, (facts, day) => {
-      const games = facts.map((one, id) => game(id, one.area, one));
-      const allowed = games
+    fc.property(fc.array(anyActivity, { maxLength: 60, size: 'max' }), options, (facts, day) => {
+      const activities = facts.map((one, id) => activity(id, one.area, one));
+      const allowed = activities
         .filter((one) => one.minAgeMonths <= 14 && one.maxAgeMonths >= 14)
         .filter((one) => day.tier === 'premium' || (one.isFree && FREE_AREAS.includes(one.area)))
         .map(({ id }) => id);
       const isFresh = (id) => !(day.done[id] <= 14);
-      const plan = ids(games, day);
+      const plan = ids(activities, day);
       expect(allowed).toEqual(expect.arrayContaining(plan));
       expect([plan.length, new Set(plan).size]).toEqual([Math.min(5, allowed.length), plan.length]);
       expect(plan.filter(isFresh)).toHaveLength(Math.min(5, allowed.filter(isFresh).length));

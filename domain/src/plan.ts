@@ -1,47 +1,11 @@
-import { fitsAge, isUnlocked, needsMissing, type ActivityFacts } from './activities';
 import { AREAS, FREE_AREAS, type Area } from './areas';
 import { groupBy } from './collections';
 import { dayNumber, type LocalDate } from './dates';
-import type { Tier } from './entitlement';
+import { pickFresh, pickFrom, pickRelaxed, type Pick } from './pick';
+import type { Planning, Pool } from './planning';
 
 export const PLAN_SIZE = 5;
 export const SWAP_LIMIT = 3;
-export const NO_REPEAT_DAYS = 14;
-export const LOOK_BACK_DAYS = 90;
-export const DISLIKED_UP_TO = 2;
-const SKILL_REST_DAYS = 30;
-
-/** The published activities that a child may be offered, by area. These limits are never relaxed. */
-export type Pool = ReadonlyMap<Area, readonly ActivityFacts[]>;
-
-export const isAllowed = (activity: ActivityFacts, ageMonths: number, tier: Tier) =>
-  fitsAge(activity, ageMonths) && isUnlocked(activity, tier);
-
-export const poolFor = (published: readonly ActivityFacts[], ageMonths: number, tier: Tier): Pool =>
-  groupBy(
-    published.filter((activity) => isAllowed(activity, ageMonths, tier)),
-    (activity) => activity.area,
-  );
-
-export interface Planning {
-  pool: Pool;
-  tier: Tier;
-  date: LocalDate;
-  /** By activity id: how many days before `date` it was last offered, and last done. */
-  offered: ReadonlyMap<number, number>;
-  done: ReadonlyMap<number, number>;
-  disliked: ReadonlySet<number>;
-  /** The area of each unticked skill of the child's band, by skill id. */
-  untickedSkills: ReadonlyMap<number, Area>;
-  missingMaterials: ReadonlySet<string>;
-  random: () => number;
-}
-
-export interface Pick {
-  activity: ActivityFacts;
-  /** The unticked skill that a premium card names. */
-  skillId: number | null;
-}
 
 /** Five picks, or fewer where the whole pool is smaller. */
 export function pickPlan(planning: Planning): Pick[] {
@@ -104,73 +68,3 @@ const weightedAreas = ({ untickedSkills, random }: Planning) =>
     .map(({ area, weight }) => ({ area, key: random() ** (1 / weight) }))
     .sort((a, b) => b.key - a.key)
     .map(({ area }) => area);
-
-type Picker = (
-  activities: readonly ActivityFacts[],
-  taken: ReadonlySet<number>,
-  planning: Planning,
-) => Pick | null;
-
-const pickFrom: Picker = (...choice) => pickFresh(...choice) ?? pickRelaxed(...choice);
-
-const NEVER = LOOK_BACK_DAYS + 1;
-const RULED_OUT = -Infinity;
-const LUCKY_DRAWS = 10;
-
-const daysSince = (history: ReadonlyMap<number, number>, { id }: ActivityFacts) =>
-  Math.min(history.get(id) ?? NEVER, NEVER);
-
-const skillFor = (activity: ActivityFacts, { tier, untickedSkills }: Planning) =>
-  tier === 'premium' ? (activity.skillIds.find((id) => untickedSkills.has(id)) ?? null) : null;
-
-const oneOf = (activities: readonly ActivityFacts[], { random }: Planning) =>
-  activities[Math.floor(random() * activities.length)];
-
-const pickOf = (activity: ActivityFacts, planning: Planning) => ({
-  activity,
-  skillId: skillFor(activity, planning),
-});
-
-/** Keeps every rule. Each step of NEVER in the score outranks any difference in days. */
-const pickFresh: Picker = (activities, taken, planning) => {
-  function scoreOf(activity: ActivityFacts) {
-    if (taken.has(activity.id) || daysSince(planning.done, activity) <= NO_REPEAT_DAYS) return RULED_OUT;
-    if (needsMissing(activity, planning.missingMaterials)) return RULED_OUT;
-    const rested = daysSince(planning.offered, activity);
-    if (planning.disliked.has(activity.id)) return rested - 2 * NEVER;
-    return rested > SKILL_REST_DAYS && skillFor(activity, planning) !== null ? rested + 2 * NEVER : rested;
-  }
-
-  // A random game that nothing could beat is a fair pick among the best, and saves scoring a large pool.
-  const unbeatable = planning.tier === 'premium' && planning.untickedSkills.size > 0 ? 3 * NEVER : NEVER;
-  for (let draw = 0; draw < LUCKY_DRAWS; draw++) {
-    const activity = oneOf(activities, planning);
-    if (activity && scoreOf(activity) === unbeatable) return pickOf(activity, planning);
-  }
-  return pickHighest(activities, planning, scoreOf);
-};
-
-/** Gives up the 14 days, oldest done first, and only after that the things this home lacks. */
-const pickRelaxed: Picker = (activities, taken, planning) =>
-  pickHighest(activities, planning, (activity) => {
-    if (taken.has(activity.id)) return RULED_OUT;
-    return (
-      daysSince(planning.done, activity) - (needsMissing(activity, planning.missingMaterials) ? 2 * NEVER : 0)
-    );
-  });
-
-function pickHighest(
-  activities: readonly ActivityFacts[],
-  planning: Planning,
-  scoreOf: (activity: ActivityFacts) => number,
-): Pick | null {
-  let highest = RULED_OUT;
-  let tied: ActivityFacts[] = [];
-  for (const activity of activities) {
-    const score = scoreOf(activity);
-    if (score > highest) [highest, tied] = [score, [activity]];
-    else if (score === highest && score !== RULED_OUT) tied.push(activity);
-  }
-  const activity = oneOf(tied, planning);
-  return activity ? pickOf(activity, planning) : null;
-}

@@ -1,6 +1,6 @@
 import { pickTogether, recommend } from './recommendations';
 
-const game = (id, area, skillIds, more) => ({
+const activity = (id, area, skillIds, more) => ({
   id,
   area,
   skillIds,
@@ -17,16 +17,16 @@ const choice = (activities, missing) => ({
 });
 
 describe('recommendations', () => {
-  const games = [
-    game(1, 'motor', [11]),
-    game(2, 'motor', [12]),
-    game(3, 'speech', [21]),
-    game(4, 'social', [31], { materials: [{ key: 'ball' }] }),
-    game(5, 'thinking', [41], { minAgeMonths: 40 }),
+  const activities = [
+    activity(1, 'motor', [11]),
+    activity(2, 'motor', [12]),
+    activity(3, 'speech', [21]),
+    activity(4, 'social', [31], { materials: [{ key: 'ball' }] }),
+    activity(5, 'thinking', [41], { minAgeMonths: 40 }),
   ];
   const picks = (unticked, missing) =>
     recommend({
-      ...choice(games, missing),
+      ...choice(activities, missing),
       ageMonths: 30,
       untickedSkills: new Map(unticked.map((id) => [id, 'motor'])),
     });
@@ -47,7 +47,7 @@ describe('recommendations', () => {
 describe('a game to play together', () => {
   const children = (...ages) => ages.map((ageMonths) => ({ ageMonths, archived: false }));
   const withPegs = choice([
-    game(1, 'motor', [], { minAgeMonths: 36, materials: [{ key: 'clothes-peg', minAgeMonths: 36 }] }),
+    activity(1, 'motor', [], { minAgeMonths: 36, materials: [{ key: 'clothes-peg', minAgeMonths: 36 }] }),
   ]);
 
   test('names the children whom it fits', () =>

@@ -28,7 +28,7 @@ test('the Library filters on the device, and keeps its place when a game is open
   const cardAtThumb = () =>
     page.evaluate(() =>
       [490, 505]
-        .map((y) => document.elementFromPoint(200, y).closest('[data-testid=game-card]')?.textContent)
+        .map((y) => document.elementFromPoint(200, y).closest('[data-testid=activity-card]')?.textContent)
         .find(Boolean),
     );
   const before = await cardAtThumb();

@@ -22,10 +22,16 @@ const sql = async (text) => (await runSql(url, text)).rows;
 
 /** An export, as one object for each row. */
 async function exported(what, selection) {
-  const { workbook } = buildWorkbook(await withDatabase(url, readContent), LAYOUTS[what], { language: 'en', area: 'motor', ...selection });
+  const { workbook } = buildWorkbook(await withDatabase(url, readContent), LAYOUTS[what], {
+    language: 'en',
+    area: 'motor',
+    ...selection,
+  });
   await workbook.xlsx.writeFile(file);
   const [, headers, ...rows] = (await openWorkbook(file)).worksheets[0].getSheetValues();
-  return rows.map((row) => Object.fromEntries(headers.flatMap((header, column) => [[header, row[column] ?? null]])));
+  return rows.map((row) =>
+    Object.fromEntries(headers.flatMap((header, column) => [[header, row[column] ?? null]])),
+  );
 }
 
 async function importGrid(grid, apply = true) {
@@ -39,16 +45,34 @@ async function importGrid(grid, apply = true) {
 const gridOf = (rows) => [Object.keys(rows[0]), ...rows.map(Object.values)];
 const imported = (rows, apply) => importGrid(gridOf(rows), apply);
 
-test.each([['games', 'en'], ['games', 'fr'], ['skills', 'en'], ['skills', 'uk']])('exporting all %s in %s and importing them changes nothing', async (what, language) => {
+test.each([
+  ['games', 'en'],
+  ['games', 'fr'],
+  ['skills', 'en'],
+  ['skills', 'uk'],
+])('exporting all %s in %s and importing them changes nothing', async (what, language) => {
   expect(await imported(await exported(what, { language, area: undefined }))).toEqual([]);
 });
 
 test('an edit is shown first and saved on request, however untidy the sheet', async () => {
   const [first, second] = await exported('games');
-  const [headers, ...rows] = gridOf([{ ...first, Id: ` ${first.Id}`, Minutes: '29', Area: 'MOTOR', Language: 'EN' }, second]).map((row) => row.toReversed());
-  const grid = [['Motor games, January'], [], headers.map((header) => `${header.toUpperCase()} `), [], rows[0], [' '], rows[1]];
+  const [headers, ...rows] = gridOf([
+    { ...first, Id: ` ${first.Id}`, Minutes: '29', Area: 'MOTOR', Language: 'EN' },
+    second,
+  ]).map((row) => row.toReversed());
+  const grid = [
+    ['Motor games, January'],
+    [],
+    headers.map((header) => `${header.toUpperCase()} `),
+    [],
+    rows[0],
+    [' '],
+    rows[1],
+  ];
   const minutes = async () => (await sql(`select minutes from activities where id = ${first.Id}`))[0].minutes;
-  expect(await importGrid(grid, false)).toMatchObject([{ subject: 'game 20101', changes: [`Minutes: "${first.Minutes}" → "29"`] }]);
+  expect(await importGrid(grid, false)).toMatchObject([
+    { subject: 'game 20101', changes: [`Minutes: "${first.Minutes}" → "29"`] },
+  ]);
   expect(await minutes()).toBe(first.Minutes);
   await importGrid(grid);
   expect(await minutes()).toBe(29);
@@ -66,7 +90,12 @@ test.each([
   [{ Version: null, Title: 'Another' }, 'game 20102: this id is taken'],
 ])('a row with %j is refused by sheet, row and cause, and nothing is saved', async (change, cause) => {
   const [first, second] = await exported('games');
-  await expect(imported([{ ...first, Title: 'Fine' }, { ...second, ...change }])).rejects.toThrow(`sheet "Mine", row 3: ${cause}`);
+  await expect(
+    imported([
+      { ...first, Title: 'Fine' },
+      { ...second, ...change },
+    ]),
+  ).rejects.toThrow(`sheet "Mine", row 3: ${cause}`);
   expect(await sql(`select from activity_texts where title = 'Fine'`)).toEqual([]);
 });
 
@@ -82,25 +111,47 @@ test('a row that changed in the database since the export is a conflict', async 
 });
 
 test('a translator gets what is stale with the English beside it, and text stays text', async () => {
-  await sql(`update skill_texts set label = 'Walks a little' where skill_id in (2031, 2032) and locale = 'en'`);
+  await sql(
+    `update skill_texts set label = 'Walks a little' where skill_id in (2031, 2032) and locale = 'en'`,
+  );
   const todo = await exported('skills', { language: 'pl', todo: true });
-  expect(todo).toMatchObject([{ Id: 2031, 'English label': 'Walks a little', 'Up to date': 'no' }, { Id: 2032 }]);
-  await imported([{ ...todo[0], Label: '=SUMA(A1)' }, { ...todo[1], 'Up to date': 'Yes' }]);
+  expect(todo).toMatchObject([
+    { Id: 2031, 'English label': 'Walks a little', 'Up to date': 'no' },
+    { Id: 2032 },
+  ]);
+  await imported([
+    { ...todo[0], Label: '=SUMA(A1)' },
+    { ...todo[1], 'Up to date': 'Yes' },
+  ]);
   expect(await exported('skills', { language: 'pl', todo: true })).toEqual([]);
-  expect((await exported('skills', { language: 'pl' })).find(({ Id }) => Id === 2031).Label).toBe('=SUMA(A1)');
+  expect((await exported('skills', { language: 'pl' })).find(({ Id }) => Id === 2031).Label).toBe(
+    '=SUMA(A1)',
+  );
 });
 
 test('a new row makes a new game', async () => {
   const [row] = await exported('games');
   await imported([{ ...row, Id: 20199, Status: 'Draft', Title: 'A New One', Version: null }]);
-  expect(await sql('select status, title from activities join activity_texts on id = activity_id where id = 20199')).toEqual([{ status: 'draft', title: 'A New One' }]);
+  expect(
+    await sql(
+      'select status, title from activities join activity_texts on id = activity_id where id = 20199',
+    ),
+  ).toEqual([{ status: 'draft', title: 'A New One' }]);
 });
 
 test.each([
   ['a CSV file', () => 'Id,Title\n1,x', 'Save it from your spreadsheet program'],
-  ['another kind of archive', () => zipSync({ 'content.xml': new Uint8Array(9) }), 'Save it from your spreadsheet program'],
+  [
+    'another kind of archive',
+    () => zipSync({ 'content.xml': new Uint8Array(9) }),
+    'Save it from your spreadsheet program',
+  ],
   ['an outsize file', () => new Uint8Array(21e6), 'over the limit of 20 MB'],
-  ['a small file that unpacks hugely', () => zipSync({ big: new Uint8Array(101e6) }, { level: 1 }), 'over the limit of 100 MB unpacked'],
+  [
+    'a small file that unpacks hugely',
+    () => zipSync({ big: new Uint8Array(101e6) }, { level: 1 }),
+    'over the limit of 100 MB unpacked',
+  ],
 ])('%s is refused with what to do', async (_, bytes, advice) => {
   writeFileSync(file, bytes());
   await expect(openWorkbook(file)).rejects.toThrow(advice);

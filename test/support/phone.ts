@@ -19,7 +19,7 @@ export function phoneOf(page, url) {
     radio: role('radio'),
     heading: role('heading'),
     sheet: page.getByRole('dialog'),
-    cards: page.getByRole('main').getByTestId('game-card'),
+    cards: page.getByRole('main').getByTestId('activity-card'),
     text: (text) => page.getByText(text).filter({ visible: true }),
     tap: (name) => phone.button(name).last().click(),
     tab: (name) => role('tab')(name).click(),

@@ -6,9 +6,9 @@ import { groupBy } from '@daily-play/domain/collections';
 import type { Content } from '@daily-play/domain/content';
 import type { Finding } from '../finding';
 import { subjectOf } from '../rows';
-import type { Game } from './games';
+import type { WrittenActivity } from './written';
 
-const LEAST_GAMES = 2100;
+const LEAST_ACTIVITIES = 2100;
 const LEAST_SKILLS = 432;
 /** How many items the CDC's 2022 checklists have at each age. */
 const MILESTONES_BY_AGE = {
@@ -30,13 +30,13 @@ const leastFitting = (month: number) => (month < 12 ? 8 : month < 24 ? 18 : 25);
 const leastFree = (month: number) => (month < 12 ? 14 : 25);
 
 /** How many games fit each month, by area. */
-export function coverage(games: readonly Game[]) {
-  const byArea = groupBy(games, (game) => game.area);
+export function coverage(activities: readonly WrittenActivity[]) {
+  const byArea = groupBy(activities, (activity) => activity.area);
   return Array.from({ length: LAST_MONTH + 1 }, (_, month) => ({
     month,
     areas: AREAS.map((area) => {
-      const fitting = (byArea.get(area) ?? []).filter((game) => fitsAge(game, month));
-      return { area, all: fitting.length, free: fitting.filter((game) => game.isFree).length };
+      const fitting = (byArea.get(area) ?? []).filter((activity) => fitsAge(activity, month));
+      return { area, all: fitting.length, free: fitting.filter((activity) => activity.isFree).length };
     }),
   }));
 }
@@ -45,32 +45,35 @@ function* atLeast(floor: number, count: number, subject: string, what: string): 
   if (count < floor) yield { subject, cause: `${count} ${what}; the floor is ${Math.ceil(floor)}` };
 }
 
-function* gameFloors(games: readonly Game[]) {
-  yield* atLeast(LEAST_GAMES, games.length, 'library', 'published games');
-  for (const { month, areas } of coverage(games).slice(FIRST_PLAN_MONTH)) {
+function* activityFloors(activities: readonly WrittenActivity[]) {
+  yield* atLeast(LEAST_ACTIVITIES, activities.length, 'library', 'published games');
+  for (const { month, areas } of coverage(activities).slice(FIRST_PLAN_MONTH)) {
     for (const { area, all, free } of areas) {
       yield* atLeast(leastFitting(month), all, `${area}, month ${month}`, 'games fit');
       if (FREE_AREAS.includes(area))
         yield* atLeast(leastFree(month), free, `${area}, month ${month}`, 'free games fit');
     }
   }
-  for (const [band, starting] of groupBy(games, (game) => `band ${bandKey(bandOf(game.minAgeMonths))}`)) {
+  for (const [band, starting] of groupBy(
+    activities,
+    (activity) => `band ${bandKey(bandOf(activity.minAgeMonths))}`,
+  )) {
     yield* atLeast(
       starting.length / 4,
-      starting.filter((game) => game.materials.length === 0).length,
+      starting.filter((activity) => activity.materials.length === 0).length,
       band,
       'games need no items',
     );
     yield* atLeast(
       starting.length * 0.75,
-      starting.filter((game) => game.minutes <= 10).length,
+      starting.filter((activity) => activity.minutes <= 10).length,
       band,
       'games take 10 minutes or less',
     );
   }
 }
 
-function* skillFloors({ skills }: Content, games: readonly Game[]): Iterable<Finding> {
+function* skillFloors({ skills }: Content, activities: readonly WrittenActivity[]): Iterable<Finding> {
   yield* atLeast(LEAST_SKILLS, skills.length, 'library', 'skills');
   for (const area of AREAS) {
     for (const band of BANDS) {
@@ -90,20 +93,20 @@ function* skillFloors({ skills }: Content, games: readonly Game[]): Iterable<Fin
     );
   }
   const uses = groupBy(
-    games.flatMap((game) => game.skillIds.map((id) => ({ id, game }))),
+    activities.flatMap((activity) => activity.skillIds.map((id) => ({ id, activity }))),
     ({ id }) => id,
   );
   for (const skill of skills) {
     const practising = (uses.get(skill.id) ?? []).filter(
-      ({ game }) =>
-        game.minAgeMonths <= skill.ageBandEndMonths && game.maxAgeMonths >= skill.ageBandStartMonths,
+      ({ activity }) =>
+        activity.minAgeMonths <= skill.ageBandEndMonths && activity.maxAgeMonths >= skill.ageBandStartMonths,
     );
     yield* atLeast(2, practising.length, subjectOf('skills', skill), 'games of its ages practise it');
   }
 }
 
 /** What the published library as a whole must offer. */
-export const checkFloors = (content: Content, published: readonly Game[]) => [
-  ...gameFloors(published),
+export const checkFloors = (content: Content, published: readonly WrittenActivity[]) => [
+  ...activityFloors(published),
   ...skillFloors(content, published),
 ];

@@ -1,8 +1,8 @@
 import type { Content } from '@daily-play/domain/content';
 import type { Finding } from '../finding';
 import { phrasesOf } from '../rows';
-import type { Game } from './games';
 import { WORD_RULES, type WordRule } from './word-rules';
+import type { WrittenActivity } from './written';
 
 function patternOf(words: readonly string[]) {
   const choices = words.map((word) =>
@@ -16,34 +16,40 @@ function patternOf(words: readonly string[]) {
   return new RegExp(String.raw`\b(${choices.join('|')})(?:e?s)?\b`, 'gi');
 }
 
-const fullText = (game: Game) => phrasesOf('activityTexts', game.text).join('\n');
+const fullText = (activity: WrittenActivity) => phrasesOf('activityTexts', activity.text).join('\n');
 
-export function* checkWording(games: readonly Game[], action: WordRule['action']): Iterable<Finding> {
+export function* checkWording(
+  activities: readonly WrittenActivity[],
+  action: WordRule['action'],
+): Iterable<Finding> {
   const rules = WORD_RULES.filter((rule) => rule.action === action).map((rule) => ({
     ...rule,
     pattern: patternOf(rule.words.split(',')),
   }));
-  for (const game of games) {
-    const text = fullText(game);
+  for (const activity of activities) {
+    const text = fullText(activity);
     for (const { under = Infinity, pattern, reason } of rules) {
-      if (game.minAgeMonths >= under) continue;
+      if (activity.minAgeMonths >= under) continue;
       for (const word of new Set(text.match(pattern)))
-        yield { subject: game.subject, cause: `"${word}" ${reason}` };
+        yield { subject: activity.subject, cause: `"${word}" ${reason}` };
     }
   }
 }
 
 /** Items that a game's text names but its list leaves out. Many are only pretended or looked at. */
-export function* findUnlistedItems({ materials }: Content, games: readonly Game[]): Iterable<Finding> {
+export function* findUnlistedItems(
+  { materials }: Content,
+  activities: readonly WrittenActivity[],
+): Iterable<Finding> {
   const names = materials.map(({ key }) => key.replaceAll('-', ' ')).sort((a, b) => b.length - a.length);
   const pattern = patternOf(names);
-  for (const game of games) {
-    const named = [...fullText(game).matchAll(pattern)].map(([, name = '']) =>
+  for (const activity of activities) {
+    const named = [...fullText(activity).matchAll(pattern)].map(([, name = '']) =>
       name.toLowerCase().replaceAll(' ', '-'),
     );
     for (const key of new Set(named)) {
-      if (!game.materials.some((listed) => listed.includes(key)))
-        yield { subject: game.subject, cause: `"${key}" is named but not listed` };
+      if (!activity.materials.some((listed) => listed.includes(key)))
+        yield { subject: activity.subject, cause: `"${key}" is named but not listed` };
     }
   }
 }

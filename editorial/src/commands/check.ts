@@ -2,17 +2,17 @@ import { Command } from 'commander';
 import { AREAS } from '@daily-play/domain/areas';
 import { checkContent } from '../checks/check-content';
 import { coverage } from '../checks/floors';
-import type { Game } from '../checks/games';
 import { percent } from '../checks/variety';
 import { checkWording, findUnlistedItems } from '../checks/wording';
+import type { WrittenActivity } from '../checks/written';
 import { parseFiles, readFiles } from '../files/read';
 import { formatFinding, placed } from '../finding';
 import { run, typedPath } from './run';
 
-function coverageTable(games: readonly Game[]) {
+function coverageTable(activities: readonly WrittenActivity[]) {
   const line = (first: string, cells: readonly string[]) =>
     first.padStart(5) + AREAS.map((area, i) => cells[i]?.padStart(Math.max(area.length, 8) + 2)).join('');
-  const rows = coverage(games).map(({ month, areas }) =>
+  const rows = coverage(activities).map(({ month, areas }) =>
     line(
       String(month),
       areas.map(({ all, free }) => (free ? `${all} (${free})` : `${all}`)),
@@ -43,7 +43,7 @@ run(
       console.log(coverageTable(published));
       for (const finding of placed([...notes, ...findings], places)) console.log(formatFinding(finding));
       console.log(
-        `${published.length} games (${published.filter((game) => game.isFree).length} free), ${content.skills.length} skills, ${content.materials.length} household items.`,
+        `${published.length} games (${published.filter((activity) => activity.isFree).length} free), ${content.skills.length} skills, ${content.materials.length} household items.`,
       );
       console.log(
         `Trigrams shared with the nearest game: median ${percent(variety.median)}, highest ${percent(variety.highest)}.`,

@@ -49,7 +49,7 @@ const skill = (area: Area): Format =>
       };
     });
 
-const game = (area: Area, band: Band): Format =>
+const activityEntry = (area: Area, band: Band): Format =>
   z
     .strictObject({
       id,
@@ -103,13 +103,13 @@ const game = (area: Area, band: Band): Format =>
       }),
     );
 
-const gameFiles = (format: (area: Area, band: Band) => Format) =>
+const activityFiles = (format: (area: Area, band: Band) => Format) =>
   AREAS.flatMap((area) =>
     BANDS.map((band): [string, Format] => [`activities/${area}/${bandKey(band)}.yaml`, format(area, band)]),
   );
 
 function translationFiles(locale: Locale): [string, Format][] {
-  const translatedGame: Format = z
+  const translatedActivity: Format = z
     .strictObject({ id, source, ...activityWords })
     .transform(({ id, ...words }) => ({ activityTexts: [{ activityId: id, locale, ...words }] }));
   const translatedSkill: Format = z
@@ -125,7 +125,7 @@ function translationFiles(locale: Locale): [string, Format][] {
     ['cautions.yaml', translatedCaution],
     ['materials.yaml', translatedMaterial],
     ...AREAS.map((area): [string, Format] => [`skills/${area}.yaml`, translatedSkill]),
-    ...gameFiles(() => translatedGame),
+    ...activityFiles(() => translatedActivity),
   ];
   return files.map(([path, format]) => [`translations/${locale}/${path}`, format]);
 }
@@ -136,6 +136,6 @@ export const fileFormats = () =>
     ['cautions.yaml', caution],
     ['materials.yaml', material],
     ...AREAS.map((area): [string, Format] => [`skills/${area}.yaml`, skill(area)]),
-    ...gameFiles(game),
+    ...activityFiles(activityEntry),
     ...LOCALES.filter((locale) => locale !== 'en').flatMap(translationFiles),
   ]);

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../features/shell/trouble';
+export { NotFoundScreen as default } from '../features/shell/not-found-screen';

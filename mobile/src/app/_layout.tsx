@@ -1,2 +1,2 @@
 export { RootLayout as default } from '../features/shell/root-layout';
-export { Crashed as ErrorBoundary } from '../features/shell/trouble';
+export { Crashed as ErrorBoundary } from '../features/shell/crashed';

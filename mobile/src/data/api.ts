@@ -2,9 +2,9 @@ import type { Route } from '@daily-play/domain/api/endpoints';
 import { ApiError, isApiError } from '@daily-play/domain/api/errors';
 import type { Tokens } from '@daily-play/domain/api/shapes';
 import type { Keychain } from '../ports';
-import { singleFlight } from './backoff';
 import type { Client } from './client';
 import type { Call } from './http';
+import { singleFlight } from './single-flight';
 
 export type Api = ReturnType<typeof createApi>;
 

@@ -3,7 +3,8 @@ import { isApiError } from '@daily-play/domain/api/errors';
 import type { Tier } from '@daily-play/domain/entitlement';
 import type { Store, Transaction } from '../ports';
 import type { Api } from './api';
-import { createBackoff, singleFlight } from './backoff';
+import { createBackoff } from './backoff';
+import { singleFlight } from './single-flight';
 
 /** The tier that a transaction gave, or why the server would not have it. */
 export type Verdict = Tier | 'invalid' | 'inUse';

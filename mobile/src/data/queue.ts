@@ -2,9 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import { isApiError } from '@daily-play/domain/api/errors';
 import type { Clock } from '../ports';
 import type { Api } from './api';
-import { createBackoff, singleFlight } from './backoff';
+import { createBackoff } from './backoff';
 import type { Notify } from './notices';
 import type { Shelf } from './shelf';
+import { singleFlight } from './single-flight';
 import { sendWrite, type Change, type Write } from './writes';
 
 const LAST_STAMP = 'last-stamp';

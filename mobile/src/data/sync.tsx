@@ -3,11 +3,10 @@ import { useSWRConfig } from 'swr';
 import { isApiError } from '@daily-play/domain/api/errors';
 import type { Child } from '@daily-play/domain/api/shapes';
 import { monthOf } from '@daily-play/domain/dates';
-import { useAccount, useDevice } from './contexts';
 import { useFamily } from './family';
 import * as resources from './resources';
-import { onForeground } from './time';
 import { useFreshResource } from './use-resource';
+import { useSending } from './use-sending';
 
 /** Keeps the device and the server in step: sends what waits, and fetches all that any screen needs offline. */
 export function Sync() {
@@ -46,50 +45,4 @@ function ChildSync({ child }: { child: Child }) {
     void mutate(resources.children.key);
   }, [error, mutate]);
   return null;
-}
-
-function useSending() {
-  const { online } = useDevice();
-  const { queue, purchases } = useAccount();
-  const { mutate } = useSWRConfig();
-
-  useEffect(() => {
-    const resume = () => {
-      void queue.flush();
-      purchases.recheckQuietly();
-    };
-    const stops = [
-      queue.start({
-        // The write moves from the queue into the cache, and older replies are discarded, so it never flickers back.
-        onSent: (write) =>
-          Promise.all(
-            resources
-              .touchedBy(write)
-              .map(({ key, overlay, blank }) =>
-                mutate(key, (held = blank?.()) => held && overlay?.(held, write), false),
-              ),
-          ),
-        onEmptied: (writes) =>
-          new Set(writes.flatMap(resources.touchedBy).map(({ key }) => key)).forEach((key) => mutate(key)),
-      }),
-      purchases.access.subscribe(() => mutate(resources.me.key)),
-      purchases.start(),
-      online.subscribe((isOnline) => isOnline && resume()),
-      onForeground(resume),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [online, queue, purchases, mutate]);
-}
-
-/** Reads everything again, as when the parent pulls a screen down. A download of the library is not waited for. */
-export function useRefreshAll() {
-  const { queue } = useAccount();
-  const { cache, mutate } = useSWRConfig();
-  return async () => {
-    void queue.flush();
-    void mutate(resources.library.key);
-    await Promise.all(
-      [...cache.keys()].filter((key) => key !== resources.library.key).map((key) => mutate(key)),
-    );
-  };
 }

@@ -11,6 +11,8 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1, minWidth: 0 },
   wrap: { flexWrap: 'wrap' },
+  /** In a wrapping row: shares a line where there is room, and otherwise fills its own. */
+  share: { flexGrow: 1, maxWidth: '100%' },
   apart: { justifyContent: 'space-between' },
   centre: { alignItems: 'center', justifyContent: 'center' },
   card: { borderRadius: radius.card, borderWidth: 1, padding: space.l },

@@ -7,7 +7,8 @@ import {
 import * as z from 'zod';
 import { ApiError } from '@daily-play/domain/api/errors';
 import { token, uuid } from '@daily-play/domain/api/fields';
-import { invalid, parse } from '../http/input';
+import { invalid } from '../http/errors';
+import { parse } from '../http/input';
 import type { PurchaseVerifier } from '../ports';
 
 interface Trust {

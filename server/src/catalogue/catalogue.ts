@@ -1,9 +1,9 @@
 import type { ActivityFacts } from '@daily-play/domain/activities';
-import { getOrMake } from '@daily-play/domain/collections';
 import { babyList } from '@daily-play/domain/baby-list';
+import { getOrMake } from '@daily-play/domain/collections';
 import type { Content } from '@daily-play/domain/content';
 import type { Locale } from '@daily-play/domain/locales';
-import { poolFor } from '@daily-play/domain/plan';
+import { poolFor } from '@daily-play/domain/planning';
 import { skillsOfBand } from '@daily-play/domain/skills';
 import { buildEdition } from './edition';
 

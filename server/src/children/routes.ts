@@ -4,7 +4,7 @@ import type { LocalDate } from '@daily-play/domain/dates';
 import { CHILD_LIMIT, mustChooseChild } from '@daily-play/domain/family';
 import { getAccount, lockUsers, requireOwner, type Account } from '../account/queries';
 import type { Db } from '../db/connection';
-import { invalid } from '../http/input';
+import { invalid } from '../http/errors';
 import { OK, type Caller, type Router } from '../http/router';
 import type { Services } from '../services';
 import { archiveOthers, childrenOf, deleteChild, getChild, insertChild, updateChild } from './queries';

@@ -1,6 +1,6 @@
-import type { LocalDate } from '@daily-play/domain/dates';
+import { hasBegunSomewhere, type LocalDate } from '@daily-play/domain/dates';
 import type { Db } from '../db/connection';
-import { checkWriteDate, notAfter } from '../http/input';
+import { invalid } from '../http/errors';
 import type { Caller } from '../http/router';
 import { getChild } from './queries';
 
@@ -12,4 +12,12 @@ export async function checkedStamp(
   const child = await getChild(db, userId, body.childId);
   checkWriteDate(body.localDate, now, child.birthDate);
   return { childId: child.id, writtenAt: notAfter(now, body.at) };
+}
+
+/** An `at` in the server's future counts as now. */
+export const notAfter = (now: Date, at: string) => new Date(Math.min(Date.parse(at), now.getTime()));
+
+export function checkWriteDate(localDate: LocalDate, now: Date, birthDate?: LocalDate) {
+  if (!hasBegunSomewhere(localDate, now)) throw invalid('localDate', 'has not begun anywhere on Earth');
+  if (birthDate && localDate < birthDate) throw invalid('localDate', "is before the child's birth");
 }

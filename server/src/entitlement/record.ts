@@ -2,7 +2,7 @@ import { ApiError } from '@daily-play/domain/api/errors';
 import { isProductId } from '@daily-play/domain/entitlement';
 import { lockUsers } from '../account/queries';
 import type { Db } from '../db/connection';
-import { invalid } from '../http/input';
+import { invalid } from '../http/errors';
 import type { StoreRenewal, StoreTransaction } from '../ports';
 import {
   claimSubscription,

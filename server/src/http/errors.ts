@@ -23,3 +23,5 @@ export function sendError(error: FastifyError | ApiError, request: FastifyReques
   if (status === 429 || status === 503) reply.header('retry-after', retryAfterSeconds);
   reply.status(status).send({ error: { code, message } });
 }
+
+export const invalid = (field: string, cause: string) => new ApiError('invalid', `${field}: ${cause}`);

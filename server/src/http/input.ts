@@ -3,9 +3,8 @@ import type { z } from 'zod';
 import type { Endpoint } from '@daily-play/domain/api/endpoints';
 import { ApiError } from '@daily-play/domain/api/errors';
 import { date } from '@daily-play/domain/api/fields';
-import { hasBegunSomewhere, isTodaySomewhere, type LocalDate } from '@daily-play/domain/dates';
-
-export const invalid = (field: string, cause: string) => new ApiError('invalid', `${field}: ${cause}`);
+import { isTodaySomewhere } from '@daily-play/domain/dates';
+import { invalid } from './errors';
 
 export function parse<T>(schema: z.ZodType<T>, value: unknown, name: string) {
   const result = schema.safeParse(value);
@@ -30,12 +29,4 @@ export function deviceDate(request: FastifyRequest, now: Date) {
   if (!isTodaySomewhere(today, now))
     throw new ApiError('wrong_date', "X-Local-Date is today nowhere on Earth. Check the device's clock.");
   return today;
-}
-
-/** An `at` in the server's future counts as now. */
-export const notAfter = (now: Date, at: string) => new Date(Math.min(Date.parse(at), now.getTime()));
-
-export function checkWriteDate(localDate: LocalDate, now: Date, birthDate?: LocalDate) {
-  if (!hasBegunSomewhere(localDate, now)) throw invalid('localDate', 'has not begun anywhere on Earth');
-  if (birthDate && localDate < birthDate) throw invalid('localDate', "is before the child's birth");
 }

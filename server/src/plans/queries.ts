@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Birth } from '@daily-play/domain/age';
 import type { LocalDate } from '@daily-play/domain/dates';
 import type { Locale } from '@daily-play/domain/locales';
-import { DISLIKED_UP_TO, LOOK_BACK_DAYS, NO_REPEAT_DAYS } from '@daily-play/domain/plan';
+import { DISLIKED_UP_TO, LOOK_BACK_DAYS, NO_REPEAT_DAYS } from '@daily-play/domain/planning';
 import type { Db } from '../db/connection';
 import { statement } from '../db/statement';
 import type { ItemStatus } from '../db/tables';

@@ -1,5 +1,6 @@
-import type { Router } from '../http/router';
+import { OK, type Router } from '../http/router';
 import type { Services } from '../services';
+import { markItem } from './done';
 import { swapItem } from './swap';
 import { getToday } from './today';
 import { todayJson } from './today-json';
@@ -8,6 +9,11 @@ export function planRoutes(router: Router, { db, catalogue }: Services) {
   router.selfChecking('GET /today', async (call) => {
     const today = await getToday(db, catalogue(), call, call.query);
     return call.reply.type('application/json').send(todayJson(today));
+  });
+
+  router.selfChecking('POST /plan-items/:id/done', async (call) => {
+    await markItem(db, call, call.params.id, call.body);
+    return OK;
   });
 
   router.selfChecking('POST /plan-items/:id/swap', (call) =>

@@ -1,6 +1,6 @@
-import { checkedStamp } from '../children/stamp';
+import { checkedStamp, notAfter } from '../children/stamp';
 import { writeIfNewest } from '../db/newest-wins';
-import { invalid, notAfter } from '../http/input';
+import { invalid } from '../http/errors';
 import { OK, type Router } from '../http/router';
 import type { Services } from '../services';
 import { setMissingMaterials } from './queries';

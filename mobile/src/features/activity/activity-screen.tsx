@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
+import { Awaiting } from '../../ui/awaiting';
 import { SearchIcon } from '../../ui/icons';
+import { Message } from '../../ui/message';
 import { Screen } from '../../ui/screen';
-import { Awaiting, Message } from '../../ui/states';
 import { isOpen, useLibrary } from '../library/use-library';
 import { useToday } from '../today/use-today';
-import { LockedGame } from './locked-game';
-import { OpenGame } from './open-game';
+import { Instructions } from './instructions';
+import { LockedPreview } from './locked-preview';
 
 export function ActivityScreen() {
   const { t } = useLanguage();
@@ -31,8 +32,8 @@ export function ActivityScreen() {
     );
   }
   return isOpen(activity, tier) ? (
-    <OpenGame key={activity.id} activity={activity} together={params.together?.split(',')} />
+    <Instructions key={activity.id} activity={activity} together={params.together?.split(',')} />
   ) : (
-    <LockedGame activity={activity} />
+    <LockedPreview activity={activity} />
   );
 }

@@ -5,10 +5,10 @@ import { useLanguage } from '../../i18n/language';
 import { capitalised } from '../../i18n/translator';
 import { CalendarDaysIcon, CheckIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
-import { Note } from '../../ui/states';
+import { Note } from '../../ui/note';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { GameLink } from '../activity/game-card';
+import { ActivityLink } from '../activity/activity-link';
 
 export function DayList({ day: { date, done, entries } }: { day: Calendar['days'][number] }) {
   const { t, formatDate } = useLanguage();
@@ -30,9 +30,9 @@ export function DayList({ day: { date, done, entries } }: { day: Calendar['days'
         <Note icon={CalendarDaysIcon} text={t(date > today ? 'calendar.futureDay' : 'calendar.emptyDay')} />
       )}
       {entries.map(({ itemId, activityId, area, title, status, rating }) => (
-        <GameLink
+        <ActivityLink
           key={itemId ?? activityId}
-          game={{ id: activityId, area, title }}
+          activity={{ id: activityId, area, title }}
           detail={
             t(`calendar.status.${itemId ? status : 'play'}`) +
             (rating ? ` · ${t('activity.stars', { count: rating })}` : '')

@@ -1,11 +1,8 @@
-import { router } from 'expo-router';
 import { ageOn } from '@daily-play/domain/age';
 import type { Child } from '@daily-play/domain/api/shapes';
-import { CHILD_LIMIT } from '@daily-play/domain/family';
 import { useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { Avatar } from '../../ui/avatar';
-import { PlusIcon } from '../../ui/icons';
 import { ChoiceRow, ListRow } from '../../ui/list';
 
 export function ChildRow({
@@ -26,24 +23,4 @@ export function ChildRow({
     onPress,
   };
   return checked === undefined ? <ListRow {...row} /> : <ChoiceRow {...row} checked={checked} />;
-}
-
-export function AddChildRow({ onLeave }: { onLeave?: () => void }) {
-  const { t } = useLanguage();
-  const { me, tier, active } = useFamily();
-  if (!me.family.isOwner) return null;
-  const isFull = active.length >= CHILD_LIMIT.premium;
-
-  function add() {
-    onLeave?.();
-    router.push(active.length < CHILD_LIMIT[tier] ? '/child/new' : '/paywall');
-  }
-  return (
-    <ListRow
-      icon={PlusIcon}
-      title={t('child.addTitle')}
-      needsConnection
-      {...(isFull ? { detail: t('problem.childLimit') } : { onPress: add })}
-    />
-  );
 }

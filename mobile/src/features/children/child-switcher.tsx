@@ -10,7 +10,8 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { radius, space, TOUCH, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { AddChildRow, ChildRow } from './child-row';
+import { AddChildRow } from './add-child-row';
+import { ChildRow } from './child-row';
 
 const styles = StyleSheet.create({
   pill: {

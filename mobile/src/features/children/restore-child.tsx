@@ -6,8 +6,8 @@ import * as resources from '../../data/resources';
 import { useResource } from '../../data/use-resource';
 import { useLanguage } from '../../i18n/language';
 import { LockIcon } from '../../ui/icons';
+import { Message } from '../../ui/message';
 import { OnlineButton } from '../../ui/online-button';
-import { Message } from '../../ui/states';
 
 export function RestoreChild({ id }: { id: string }) {
   const { t } = useLanguage();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { isApiError } from '@daily-play/domain/api/errors';
 import { useAccount } from '../../data/contexts';
 import { problemOf } from '../../data/notices';
-import { useRefreshAll } from '../../data/sync';
+import { useRefreshAll } from '../../data/use-refresh-all';
 import { useLanguage } from '../../i18n/language';
 import { TextField } from '../../ui/field';
 import { UsersIcon } from '../../ui/icons';

@@ -4,16 +4,17 @@ import { useChild, useFamily } from '../../data/family';
 import * as resources from '../../data/resources';
 import { useResource } from '../../data/use-resource';
 import { useLanguage } from '../../i18n/language';
+import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { SearchIcon } from '../../ui/icons';
 import { Column } from '../../ui/layout';
+import { Message } from '../../ui/message';
 import { Frame, Page } from '../../ui/screen';
-import { Awaiting, Message } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { ActivityList } from './activity-list';
 import { FilterBar } from './filter-bar';
 import { applyFilters, indexLibrary, search, type Filters } from './filters';
-import { GameList } from './game-list';
 import { SearchField } from './search-field';
 import { useLibrary } from './use-library';
 
@@ -37,7 +38,7 @@ export function LibraryScreen() {
     () => applyFilters(index, filters, age.months, favourites),
     [index, filters, age.months, favourites],
   );
-  const games = useMemo(() => search(filtered, query), [filtered, query]);
+  const activities = useMemo(() => search(filtered, query), [filtered, query]);
 
   return (
     <Frame inTabs>
@@ -50,11 +51,11 @@ export function LibraryScreen() {
       <FilterBar filters={filters} onChange={setFilters} />
       {library && (
         <Text kind="small" color="muted" role="status" style={styles.count}>
-          {t('library.count', { count: games.length })}
+          {t('library.count', { count: activities.length })}
         </Text>
       )}
-      {games.length > 0 ? (
-        <GameList games={games} selection={JSON.stringify([query, filters, id])} />
+      {activities.length > 0 ? (
+        <ActivityList activities={activities} selection={JSON.stringify([query, filters, id])} />
       ) : (
         <Page>
           {library ? (

@@ -7,7 +7,7 @@ import { useLanguage } from '../../i18n/language';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { DownloadIcon, LogOutIcon, TrashIcon, TriangleAlertIcon } from '../../ui/icons';
 import { Group, ListRow, Section } from '../../ui/list';
-import { Note } from '../../ui/states';
+import { Note } from '../../ui/note';
 import { ManageSubscriptionRow } from './subscription-section';
 
 export function AccountSection() {

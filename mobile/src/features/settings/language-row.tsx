@@ -5,8 +5,8 @@ import { useLanguage } from '../../i18n/language';
 import { CATALOGUES } from '../../i18n/translator';
 import { LanguagesIcon } from '../../ui/icons';
 import { ChoiceRow, Group, ListRow } from '../../ui/list';
+import { Note } from '../../ui/note';
 import { Sheet } from '../../ui/sheet';
-import { Note } from '../../ui/states';
 
 export function LanguageRow() {
   const { t, locale: current } = useLanguage();

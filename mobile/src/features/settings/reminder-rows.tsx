@@ -8,7 +8,7 @@ import { ListRow } from '../../ui/list';
 import { PickerField } from '../../ui/picker-field';
 import { SwitchMark } from '../../ui/switch-mark';
 import { space } from '../../ui/theme';
-import { useReminder } from './reminder-sync';
+import { useReminder } from './use-reminder';
 
 export function ReminderRows() {
   const { t } = useLanguage();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
-import { useRefreshAll } from '../../data/sync';
 import { useAction } from '../../data/use-action';
+import { useRefreshAll } from '../../data/use-refresh-all';
 import { useLanguage } from '../../i18n/language';
 import { TextButton } from '../../ui/button';
 import { RefreshCwIcon } from '../../ui/icons';

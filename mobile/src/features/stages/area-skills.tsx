@@ -8,7 +8,6 @@ import { progressPercent } from '@daily-play/domain/skills';
 import { useAccount } from '../../data/contexts';
 import { useChild } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
-import type { Translator } from '../../i18n/translator';
 import { AreaTile } from '../../ui/area-tile';
 import { Card, Column, layout, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -16,11 +15,9 @@ import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
 import { Tick } from '../../ui/tick';
 import { Touchable } from '../../ui/touchable';
+import { kindOfSkill } from './kind-of-skill';
 
 const styles = StyleSheet.create({ row: { marginRight: -space.l }, label: { justifyContent: 'center' } });
-
-export const kindOfSkill = ({ milestoneMonths }: Skill, t: Translator['t']) =>
-  milestoneMonths === null ? t('stages.toNotice') : t('stages.milestone', { count: milestoneMonths });
 
 const SkillRow = memo(function SkillRow({ skill, tickedAt }: { skill: Skill; tickedAt?: LocalDate }) {
   const { t, formatDate } = useLanguage();

@@ -6,8 +6,8 @@ import { useChild, useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { LockIcon, SparklesIcon } from '../../ui/icons';
 import { Group, ListRow, Section } from '../../ui/list';
-import { Note } from '../../ui/states';
-import { GameCard } from '../activity/game-card';
+import { Note } from '../../ui/note';
+import { ActivityCard } from '../activity/activity-card';
 import { useChoice } from '../library/use-library';
 import { useTicks } from './use-ticks';
 
@@ -36,7 +36,7 @@ export function Recommended({ skills }: { skills: Skill[] }) {
   return (
     <Section title={t('stages.recommended')}>
       {recommend(choice).map(({ activity, skillId }) => (
-        <GameCard
+        <ActivityCard
           key={activity.id}
           activity={activity}
           reason={t('today.forSkill', { skill: skills.find(({ id }) => id === skillId)?.label })}

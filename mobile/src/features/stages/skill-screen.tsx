@@ -8,10 +8,10 @@ import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { GameCard } from '../activity/game-card';
+import { ActivityCard } from '../activity/activity-card';
 import { useLibrary } from '../library/use-library';
-import { NotFoundScreen } from '../shell/trouble';
-import { kindOfSkill } from './area-skills';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { kindOfSkill } from './kind-of-skill';
 
 export function SkillScreen() {
   const { t } = useLanguage();
@@ -23,7 +23,7 @@ export function SkillScreen() {
   if (!library || !skill) return <NotFoundScreen />;
 
   const rank = (activity: Activity) => playableRank(activity, tier, age.months);
-  const games = library.activities
+  const activities = library.activities
     .filter(({ id }) => skill.activityIds.includes(id))
     .sort((a, b) => rank(a) - rank(b));
   return (
@@ -40,8 +40,8 @@ export function SkillScreen() {
         </Column>
       </Row>
       <Section title={t('stages.games')}>
-        {games.map((activity) => (
-          <GameCard key={activity.id} activity={activity} />
+        {activities.map((activity) => (
+          <ActivityCard key={activity.id} activity={activity} />
         ))}
       </Section>
     </Screen>

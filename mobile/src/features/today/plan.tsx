@@ -3,7 +3,7 @@ import { useLanguage } from '../../i18n/language';
 import { Card, Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { GameCard } from '../activity/game-card';
+import { ActivityCard } from '../activity/activity-card';
 import { useDone } from '../activity/use-done';
 
 export function Plan({ items }: { items: PlanItem[] }) {
@@ -30,7 +30,7 @@ export function Plan({ items }: { items: PlanItem[] }) {
         </Row>
       </Card>
       {items.map(({ id, activity, skill }) => (
-        <GameCard
+        <ActivityCard
           key={id}
           activity={activity}
           done={doneOf(activity)}

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Activity } from '@daily-play/domain/api/shapes';
 import { useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
+import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { LockIcon } from '../../ui/icons';
+import { Note } from '../../ui/note';
 import { Screen } from '../../ui/screen';
-import { Awaiting, Note } from '../../ui/states';
 import { space, useTheme } from '../../ui/theme';
 import { useLibrary } from '../library/use-library';
 import { Hero } from './hero';
@@ -22,7 +23,7 @@ const LINES = [
 
 const styles = StyleSheet.create({ line: { height: 6, marginVertical: space.s, borderRadius: 6 } });
 
-export function LockedGame({ activity }: { activity: Activity }) {
+export function LockedPreview({ activity }: { activity: Activity }) {
   const { t } = useLanguage();
   const { colors, area } = useTheme();
   const { resource } = useLibrary();

@@ -6,12 +6,12 @@ import { useChild } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { LanguagesIcon, LightbulbIcon, SproutIcon, TriangleAlertIcon } from '../../ui/icons';
 import { Card, Row } from '../../ui/layout';
+import { Note } from '../../ui/note';
 import { Screen } from '../../ui/screen';
-import { Note } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { ActivityActions } from './activity-actions';
 import { FavouriteButton } from './favourite-button';
-import { GameActions } from './game-actions';
 import { Hero } from './hero';
 import { Materials } from './materials';
 import { ReadAloud } from './read-aloud';
@@ -33,7 +33,7 @@ function useScreenAwake() {
   }, [tag]);
 }
 
-export function OpenGame({ activity, together }: { activity: OpenActivity; together?: string[] }) {
+export function Instructions({ activity, together }: { activity: OpenActivity; together?: string[] }) {
   const { t, locale } = useLanguage();
   const tint = useTheme().area(activity.area);
   const { name, age } = useChild();
@@ -51,7 +51,7 @@ export function OpenGame({ activity, together }: { activity: OpenActivity; toget
       leave="back"
       barTint={tint}
       barActions={barActions}
-      footer={<GameActions activity={activity} together={together} />}
+      footer={<ActivityActions activity={activity} together={together} />}
     >
       <Hero activity={activity} why={activity.why} />
       {activity.locale === 'en' && locale !== 'en' && (

@@ -3,7 +3,7 @@ import { memo, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Activity } from '@daily-play/domain/api/shapes';
 import { space } from '../../ui/theme';
-import { GameCard } from '../activity/game-card';
+import { ActivityCard } from '../activity/activity-card';
 
 const styles = StyleSheet.create({ row: { paddingHorizontal: space.page, paddingBottom: 10 } });
 
@@ -14,16 +14,16 @@ const ON_SCREEN_KEYBOARD = Platform.select({
 const keyOf = ({ id }: Activity) => String(id);
 const renderRow = ({ item }: { item: Activity }) => (
   <View style={styles.row}>
-    <GameCard activity={item} />
+    <ActivityCard activity={item} />
   </View>
 );
 
 /** Goes back to the top when `selection` changes, but not when the games themselves are refreshed. */
-export const GameList = memo(function GameList({
-  games,
+export const ActivityList = memo(function ActivityList({
+  activities,
   selection,
 }: {
-  games: Activity[];
+  activities: Activity[];
   selection: string;
 }) {
   const list = useRef<LegendListRef>(null);
@@ -31,7 +31,7 @@ export const GameList = memo(function GameList({
   return (
     <LegendList
       ref={list}
-      data={games}
+      data={activities}
       keyExtractor={keyOf}
       renderItem={renderRow}
       recycleItems

@@ -1,21 +1,11 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useDevice } from '../../data/contexts';
 import { LanguageProvider, useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { TriangleAlertIcon } from '../../ui/icons';
 import { Column } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
-import { Message } from '../../ui/states';
+import { Message } from '../../ui/message';
 import { space, useTheme } from '../../ui/theme';
-
-export function NotFoundScreen() {
-  const { t } = useLanguage();
-  return (
-    <Screen title={t('trouble.notFound')}>
-      <Button label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
-    </Screen>
-  );
-}
 
 function CrashMessage({ retry }: ErrorBoundaryProps) {
   const { t } = useLanguage();

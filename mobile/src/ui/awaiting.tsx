@@ -5,64 +5,12 @@ import { problemOf } from '../data/notices';
 import { useAction } from '../data/use-action';
 import { useLanguage } from '../i18n/language';
 import { Button } from './button';
-import { CloudOffIcon, InfoIcon, type Icon } from './icons';
-import { Card, Column, layout } from './layout';
-import { Text } from './text';
-import { radius, space, useTheme } from './theme';
+import { CloudOffIcon } from './icons';
+import { Column } from './layout';
+import { Message } from './message';
+import { radius, useTheme } from './theme';
 
-const styles = StyleSheet.create({
-  message: { alignItems: 'center', paddingVertical: space.xl },
-  bone: { height: 82, borderRadius: radius.card },
-  note: { paddingVertical: space.m },
-});
-
-export function Message({
-  icon: Glyph,
-  title,
-  body,
-  children,
-}: {
-  icon: Icon;
-  title: string;
-  body?: string;
-  children?: ReactNode;
-}) {
-  const { colors } = useTheme();
-  return (
-    <Card note style={styles.message}>
-      <Glyph size={32} color={colors.muted} />
-      <Text kind="strong" centred>
-        {title}
-      </Text>
-      {body !== undefined && (
-        <Text kind="small" color="muted" centred>
-          {body}
-        </Text>
-      )}
-      {children}
-    </Card>
-  );
-}
-
-export function Note({
-  icon: Glyph = InfoIcon,
-  text,
-  kind = 'small',
-}: {
-  icon?: Icon;
-  text: string;
-  kind?: 'small' | 'body' | 'label';
-}) {
-  const { colors } = useTheme();
-  return (
-    <Card note style={[layout.row, styles.note]}>
-      <Glyph size={20} color={colors.ink} />
-      <Text kind={kind} style={layout.fill}>
-        {text}
-      </Text>
-    </Card>
-  );
-}
+const styles = StyleSheet.create({ bone: { height: 82, borderRadius: radius.card } });
 
 function Skeleton() {
   const { colors } = useTheme();

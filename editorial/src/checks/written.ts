@@ -1,10 +1,10 @@
 import type { Content, Row } from '@daily-play/domain/content';
 import { subjectOf } from '../rows';
 
-export type Game = Row<'activities'> & { subject: string; text: Row<'activityTexts'> };
+export type WrittenActivity = Row<'activities'> & { subject: string; text: Row<'activityTexts'> };
 
 /** Each activity that has an English text, with that text. */
-export function gamesOf({ activities, activityTexts }: Content): Game[] {
+export function writtenActivities({ activities, activityTexts }: Content): WrittenActivity[] {
   const english = new Map(
     activityTexts.filter((text) => text.locale === 'en').map((text) => [text.activityId, text]),
   );
@@ -13,6 +13,3 @@ export function gamesOf({ activities, activityTexts }: Content): Game[] {
     return text ? [{ ...activity, subject: subjectOf('activities', activity), text }] : [];
   });
 }
-
-export const wordsOf = (text: string) =>
-  text.toLowerCase().match(/[\p{L}\p{N}]+(?:['’-][\p{L}\p{N}]+)*/gu) ?? [];

@@ -1,26 +1,12 @@
 import { useMemo } from 'react';
 import { ageOn } from '@daily-play/domain/age';
-import { pickTogether, suggestWithoutPlan } from '@daily-play/domain/recommendations';
-import { useChild, useFamily } from '../../data/family';
+import { pickTogether } from '@daily-play/domain/recommendations';
+import { useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { Section } from '../../ui/list';
-import { GameCard } from '../activity/game-card';
+import { ActivityCard } from '../activity/activity-card';
 import { useDone } from '../activity/use-done';
 import { useChoice } from '../library/use-library';
-
-export function GamesMeanwhile() {
-  const { t } = useLanguage();
-  const doneOf = useDone();
-  const games = suggestWithoutPlan({ ...useChoice(), ageMonths: useChild().age.months });
-  if (games.length === 0) return null;
-  return (
-    <Section title={t('today.meanwhile')}>
-      {games.map((activity) => (
-        <GameCard key={activity.id} activity={activity} done={doneOf(activity)} />
-      ))}
-    </Section>
-  );
-}
 
 export function PlayTogether() {
   const { t } = useLanguage();
@@ -40,7 +26,7 @@ export function PlayTogether() {
   const names = pick.children.map(({ name }) => name).join(', ');
   return (
     <Section title={t('today.together')}>
-      <GameCard
+      <ActivityCard
         activity={pick.activity}
         together={ids}
         done={doneOf(pick.activity)}
