@@ -1,4 +1,5 @@
-// Fails if the iOS bundle or the built server was made from any file of dev/, test/ or bench/.
+// Fails if the iOS bundle or the built server was made from any file of dev/, test/ or bench/,
+// or if the bundle holds a native module twice.
 import assert from 'node:assert/strict';
 import console from 'node:console';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -9,6 +10,13 @@ const ios = readdirSync('mobile/dist', { recursive: true })
   .filter((path) => path.endsWith('.js.map'))
   .flatMap((path) => readJson(`mobile/dist/${path}`).sources);
 const server = Object.keys(readJson('server/dist/meta.json').inputs);
+
+// Two copies of a native module each try to register its views.
+const nativeCopies = new Set(
+  ios.flatMap((path) => /^.*node_modules\/(?:expo|react-native)[^/]*(?=\/)/.exec(path) ?? []),
+);
+const nativeNames = [...nativeCopies].map((path) => path.split('/').at(-1));
+assert.deepEqual(nativeNames, [...new Set(nativeNames)]);
 
 for (const [name, sources, realPart] of [
   ['The iOS bundle', ios, 'src/platform/store.ts'],
