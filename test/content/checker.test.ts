@@ -110,6 +110,7 @@ test.each([
   ['pl', { steps: ['a', 'b', 'c'] }, /game 20301 \(pl\): it has 3 steps/],
   ['pl', { tip: 'Daj your child piłkę.' }, /has English left in it/],
   ['pl', { tip: 'Дай piłkę.' }, /has Cyrillic letters/],
+  ['de', { title: 'Die Familiennachrichten' }, /too long for a card's title/],
   ['uk', {}, /is not in Cyrillic/],
   ['pl', { source: 'abcdef12' }, /stale/],
   ['pl', { source: undefined }, /add source: '\w{8}'/],

@@ -14,6 +14,9 @@ import {
 /** Common English words that are no word in any of the other seven languages. */
 const ENGLISH_WORD = /(?<![\p{L}'’])(?:the|and|your|with|they|their|child|then|while)(?!\p{L})/iu;
 
+/** A card on the narrowest phone has room for 16 letters. */
+const LONG_WORD = /\p{L}{17,}/u;
+
 function scriptProblem(phrase: string, locale: Locale) {
   const cyrillic = phrase.match(/\p{Script=Cyrillic}/gu)?.length ?? 0;
   if (locale !== 'uk') return cyrillic > 0 ? 'has Cyrillic letters' : null;
@@ -33,6 +36,8 @@ function* problemsOf(table: TextTable, text: AnyRow & { locale: Locale }, englis
   }
   if (Boolean(text.needs) !== Boolean(english.needs))
     yield '"needs" must be there exactly when the English has it';
+  const [longWord] = LONG_WORD.exec(String(text.title ?? '')) ?? [];
+  if (longWord) yield `"${longWord}" is too long for a card's title; split it with a hyphen, or reword it`;
   const englishPhrases = phrasesOf(table, english);
   for (const phrase of phrasesOf(table, text)) {
     const copied = englishPhrases.includes(phrase) && phrase.split(' ').length > 3;

@@ -495,7 +495,7 @@
   harder: Es hält ihn mit nur einem Finger unten.
 - id: 20754
   source: '3dff1aba'
-  title: Die Schnappschildkröte
+  title: Schnapp, Schildkröte!
   why: Dein Kind bewegt eine Hand langsam und ruhig und muss doch bereit sein, sie wegzuziehen.
   steps:
     - Halte deine Handflächen schulterbreit gegenüber, als offenes Maul.

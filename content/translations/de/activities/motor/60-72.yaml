@@ -377,7 +377,7 @@
   harder: Lauft nebeneinander eine große Runde mit vier Wechseln, ohne dass der Stab fällt.
 - id: 20843
   source: '6e5a01f6'
-  title: Der Langschläferfinger
+  title: Der Langschläfer-Finger
   why: Einen Finger zu heben, während die Nachbarn liegen bleiben, ist schwerer, als es klingt.
   steps:
     - 'Dein Kind legt eine Hand flach aufs Knie: fünf Schlafmützen in einem Bett.'
@@ -403,7 +403,7 @@
   harder: Auf gebogenen Linien geht man Ferse an Spitze.
 - id: 20845
   source: '5dcf5fd9'
-  title: Der Papierhubschrauber
+  title: Der Papier-Hubschrauber
   why: Mit etwas Schneiden und Falten entsteht ein Wirbelding, das richtig schwer zu fangen ist.
   steps:
     - Setz dich dazu, während dein Kind einen Streifen schneidet, zwei Finger breit und so lang wie deine Hand.

@@ -170,7 +170,7 @@
   harder: Taucht an beiden Enden ein und seht, wie sich die Ringe treffen.
 - id: 10315
   source: '5fd1c499'
-  title: Die Schienbeinrutsche
+  title: Die Schienbein-Rutsche
   needs: Sitzt sicher
   why: Dieselbe kurze Rutsche fühlt sich ganz anders an, wenn es glatt, holprig oder sehr langsam geht.
   steps:

@@ -280,7 +280,7 @@
   harder: Versteck zwei Knubbel oder eine dünne Socke.
 - id: 10530
   source: '0e6d7ba5'
-  title: Die Fingerstraßenbahn
+  title: Die Finger-Straßenbahn
   why: Eine gleitende Hand merkt genau, wo eine Oberfläche in die nächste übergeht.
   steps:
     - Seid zusammen eine Straßenbahn, die nur fährt, solange eure Finger die Wand berühren.

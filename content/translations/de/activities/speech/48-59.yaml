@@ -258,7 +258,7 @@
   harder: Spielt ein Stück im Schnelldurchlauf wieder vorwärts ab, in der richtigen Reihenfolge.
 - id: 30725
   source: 'ec9b1729'
-  title: Die Geschichtenkissen
+  title: Die Geschichten-Kissen
   why: Drei Plätze geben einer Geschichte ihre drei Teile, und dein Kind spürt, bei welchem es gerade ist.
   steps:
     - Leg drei Kissen in einer Reihe auf den Boden. Sie heißen Jemand, Oje und Puh.

@@ -299,7 +299,7 @@
   harder: Wünsch dir selbst etwas und lass es die Schlupflöcher finden.
 - id: 30831
   source: '413fdd09'
-  title: Die Familiennachrichten
+  title: Die Familien-Nachrichten
   why: In den Nachrichten kommt erst das Wichtigste, dann das Wer, Wo und Wie.
   steps:
     - Wählt in einer kurzen Sitzung zwei Meldungen von heute. Ein verlorener Handschuh reicht völlig.
