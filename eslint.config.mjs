@@ -24,7 +24,7 @@ const mayNotImport = (folder, others, modules = []) => ({
 });
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.expo', 'dev/public', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'test-results'] },
   js.configs.recommended,
   typescript.configs.strict,
   {

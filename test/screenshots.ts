@@ -14,6 +14,8 @@ const { values } = parseArgs({
     all: { type: 'string' },
     language: { type: 'string' },
     width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    text: { type: 'string', default: '100' },
     dark: { type: 'boolean' },
   },
 });
@@ -25,12 +27,14 @@ withScratchDatabases(async () => {
   const browser = await chromium.launch(chromiumOptions());
   const page = await browser.newPage({
     ...PHONE,
-    viewport: { ...PHONE.viewport, width: Number(values.width) },
+    viewport: { width: Number(values.width), height: Number(values.height) },
     locale: values.language ?? PHONE.locale,
     colorScheme: values.dark ? 'dark' : 'light',
   });
 
-  await tour(phoneOf(page, site.url), values.language ?? 'en', async (screen) => {
+  const phone = phoneOf(page, site.url);
+  await phone.setTextSize(Number(values.text));
+  await tour(phone, values.language ?? 'en', async (screen) => {
     if (!values.all && !IN_README.includes(screen)) return;
     await page.screenshot({
       path: `${values.all ?? 'docs/screenshots'}/${screen}.png`,

@@ -10,5 +10,5 @@ export const sharing: Sharing = {
   },
   json: async (download, text) =>
     Object.assign(document.createElement('a'), { download, href: urlOf(text, 'application/json') }).click(),
-  page: async (html) => void window.open(urlOf(html, 'text/html')),
+  page: async (_, html) => void window.open(urlOf(html, 'text/html')),
 };

@@ -46,8 +46,8 @@ export interface Reminders {
 export interface Sharing {
   text(message: string): Promise<void>;
   json(fileName: string, text: string): Promise<void>;
-  /** Offers a page for printing or sending. */
-  page(html: string): Promise<void>;
+  /** Offers a page for printing, or for sending as a PDF. */
+  page(fileName: string, html: string): Promise<void>;
 }
 
 export interface DeviceStorage {

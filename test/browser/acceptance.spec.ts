@@ -96,7 +96,6 @@ test('8. Swap limit: after three swaps, Swap is disabled on every item', async (
 
 test('9. Offline tick: a skill keeps its date through a restart and a change of day', async ({
   phone,
-  server,
   home,
 }) => {
   const query = { childId: home.child.id };
@@ -105,7 +104,7 @@ test('9. Offline tick: a skill keeps its date through a restart and a change of 
   await phone.dev('Turn airplane mode on');
   await phone.tab('Stages');
   await phone.checkbox(skill.label).click();
-  server.clock.set('2027-01-13T09:00:00Z');
+  await phone.setClock('2027-01-13T09:00:00Z');
   await phone.launch();
   await expect(phone.text('Wednesday 13 January')).toBeVisible();
   await expect(phone.text('1 change is saved on this phone')).toBeVisible();
@@ -119,7 +118,7 @@ test('10. Lapse: the app asks which child stays, and the other is archived', asy
   await parent.subscribe('2027-01-12T00:00:00Z');
   await parent.addChild(40, { name: 'Leo' });
   await phone.launchAs(parent);
-  server.clock.set('2027-01-12T09:00:00Z');
+  await phone.setClock('2027-01-12T09:00:00Z');
   await phone.launch();
   await expect(phone.heading('Which child stays?')).toBeVisible();
   await phone.radio(/Leo/).click();

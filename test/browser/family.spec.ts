@@ -39,6 +39,7 @@ test("two adults see each other's ticks, and a removed one's phone is cleared", 
   await phone.tab('Settings');
   await phone.tap(/^Invite an adult/);
   const code = await phone.text(/^\w{5}-\w{5}$/).textContent();
+  secondPhone.allowFailedRequests();
   await secondPhone.launch();
   await secondPhone.signIn();
   await secondPhone.tap('Join a family');

@@ -1,21 +1,35 @@
 import { test as base, expect } from '@playwright/test';
 import { PHONE } from '../support/chromium';
+import { thumb } from '../support/hands';
 import { phoneOf } from '../support/phone';
 import { START, startServer } from '../support/server';
 import { serveSite } from '../support/site';
 
-/** Chromium's own notes on refused requests and software drawing, and Skia's on calls that react-native-graph makes. */
-const NOT_OURS = /Failed to load resource|GL Driver Message|software WebGL|\[react-native-skia\] SkPath/;
-
-async function withQuietConsole(page, server, use) {
+/** Fails the test on anything in the console. Chromium logs each failed request, so a test that makes one says so. */
+async function withEmptyConsole(page, server, hand, use) {
   const messages = [];
-  page.on('console', (message) => messages.push(message.text()));
+  let requestsMayFail = false;
+  page.on('console', (message) => {
+    if (requestsMayFail && message.text().startsWith('Failed to load resource')) return;
+    messages.push(`${message.text()} ${message.location().url}`);
+  });
   page.on('pageerror', (error) => messages.push(error.stack));
-  await use(phoneOf(page, server.url));
-  expect(messages.filter((message) => !NOT_OURS.test(message))).toEqual([]);
+  const phone = phoneOf(page, server.url, hand);
+  await use({
+    ...phone,
+    allowFailedRequests: () => (requestsMayFail = true),
+    /** Time passes for the phone and the server together. */
+    async setClock(now) {
+      await phone.setStandIn('clock-offset', Date.parse(now) - Date.now());
+      server.clock.set(now);
+    },
+  });
+  expect(messages).toEqual([]);
 }
 
 export const test = base.extend({
+  hand: [thumb, { option: true }],
+
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
@@ -28,14 +42,14 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  async phone({ page, server }, use) {
+  async phone({ page, server, hand }, use) {
     server.clock.set(START);
-    await withQuietConsole(page, server, use);
+    await withEmptyConsole(page, server, hand, use);
   },
 
-  async secondPhone({ browser, server }, use) {
+  async secondPhone({ browser, server, hand }, use) {
     const page = await browser.newPage(PHONE);
-    await withQuietConsole(page, server, use);
+    await withEmptyConsole(page, server, hand, use);
     await page.close();
   },
 

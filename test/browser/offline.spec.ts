@@ -14,6 +14,7 @@ test('a cold start with no connection shows every screen for every child, though
   await phone.launchAs(parent);
   await phone.saved(`today/${leo.id}`);
   await page.waitForTimeout(1500);
+  phone.allowFailedRequests();
   await page.route(API, (route) => route.abort());
   await phone.launch();
 
@@ -34,11 +35,10 @@ test('a cold start with no connection shows every screen for every child, though
 
 test('with no plan for today, Home says to connect and offers three games that count', async ({
   phone,
-  server,
   home,
 }) => {
   await phone.dev('Turn airplane mode on');
-  server.clock.set('2027-02-01T09:00:00Z');
+  await phone.setClock('2027-02-01T09:00:00Z');
   await expect(phone.text("Connect to get today's plan")).toBeVisible();
   await expect(phone.cards).toHaveCount(3);
   await phone.tickCard(0);
@@ -131,6 +131,7 @@ test('after a forced sign-out the plan stays readable, and ticks wait for the sa
   server,
   home,
 }) => {
+  phone.allowFailedRequests();
   await server.sql(`delete from refresh_tokens where user_id = '${home.parent.userId}'`);
   server.clock.set('2027-01-11T10:00:00Z');
   await phone.launch();

@@ -52,9 +52,10 @@ test('a purchase that never reached the server completes at the next launch', as
   page,
   home,
 }) => {
+  phone.allowFailedRequests();
   await page.route(VERIFY, (route) => route.abort());
   await Promise.all([page.waitForRequest(VERIFY), buy(phone, 'Succeed')]);
-  await page.goto('about:blank');
+  await phone.quit();
   await page.unroute(VERIFY);
   expect(await home.parent.tier()).toBe('free');
   await phone.launch();
@@ -71,11 +72,11 @@ test('a renewal that only the store knows of is not taken for a lapse', async ({
     transactionId: parent.sub,
     expiresAt: '2027-02-12T00:00:00.000Z',
   });
-  await page.goto('about:blank');
+  await phone.quit();
   await page.route(VERIFY, (route) => setTimeout(() => route.continue().catch(() => {}), 1000));
   const visited = [];
   page.on('framenavigated', (frame) => visited.push(frame.url()));
-  server.clock.set('2027-01-12T09:00:00Z');
+  await phone.setClock('2027-01-12T09:00:00Z');
   await Promise.all([
     page.waitForResponse((response) => response.url().endsWith('/verify') && response.ok()),
     phone.launch(),
@@ -93,10 +94,10 @@ test('after 72 hours offline paid games lock, nobody is archived, and a connecti
   await parent.addChild(40);
   await phone.launchAs(parent);
   await phone.dev('Turn airplane mode on');
-  server.clock.set('2027-01-14T08:00:00Z');
+  await phone.setClock('2027-01-14T08:00:00Z');
   await phone.launch('/activity/40301');
   await expect(phone.button('Mark done')).toBeVisible();
-  server.clock.set('2027-01-14T10:00:00Z');
+  await phone.setClock('2027-01-14T10:00:00Z');
   await expect(phone.text('so that we can confirm your Premium')).toBeVisible();
   await phone.dev('Turn airplane mode off');
   await expect(phone.button('Mark done')).toBeVisible();

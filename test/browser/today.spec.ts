@@ -1,3 +1,4 @@
+import { API } from '../support/phone';
 import { expect, test } from './fixtures';
 
 test('a game is done and rated, another swapped, and a restart finds it all', async ({ phone, home }) => {
@@ -30,9 +31,9 @@ test('a cancelled sign-in says nothing, and a failed one says to try again', asy
 test.describe('in Kyiv', () => {
   test.use({ timezoneId: 'Europe/Kyiv' });
 
-  test("Home left open moves to the new day's plan at local midnight", async ({ phone, server, home }) => {
+  test("Home left open moves to the new day's plan at local midnight", async ({ phone, home }) => {
     await phone.tickCard(0);
-    server.clock.set('2027-01-11T22:30:00Z');
+    await phone.setClock('2027-01-11T22:30:00Z');
     await expect(phone.text('Tuesday 12 January')).toBeVisible();
     await expect(phone.text('0/5 done')).toBeVisible();
     expect((await home.parent.day(home.child, '2027-01-12')).entries).toHaveLength(5);
@@ -73,6 +74,7 @@ test('a form keeps what was typed when saving fails, and asks before discarding 
   page,
   home: _,
 }) => {
+  phone.allowFailedRequests();
   await page.route('**/api/children/*', (route) =>
     route.fulfill({ status: 503, json: { error: { code: 'unavailable', message: '' } } }),
   );
@@ -87,6 +89,47 @@ test('a form keeps what was typed when saving fails, and asks before discarding 
   await phone.tap('Back');
   await phone.tap('Discard changes');
   await expect(phone.heading('Settings')).toBeVisible();
+});
+
+test('saving again after a lost reply adds the child once, as last typed', async ({
+  phone,
+  page,
+  server,
+}) => {
+  const { parent } = await server.family({ premium: true });
+  await phone.launchAs(parent);
+  phone.allowFailedRequests();
+  await phone.tap(/Switch child/);
+  await phone.tap('Add child');
+  let repliesToLose = 1;
+  await page.route('**/api/children', (route) =>
+    route.request().method() === 'POST' && repliesToLose-- > 0
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
+  );
+  await phone.addChild('Leo', '2024-01-01');
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await phone.addChild('Leon', '2024-01-01');
+  await expect(phone.text('Leon · 36 months')).toBeVisible();
+  expect((await parent.must('GET /children')).children).toMatchObject([{ name: 'Mia' }, { name: 'Leon' }]);
+});
+
+test('a morning launch renews the token first, and asks for each thing once', async ({
+  phone,
+  page,
+  home: _,
+}) => {
+  const asked = [];
+  await phone.quit();
+  await phone.setClock('2027-01-12T08:00:00Z');
+  page.on('request', (request) => API.test(request.url()) && asked.push(new URL(request.url()).pathname));
+  await Promise.all([page.waitForResponse('**/api/calendar*'), phone.launch()]);
+  await expect(phone.text('0/5 done')).toBeVisible();
+  expect([asked[0], ...asked.slice(1).sort()]).toEqual(
+    ['auth/refresh', 'activities', 'calendar', 'children', 'me', 'progress', 'today'].map(
+      (path) => `/api/${path}`,
+    ),
+  );
 });
 
 test('an outgrown child gets a note and still a plan', async ({ phone, server }) => {

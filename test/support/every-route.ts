@@ -34,7 +34,13 @@ export async function familyAndRequests(server, { premium = true, months = 14 } 
     'PATCH /me': { body: { locale: 'en', reminderEnabled: true, reminderTime: '07:30' } },
     'GET /children': {},
     'POST /children': {
-      body: { name: 'Leo', birthDate: '2026-01-01', dueDate: '2026-02-01', avatarColor: 'blue' },
+      body: {
+        name: 'Leo',
+        birthDate: '2026-01-01',
+        dueDate: '2026-02-01',
+        avatarColor: 'blue',
+        requestKey: 'key',
+      },
     },
     'PATCH /children/:id': {
       id: child.id,

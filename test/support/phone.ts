@@ -1,8 +1,10 @@
+import { thumb } from './hands';
+
 /** The app's own requests. The stand-ins' are left alone, as a phone's clock and store would be. */
 export const API = /\/api\/(?!dev\/)/;
 
 /** The app in a page, as a parent handles it. */
-export function phoneOf(page, url) {
+export function phoneOf(page, url, { press, fill } = thumb) {
   const role = (kind) => (name) => page.getByRole(kind, { name, exact: typeof name === 'string' });
   const standIn = (name) => page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `stand-in.${name}`);
   const setStandIn = (name, value) =>
@@ -12,6 +14,8 @@ export function phoneOf(page, url) {
     );
   const phone = {
     page,
+    press,
+    fill,
     standIn,
     setStandIn,
     button: role('button'),
@@ -21,11 +25,13 @@ export function phoneOf(page, url) {
     sheet: page.getByRole('dialog'),
     cards: page.getByRole('main').getByTestId('activity-card'),
     text: (text) => page.getByText(text).filter({ visible: true }),
-    tap: (name) => phone.button(name).last().click(),
-    tab: (name) => role('tab')(name).click(),
-    openCard: (index) => phone.cards.nth(index).getByRole('button').click(),
-    tickCard: (index) => phone.cards.nth(index).getByRole('checkbox').click(),
+    tap: (name) => press(phone.button(name).last()),
+    tab: (name) => press(role('tab')(name)),
+    openCard: (index) => press(phone.cards.nth(index).getByRole('button')),
+    tickCard: (index) => press(phone.cards.nth(index).getByRole('checkbox')),
     launch: (path = '') => page.goto(url + path),
+    /** Leaves the app for a file of its site, so that the phone's storage stays in reach. */
+    quit: () => phone.launch('/metadata.json'),
     storedKeys: () =>
       page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('stand-in.'))),
 
@@ -40,9 +46,14 @@ export function phoneOf(page, url) {
       await phone.saved('library');
     },
     async addChild(name, birthDate) {
-      await role('textbox')('Name').fill(name);
-      await page.getByLabel('Birth date').fill(birthDate);
+      await fill(role('textbox')('Name'), name);
+      await fill(page.getByLabel('Birth date'), birthDate);
       await phone.tap('Save');
+    },
+    /** The browser's own setting, which the app reads at launch. */
+    async setTextSize(percent) {
+      const devtools = await page.context().newCDPSession(page);
+      await devtools.send('Page.setFontSizes', { fontSizes: { standard: Math.round(0.16 * percent) } });
     },
     async dev(action) {
       await phone.tap('Dev');

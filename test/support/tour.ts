@@ -1,13 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-export const catalogueText = (language) =>
-  readFileSync(`mobile/src/i18n/catalogues/${language}.json`, 'utf8');
-
 /** Goes through every screen and sheet in one language, calling `visit` with the name of each. */
 export async function tour(phone, language, visit) {
   const { page } = phone;
-  const words = JSON.parse(catalogueText(language));
-  const tap = (name) => page.getByRole('button', { name }).last().click();
+  const words = JSON.parse(readFileSync(`mobile/src/i18n/catalogues/${language}.json`, 'utf8'));
+  const tap = (name) => phone.press(page.getByRole('button', { name }).last());
   const [back, close] = [() => phone.tap(words.common.back), () => phone.tap(words.common.close)];
   async function stop(name, arrive, leave) {
     await arrive?.();
@@ -30,18 +27,17 @@ export async function tour(phone, language, visit) {
   await stop('rating', () => tap(words.activity.markDone), back);
   await stop('library', () => phone.tab(words.tabs.library));
   await stop('filters', () => phone.tap(words.library.filters), close);
-  await phone.checkbox(words.area.thinking).click();
-  await stop('locked', () => page.getByRole('img', { name: words.common.locked }).first().click(), back);
-  await stop('stages', () => phone.tab(words.tabs.stages).then(() => page.locator('canvas').waitFor()));
+  await phone.press(phone.checkbox(words.area.thinking));
+  await stop(
+    'locked',
+    () => phone.press(page.getByRole('button', { name: words.common.locked }).first()),
+    back,
+  );
+  await stop('stages', () => phone.tab(words.tabs.stages).then(() => page.getByRole('figure').waitFor()));
   await stop('skill', () => tap(words.stages.toNotice), back);
   await stop('calendar', () => phone.tab(words.tabs.calendar));
   await phone.tab(words.tabs.settings);
-  await stop('settings', () =>
-    page
-      .getByRole('switch')
-      .click()
-      .then(() => phone.tap('Allow')),
-  );
+  await stop('settings', () => phone.press(page.getByRole('switch')).then(() => phone.tap('Allow')));
   await stop('language', () => tap(words.languageName), close);
   await stop('invite', () => tap(words.family.invite), close);
   await stop('sign-out', () => tap('@example.com'), close);
@@ -52,8 +48,8 @@ export async function tour(phone, language, visit) {
   await phone.tap(words.paywall.buy);
   await phone.tap('Succeed');
   await tap(words.child.addTitle);
-  await page.getByRole('textbox').first().fill('Leo');
-  await stop('add-child', () => page.getByLabel(words.child.birthDate).fill('2025-01-01'));
+  await phone.fill(page.getByRole('textbox').first(), 'Leo');
+  await stop('add-child', () => phone.fill(page.getByLabel(words.child.birthDate), '2025-01-01'));
   await stop('premium', () => phone.tap(words.common.save).then(() => phone.cards.first().waitFor()));
   await stop('switcher', () => tap(words.child.switch), close);
   await phone.dev('Turn airplane mode on');

@@ -93,7 +93,17 @@ export const endpoints = {
   },
 
   'GET /children': { summary: "The family's children, archived ones included", response: children },
-  'POST /children': { summary: 'Add a child', access: 'owner', body: childFields, response: Child },
+  'POST /children': {
+    summary: 'Add a child',
+    access: 'owner',
+    body: childFields.extend({
+      requestKey: field
+        .token(64)
+        .optional()
+        .describe('Sent again after a lost reply, it edits the child that it first added.'),
+    }),
+    response: Child,
+  },
   'PATCH /children/:id': {
     summary: 'Edit a child',
     access: 'owner',

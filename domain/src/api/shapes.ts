@@ -10,7 +10,12 @@ export const ErrorBody = z
   .meta({ id: 'Error' });
 
 export const Tokens = z
-  .object({ accessToken: z.string(), refreshToken: z.string(), userId: uuid })
+  .object({
+    accessToken: z.string(),
+    expiresIn: z.int().describe('How many seconds the access token lasts.'),
+    refreshToken: z.string(),
+    userId: uuid,
+  })
   .meta({ id: 'Tokens' });
 export type Tokens = z.infer<typeof Tokens>;
 

@@ -1,18 +1,18 @@
 import type { Route } from '@daily-play/domain/api/endpoints';
 import { ApiError, isApiError } from '@daily-play/domain/api/errors';
-import type { Tokens } from '@daily-play/domain/api/shapes';
-import type { Keychain } from '../ports';
+import type { Ports } from '../ports';
 import type { Client } from './client';
 import type { Call } from './http';
 import { singleFlight } from './single-flight';
+import { readTokens, saveTokens, type HeldTokens } from './tokens';
 
 export type Api = ReturnType<typeof createApi>;
 
 const signedOut = () => new ApiError('unauthorized', 'This account is signed out.');
 
 /** Requests in one user's name. Once closed it sends nothing, so one account's work never goes out under another's. */
-export function createApi(userId: string, client: Client, keychain: Keychain, onRefused: () => void) {
-  let tokens: Tokens | undefined;
+export function createApi(userId: string, client: Client, ports: Ports, onRefused: () => void) {
+  let tokens: HeldTokens | null = null;
   let isClosed = false;
 
   function refuse(): never {
@@ -21,7 +21,7 @@ export function createApi(userId: string, client: Client, keychain: Keychain, on
   }
 
   async function currentTokens() {
-    tokens ??= JSON.parse((await keychain.get()) ?? '{}');
+    tokens ??= await readTokens(ports);
     return !isClosed && tokens?.userId === userId ? tokens : refuse();
   }
 
@@ -31,11 +31,11 @@ export function createApi(userId: string, client: Client, keychain: Keychain, on
       .send('POST /auth/refresh', { body: { refreshToken } })
       .catch((error: unknown) => (isApiError(error, 'unauthorized') ? refuse() : Promise.reject(error)));
     if (isClosed) throw signedOut();
-    await keychain.set(JSON.stringify(data));
-    tokens = data;
+    tokens = await saveTokens(ports, data);
   });
 
   async function tagged<R extends Route>(route: R, call: Call<R>) {
+    if ((await currentTokens()).renewAt <= ports.clock.now().getTime()) await refresh();
     const { accessToken } = await currentTokens();
     try {
       return await client.send(route, { ...call, accessToken });

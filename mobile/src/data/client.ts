@@ -16,7 +16,11 @@ export function createClient({ network, clock }: Pick<Ports, 'network' | 'clock'
     send('GET /health', {}).catch((error: unknown) => error instanceof OfflineError && backoff.retry());
   const backoff = createBackoff(probe);
   online.subscribe((isOnline) => (isOnline ? backoff.reset() : backoff.retry()));
-  network.onChange((connected) => (connected ? void probe() : online.setState(false)));
+  network.onChange((connected) => {
+    if (!connected) online.setState(false);
+    // iOS also reports a connection at each launch, when there is nothing to find out.
+    else if (!online.getState()) void probe();
+  });
 
   async function send<R extends Route>(route: R, call: Call<R>) {
     try {

@@ -6,6 +6,8 @@ const [ANNA, BEN] = ['a', 'b'].map((digit) => `${digit.repeat(8)}-0000-4000-8000
 const refusal = (status, code, headers) =>
   Response.json({ error: { code, message: '' } }, { status, headers });
 const ok = () => Response.json({ ok: true });
+const tokens = (userId) =>
+  Response.json({ nonce: 'n', accessToken: 'a', expiresIn: 900, refreshToken: 'r', userId });
 
 beforeEach(() =>
   jest.useFakeTimers({
@@ -19,8 +21,7 @@ async function signedIn(store) {
   const world = { userId: ANNA, sent: [], answer: ok };
   async function fetch(path, { body, headers }) {
     if (path === '/health') return ok();
-    if (path === '/auth/nonce' || path === '/auth/apple')
-      return Response.json({ nonce: 'n', accessToken: 'a', refreshToken: 'r', userId: world.userId });
+    if (path === '/auth/nonce' || path === '/auth/apple') return tokens(world.userId);
     if (path === '/skill-ticks') world.sent.push({ ...JSON.parse(body), header: headers['x-local-date'] });
     return world.answer(path);
   }
@@ -55,8 +56,21 @@ test('two reconnect events in a row make one pass through the queue, in order', 
   expect(world.sent.map(({ skillId }) => skillId)).toEqual([1, 2, 3]);
 });
 
+const renewing = (path) => (path === '/auth/refresh' ? tokens(ANNA) : ok());
+
+test.each([
+  [13, ['/skill-ticks']],
+  [14, ['/auth/refresh', '/skill-ticks']],
+])('%i minutes after signing in, a write takes the requests %j', async (minutes, paths) => {
+  const world = Object.assign(await signedIn(), { answer: jest.fn(renewing) });
+  jest.advanceTimersByTime(minutes * 60_000);
+  world.tick(1);
+  await world.send();
+  expect(world.answer.mock.calls.flat()).toEqual(paths);
+});
+
 test('a write keeps its own date, the header has the day of sending, and stamps rise when the clock is put back', async () => {
-  const world = await signedIn();
+  const world = Object.assign(await signedIn(), { answer: renewing });
   world.tick(1);
   jest.setSystemTime(new Date('2027-01-11T07:00:00Z'));
   world.tick(2);

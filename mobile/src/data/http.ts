@@ -46,30 +46,25 @@ export async function exchange<R extends Route>(
   };
   const [method, pattern] = splitRoute(route);
   const path = pattern.replace(':id', params?.id ?? '') + (query ? `?${new URLSearchParams(query)}` : '');
-  const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUTS_MS[route] ?? USUAL_TIMEOUT_MS);
-  try {
-    const response = await network.fetch(path, {
-      method,
-      signal: abort.signal,
-      body: body && JSON.stringify(body),
-      headers: {
-        'x-local-date': today,
-        ...(body && { 'content-type': 'application/json' }),
-        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        ...(held?.etag && { 'if-none-match': held.etag }),
-      },
-    });
-    if (held && response.status === 304) return held;
-    const answer: unknown = await response.json();
-    if (response.ok)
-      return {
-        data: endpoints[route].response.parse(answer) as ResponseOf<R>,
-        etag: response.headers.get('etag'),
-      };
-    const { code, message } = ErrorBody.parse(answer).error;
-    throw new ApiError(code, message, { retryAfterSeconds: Number(response.headers.get('retry-after')) });
-  } finally {
-    clearTimeout(timer);
-  }
+
+  const response = await network.fetch(path, {
+    method,
+    signal: AbortSignal.timeout(TIMEOUTS_MS[route] ?? USUAL_TIMEOUT_MS),
+    body: body && JSON.stringify(body),
+    headers: {
+      'x-local-date': today,
+      ...(body && { 'content-type': 'application/json' }),
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...(held?.etag && { 'if-none-match': held.etag }),
+    },
+  });
+  if (held && response.status === 304) return held;
+  const answer: unknown = await response.json();
+  if (response.ok)
+    return {
+      data: endpoints[route].response.parse(answer) as ResponseOf<R>,
+      etag: response.headers.get('etag'),
+    };
+  const { code, message } = ErrorBody.parse(answer).error;
+  throw new ApiError(code, message, { retryAfterSeconds: Number(response.headers.get('retry-after')) });
 }

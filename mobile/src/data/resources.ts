@@ -14,6 +14,8 @@ export interface Resource<Data> {
   overlay?(data: Data, write: Write): Data;
   /** What writes are laid over until the server has answered once. */
   blank?(): Data;
+  /** After a lapse, the server withholds it until the owner has chosen a child. */
+  awaitsChoice?: boolean;
 }
 
 export const me: Resource<Me> = {
@@ -41,6 +43,7 @@ export const today = (childId: string): Resource<Today> => ({
   key: `today/${childId}`,
   fetch: ({ api }, locale) => api.call('GET /today', { query: { childId, locale } }),
   overlay: overToday,
+  awaitsChoice: true,
 });
 
 export const progress = (childId: string): Resource<Progress> => ({
@@ -56,6 +59,18 @@ export const calendar = (childId: string, month: Month): Resource<Calendar> => (
   overlay: overCalendar,
   blank: () => ({ days: datesOfMonth(month).map((date) => calendarDay(date, [])) }),
 });
+
+/** Past the paid-until date that it knows, the server would answer as after a lapse, so it hears of any renewal first. */
+export async function load<Data>(resource: Resource<Data>, account: Account, locale: Locale, now: Date) {
+  const held = <Held>({ key }: Resource<Held>): Held | undefined => account.cache.get(key)?.data;
+  const known = held(me)?.entitlement;
+  if (known?.tier === 'premium' && new Date(known.expiresAt ?? 0) <= now) {
+    await account.purchases.recheck();
+    if (resource.awaitsChoice && (await account.api.call('GET /me', {})).mustChooseChild)
+      return held(resource);
+  }
+  return resource.fetch(account, locale, held(resource));
+}
 
 export function touchedBy(write: Write): Resource<unknown>[] {
   if (write.kind === 'done') return [today(write.childId), calendar(write.childId, monthOf(dayOf(write)))];

@@ -8,6 +8,7 @@ import type { Notify } from './notices';
 import { createPurchases } from './purchases';
 import { createQueue } from './queue';
 import { createShelf } from './shelf';
+import { saveTokens } from './tokens';
 
 // The number in each prefix is the version of what is stored under it.
 const SESSION = 'session.1.';
@@ -26,14 +27,9 @@ export type Account = ReturnType<typeof openAccount>;
 
 let opened = 0;
 
-function openAccount(
-  userId: string,
-  { storage, keychain, clock, store }: Ports,
-  client: Client,
-  notify: Notify,
-  onRefused: () => void,
-) {
-  const api = createApi(userId, client, keychain, onRefused);
+function openAccount(userId: string, ports: Ports, client: Client, notify: Notify, onRefused: () => void) {
+  const { storage, clock, store } = ports;
+  const api = createApi(userId, client, ports, onRefused);
   return {
     /** Differs for each sign-in, so that no screen state carries over. */
     serial: ++opened,
@@ -100,7 +96,7 @@ export function createSession(ports: Ports, client: Client, notify: Notify) {
       previous?.cache.close();
       if (previous?.userId !== tokens.userId) createShelf(storage, CACHES).clear();
       await cleaning;
-      await keychain.set(JSON.stringify(tokens));
+      await saveTokens(ports, tokens);
       state.setState({ account: open(tokens.userId), isExpired: false });
     },
 

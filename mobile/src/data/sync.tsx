@@ -35,7 +35,12 @@ function ChildSync({ child }: { child: Child }) {
   const occasion = [today, me.entitlement.tier, child.birthDate, child.dueDate].join();
   const hasDay = playing.includes(child) && !me.mustChooseChild;
   const { data: day, error } = useFreshResource(hasDay ? resources.today(child.id) : null, occasion);
-  useFreshResource(resources.calendar(child.id, monthOf(today)), day?.plan?.items.map(({ id }) => id).join());
+  // The month lists today's plan, so on a new day it waits for the plan to be made.
+  const isPlanning = hasDay && day?.date !== today;
+  useFreshResource(
+    isPlanning ? null : resources.calendar(child.id, monthOf(today)),
+    day?.plan?.items.map(({ id }) => id).join(),
+  );
   useFreshResource(resources.progress(child.id));
 
   useEffect(() => {

@@ -2,10 +2,9 @@ import { useCallback, useEffect, useMemo } from 'react';
 import useSWR from 'swr';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Me } from '@daily-play/domain/api/shapes';
 import { useLanguage } from '../i18n/language';
 import { useAccount, useDevice } from './contexts';
-import { library, me, touchedBy, type Resource } from './resources';
+import { library, load, touchedBy, type Resource } from './resources';
 
 /** The library comes back as the same object when it has not changed, and is too large to compare deeply. */
 const BY_IDENTITY = { compare: Object.is };
@@ -17,13 +16,7 @@ export function useResource<Data>(resource: Resource<Data> | null) {
   const { locale } = useLanguage();
   const key = resource?.key;
 
-  async function fetcher(key: string) {
-    // Past the date that the server knows, it would answer as after a lapse, so it hears of any renewal first.
-    const known = (account.cache.get(me.key)?.data as Me | undefined)?.entitlement;
-    if (known?.tier === 'premium' && new Date(known.expiresAt ?? 0) <= clock.now())
-      await account.purchases.recheck();
-    return resource?.fetch(account, locale, account.cache.get(key)?.data);
-  }
+  const fetcher = resource && (() => load(resource, account, locale, clock.now()));
   const swr = useSWR(key, fetcher, key === library.key ? BY_IDENTITY : undefined);
   const { data: held, mutate } = swr;
 

@@ -19,13 +19,18 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-file-system', () => {
   const files = new Map();
   function File(...parts) {
-    const uri = parts.join('/');
-    return {
-      uri,
-      create: () => files.set(uri, ''),
-      write: (text) => files.set(uri, text),
-      delete: () => files.delete(uri),
+    const file = {
+      uri: parts.join('/'),
+      create: () => files.set(file.uri, ''),
+      write: (text) => files.set(file.uri, text),
+      delete: () => files.delete(file.uri),
+      async move(destination) {
+        destination.write(files.get(file.uri));
+        file.delete();
+        file.uri = destination.uri;
+      },
     };
+    return file;
   }
   return { files, File, Paths: { cache: 'cache' } };
 });
@@ -38,7 +43,7 @@ jest.mock('expo-sharing', () => {
   return {
     shared,
     shareAsync: async (uri, { UTI }) =>
-      shared.push([UTI, jest.requireMock('expo-file-system').files.get(uri)]),
+      shared.push([uri, UTI, jest.requireMock('expo-file-system').files.get(uri)]),
   };
 });
 
@@ -49,13 +54,13 @@ test('the keychain keeps a secret until it is cleared', async () => {
   expect(await keychain.get()).toBeNull();
 });
 
-test('a shared file is there for the share sheet, and gone after it', async () => {
+test('a shared file is there for the share sheet under its name, and gone after it', async () => {
   await sharing.json('data.json', '{}');
-  await sharing.page('<h1>');
+  await sharing.page('summary.pdf', '<h1>');
   expect([shared, files.size]).toEqual([
     [
-      ['public.json', '{}'],
-      ['com.adobe.pdf', '<h1>'],
+      ['cache/data.json', 'public.json', '{}'],
+      ['cache/summary.pdf', 'com.adobe.pdf', '<h1>'],
     ],
     0,
   ]);

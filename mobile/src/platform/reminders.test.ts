@@ -19,7 +19,7 @@ test('three changes of time and one of language leave one reminder, in the new l
   for (const hour of [6, 9, 7]) await reminders.schedule({ hour, minute: 30, text: 'Ready' });
   await reminders.schedule({ hour: 7, minute: 30, text: 'Gotowe' });
   expect([...Notifications.pending.values()]).toEqual([
-    { content: { body: 'Gotowe' }, trigger: { type: 'daily', hour: 7, minute: 30 } },
+    { content: { body: 'Gotowe', sound: true }, trigger: { type: 'daily', hour: 7, minute: 30 } },
   ]);
   await reminders.cancel();
   expect(Notifications.pending.size).toBe(0);

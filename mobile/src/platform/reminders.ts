@@ -17,7 +17,8 @@ export const reminders: Reminders = {
   async schedule({ hour, minute, text }) {
     await Notifications.scheduleNotificationAsync({
       identifier: IDENTIFIER,
-      content: { body: text },
+      // With no sound iOS would not vibrate either. The ring switch still silences it.
+      content: { body: text, sound: true },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour, minute },
     });
   },

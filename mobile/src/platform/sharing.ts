@@ -21,8 +21,11 @@ export const sharing: Sharing = {
     await shareOnce(file, 'public.json');
   },
 
-  async page(html) {
+  async page(fileName, html) {
     const { uri } = await printToFileAsync({ html, ...A4_POINTS });
-    await shareOnce(new File(uri), 'com.adobe.pdf');
+    // expo-print names its file with a UUID, which is what the doctor would receive.
+    const file = new File(uri);
+    await file.move(new File(Paths.cache, fileName), { overwrite: true });
+    await shareOnce(file, 'com.adobe.pdf');
   },
 };

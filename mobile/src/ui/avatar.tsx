@@ -22,7 +22,7 @@ export function Avatar({ child, size = 36 }: { child: Pick<Child, 'name' | 'avat
       ) : (
         <Text
           kind="strong"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ color: avatarInk, fontSize: size * 0.46, lineHeight: size * 0.7 }}
         >
           {initial.toUpperCase()}

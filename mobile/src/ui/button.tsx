@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Icon } from './icons';
 import { layout } from './layout';
+import { Ornament } from './ornament';
 import { Text } from './text';
 import { radius, space, TOUCH, useTheme } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -54,7 +55,11 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        Glyph && <Glyph size={20} color={colors[ink]} />
+        Glyph && (
+          <Ornament>
+            <Glyph size={20} color={colors[ink]} />
+          </Ornament>
+        )
       )}
       <Text kind="strong" color={ink} centred>
         {label}

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout';
 import { LiveText } from './live-text';
-import { Text } from './text';
+import { largestScale, Text, typeStyles } from './text';
+import { enlarged } from './text-size';
 import { fonts, radius, space, useTheme } from './theme';
 
 export interface FieldProps {
@@ -30,7 +31,7 @@ export function useInputStyle(error: FieldProps['error']) {
     backgroundColor: colors.card,
     color: colors.ink,
     fontFamily: fonts.regular,
-    fontSize: 17,
+    fontSize: (enlarged(typeStyles.body, largestScale('body')) ?? typeStyles.body).fontSize,
   };
 }
 
@@ -54,7 +55,13 @@ export const Field = ({ label, error, hint, children }: FieldProps & { children:
 export function TextField({ label, error, hint, ...input }: FieldProps & TextInputProps) {
   return (
     <Field label={label} error={error} hint={hint}>
-      <TextInput aria-label={label} autoCorrect={false} {...input} style={useInputStyle(error)} />
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        maxFontSizeMultiplier={largestScale('body')}
+        {...input}
+        style={useInputStyle(error)}
+      />
     </Field>
   );
 }

@@ -4,6 +4,7 @@ import { useOnline } from '../data/contexts';
 import { useLanguage } from '../i18n/language';
 import { ChevronRightIcon, type Icon } from './icons';
 import { Card, Column, layout } from './layout';
+import { Ornament } from './ornament';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 import { TickMark } from './tick';
@@ -58,7 +59,9 @@ export function ListRow({
   const under = isCutOff ? t('common.needsConnection') : detail;
   const content = (
     <>
-      {Glyph ? <Glyph size={22} color={danger ? colors.danger : colors.accent} /> : leading}
+      <Ornament>
+        {Glyph ? <Glyph size={22} color={danger ? colors.danger : colors.accent} /> : leading}
+      </Ornament>
       <Column fill>
         <Text kind="strong" color={danger ? 'danger' : 'ink'}>
           {title}

@@ -1,5 +1,6 @@
 import { InfoIcon, type Icon } from './icons';
 import { Card, layout } from './layout';
+import { Ornament } from './ornament';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 
@@ -15,7 +16,9 @@ export function Note({
   const { colors } = useTheme();
   return (
     <Card note style={[layout.row, { paddingVertical: space.m }]}>
-      <Glyph size={20} color={colors.ink} />
+      <Ornament>
+        <Glyph size={20} color={colors.ink} />
+      </Ornament>
       <Text kind={kind} style={layout.fill}>
         {text}
       </Text>

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/language';
@@ -7,6 +7,8 @@ import { IconButton } from './button';
 import { ChevronLeftIcon, XIcon } from './icons';
 import { Column, layout, Row } from './layout';
 import { Notice } from './notice';
+import { useIsLargeText } from './ornament';
+import { useScreenFocus } from './screen-focus';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 
@@ -42,6 +44,7 @@ export function Frame({ children, leave, barActions, barTint, footer, inTabs }: 
       role="main"
       behavior="padding"
       enabled={!inTabs}
+      {...useScreenFocus(isFocused)}
       style={[layout.fill, { backgroundColor: colors.background }]}
     >
       <View style={{ paddingTop: top, backgroundColor: barTint?.ground }}>
@@ -80,7 +83,7 @@ export function Frame({ children, leave, barActions, barTint, footer, inTabs }: 
   );
 }
 
-export const Page = ({ contentContainerStyle, ...props }: ScrollViewProps) => (
+export const Page = ({ contentContainerStyle, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) => (
   <ScrollView
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
@@ -92,18 +95,22 @@ export const Page = ({ contentContainerStyle, ...props }: ScrollViewProps) => (
 export function Screen({
   title,
   children,
-  refreshControl,
+  page,
+  footer,
   ...frame
-}: FrameProps & Pick<ScrollViewProps, 'refreshControl'> & { title?: string }) {
+}: FrameProps & { title?: string; page?: ComponentProps<typeof Page> }) {
+  // With large text a footer that stayed put could fill the screen, so it ends the page instead.
+  const isFooterInPage = useIsLargeText() && Boolean(footer);
   return (
-    <Frame {...frame}>
-      <Page refreshControl={refreshControl} contentContainerStyle={frame.leave && styles.underBar}>
+    <Frame {...frame} footer={!isFooterInPage && footer}>
+      <Page {...page} contentContainerStyle={frame.leave && styles.underBar}>
         {title !== undefined && (
           <Text kind="display" heading={1}>
             {title}
           </Text>
         )}
         {children}
+        {isFooterInPage && <Column gap="s">{footer}</Column>}
       </Page>
     </Frame>
   );

@@ -1,7 +1,8 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { enlarged } from './text-size';
 import { fonts, useTheme, type ColorName } from './theme';
 
-const typeStyles = StyleSheet.create({
+export const typeStyles = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   strong: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 23 },
@@ -18,22 +19,40 @@ const styles = StyleSheet.create({
 /** Text follows the phone's text size up to this, at which a long word still fits a line. */
 const LARGEST_POINTS = 40;
 
-interface Props extends TextProps {
+export const largestScale = (kind: keyof typeof typeStyles) => LARGEST_POINTS / typeStyles[kind].fontSize;
+
+interface Props extends Omit<TextProps, 'allowFontScaling'> {
   kind?: keyof typeof typeStyles;
   color?: ColorName;
   centred?: boolean;
+  maxFontSizeMultiplier?: number;
   /** The level, for a heading. */
   heading?: 1 | 2;
 }
 
-export function Text({ kind = 'body', color = 'ink', centred, heading, style, ...props }: Props) {
+export function Text({
+  kind = 'body',
+  color = 'ink',
+  centred,
+  heading,
+  style,
+  maxFontSizeMultiplier: most = largestScale(kind),
+  ...props
+}: Props) {
   const { colors } = useTheme();
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={LARGEST_POINTS / typeStyles[kind].fontSize}
+      maxFontSizeMultiplier={most}
       {...props}
-      style={[typeStyles[kind], styles.wraps, centred && styles.centred, { color: colors[color] }, style]}
+      style={[
+        typeStyles[kind],
+        enlarged(typeStyles[kind], most),
+        styles.wraps,
+        centred && styles.centred,
+        { color: colors[color] },
+        style,
+      ]}
     />
   );
 }

@@ -3,7 +3,7 @@ import { calculateJwkThumbprint, createLocalJWKSet, exportJWK, jwtVerify, SignJW
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '@daily-play/domain/api/errors';
 
-const LIFETIME_MS = 15 * 60_000;
+export const ACCESS_TOKEN_SECONDS = 15 * 60;
 const ISSUER = 'daily-play';
 
 export type AccessTokens = Awaited<ReturnType<typeof createAccessTokens>>;
@@ -45,7 +45,7 @@ export async function createAccessTokens(privateKeys: KeyObject[]) {
         .setIssuer(ISSUER)
         .setSubject(userId)
         .setIssuedAt(now)
-        .setExpirationTime(new Date(now.getTime() + LIFETIME_MS))
+        .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_SECONDS * 1000))
         .sign(signer.privateKey),
 
     async userOf(authorization: string | undefined, now: Date) {

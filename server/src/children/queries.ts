@@ -14,6 +14,13 @@ export const getChild = (db: Db, adultId: string, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('child'));
 
+export const childAddedBy = (db: Db, userId: string, requestKey: string) =>
+  db
+    .selectFrom('children')
+    .select('id')
+    .where((where) => where.and({ userId, requestKey }))
+    .executeTakeFirst();
+
 export const insertChild = (db: Db, child: Insertable<Tables['children']>) =>
   db.insertInto('children').values(child).returning(CHILD).executeTakeFirstOrThrow();
 

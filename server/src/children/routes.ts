@@ -7,7 +7,15 @@ import type { Db } from '../db/connection';
 import { invalid } from '../http/errors';
 import { OK, type Caller, type Router } from '../http/router';
 import type { Services } from '../services';
-import { archiveOthers, childrenOf, deleteChild, getChild, insertChild, updateChild } from './queries';
+import {
+  archiveOthers,
+  childAddedBy,
+  childrenOf,
+  deleteChild,
+  getChild,
+  insertChild,
+  updateChild,
+} from './queries';
 
 const BIRTH_DATE_CAUSES = { future: "can't be in the future", tooOld: "can't be more than 6 years ago" };
 
@@ -41,7 +49,9 @@ export function childRoutes(router: Router, { db }: Services) {
   router.signedIn('POST /children', (call) => {
     const child = { ...call.body, dueDate: call.body.dueDate ?? null };
     checkBirth(child, call.today);
-    return inTurn(call, (tx, account) => {
+    return inTurn(call, async (tx, account) => {
+      const added = child.requestKey && (await childAddedBy(tx, call.userId, child.requestKey));
+      if (added) return updateChild(tx, added.id, child);
       checkRoomForOneMore(account);
       return insertChild(tx, { ...child, userId: call.userId, createdAt: call.now });
     });

@@ -5,6 +5,7 @@ import accounts from './migrations/002-accounts';
 import children from './migrations/003-children';
 import purchases from './migrations/004-purchases';
 import access from './migrations/005-access';
+import childRequestKeys from './migrations/006-child-request-keys';
 
 const running = (script: string): Migration => ({
   up: async (db) => void (await sql.raw(script).execute(db)),
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '003-children': running(children),
   '004-purchases': running(purchases),
   '005-access': running(access),
+  '006-child-request-keys': running(childRequestKeys),
 };
 
 /** Instances that start together take turns: Kysely's own lock does not cover making its bookkeeping tables. */

@@ -28,6 +28,7 @@ interface Children {
   avatarColor: Generated<string>;
   archived: Generated<boolean>;
   addedOrder: GeneratedAlways<string>;
+  requestKey: string | null;
   createdAt: Date;
 }
 
@@ -113,5 +114,5 @@ export type Tables = { [Table in ContentTable]: Row<Table> } & {
     activeChildIds: string[];
     missingMaterials: string[];
   };
-  reachableChildren: Selectable<Children> & { adultId: string };
+  reachableChildren: Omit<Selectable<Children>, 'requestKey'> & { adultId: string };
 };

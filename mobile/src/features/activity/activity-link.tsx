@@ -5,14 +5,13 @@ import type { Activity } from '@daily-play/domain/api/shapes';
 import { useLanguage } from '../../i18n/language';
 import { AreaTile } from '../../ui/area-tile';
 import { Card, Column, layout, Row } from '../../ui/layout';
+import { Ornament } from '../../ui/ornament';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Tick } from '../../ui/tick';
 import { Touchable } from '../../ui/touchable';
 import type { Done } from './use-done';
 
-/** From this text size on, a title needs the room that the tile would take. */
-const LARGE_TEXT = 1.5;
 const ROOMY_WIDTH = 360;
 
 const styles = StyleSheet.create({
@@ -34,7 +33,7 @@ export interface LinkProps {
 
 export function ActivityLink({ activity, detail, reason, together, badge, done }: LinkProps) {
   const { t } = useLanguage();
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const open = () =>
     router.push({
       pathname: '/activity/[id]',
@@ -44,9 +43,9 @@ export function ActivityLink({ activity, detail, reason, together, badge, done }
     <Card testID="activity-card" style={[layout.row, styles.card]}>
       <Touchable onPress={open} style={[layout.fill, styles.link, done && styles.besideTick]}>
         <Row>
-          {fontScale < LARGE_TEXT && (
+          <Ornament>
             <AreaTile area={activity.area} size={done && width >= ROOMY_WIDTH ? 54 : 42} />
-          )}
+          </Ornament>
           <Column fill>
             <Text kind="strong">{activity.title}</Text>
             <Text kind="small" color="muted">

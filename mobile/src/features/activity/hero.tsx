@@ -3,6 +3,7 @@ import type { Activity } from '@daily-play/domain/api/shapes';
 import { useLanguage } from '../../i18n/language';
 import { AREA_ICONS } from '../../ui/area-tile';
 import { Column, layout, Row } from '../../ui/layout';
+import { Ornament } from '../../ui/ornament';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { factsOf } from './facts';
@@ -25,7 +26,9 @@ export function Hero({ activity, why }: { activity: Activity; why?: string }) {
   return (
     <Column gap="xs" style={[styles.hero, { backgroundColor: ground }]}>
       <Row gap="s">
-        <Glyph size={18} color={ink} />
+        <Ornament>
+          <Glyph size={18} color={ink} />
+        </Ornament>
         <Text kind="label" style={[layout.fill, { color: ink }]}>
           {factsOf(activity, t)}
         </Text>

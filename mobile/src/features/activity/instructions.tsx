@@ -1,5 +1,4 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet } from 'react-native';
 import type { OpenActivity } from '@daily-play/domain/api/shapes';
 import { useChild } from '../../data/family';
@@ -24,20 +23,12 @@ const styles = StyleSheet.create({
   variation: { flexGrow: 1, flexBasis: 150 },
 });
 
-/** Hands are busy during a game. A device may refuse, as in low-power mode, and that changes nothing else. */
-function useScreenAwake() {
-  const tag = useId();
-  useEffect(() => {
-    const active = activateKeepAwakeAsync(tag).catch(() => {});
-    return () => void active.then(() => deactivateKeepAwake(tag)).catch(() => {});
-  }, [tag]);
-}
-
 export function Instructions({ activity, together }: { activity: OpenActivity; together?: string[] }) {
   const { t, locale } = useLanguage();
   const tint = useTheme().area(activity.area);
   const { name, age } = useChild();
-  useScreenAwake();
+  // Hands are busy during a game. A device may refuse, and then has nothing to deactivate.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const ages = t('unit.monthRange', { from: activity.minAgeMonths, count: activity.maxAgeMonths });
   const barActions = (

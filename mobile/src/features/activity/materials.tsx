@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/language';
 import { Chip } from '../../ui/chip';
 import { ShieldCheckIcon, XIcon } from '../../ui/icons';
 import { Column, layout, Row } from '../../ui/layout';
+import { Ornament } from '../../ui/ornament';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 
@@ -48,7 +49,9 @@ export function Materials({ materials }: Pick<OpenActivity, 'materials'>) {
       )}
       {[...cautions].map(([caution, items]) => (
         <Row key={caution} gap="s" style={{ alignItems: 'flex-start' }}>
-          <ShieldCheckIcon size={18} color={colors.accent} />
+          <Ornament>
+            <ShieldCheckIcon size={18} color={colors.accent} />
+          </Ornament>
           <Text kind="small" style={layout.fill}>
             <Text kind="label">{items.map(({ name }) => name).join(', ')}</Text> · {caution}
           </Text>

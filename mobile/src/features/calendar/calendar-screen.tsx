@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { monthOf, shiftMonth, type LocalDate } from '@daily-play/domain/dates';
 import { useOnline } from '../../data/contexts';
 import { useChild, useFamily } from '../../data/family';
@@ -9,10 +10,18 @@ import { capitalised } from '../../i18n/translator';
 import { Card } from '../../ui/layout';
 import { Pager } from '../../ui/pager';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, TOUCH } from '../../ui/theme';
 import { TabScreen } from '../shell/tab-screen';
 import { DayList } from './day-list';
 import { MonthGrid } from './month-grid';
+
+/** On a narrower phone seven days need the page's margins too, if each is to suit a thumb. */
+const ROOMY_WIDTH = 7 * TOUCH + 2 * (space.page + space.xs + 1);
+
+const styles = StyleSheet.create({
+  month: { padding: space.xs, paddingBottom: space.l },
+  edgeToEdge: { marginHorizontal: -space.page, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+});
 
 export function CalendarScreen() {
   const { t } = useLanguage();
@@ -28,6 +37,7 @@ function Calendar() {
   const { today } = useFamily();
   const child = useChild();
   const isOnline = useOnline();
+  const { width } = useWindowDimensions();
   const [selected, select] = useState<LocalDate>(today);
   const month = monthOf(selected);
   const { data, isKnown, error } = useFreshResource(resources.calendar(child.id, month));
@@ -46,7 +56,7 @@ function Calendar() {
 
   return (
     <>
-      <Card gap="s" style={{ padding: space.xs, paddingBottom: space.l }}>
+      <Card gap="s" style={[styles.month, width < ROOMY_WIDTH && styles.edgeToEdge]}>
         <Pager
           title={capitalised(formatDate(selected, 'month'))}
           previous={{

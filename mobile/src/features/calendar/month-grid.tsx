@@ -83,7 +83,7 @@ function DayCell({
           {Number(date.slice(8))}
         </Text>
         {done > 0 && (
-          <Text kind="small" color={ink} allowFontScaling={false} style={styles.score}>
+          <Text kind="small" color={ink} maxFontSizeMultiplier={1} style={styles.score}>
             {done}/{PLAN_SIZE}
           </Text>
         )}

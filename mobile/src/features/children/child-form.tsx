@@ -5,6 +5,7 @@ import { TextField } from '../../ui/field';
 import { layout, Row } from '../../ui/layout';
 import { ChoiceRow } from '../../ui/list';
 import { OnlineButton } from '../../ui/online-button';
+import { Ornament } from '../../ui/ornament';
 import { PickerField } from '../../ui/picker-field';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -30,7 +31,9 @@ export function ChildForm({ title, form, leave, children }: Props) {
       footer={<OnlineButton label={t('common.save')} disabled={!form.canSave} onPress={form.save} />}
     >
       <Row>
-        <Avatar child={values} size={56} />
+        <Ornament>
+          <Avatar child={values} size={56} />
+        </Ornament>
         <Text color="muted" style={layout.fill}>
           {t('child.intro')}
         </Text>

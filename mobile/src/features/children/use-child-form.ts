@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { birthDateProblem, isDueDateTooLate } from '@daily-play/domain/age';
 import type { Child } from '@daily-play/domain/api/shapes';
 import { nameProblem } from '@daily-play/domain/family';
-import { useAccount } from '../../data/contexts';
+import { useAccount, useDevice } from '../../data/contexts';
 import { useFamily } from '../../data/family';
 import * as resources from '../../data/resources';
 import { useResource } from '../../data/use-resource';
@@ -10,6 +10,7 @@ import { COLOURS } from './colour-picker';
 
 export function useChildForm(child?: Child) {
   const { api } = useAccount();
+  const { clock } = useDevice();
   const { today, children, select } = useFamily();
   const { update } = useResource(resources.children);
   const [initial] = useState({
@@ -19,6 +20,8 @@ export function useChildForm(child?: Child) {
     dueDate: child?.dueDate ?? '',
     avatarColor: child?.avatarColor ?? COLOURS[children.length % COLOURS.length] ?? 'rose',
   });
+  // Saving again after a lost reply must not add the child twice.
+  const [requestKey] = useState(() => clock.now().toISOString());
   const [values, setValues] = useState(initial);
   const [isSaved, setSaved] = useState(false);
 
@@ -35,7 +38,7 @@ export function useChildForm(child?: Child) {
     const body = { name, birthDate, dueDate, avatarColor };
     const saved = child
       ? await api.call('PATCH /children/:id', { params: { id: child.id }, body })
-      : await api.call('POST /children', { body });
+      : await api.call('POST /children', { body: { ...body, requestKey } });
     setSaved(true);
     if (!child) select(saved.id);
     await update((held) => [...new Map([...held, saved].map((one) => [one.id, one])).values()]);

@@ -4,13 +4,14 @@ import { IconButton } from '../../ui/button';
 import { useInputStyle } from '../../ui/field';
 import { SearchIcon, XIcon } from '../../ui/icons';
 import { layout } from '../../ui/layout';
+import { largestScale } from '../../ui/text';
 import { radius, space, TOUCH, useTheme } from '../../ui/theme';
 
 const styles = StyleSheet.create({
   lens: { position: 'absolute', left: space.l, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xs },
 });
-const PILL = { minHeight: 48, paddingLeft: TOUCH, paddingRight: TOUCH, borderRadius: radius.pill };
+const PILL = { minHeight: 48, paddingLeft: TOUCH, borderRadius: radius.pill };
 
 export function SearchField({ value, onChange }: { value: string; onChange: (query: string) => void }) {
   const { t } = useLanguage();
@@ -26,9 +27,16 @@ export function SearchField({ value, onChange }: { value: string; onChange: (que
         onChangeText={onChange}
         maxLength={100}
         autoCorrect={false}
+        maxFontSizeMultiplier={largestScale('body')}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={[layout.fill, useInputStyle(null), PILL, { borderColor: colors.line }]}
+        style={[
+          layout.fill,
+          useInputStyle(null),
+          PILL,
+          { borderColor: colors.line },
+          value !== '' && { paddingRight: TOUCH },
+        ]}
       />
       <View style={styles.lens}>
         <SearchIcon size={20} color={colors.muted} />

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { RefreshControl, type ScrollView } from 'react-native';
+import { useChild, useFamily } from '../../data/family';
 import { useAction } from '../../data/use-action';
 import { useRefreshAll } from '../../data/use-refresh-all';
 import { useLanguage } from '../../i18n/language';
@@ -22,8 +23,17 @@ export function TabScreen({
 }) {
   const { t } = useLanguage();
   const { run: refresh, isBusy } = useAction(useRefreshAll());
+  const page = useRef<ScrollView>(null);
+  const childId = useChild().id;
+  const { today } = useFamily();
+  // Another child's page, or another day's, starts at its top.
+  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [childId, today]);
+
   return (
-    <Screen inTabs refreshControl={<RefreshControl refreshing={isBusy} onRefresh={refresh} />}>
+    <Screen
+      inTabs
+      page={{ ref: page, refreshControl: <RefreshControl refreshing={isBusy} onRefresh={refresh} /> }}
+    >
       <Column>
         {above !== undefined && (
           <Text kind="small" color="muted">

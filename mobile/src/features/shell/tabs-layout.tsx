@@ -51,7 +51,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[layout.centre, styles.pill, isSelected && { backgroundColor: shades[1] }]}>
                 <Glyph size={22} color={color} />
               </View>
-              <Text kind="tab" style={{ color }} allowFontScaling={false}>
+              <Text kind="tab" style={{ color }} maxFontSizeMultiplier={1}>
                 {t(`tabs.${word}`)}
               </Text>
             </Touchable>

@@ -10,6 +10,7 @@ import { useChild } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { AreaTile } from '../../ui/area-tile';
 import { Card, Column, layout, Row } from '../../ui/layout';
+import { Ornament } from '../../ui/ornament';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
@@ -63,7 +64,9 @@ export function AreaSkills({
   return (
     <Card>
       <Row>
-        <AreaTile area={area} size={40} />
+        <Ornament>
+          <AreaTile area={area} size={40} />
+        </Ornament>
         <Column fill gap="xs">
           <Row apart>
             <Text kind="strong" heading={2} aria-label={t('stages.areaProgress', counts)}>

@@ -9,7 +9,7 @@ export interface ChartProps {
   height: number;
 }
 
-export default function Chart({ series, color, height }: ChartProps) {
+export function Chart({ series, color, height }: ChartProps) {
   const points = useMemo(
     () => series.map(({ month, total }) => ({ date: new Date(`${month}-01`), value: total })),
     [series],

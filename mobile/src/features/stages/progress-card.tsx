@@ -1,4 +1,4 @@
-import { lazy, Suspense, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Skill } from '@daily-play/domain/api/shapes';
 import { progressPercent, ticksOverMonths } from '@daily-play/domain/skills';
@@ -10,8 +10,7 @@ import { SproutIcon } from '../../ui/icons';
 import { Card, Column, layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space, TOUCH, useTheme } from '../../ui/theme';
-import type { ChartProps } from './chart';
-import { loadChart } from './load-chart';
+import { Chart, type ChartProps } from './chart';
 import { useTicks } from './use-ticks';
 
 const CHART_HEIGHT = 96;
@@ -23,7 +22,7 @@ const styles = StyleSheet.create({
   empty: { minHeight: CHART_HEIGHT + space.page + TOUCH },
 });
 
-function Numbers({ series }: ChartProps) {
+function Numbers({ series }: Pick<ChartProps, 'series'>) {
   const { formatDate } = useLanguage();
   return (
     <Column role="list" gap="xs">
@@ -37,9 +36,6 @@ function Numbers({ series }: ChartProps) {
   );
 }
 
-/** The chart's libraries are large, so they load only when there is a line to draw. */
-const Chart = lazy(() => loadChart().catch(() => ({ default: Numbers })));
-
 export function ProgressCard({ skills }: { skills: Skill[] }) {
   const { t, formatDate } = useLanguage();
   const { colors } = useTheme();
@@ -48,7 +44,7 @@ export function ProgressCard({ skills }: { skills: Skill[] }) {
   const series = useMemo(() => ticksOverMonths([...ticks.values()], today), [ticks, today]);
   const [showsNumbers, setShowsNumbers] = useState(false);
   const percent = progressPercent(skills.filter(({ id }) => ticks.has(id)).length, skills.length);
-  const Figure = showsNumbers ? Numbers : Chart;
+
   const monthAt = (index: number) => (
     <Text kind="small" color="muted">
       {formatDate(`${series.at(index)?.month}-01`, 'shortMonth')}
@@ -73,9 +69,11 @@ export function ProgressCard({ skills }: { skills: Skill[] }) {
       ) : (
         <Column>
           <View role="figure" aria-label={t('stages.chart')} style={styles.chart}>
-            <Suspense>
-              <Figure height={CHART_HEIGHT} series={series} color={colors.accent} />
-            </Suspense>
+            {showsNumbers ? (
+              <Numbers series={series} />
+            ) : (
+              <Chart height={CHART_HEIGHT} series={series} color={colors.accent} />
+            )}
           </View>
           <Row apart>
             {monthAt(0)}

@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/language';
 import { AreaTile } from '../../ui/area-tile';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/list';
+import { Ornament } from '../../ui/ornament';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ActivityCard } from '../activity/activity-card';
@@ -29,7 +30,9 @@ export function SkillScreen() {
   return (
     <Screen leave="back">
       <Row>
-        <AreaTile area={skill.area} />
+        <Ornament>
+          <AreaTile area={skill.area} />
+        </Ornament>
         <Column fill>
           <Text kind="title" heading={1}>
             {skill.label}

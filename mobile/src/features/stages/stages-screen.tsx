@@ -46,7 +46,10 @@ function Stage({ allSkills }: { allSkills: Skill[] }) {
   const band = paged ?? ownBand;
   const skills = skillsOfBand(allSkills, band.start);
   const summary = useAction(() =>
-    sharing.page(doctorSummary({ child, today, skills: allSkills, ticks }, language)),
+    sharing.page(
+      `daily-play-${today}.pdf`,
+      doctorSummary({ child, today, skills: allSkills, ticks }, language),
+    ),
   );
 
   return (

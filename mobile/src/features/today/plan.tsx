@@ -29,9 +29,9 @@ export function Plan({ items }: { items: PlanItem[] }) {
           ))}
         </Row>
       </Card>
-      {items.map(({ id, activity, skill }) => (
+      {items.map(({ position, activity, skill }) => (
         <ActivityCard
-          key={id}
+          key={position}
           activity={activity}
           done={doneOf(activity)}
           reason={skill ? t('today.forSkill', { skill: skill.label }) : undefined}

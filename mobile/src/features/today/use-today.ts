@@ -6,6 +6,6 @@ import { useResource } from '../../data/use-resource';
 export function useToday() {
   const { today } = useFamily();
   const child = useChild();
-  const resource = useResource(resources.today(child.id));
-  return { resource, day: resource.data?.date === today && !child.archived ? resource.data : undefined };
+  const resource = useResource(child.archived ? null : resources.today(child.id));
+  return { resource, day: resource.data?.date === today ? resource.data : undefined };
 }

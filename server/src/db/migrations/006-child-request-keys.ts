@@ -1,0 +1,3 @@
+export default `
+alter table children add request_key text, add unique (user_id, request_key);
+`;
