@@ -12,7 +12,7 @@
   steps:
     - Lay your baby on their back on the floor. Hold your loose fist a forearm's length from their face and snore softly.
     - When their eyes find it, let one finger wake and stretch, then another.
-    - Open the whole hand in a yawn. Have it notice your baby and say, "Oh! Good morning."
+    - Open the whole hand in a yawn. Have it notice your baby and say, “Oh! Good morning.”
     - If they look away, it curls up and dozes until they come back.
   tip: Watch the hand yourself. If you gaze at your baby, your face will steal the show.
   easier: Wake just the thumb, very slowly.
@@ -29,10 +29,10 @@
   skills: [7015, 7016]
   why: Your baby supplies the plot of a story long before they know any of its words.
   steps:
-    - Cradle your baby with their head supported and begin, "Once there was a very small explorer, and the first thing they did was..."
+    - Cradle your baby with their head supported and begin, “Once there was a very small explorer, and the first thing they did was…”
     - Wait for any movement at all.
     - Put it in the story. A kick pushes the boat off, a yawn swallows a cloud, a frown means the map is wrong.
-    - Say "and then" and wait again.
+    - Say “and then” and wait again.
     - When they turn away, bring the explorer home for a cuddle.
   tip: A baby who does nothing is an explorer thinking hard. Say so, and carry on.
   easier: Just tell what they did, in a once-upon-a-time voice.
@@ -91,7 +91,7 @@
   steps:
     - Kneel beside your baby as they lie on the floor. Where they can see, fold a sheet of paper back and forth into pleats.
     - Pinch one end and strut your thin bird about, out of their reach.
-    - Each time they kick or wave, spread its tail a little wider, until it is a whole fan. "Oh, how splendid!"
+    - Each time they kick or wave, spread its tail a little wider, until it is a whole fan. “Oh, how splendid!”
     - Let it quiver while they stare, then fold it shut for another go.
   tip: A page with bold print is easier to see than a plain one, and crooked folds work perfectly well.
   easier: Open and close the fan slowly while they just watch.

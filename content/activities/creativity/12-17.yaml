@@ -33,7 +33,7 @@
   steps:
     - Put a big open-topped box on the floor and sit your child inside with two crayons. Keep a hand on the rim so that it cannot tip.
     - Lean in and draw one small animal on a wall, then leave the rest of the cave to them.
-    - Scratch on the outside of a bare wall and say in a rumbly voice, "Me too, please."
+    - Scratch on the outside of a bare wall and say in a rumbly voice, “Me too, please.”
     - When they have had enough, lift them out and peer in together at the paintings.
   tip: Collect the crayons before the artist climbs out, so that the idea stays in the box.
   easier: Open the box flat and sit on it together.
@@ -51,10 +51,10 @@
   skills: [7032, 7037]
   why: Drinking is so familiar that your child can enjoy doing it with nothing there.
   steps:
-    - Sit together with an empty cup. Tip it back, glug loudly and finish with a long "Aaah."
+    - Sit together with an empty cup. Tip it back, glug loudly and finish with a long “Aaah.”
     - Give one surprised hiccup, and look into the cup to see what caused it.
     - Pass it over. When it gets anywhere near their mouth, supply the glugs.
-    - Wait for their "Aaah", then ask whether there is a drop left for you. There always is.
+    - Wait for their “Aaah”, then ask whether there is a drop left for you. There always is.
   tip: Offer a real drink first. A thirsty child will not see the joke.
   easier: Let them hold the cup to your lips.
   harder: Spill some pretend drink on your knee and ask for help to rub it dry.
@@ -113,7 +113,7 @@
   steps:
     - Find dry, rough paving in the shade, away from traffic, and check that it is cool and clear for bare feet.
     - Lay down a soaking wet towel and tread on it together.
-    - Stay close as your child walks off in any direction. After a few steps, call, "Look behind you!"
+    - Stay close as your child walks off in any direction. After a few steps, call, “Look behind you!”
     - Go back for more water and add your own trail, looping round theirs.
   tip: Toddlers rarely think to look back. Crouch by a print and touch its toes.
   easier: Stamp on the spot, then step aside to see.
@@ -152,7 +152,7 @@
   skills: [7036, 7035]
   why: Every squeeze leaves paper a new shape, and you are willing to wear all of them.
   steps:
-    - Sit on the floor and lay a flat sheet of plain paper on your head. It slides off. "This hat needs some work."
+    - Sit on the floor and lay a flat sheet of plain paper on your head. It slides off. “This hat needs some work.”
     - Give one corner a scrunch, then let your child crush, bend and thump the rest. Gather up any torn bits.
     - When they pause, balance the result on your head and turn proudly from side to side.
     - Bow, so that it drops into their lap for alterations.
@@ -196,8 +196,8 @@
     - Sit teddy on your knee. Make him sniff, sniff again and give a tiny sneeze.
     - Hold a dry washcloth to his nose and have him blow it like a trumpet.
     - Leave the cloth by your child's hand and start the sniffing again.
-    - Trumpet wherever they dab him, even if it is an ear. "Thank you. Much better."
-    - Ask, "Who else has a sniffle?" and do the noise for whatever they choose to wipe.
+    - Trumpet wherever they dab him, even if it is an ear. “Thank you. Much better.”
+    - Ask, “Who else has a sniffle?” and do the noise for whatever they choose to wipe.
   tip: Give each patient a different blow. A squeak from your big toe usually goes down well.
   easier: Bring teddy's nose to the cloth as they hold it.
   harder: See whether they can put on a pretend sneeze for teddy to look after.
@@ -215,7 +215,7 @@
   why: A heap is the simplest thing to build, and this one is big enough to sit in.
   steps:
     - Curl a towel into a ring on the floor and scatter clean socks and T-shirts close by.
-    - Flap over to a sock, bring it back and pat it into the ring. "For our nest!"
+    - Flap over to a sock, bring it back and pat it into the ring. “For our nest!”
     - Let your child fetch the rest and dump each piece where they like.
     - Invite them to sit in it, and tweet together.
     - If they throw it all out again, start a new nest.
@@ -235,8 +235,8 @@
   skills: [7037, 7032]
   why: The kicks and splashes that your child knows from the bath turn an ordinary floor into the sea.
   steps:
-    - Sit together by a wall and dip one toe in the floor. "Brr! In we go."
-    - Slide onto your tummy, kick your feet and paddle your hands. "Splish, splosh."
+    - Sit together by a wall and dip one toe in the floor. “Brr! In we go.”
+    - Slide onto your tummy, kick your feet and paddle your hands. “Splish, splosh.”
     - However your child comes after you, that is swimming. Paddle along wherever they lead, making fish mouths when you meet.
     - Head back to the wall, shake yourselves like wet dogs and rub each other dry with your hands.
   tip: They may just sit and stare the first time. Keep your own swim short and offer another tomorrow.
@@ -255,7 +255,7 @@
   skills: [7037, 7032]
   why: You both know that a sock weighs nothing, which makes groaning over it a first piece of acting.
   steps:
-    - Kneel and try to pick up one of your child's socks. Use both hands, puff and get nowhere. "So heavy!"
+    - Kneel and try to pick up one of your child's socks. Use both hands, puff and get nowhere. “So heavy!”
     - When they whisk it off the floor, stare in wonder.
     - Hold out your palm for it. As it lands, let your hand sink to the ground, stuck until they lift it off.
     - Take an end each and heave it up together, leaving room for their groan as well as yours.
@@ -296,7 +296,7 @@
   why: A small sound and careful hands are enough for your child to picture something alive.
   steps:
     - Cup your hands together and cheep with your lips nearly shut.
-    - Open a crack, peep in and whisper, "A chick!" Offer your child a look.
+    - Open a crack, peep in and whisper, “A chick!” Offer your child a look.
     - Stroke it with one finger and let them have a go.
     - Tip it into their hands. Wherever those hands go next, the cheeping goes too.
     - Find it somewhere warm to sleep, such as under their chin.
@@ -319,7 +319,7 @@
     - Within your child's reach, put down a lid for a pond, a tea towel for a field and a bowl for a bed.
     - Trot the animal to the pond, slurp, and hand it over.
     - Give it a voice wherever they put it, munching in the field or snoring in the bowl.
-    - Tell the day back to them. "Cow had a drink, had a sleep, and fell in the pond."
+    - Tell the day back to them. “Cow had a drink, had a sleep, and fell in the pond.”
   tip: If they move the pond instead of the cow, let the cow run after it.
   easier: Begin with only the pond.
   harder: Have the animal yawn, and wait to see where it gets taken.
@@ -337,9 +337,9 @@
   why: Your child has been rocked so often that they know just what it means, even when the baby is a bowl.
   steps:
     - Sit on the floor with an empty bottle, a block and a bowl between you.
-    - Lay the bottle in the crook of your arm, rock it and pat its back. "Aah, baby." It gives a tiny burp.
+    - Lay the bottle in the crook of your arm, rock it and pat its back. “Aah, baby.” It gives a tiny burp.
     - Pass it over very carefully, and sway along with any hug, pat or jiggle.
-    - Whatever they pick up next, lower your voice. "Oh, is that one a baby too?"
+    - Whatever they pick up next, lower your voice. “Oh, is that one a baby too?”
   tip: Babies will be dropped and banged together. Have them giggle, and carry on.
   easier: Rock your child on your lap as they hold the thing.
   harder: Whisper that the baby is tired, and see where they put it to sleep.
@@ -357,7 +357,7 @@
   why: Wherever your child puts a piece down, it becomes part of something that a toy can use.
   steps:
     - Sit on the floor with some plastic lids and tubs. Stand a toy horse on one lid.
-    - Have it test the floor with a hoof and shudder. "Too cold!" Put down a second lid for it to hop onto.
+    - Have it test the floor with a hoof and shudder. “Too cold!” Put down a second lid for it to hop onto.
     - Hand your child the next piece. Wherever it lands, near, far or on top, the horse leaps there with a whinny.
     - When all are down, trot the whole path, then let your child take the horse along it.
   tip: Lids are slippery underfoot, so gather them up when your builder gets to their feet.
@@ -376,8 +376,8 @@
   skills: [7031, 7037]
   why: The banging that toddlers do with a crayon anyway becomes part of a picture.
   steps:
-    - Sit on the floor and draw a cloud on the cardboard, with a little person under it. "That's me. Lovely and dry."
-    - Tap one dot beside the person and say, "Uh-oh."
+    - Sit on the floor and draw a cloud on the cardboard, with a little person under it. “That's me. Lovely and dry.”
+    - Tap one dot beside the person and say, “Uh-oh.”
     - Give your child the crayon. Squeal and shiver as their dots and dashes come down.
     - When the storm is over, wring out your hair, draw yourself somewhere dry and wait.
   tip: Hold the cardboard by its far edge, since the rain is not well aimed.
@@ -396,9 +396,9 @@
   skills: [7037]
   why: Playing the wind lets a small person blow a big one all round the room.
   steps:
-    - Kneel on a clear floor and say, "I'm a feather. Where's the wind?" Show them one puff.
+    - Kneel on a clear floor and say, “I'm a feather. Where's the wind?” Show them one puff.
     - At their first try, flutter just your fingers.
-    - With each new gust, drift a little way off on your knees, twirling and calling, "Whoo, what a windy day!"
+    - With each new gust, drift a little way off on your knees, twirling and calling, “Whoo, what a windy day!”
     - Let them follow and blow you wherever they like, until you end up flat against a wall.
     - Ask whether they would like to be the feather, and puff softly at their tummy.
   tip: Many toddlers cannot blow yet. A raspberry or a waved arm is perfectly good weather.
@@ -418,7 +418,7 @@
   why: Thick porridge holds a dent, which makes it a modelling clay for children who still taste everything.
   steps:
     - Heap two spoonfuls of cooled, stiff porridge in the middle of the tray.
-    - Press a fingertip into its side and say, "A cave."
+    - Press a fingertip into its side and say, “A cave.”
     - Let your child poke, squash and divide it. Name the new land each time, be it a pancake, a valley or two islands.
     - Sail the spoon round the coast, then scrape everything back into a hill.
   tip: The last of this morning's pan is just the right stiffness. Wipe the tray before it sets.
@@ -437,9 +437,9 @@
   skills: [7032, 7037]
   why: Faking sleep is often a child's first piece of acting, and they know that it is a joke.
   steps:
-    - Yawn, lay your cheek on the floor and say, "Night night." Pat the space beside you.
-    - When they lie down too, whisper, "Fast asleep!" and admire any snore, however wide open their eyes are.
-    - The moment they pop up, sit up blinking. "Morning? Already?"
+    - Yawn, lay your cheek on the floor and say, “Night night.” Pat the space beside you.
+    - When they lie down too, whisper, “Fast asleep!” and admire any snore, however wide open their eyes are.
+    - The moment they pop up, sit up blinking. “Morning? Already?”
     - Stretch, rub your face clean and munch a speedy breakfast.
     - As soon as their head goes down again, so does yours.
   tip: Keep this one for daytime, because it is all about getting straight back up.

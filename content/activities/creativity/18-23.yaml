@@ -11,7 +11,7 @@
   why: With water for paint, your child can make strokes as long as their arm on anything they choose.
   steps:
     - Carry a brush and a tub with a splash of water to a dry wall or path, away from traffic.
-    - Shake your head at the state of it. "This needs a coat of paint."
+    - Shake your head at the state of it. “This needs a coat of paint.”
     - Hold the tub as their assistant, and let your child pick where to begin.
     - Stand back together now and then to admire the work.
     - When the first patch dries, point out that they seem to have missed a bit.
@@ -31,13 +31,13 @@
   why: An empty bowl can hold any meal that your child cares to serve.
   steps:
     - Sit teddy on your knee and give your child the bowl and spoon. Smack your lips as teddy is fed.
-    - Hold teddy to your ear and pass on a whisper. "Now he'd like some banana."
+    - Hold teddy to your ear and pass on a whisper. “Now he'd like some banana.”
     - Scoop some out of thin air into the bowl, and let your child serve it.
     - At the next whisper, look about helplessly and leave the finding to them.
     - End with a small, polite burp.
   tip: Ask for things they ate today. Those are the easiest to imagine.
   easier: Bring teddy's mouth to the spoon.
-  harder: Teddy asks, "What's this one?" and believes whatever they say.
+  harder: Teddy asks, “What's this one?” and believes whatever they say.
 - id: 70403
   title: Cardboard Motor
   ages: [18, 32]
@@ -71,7 +71,7 @@
   steps:
     - Put two clean shoes with no laces toe to heel on the floor and toot like a train.
     - Tip out a few more and let your child add carriages in any order.
-    - Bring the animals hurrying along. "Wait for us!" Your child decides who sits where.
+    - Bring the animals hurrying along. “Wait for us!” Your child decides who sits where.
     - Push from the very back and see how far the train gets before it buckles.
   tip: Along a wall, the carriages stay in line for much longer.
   easier: Drive a single shoe with one passenger.
@@ -89,7 +89,7 @@
   why: The brush holds only water, yet every dab that your child makes comes out a different colour.
   steps:
     - On a wipeable floor, open an old magazine at its brightest page and cover it with one thin sheet of kitchen roll.
-    - Sit down together, wet a brush and press it on the white sheet until colour shows through. "Oh! Red!"
+    - Sit down together, wet a brush and press it on the white sheet until colour shows through. “Oh! Red!”
     - Hold the edges flat and let your child dab wherever they like. Keep the brush very wet.
     - Admire each new patch, and leave as much white as they choose.
     - Throw the wet sheet away, and let them pick a page for the next one.
@@ -128,7 +128,7 @@
   why: A chase takes your child's scribbling into loops and corners that it does not usually visit.
   steps:
     - Sit with a crayon each and one large sheet between you.
-    - Creep your line up to theirs, squeak "Can't catch me!" and trundle off.
+    - Creep your line up to theirs, squeak “Can't catch me!” and trundle off.
     - Go slowly, round in rings and along the edges, and get caught often.
     - At each catch, both crayons do a wild scribble dance on the spot.
     - Hold up the tangle and find the places where you met.
@@ -148,7 +148,7 @@
   why: Your child arranges a home of their own size, just as they want it.
   steps:
     - Clear a steady table and drape a sheet over it, leaving one side wide open.
-    - Once your child has crawled in, arrive with a cushion. "Delivery! Where does this go?"
+    - Once your child has crawled in, arrive with a cushion. “Delivery! Where does this go?”
     - Bring more cushions and toys one at a time, and let them place or refuse each.
     - Knock on a table leg and ask to visit. Put in as much of yourself as fits.
   tip: Keep a hand on the table's edge as they come out, since they tend to stand up too soon.
@@ -186,7 +186,7 @@
   why: A borrowed hat is enough for your child to try out being a busy grown-up.
   steps:
     - Put your hat on your child, tipped back so they can see, and hand them a bag with a block in it.
-    - Look at your wrist. "Time for work!"
+    - Look at your wrist. “Time for work!”
     - Watch where they go and what they do there. Patting the wall is a job, and so is putting a block on the floor.
     - Call over to ask how it is going, and describe the work with respect.
     - Welcome them home with a sit-down and a big sigh.
@@ -205,7 +205,7 @@
   skills: [7043, 7046]
   why: After so many hair washes of their own, your child gets to decide how somebody else will look.
   steps:
-    - Sit low on the floor, ruffle your hair and ask, "Can you do anything with this?"
+    - Sit low on the floor, ruffle your hair and ask, “Can you do anything with this?”
     - Hand over the empty cup for a rinse. Make the water noise, and splutter a little.
     - Squirt pretend shampoo into their palms and let them rub it in.
     - Offer the brush, then keep still and chat while they push things wherever they like.
@@ -225,7 +225,7 @@
   skills: [7045, 7046]
   why: With big, soft pieces your child can build somebody nearly as tall as they are.
   steps:
-    - Lay one cushion against a bare wall, pat it and shiver. "Snow! We need more."
+    - Lay one cushion against a bare wall, pat it and shiver. “Snow! We need more.”
     - Let your child haul over others and pile them up any way they like. Pat each one down together.
     - Offer the hat and two socks. Wherever they go is right, even if he wears them all on his tummy.
     - Say hello to the snowman, and have him thank his maker in a chilly voice.
@@ -246,7 +246,7 @@
   why: Each crossing is a tiny story, and your child decides whether it ends in harbour or in a splash.
   steps:
     - Kneel within reach and float an empty tub in front of your seated child.
-    - Stand a bath toy on their knee and have it call, "Ferry, please!"
+    - Stand a bath toy on their knee and have it call, “Ferry, please!”
     - Let your child load the passenger and push it wherever they like.
     - Speak for the toy as things happen, enjoying the view or wobbling in the waves.
     - However the trip ends, it asks for a return ticket.
@@ -266,9 +266,9 @@
   why: Your child chooses what to be, and keeps you waiting to find out.
   steps:
     - Have your child curl up on your lap, and make a loose shell round them with your arms.
-    - Tap gently on their back. "What a big egg. I wonder who's inside?"
+    - Tap gently on their back. “What a big egg. I wonder who's inside?”
     - At the first wriggle, make cracking noises and let your arms fall open.
-    - Take your clue from any sound or move they make. "A duck! I've hatched a duck!"
+    - Take your clue from any sound or move they make. “A duck! I've hatched a duck!”
     - Look after the new arrival until it wants to be an egg again.
   tip: Cows and tractors hatch from eggs too. Be delighted with whatever you get.
   easier: Hatch first yourself, as an animal they know well.
@@ -286,7 +286,7 @@
   why: When the page does the moving, your child's usual marks come out as rings, waves and petals.
   steps:
     - Sit together on a wipeable floor and hold down the middle of a paper plate with one fingertip.
-    - Ask your child to stand a crayon on it. "Hold tight, crayon. The roundabout is starting!"
+    - Ask your child to stand a crayon on it. “Hold tight, crayon. The roundabout is starting!”
     - Turn the plate by its rim with your other hand, and watch a line curl out behind.
     - Keep turning as they scrub, dot or change colour.
     - When they say it is finished, give it one quick twirl and watch the colours run together.
@@ -305,7 +305,7 @@
   skills: [7046, 7043]
   why: Picking, carrying and munching nothing at all links a few pretend actions together.
   steps:
-    - Kneel with your arms out like branches and your fingers bunched. "Pears! Ripe pears!"
+    - Kneel with your arms out like branches and your fingers bunched. “Pears! Ripe pears!”
     - When your child tugs at a bunch, pop your lips and spread that hand, empty.
     - See what they do with the fruit. They may eat it, feed the tree or put it somewhere safe.
     - Grow another with a small squeak, low down, up high or behind your back.
@@ -326,7 +326,7 @@
   why: A dry floor becomes a wet street as soon as you both agree that it is one.
   steps:
     - Heave on a pair of imaginary boots, and help your child into theirs.
-    - Walk along, stop short and point down. "Puddle!" Dip in one toe.
+    - Walk along, stop short and point down. “Puddle!” Dip in one toe.
     - When they stamp in it, get splashed right up to your eyebrows and wipe yourself down.
     - Ask where the next one is, and beg them not to jump in that one too.
     - Tip the water out of your boots at the end.
@@ -350,7 +350,7 @@
     - Wherever it lands, the loud duck barges in and gobbles, and the quiet one arrives too late.
     - Leave it to your child to sort out. They might feed the little one by hand, shoo the big one or just enjoy the scandal.
     - When both are full, tuck the beaks under your arms to sleep.
-  tip: A drooping wrist says "still hungry" better than any words.
+  tip: A drooping wrist says “still hungry” better than any words.
   easier: Start with a single well-mannered duck.
   harder: Invite their hand to join in as a duckling.
 - id: 70419
@@ -365,9 +365,9 @@
   skills: [7046]
   why: A pointing finger lets your child make up a story before they have the sentences for one.
   steps:
-    - While you wait somewhere, begin, "One day a little hen went out, and she bumped into a..."
+    - While you wait somewhere, begin, “One day a little hen went out, and she bumped into a…”
     - Look around expectantly until your child points at something or names it.
-    - Use it, however unpromising. "A bin! Hello, bin. Come with me. And they bumped into a..."
+    - Use it, however unpromising. “A bin! Hello, bin. Come with me. And they bumped into a…”
     - After three or four, list the whole party and send them all home for lunch.
   tip: Keep the wording the same each round, so they can hear their gap coming.
   easier: Take whatever they happen to be looking at.
@@ -384,12 +384,12 @@
   skills: [7047, 7043, 7055]
   why: A plain box becomes a machine, and your child supplies the load, the switch and the motor.
   steps:
-    - Sniff a clean sock and reel back. Slide the shoebox over. "Is this washing machine free?"
+    - Sniff a clean sock and reel back. Slide the shoebox over. “Is this washing machine free?”
     - Let your child load it and put on the lid. Ask where the switch is, and believe them.
     - Slosh and rumble as they shake the box, rising to a whine when they go fast.
-    - Call "Ping!" and hold out your arm as the washing line.
+    - Call “Ping!” and hold out your arm as the washing line.
     - Sniff again, blissfully, and ask what else needs a wash. A small teddy may volunteer.
-  tip: A lid that flies off in the fast part is a bonus. Cry "Flood!" and lift your feet.
+  tip: A lid that flies off in the fast part is a bonus. Cry “Flood!” and lift your feet.
   easier: Leave the lid off and stir the washing round by hand.
   harder: Say that it is all dry now, and wonder what else this box could be.
 - id: 70421
@@ -404,10 +404,10 @@
   skills: [7045, 7047]
   why: Your child finds that two things can be joined into one that nobody has seen before.
   steps:
-    - Lay an empty cereal box on the floor, hand over the tube and ask, "Where does this bit go?"
+    - Lay an empty cereal box on the floor, hand over the tube and ask, “Where does this bit go?”
     - Hold it exactly where your child puts it. Lay a strip of tape across for them to rub down.
     - Do the same with the cup, and lift the box to show that everything stays on.
-    - Try the invention out with respect. Listen to it, look through it and ask, "What does it do?"
+    - Try the invention out with respect. Listen to it, look through it and ask, “What does it do?”
     - Whatever they do with it next is what it was made for.
   tip: Tear off one hand-length strip at a time, so there are no loose pieces lying about.
   easier: Join just two things, and enjoy pulling them apart again.
@@ -424,7 +424,7 @@
   skills: [7045, 7047]
   why: Piece by piece, your child turns a kitchen thing into an animal with a coat of their choosing.
   steps:
-    - Set a colander on the ground, dome up, and make it shiver. "Poor hedgehog. No prickles."
+    - Set a colander on the ground, dome up, and make it shiver. “Poor hedgehog. No prickles.”
     - Gather fallen leaves with firm stalks from a tree that you know.
     - Poke one into a hole, then let your child dress the rest of him. Grass heaped on top counts too.
     - Shiver less with each addition, and take him for a slow, snuffling walk when they say he is done.
@@ -462,9 +462,9 @@
   skills: [7045, 7042]
   why: Your arm gives your child an edge to build along, and leaves a surprise when it goes.
   steps:
-    - Lie by a heap of blocks with one arm flat on the floor. Stand a block beside it. "A house!"
+    - Lie by a heap of blocks with one arm flat on the floor. Stand a block beside it. “A house!”
     - Let your child add more along both sides, close together, far apart or piled up.
-    - Hum like a crane and lift your arm straight up. "Look, you've made a street!"
+    - Hum like a crane and lift your arm straight up. “Look, you've made a street!”
     - Hand over a car to drive down the middle, and call hello from each house that it visits.
     - Ask where the next street should go, and lay your arm there.
   tip: Push your sleeve up first, or it will take half the houses with it.

@@ -13,7 +13,7 @@
     - Crease a sheet down the middle and open it flat.
     - Let your child spoon on a few blobs of paint wherever they like.
     - Shut the paper and have them pat, rub and thump it all over.
-    - Knock, ask "Who's in there?" and peel it open slowly together.
+    - Knock, ask “Who's in there?” and peel it open slowly together.
     - Turn it each way up until they see something.
   tip: Three small blobs are enough. Any more comes out of the sides.
   easier: You do the blobs where they point.
@@ -31,7 +31,7 @@
   why: Wheels record a journey, which suits a child who would rather drive than draw.
   steps:
     - Squeeze a puddle of paint onto one corner of a big piece of cardboard.
-    - Say, "I do hope that car doesn't go through the mud."
+    - Say, “I do hope that car doesn't go through the mud.”
     - When it has, ask where it is off to, and let the tracks wander, skid and reverse.
     - Follow the lines with a finger held just above, asking what happened at each bend.
     - Finish at the car wash, which is a damp cloth.
@@ -90,7 +90,7 @@
   why: A scribble gets a job to do, and your child gets to say what it is.
   steps:
     - Draw a small, faint mouse. An oval with a tail will do.
-    - Miaow in the distance and whisper, "The cat's coming. Hide him!"
+    - Miaow in the distance and whisper, “The cat's coming. Hide him!”
     - Let your child scribble over the mouse while your hand prowls slowly closer.
     - Have the cat sniff the scribble and ask what it is. A bush? A blanket? It believes them and slinks off.
     - Squeak a thank-you and draw the mouse's sister.
@@ -110,7 +110,7 @@
   why: Children often draw first and decide afterwards, and this game gives that order a chant.
   steps:
     - Stir the air with your whole arm together, then let your child carry on stirring with a crayon on paper.
-    - Chant, "Round and round and round and... stop! What is it?"
+    - Chant, “Round and round and round and… stop! What is it?”
     - Whatever they say, use it at once. Steer with a wheel, warm your hands at a sun, back away from a snake.
     - Find an empty space and chant again, in a tiny voice for a tiny one or a boom for a big one.
   tip: If everything is a ball, ask whose ball it is.
@@ -129,7 +129,7 @@
   why: With no glue involved, your child can try one arrangement after another.
   steps:
     - Draw a big bald head and rip an old magazine page into long, wide strips.
-    - Speak for the head. "I'm going to a party and I haven't any hair!"
+    - Speak for the head. “I'm going to a party and I haven't any hair!”
     - Let your child lay on the pieces. Beards, eyebrows and hair on the nose are all in fashion.
     - The head is thrilled, but feels a sneeze coming. Blow everything off together.
     - Ask for a completely different style.
@@ -150,7 +150,7 @@
   steps:
     - Collect a few flat leaves and slip one, veins upward, under paper on a smooth, hard surface.
     - Hold the sheet tight while your child rubs over it with the side of a crayon.
-    - Stop when the first lines show. "Something's coming!"
+    - Stop when the first lines show. “Something's coming!”
     - Let them choose where the next leaves go, and which colours will find them.
     - Ask what the shapes look like now. Fish and feathers often turn up.
   tip: Thin paper and a fresh, leathery leaf give the clearest result. Crisp ones shatter.
@@ -173,7 +173,7 @@
     - Eat each mark in the way it deserves. Slurp up a long line and chase the dots round the rim.
     - Ask for sauce on top, and a little more of your favourite.
     - Turn the plate over for pudding.
-  tip: Say "Tell me about this bit" before you guess. It is awkward to have eaten the fork.
+  tip: Say “Tell me about this bit” before you guess. It is awkward to have eaten the fork.
   easier: Go by colour, so anything yellow is banana.
   harder: Order something round, something long and something very small.
 - id: 70510
@@ -190,7 +190,7 @@
   steps:
     - Find clean, cool paving where no vehicles come, and ask your child to lie down in any shape.
     - Chalk quickly round them and help them up to see.
-    - Walk round it together and ask, "Is this you, or is it somebody else?"
+    - Walk round it together and ask, “Is this you, or is it somebody else?”
     - Leave them to fill it in, with green hair, five eyes or lunch in its tummy.
     - Shake its hand before you go.
   tip: Draw the head first, since that is the part that gets up soonest.
@@ -208,7 +208,7 @@
   skills: [7053, 7052]
   why: Any shape that a two-year-old can roll is a convincing worm, so every attempt joins the story.
   steps:
-    - Roll one dough worm and have it look around. "Where is everybody?"
+    - Roll one dough worm and have it look around. “Where is everybody?”
     - Give your child a lump to roll, squeeze or pull into a relative.
     - Ask who this is, and let your worm greet them with joy.
     - Keep going until there are babies, grandparents and a very flat uncle.
@@ -268,7 +268,7 @@
   skills: [7053, 7051]
   why: Each leaf your child puts down wakes up a little more of somebody.
   steps:
-    - Lay one long leaf on a bare patch as a mouth, and make it mumble, "Who's there? I haven't any eyes."
+    - Lay one long leaf on a bare patch as a mouth, and make it mumble, “Who's there? I haven't any eyes.”
     - When your child adds some, let the face see them and admire their coat.
     - With a nose it starts sniffing, and with ears it can hear them sing. Offer some grass and let them choose what comes next.
     - Say goodbye and leave it looking at the sky.
@@ -289,7 +289,7 @@
   steps:
     - Spread your jumper on the floor with a plate for a head, and ask what this person is missing.
     - Let your child add trousers and socks, then choose a name.
-    - Move one sleeve up. "Look, waving!"
+    - Move one sleeve up. “Look, waving!”
     - Invite them to shift the arms and legs, and ask what their friend is doing now.
     - Lie down alongside and try to do it too.
   tip: Walk round the friend rather than over, as clothes slide on a hard floor.
@@ -308,7 +308,7 @@
   why: A ragged edge can be a snout or a fin, depending on who is looking.
   steps:
     - Rip a sheet into five or six odd pieces without trying to make anything.
-    - Pick one up, turn it slowly and let it give a faint growl. "I think this one's alive."
+    - Pick one up, turn it slowly and let it give a faint growl. “I think this one's alive.”
     - Ask your child where its eye goes, and let them dot it on.
     - Find out what it is and how it moves, then walk it to its own spot on the floor.
     - Let them choose the next scrap to wake.
@@ -388,7 +388,7 @@
   why: Laying a roof across blocks gives your child a new floor to build on, and neighbours to think about.
   steps:
     - Ask your child to stand some blocks round an animal, then lay a piece of cardboard on top together.
-    - Arrive with a second animal. "Is there any room on the next floor?"
+    - Arrive with a second animal. “Is there any room on the next floor?”
     - Let them build it a home up there and choose who else moves in.
     - Ring each doorbell and ask what that neighbour is doing. Someone is usually stamping.
   tip: Hand over blocks of one height for each storey, and the floors will lie level.
@@ -406,11 +406,11 @@
   skills: [7055]
   why: Your child invents the repairs, and every one of them has an effect.
   steps:
-    - Chug across the floor on hands and knees, splutter and stop. "Is there a mechanic here?"
+    - Chug across the floor on hands and knees, splutter and stop. “Is there a mechanic here?”
     - Waggle the faulty wheel. Let your child twist, tap or pump it in any way they think best.
     - Start up again with a new fault. Now you only go backwards, or your horn says moo.
     - After three repairs, run beautifully and pay with a pretend handful of money.
-  tip: Asking "Have you got a tool for that?" usually makes one appear from an empty pocket.
+  tip: Asking “Have you got a tool for that?” usually makes one appear from an empty pocket.
   easier: One press on your nose mends anything.
   harder: Ask what they found in the engine that caused the trouble.
 - id: 70522
@@ -446,10 +446,10 @@
   why: The same block has to be food, soap and a pillow, which is pretending at its plainest.
   steps:
     - Take a doll on an outing to the other side of the room, carrying one block.
-    - On arrival, say, "She's hungry. Did we bring a sandwich?" Look at the block. "Oh, good."
+    - On arrival, say, “She's hungry. Did we bring a sandwich?” Look at the block. “Oh, good.”
     - Once your child has fed her, she is sticky and needs soap. Wait to see whether they think of it.
     - Carry on through a hairbrush, a drink and a bus home.
-  tip: Some children say firmly, "It's a block." Agree, and ask if it could pretend.
+  tip: Some children say firmly, “It's a block.” Agree, and ask if it could pretend.
   easier: Show each action once, with its noise, and pass the block over.
   harder: Ask them what else they packed.
 - id: 70524
@@ -464,7 +464,7 @@
   skills: [7055, 7056]
   why: A call-out has a clear order of events that your child can soon run without you.
   steps:
-    - Lie about at the station together until you ring the bell. "A dragon has sneezed on the bakery!"
+    - Lie about at the station together until you ring the bell. “A dragon has sneezed on the bakery!”
     - Pull on pretend boots and helmets, and follow your child there with the siren going.
     - Their arm is the hose. Stand behind and pump while they spray.
     - Ask whether it is all out, roll up the hose and drive back.
@@ -487,7 +487,7 @@
     - In a park, whistle, bend down and fuss over an empty patch of air.
     - Ask your child to show you how big this dog is and tell you its name.
     - Hand them the imaginary lead. Stop when it sniffs and hurry when it pulls.
-    - Every so often, ask, "What's he doing now?"
+    - Every so often, ask, “What's he doing now?”
     - Throw a pretend ball, and watch it all the way there and back.
   tip: On a slow walk home, the dog may be very keen to reach the next tree.
   easier: You hold the lead, and they do the patting and feeding.
@@ -504,7 +504,7 @@
   skills: [7056, 7055]
   why: Any idea that your child says aloud comes true at once, which makes them want to have another.
   steps:
-    - Examine their pointing finger and discover that it is magic. "Please don't turn me into a frog."
+    - Examine their pointing finger and discover that it is magic. “Please don't turn me into a frog.”
     - When they do, change gradually, feet first, and croak your complaints.
     - Plead not to be turned into anything else, then leave a silence.
     - Be whatever they name, including a banana.
@@ -525,7 +525,7 @@
   why: Only your child can see what is on the end of the line, so you have to ask.
   steps:
     - Sit side by side on the floor and cast two imaginary fishing lines.
-    - Wait quietly for a moment, then nudge them. "You've got something!"
+    - Wait quietly for a moment, then nudge them. “You've got something!”
     - Hold them round the middle and heave until you both rock back.
     - Ask what they have caught, and handle it suitably, whether it is slippery, prickly or huge.
     - Let them decide if it stays in the boat or goes back.
@@ -544,11 +544,11 @@
   skills: [7055, 7056]
   why: Your child knows every step of a bath, and here each one has to be acted at enormous size.
   steps:
-    - Trumpet, look up and pat an imaginary elephant in the middle of the room. "She's all muddy! Where shall we start?"
+    - Trumpet, look up and pat an imaginary elephant in the middle of the room. “She's all muddy! Where shall we start?”
     - Squirt pretend soap into your child's hands, and scrub wherever they do. Crouch for the toes and walk right round for the tail.
-    - Ask, "What does she need now?" Rinse, brush or dry her, as they decide.
-    - Swing your arm like her trunk and spray you both. "Pshhh!"
-    - Just as she is clean, gasp. "Oh no! What has she sat in?" Wash off whatever they say.
+    - Ask, “What does she need now?” Rinse, brush or dry her, as they decide.
+    - Swing your arm like her trunk and spray you both. “Pshhh!”
+    - Just as she is clean, gasp. “Oh no! What has she sat in?” Wash off whatever they say.
   tip: Always talk to the same spot in the air, and your child will look there too.
   easier: Kneel down and be the elephant yourself.
   harder: Ask who is next for a bath, and how to wash somebody so small or so prickly.
@@ -585,12 +585,12 @@
   why: Your child knows the part of the parent by heart and seldom gets to play it.
   steps:
     - Lie on the floor, kick your feet and announce that you are the baby today.
-    - Give a small, comic "waah" and let them work out what you want.
+    - Give a small, comic “waah” and let them work out what you want.
     - Accept some offers and turn your nose up at others, so they have to think again.
     - Once you are content, start crawling towards something that babies may not have.
     - Grow up again the moment they ask.
   tip: Keep the crying plainly silly. A realistic sob can worry a two-year-old.
-  easier: This baby can say "milk" and "cuddle".
+  easier: This baby can say “milk” and “cuddle”.
   harder: Ask to be taken on an outing, and see what they think you need.
 - id: 70531
   title: Where Have You Been, Hand?
@@ -606,7 +606,7 @@
   steps:
     - Walk your hand off behind your back, and wave it goodbye together.
     - Bring it home in a state, perhaps shivering all over.
-    - Ask your child, "Where has it been?" The hand nods hard at whatever they say.
+    - Ask your child, “Where has it been?” The hand nods hard at whatever they say.
     - Ask one thing more, such as who it met there.
     - Send it off again, to return sticky, limping or dancing.
   tip: There is no right answer, so do not have one in mind. The hand always agrees.
@@ -625,8 +625,8 @@
   why: With a puppet on their own hand, your child decides what somebody else says and does.
   steps:
     - Pull a clean sock over your hand and another over your child's. Lay both down, snoring.
-    - Wake yours, and have it nudge the other. "Good morning! What noise do you make?"
-    - Whatever comes out, your sock is delighted. It asks, "Where shall we go?"
+    - Wake yours, and have it nudge the other. “Good morning! What noise do you make?”
+    - Whatever comes out, your sock is delighted. It asks, “Where shall we go?”
     - Follow their sock, up a leg or along the wall, and join in with whatever it does there.
     - Bring both home to bed, and have yours murmur the story of the outing.
   tip: Look at the sock when you speak, and your child will usually start answering as the sock.
@@ -645,8 +645,8 @@
   why: A dark little gap leaves plenty of room for your child's own ideas.
   steps:
     - On a walk, stop at a crack in a wall or a hollow between roots. Crouch to look, with hands on knees.
-    - Whisper, "That's somebody's front door. Whose?"
-    - Say "ding dong", listen, and ask your child what the owner said.
+    - Whisper, “That's somebody's front door. Whose?”
+    - Say “ding dong”, listen, and ask your child what the owner said.
     - Find out what they are doing in there, then apologise for disturbing them.
     - Let your child spot the next door along.
   tip: Call at the same hole another day. Residents can last for months.
@@ -685,7 +685,7 @@
   why: Moving one cloth around their body changes who your child is.
   steps:
     - Tuck a tea towel into the front of their waistband and greet the cook. Ask for a taste of something.
-    - Move it round to the back. "Oh! Who has a tail like that?"
+    - Move it round to the back. “Oh! Who has a tail like that?”
     - Have them hold it out behind by two corners, and see what flies past.
     - Now hand it over and ask where else it could go, anywhere below the shoulders. Meet each new character as a stranger.
   tip: Keep to tucking and holding, with no knots, so changes take a second.
@@ -703,7 +703,7 @@
   skills: [7051, 7053]
   why: A chair is halfway to being an animal already, and your child supplies the rest.
   steps:
-    - Kneel by a steady chair and count its legs together. "Four legs and a back. I think it's an animal."
+    - Kneel by a steady chair and count its legs together. “Four legs and a back. I think it's an animal.”
     - Put out some socks and a tea towel, and ask which end is the head.
     - Let your child drape on ears, a tail or a tongue, keeping their own feet on the floor.
     - Ask what it is, and make its noise when they stroke it. It is too shy to give rides.
@@ -745,7 +745,7 @@
     - Make a window with your fingers, aim at their shoe and click your tongue.
     - Pull the invisible photo out of your sleeve and show it on your palm.
     - Pass them the camera and let them snap whatever they fancy.
-    - Ask to see each one. Hold it by the edges and ask, "What's that, just behind?"
+    - Ask to see each one. Hold it by the edges and ask, “What's that, just behind?”
     - Put the best in a pocket to look at tonight.
   tip: Do take it out at bedtime. It is surprising how often they remember what is on it.
   easier: One curled hand and a blink make a simpler camera.
@@ -782,7 +782,7 @@
   skills: [7051, 7053]
   why: Your child builds in layers and decides what each piece of washing tastes like.
   steps:
-    - Sit down as a friendly giant who wants lunch, and slap a cushion on the floor. "Bread."
+    - Sit down as a friendly giant who wants lunch, and slap a cushion on the floor. “Bread.”
     - Let your child pile on socks, T-shirts and a tea towel. Ask what each one is.
     - When the top cushion is on, have them press it down with their tummy.
     - Pick up the whole thing and munch, letting the filling drop out everywhere.

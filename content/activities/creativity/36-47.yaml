@@ -11,7 +11,7 @@
   why: Every circle your child draws gets a sound, so they want to try all the sizes.
   steps:
     - Draw a fish at the foot of the page. Open and shut your mouth in silence, because she has run out of bubbles.
-    - Slowly draw one circle above her, and say "blub" just as the ends meet.
+    - Slowly draw one circle above her, and say “blub” just as the ends meet.
     - Pass the crayon. Give a high blip for each small bubble and a deep glug for a big one.
     - Ask for one so large that something could ride in it, and find out who does.
     - Let them tap the bubbles in any order to make her talk.
@@ -31,11 +31,11 @@
   why: A chalk frame turns a stain or a crack into a picture that your child has discovered.
   steps:
     - On a path away from traffic, find a blotch and let your child watch you chalk a circle round it.
-    - Step back, stroke your chin and give it a title, like "Sleeping Potato".
+    - Step back, stroke your chin and give it a title, like “Sleeping Potato”.
     - Send them off with the chalk to ring any marks they like the look of.
     - Tour the gallery with your hands behind your backs, asking what each is called.
   tip: Old, patched paving has far more to offer than new.
-  easier: Draw the frame together and ask, "Animal or food?"
+  easier: Draw the frame together and ask, “Animal or food?”
   harder: Allow one chalk dot or line inside each frame to help others see it.
 - id: 70603
   title: Squiggle Swap
@@ -110,7 +110,7 @@
   steps:
     - Sweep in as a duke or duchess who wants a portrait, and ask the artist how you should pose.
     - Hold the pose while they draw. Ask permission to scratch your nose.
-    - If they stall, murmur a hope. "I am rather famous for my ears."
+    - If they stall, murmur a hope. “I am rather famous for my ears.”
     - Have the picture turned round on a count of three, and be overcome by one true detail.
     - Ask them to sign it.
   tip: Legs that come straight out of the head are how most children begin. Leave them be.
@@ -131,7 +131,7 @@
     - Stick three notes on a sheet of paper as doors. Lift one and be sorry that nobody lives there.
     - Peel them off and look away while your child draws three small somebodies or somethings.
     - Have them cover each with a door.
-    - Knock on the first, make a guess and peep underneath. Ask, "Oh my! Who have I found?"
+    - Knock on the first, make a guess and peep underneath. Ask, “Oh my! Who have I found?”
     - React as the answer deserves, whether it is a kitten, a cake or a smelly sock.
   tip: Any scribble can be a tiger once it has been introduced, so always ask before you gasp.
   easier: Make one door, and stick it on for them.
@@ -150,7 +150,7 @@
   steps:
     - With one finger, draw a tall door in front of you. Ask your child to add a round handle like the one you show them.
     - Creak it open, step through and ask where you are.
-    - Find that you need something. "It's a long way. What could we ride?"
+    - Find that you need something. “It's a long way. What could we ride?”
     - They draw it, full size, and you both get on.
     - Keep travelling and drawing until someone draws the door home.
   tip: Ask where the seat is before you sit. It shows that you take the drawing seriously.
@@ -190,7 +190,7 @@
   steps:
     - Put out a lump of dough and a handful of pasta, and ask for a creature that is not in any book.
     - Keep busy with a lump of your own while your child pushes in spikes, legs or teeth.
-    - Approach theirs cautiously. "Is it safe to stroke? Which end is the front?"
+    - Approach theirs cautiously. “Is it safe to stroke? Which end is the front?”
     - Point to one piece and ask what it uses that for.
     - Let the discoverer give it a name.
   tip: Pull the pasta out before the dough goes away, or both will spoil.
@@ -209,7 +209,7 @@
   why: Your child pictures familiar things in colours of their own choosing.
   steps:
     - From a bench or a bus seat, remark that the view needs brighter colours.
-    - Pretend to dip a finger in the colour of your sleeve, then point at a distant wall and paint it in the air. "There. Red."
+    - Pretend to dip a finger in the colour of your sleeve, then point at a distant wall and paint it in the air. “There. Red.”
     - Ask your child what they will paint, and where they will get the colour from.
     - Shield your eyes at the dazzling result, and ask about spots or stripes.
     - Before you leave, look round and recall everything that you have changed.
@@ -229,7 +229,7 @@
   why: Joining parts that do not belong together makes somebody entirely new.
   steps:
     - Leaf through an old magazine and cut roughly round any heads, clothes, animals and food your child points to.
-    - Put a dog's head on a smart coat and say, "Good morning."
+    - Put a dog's head on a smart coat and say, “Good morning.”
     - Let them shuffle the pieces about on paper. Bananas can be legs and a sofa can be a body.
     - When one makes them laugh, they glue it down.
     - Ask how this person talks and walks.
@@ -248,7 +248,7 @@
   skills: [7062, 7061]
   why: A tool that draws three lines at once gives your child ideas that one line never would.
   steps:
-    - Let your child pick three crayons, and have them all squeak, "Me first!"
+    - Let your child pick three crayons, and have them all squeak, “Me first!”
     - Settle it by taping them side by side, with their tips level.
     - Hand over the bundle and see what one big sweep does.
     - Leave your child to take the friends round in circles, over bumps and out for a hop.
@@ -308,7 +308,7 @@
   why: The dents left by ordinary things add up to the bones of something ancient.
   steps:
     - Flatten some dough into a slab of rock.
-    - Press in the teeth of a comb, lift it away and whisper, "Ribs!"
+    - Press in the teeth of a comb, lift it away and whisper, “Ribs!”
     - Let your child print the rest of the skeleton with pasta, the spoon and their knuckles.
     - Arrive as a scientist, blow off the dust and ask what you are looking at.
     - Have them show you how it moved when it was alive.
@@ -333,7 +333,7 @@
     - As soon as they see something in the lump, they shout its name.
     - They get three more moves to finish it off.
   tip: Pull bits outwards on your turns. Things that stick out suggest more than holes do.
-  easier: Ask "Is it anything yet?" after every pass.
+  easier: Ask “Is it anything yet?” after every pass.
   harder: Keep going from the finished model until it turns into something else.
 - id: 70618
   title: The Longest Beast in the House
@@ -347,7 +347,7 @@
   skills: [7064, 7067]
   why: Building along the floor lets your child make something far bigger than themselves that cannot fall down.
   steps:
-    - Put down a cushion with two rolled socks for eyes. "Here's the head. I wonder how far back it goes."
+    - Put down a cushion with two rolled socks for eyes. “Here's the head. I wonder how far back it goes.”
     - Let your child lay out the body with towels, shoes and more cushions, round corners if need be.
     - Walk its length together while they tell you which parts are wings, feet or stings.
     - Pat the tail, then hurry to the head to hear what it says about that.
@@ -406,7 +406,7 @@
   skills: [7063, 7066]
   why: The town grows one errand at a time, to your child's own plan.
   steps:
-    - Stick one strip of tape on the floor and drive a car to the end of it. "Oh. Is this all there is?"
+    - Stick one strip of tape on the floor and drive a car to the end of it. “Oh. Is this all there is?”
     - Ask where the driver should go, and tear off strips for your child to lay.
     - They build the place from blocks, with room to park inside.
     - Visit it, then ask what else this town has.
@@ -428,7 +428,7 @@
   steps:
     - Walk into the workshop and order the most comfortable seat in the world, to be made on the floor against a wall.
     - Wait while they arrange cushions, pillows and towels.
-    - Lower yourself in. Praise one thing and wish for another. "Lovely back. Nowhere for my elbows."
+    - Lower yourself in. Praise one thing and wish for another. “Lovely back. Nowhere for my elbows.”
     - Stay put as they make alterations around you.
     - Ask what special features it has, and try them all.
   tip: Show how to roll a towel once, and you will get armrests, footrests and a headrest.
@@ -448,7 +448,7 @@
   steps:
     - Sit on the floor with the pan, colander, spoons and cups. Say that a robot has arrived in pieces, with no instructions.
     - Let your child put it together, standing up or lying flat.
-    - Ask where the switch is. When they press it, whirr and say, "Hello. What is my job?"
+    - Ask where the switch is. When they press it, whirr and say, “Hello. What is my job?”
     - Have the robot ask for one more part to do that job properly.
   tip: Building on carpet takes the clang out of a falling head.
   easier: Start them off with an upturned pan as the body.
@@ -486,7 +486,7 @@
   why: As captain, your child is the one who knows what is outside the rocket.
   steps:
     - Lie on your backs with your knees up, and rattle through the launch.
-    - After the bump, say, "I can't see from here, Captain. What's out there?"
+    - After the bump, say, “I can't see from here, Captain. What's out there?”
     - Screw on your helmets and follow them out in slow, floating steps.
     - Ask about everything. Can we eat it? Is it friendly? Who made these footprints?
     - Choose one thing to bring home, and heave it aboard together.
@@ -506,7 +506,7 @@
   why: Changing size makes your child think afresh about a room they know well.
   steps:
     - Press each other's noses and shrink to a crouch, with your voices getting tinier.
-    - Gaze up and set the goal. "We have to reach the door. It could take days."
+    - Gaze up and set the goal. “We have to reach the door. It could take days.”
     - Come upon an imaginary crumb as big as a car, and ask how to get past it.
     - Let your child spot the next enormous thing and say what to do.
     - At the door, grow again and cover the whole trip in three steps.
@@ -530,7 +530,7 @@
     - Get better each time they explain.
     - Ask what else dragons have to learn, and have a lesson in that.
     - Take your first flight together while they point out what is far below.
-  tip: Questions that begin "What do I do if..." bring out the best rules.
+  tip: Questions that begin “What do I do if…” bring out the best rules.
   easier: They show, and you copy, with no explaining needed.
   harder: You breathe something other than fire by mistake. They decide what, and how to fix it.
 - id: 70628
@@ -546,7 +546,7 @@
   why: Two circles are all it takes for your child to turn a piece of furniture into a character.
   steps:
     - Draw a circle with a dot in it on a sticky note, and have your child make several more.
-    - Stick a pair low on the door. Yawn, and say in a wooden voice, "Open, shut, open, shut, all day long."
+    - Stick a pair low on the door. Yawn, and say in a wooden voice, “Open, shut, open, shut, all day long.”
     - Let them choose what to wake next.
     - Ask that thing what it likes and what it can see from there, and wait for your child to answer for it.
     - Peel off the eyes to let each one sleep.
@@ -586,7 +586,7 @@
   why: Your child is both the storyteller and the ground on which the story happens.
   steps:
     - Staying within reach as they sit in the bath, ask for one knee above the water.
-    - Sail two fingers up on a washcloth raft and stagger ashore. "Land! What is this place?"
+    - Sail two fingers up on a washcloth raft and stagger ashore. “Land! What is this place?”
     - Ask what there is to eat here and whether anyone else is about. Their hand can play the locals.
     - Settle down, remarking how nice it is that islands never move.
     - When the island wobbles or sinks, cry for help and ask what is happening.
@@ -608,7 +608,7 @@
     - Discover a machine that looks a lot like your child, and ask where its start switch is.
     - Press it and order a hat.
     - Wait while it shakes, grinds and pings, then hold out your hands.
-    - Ask, "Is this my hat?" It may well be a crocodile. Try to wear it anyway.
+    - Ask, “Is this my hat?” It may well be a crocodile. Try to wear it anyway.
     - Place another order, with growing suspicion.
   tip: Take one turn as the machine yourself, to show how long and odd the workings can be.
   easier: The machine delivers just what was asked for.
@@ -626,7 +626,7 @@
   why: On the wall, a hand and whatever it holds join into one creature of your child's own making.
   steps:
     - Dim the room and rest a torch so that it shines on the wall. Sit beside it with two spoons, a comb and a sock.
-    - Put your fist in the light and have its shadow sigh, "I'm only a lump. I wish I had ears."
+    - Put your fist in the light and have its shadow sigh, “I'm only a lump. I wish I had ears.”
     - Let your child tuck the spoons between your fingers. The shadow is thrilled.
     - Now they make their own. The comb could be teeth or spikes, and the sock a trunk or a tail.
     - Ask who this is, and watch it dance, eat supper and go to sleep.
@@ -645,7 +645,7 @@
   skills: [7066, 7065]
   why: One silly idea from your child has results that you both have to deal with.
   steps:
-    - Crossing a park, hold out a hand and frown at it. "It's starting to rain socks."
+    - Crossing a park, hold out a hand and frown at it. “It's starting to rain socks.”
     - Catch a few, try for a pair and wade through the drifts.
     - Point to the next cloud and ask what that one is full of.
     - Ask what you had better do, then do it, whether that means ducking or opening your mouths.
@@ -666,7 +666,7 @@
   why: Yesterday's clutter becomes the evidence for a story that your child tells.
   steps:
     - In the morning, stop in front of something that was left lying about. Just look, with your hands behind you.
-    - Say, "That slipper is a long way from home. What was it up to last night?"
+    - Say, “That slipper is a long way from home. What was it up to last night?”
     - Take the answer seriously and ask who else was there.
     - Tiptoe round looking for others who seem worn out.
     - Tell the whole night back, and let your child correct you.
@@ -690,7 +690,7 @@
     - Tear a thin strip of paper and hold it across the entrance, with your hands wide apart.
     - Ask the builder to tell the crowd what this place is. Sitting beside you, they snip the strip.
     - Put the scissors away, cheer and send in the first visitor to be shown round.
-  tip: Let the queue gossip while they work. "I hope it's a swimming pool" often gets a stuck builder going.
+  tip: Let the queue gossip while they work. “I hope it's a swimming pool” often gets a stuck builder going.
   easier: Two blocks make a gateway, and the strip can be torn.
   harder: One visitor is too tall or too tired to get in, so the building needs an extension.
 - id: 70636
@@ -708,7 +708,7 @@
     - Let your child choose a page they would like to visit, and lay the book open on the floor.
     - Stand next to it, count to three and jump on the spot. You are in.
     - Feel the ground, sniff the air and greet whoever is there.
-    - Point past the edge of the page. "What's along that way?" Go and see.
+    - Point past the edge of the page. “What's along that way?” Go and see.
     - Jump out again before somebody turns over.
   tip: Pages with a path, a door or a window give the most to explore.
   easier: Do just what the characters in the picture are doing.
@@ -765,7 +765,7 @@
   skills: [7067]
   why: Once the obvious ideas are used up, your child starts to have surprising ones.
   steps:
-    - Hold up a colander and declare, "This is not a colander." Steer with it until your child says what it is.
+    - Hold up a colander and declare, “This is not a colander.” Steer with it until your child says what it is.
     - Pass it over. They say the same words and use it as something else.
     - Guess, then join in for a moment with their helmet, drum or tortoise shell.
     - Go back and forth until you are both stumped, and then try for one more.
@@ -785,7 +785,7 @@
   why: Clouds keep changing, so whatever your child sees in one soon turns into a story.
   steps:
     - On a day of puffy clouds, lie down in the shade, facing away from the sun.
-    - Announce the first in the parade. "Here comes a rabbit with one enormous foot."
+    - Announce the first in the parade. “Here comes a rabbit with one enormous foot.”
     - Ask who is following it, and wave to them.
     - Stay with one cloud as it stretches, and ask what it is turning into.
     - Wonder together where they are all going.
@@ -809,7 +809,7 @@
     - Try it on as far as the next tree. It may be a little tight at the knees.
     - Ask to see something bouncier, or something for special occasions.
     - Buy your favourite and wear it home.
-  tip: Mentioning one body part, as in "anything with elbows?", gets past plain running.
+  tip: Mentioning one body part, as in “anything with elbows?”, gets past plain running.
   easier: They change one thing about a walk that you show them.
   harder: Order a walk for two people that comes with its own noise.
 - id: 70642
@@ -844,7 +844,7 @@
   skills: [7065, 7066]
   why: With such an obliging audience, any magic trick that your child thinks up will work.
   steps:
-    - Sit on the floor and cover the animal with the tea towel. Have your child shut their eyes, tuck it behind you and cry, "Vanished!"
+    - Sit on the floor and cover the animal with the tea towel. Have your child shut their eyes, tuck it behind you and cry, “Vanished!”
     - Show how it was done, then hand over the cloth, the animal and a sock.
     - Ask the magician's name and magic words, and shut your eyes when you are told.
     - Be astounded, even if you can see a leg sticking out. Where has it gone?
@@ -886,7 +886,7 @@
   steps:
     - Kneel and hold your child in a cloud-shaped hug. Say that this raindrop is getting too heavy.
     - Open your arms and let them twirl away and down to the floor.
-    - Call, "Where have you landed?" On a dog? In someone's tea?
+    - Call, “Where have you landed?” On a dog? In someone's tea?
     - Ask what happens then, and let them slide, drip or be shaken off.
     - Bring out the sun, so they float back up to tell the cloud all about it.
   tip: Watch real drops run down a window beforehand, if the weather obliges.
@@ -907,7 +907,7 @@
     - Cover a tray with a very thin layer of rice and call it a snowy field.
     - Draw a round pond with your finger, and invite your child to draw who came to it.
     - When they have told you, let them jiggle the tray. Fresh snow has fallen.
-    - Ask, "And the next day?" They draw that.
+    - Ask, “And the next day?” They draw that.
     - Go on for as many days as the winter lasts.
   tip: Use less rice than you think, on the darkest tray you have, or the lines will fill in.
   easier: Make tracks and snowballs only.
@@ -926,11 +926,11 @@
   steps:
     - On paving away from traffic, chalk a zigzag. Step on it and find that it gives you hiccups until you step off.
     - Hand over the chalk and let your child draw magic patches of their own.
-    - Stroll along whistling, and tread on one. "Uh-oh. What does this one do?"
+    - Stroll along whistling, and tread on one. “Uh-oh. What does this one do?”
     - Whatever they say happens to you at once.
     - Beg them to draw something that will cure it, then blunder on to the next.
   tip: Go back over an old patch now and then. They will be pleased that you remember what it does.
-  easier: Offer a choice, such as "Is it a sticky one or a singing one?"
+  easier: Offer a choice, such as “Is it a sticky one or a singing one?”
   harder: They draw each patch so that you can guess its power by looking.
 - id: 70648
   title: Teddies Caught in the Act
@@ -944,11 +944,11 @@
   skills: [7067, 7066]
   why: Your child tells a story by arranging toys, and you have to read it from the scene.
   steps:
-    - Sit on the floor and pose a teddy in a pan, with a spoon for an oar. "Teddy! Are you rowing to the seaside?"
+    - Sit on the floor and pose a teddy in a pan, with a spoon for an oar. “Teddy! Are you rowing to the seaside?”
     - Take him out, and tell him and a friend to sit quietly while you have a rest. Wink at your child.
     - Turn aside and snore while they pose the toys doing something else, with the pan, spoon and socks.
     - When they call, look round and gasp. Guess what is going on, then hear the whole story.
     - Sit the toys straight again, and go back to your rest.
-  tip: Say what you see before you guess. "A sock on each ear!" often brings out the explanation.
+  tip: Say what you see before you guess. “A sock on each ear!” often brings out the explanation.
   easier: They just put one toy somewhere silly.
   harder: Each new scene shows what the toys did next.

@@ -191,8 +191,8 @@
   why: Slips made on purpose give your child practice at turning a wrong line into a new idea.
   steps:
     - Sit side by side on an imaginary bus, each with paper, and say what you mean to draw.
-    - Partway through, call "Bump!" Both of you bounce and let your crayons skid.
-    - Look at your own stray line first. "Oh, my cat has a fishing rod."
+    - Partway through, call “Bump!” Both of you bounce and let your crayons skid.
+    - Look at your own stray line first. “Oh, my cat has a fishing rod.”
     - Ask what theirs has turned out to be, and draw on.
     - Take turns calling the bumps until the bus arrives.
   tip: Warn them about the bumps before starting, and never jog their arm yourself.
@@ -292,7 +292,7 @@
   steps:
     - Sit together and have your child make a few tiny balls and worms from two or three colours of dough.
     - They bunch these up, wrap them in a flat piece and roll it gently into a planet.
-    - Land a finger on it. "It seems very quiet here. Is there anything underground?"
+    - Land a finger on it. “It seems very quiet here. Is there anything underground?”
     - Let them saw it in half with the butter knife and open it slowly.
     - Point to the spots and swirls, and ask what they are. Rivers? Caves? Somebody's eggs?
   tip: Use small amounts, as the colours will not come apart again. Light sawing keeps the pattern clear.
@@ -333,7 +333,7 @@
     - Fold a sheet and tear it into four cards.
     - Have your child draw a different big mouth on each, perhaps with fangs, a beak or a moustache.
     - They hold one just below their nose and look in the mirror.
-    - Ask, "And who might you be?" Chat with whoever answers.
+    - Ask, “And who might you be?” Chat with whoever answers.
     - Take a card yourself and let the two strangers meet.
   tip: Thick, dark lines show up best from mirror distance.
   easier: Begin with animal snouts, which come with a noise.
@@ -372,7 +372,7 @@
   steps:
     - Bring on a toy animal who is extremely bored.
     - Offer blocks, strips of cardboard and a lid, and ask for something to play on.
-    - Have the animal try each ride as it is finished, and say how it felt. "Good, but I landed on my head."
+    - Have the animal try each ride as it is finished, and say how it felt. “Good, but I landed on my head.”
     - Give your child time to adjust it.
     - Ask for one ride that no real playground has.
   tip: Let the toy do all the fault-finding. It is easier to hear from a giraffe.
@@ -490,7 +490,7 @@
   skills: [7074, 7077, 7078]
   why: Your child builds a trick for the eyes, and has to think about how it looks from where you stand.
   steps:
-    - Sit on the floor with a blanket over your legs, and have your child poke two empty shoes out from its far end. "Look how long my legs are!"
+    - Sit on the floor with a blanket over your legs, and have your child poke two empty shoes out from its far end. “Look how long my legs are!”
     - Swap places. Look aside while they invent a new lower half, with cushions and shoes. The blanket stays below the waist.
     - Turn round and be astonished. They may have giant legs, backwards feet or four of them.
     - Ask how this happened. Pat a faraway shoe and see whether they giggle.
@@ -550,7 +550,7 @@
   skills: [7077, 7078]
   why: Imagining a huge owner makes your child see big things by their shape alone.
   steps:
-    - On a walk, stop by some railings and tut. "The giant has dropped her comb again."
+    - On a walk, stop by some railings and tut. “The giant has dropped her comb again.”
     - Point at a tree or a bus shelter and ask what she uses that for.
     - Let your child find more of her belongings.
     - From all that she has dropped, work out where she was going in such a hurry.
@@ -612,7 +612,7 @@
     - Turn away while your child becomes a statue in any position.
     - Stroll up as a sightseer and find the switch on its shoulder that makes it speak.
     - Ask who it is, and what it did to deserve a statue.
-    - Ask about one detail. "Why is your hand on your head?"
+    - Ask about one detail. “Why is your hand on your head?”
     - Wander off, and come back to find that a different statue has been put up.
   tip: Suggest a pose with both feet down, since interviews can run long.
   easier: Guess what it is and let it answer yes or no.
@@ -632,7 +632,7 @@
     - Count up in tens while your child grows older, until they reach a hundred.
     - Help them to a comfortable spot and wish them a happy birthday.
     - Be their great-grandchild, and beg to hear about the jobs they had and the places they lived.
-    - Bring up a family legend. "Is it true that you once had a whale?"
+    - Bring up a family legend. “Is it true that you once had a whale?”
     - Count back down, and tell them whom you have just met.
   tip: If it leads to real questions about getting old, let the game pause for those.
   easier: Ask things that can be shown, like how they dance now.
@@ -650,10 +650,10 @@
   why: Your child invents a double who has the same face and is different in every other way.
   steps:
     - Mention that a visitor is due who looks exactly like your child. Send them across the room to turn round and knock on the wall.
-    - Greet them by their usual name, then apologise. "Sorry! Who are you?"
+    - Greet them by their usual name, then apologise. “Sorry! Who are you?”
     - Find out where the visitor lives, what they eat and how people sit down where they come from.
     - Say that they really must meet your child, and have them go and look.
-    - When your child comes back as themself, wail, "You just missed them!" Keep trying to get the two together.
+    - When your child comes back as themself, wail, “You just missed them!” Keep trying to get the two together.
   tip: Tell the visitor fond things about your child. Overhearing them is half the pleasure.
   easier: The visitor has a new name and one odd habit.
   harder: A third one turns up, and you must tell who is who by the walk and the voice.
@@ -670,7 +670,7 @@
   why: Each time the doors open, your child gets to make up a whole new place in a few words.
   steps:
     - Stand shoulder to shoulder in a corner. Press a number, hum upwards and ping.
-    - Announce, "Third floor, everything is sticky." Step out, struggle about and hurry back in.
+    - Announce, “Third floor, everything is sticky.” Step out, struggle about and hurry back in.
     - Make your child the lift attendant, who announces all the other floors.
     - Explore each for a few moments, until they call that the doors are closing.
     - Ask what is on the very top floor, where nobody has ever been.
@@ -690,7 +690,7 @@
   why: Playing an object makes your child work out how to show it with only a body.
   steps:
     - Pretend to wake up in an empty house. Tell your child that they will have to be everything you need.
-    - Say, "I'd love some toast. Now, where's the toaster?" Wait for them to become it.
+    - Say, “I'd love some toast. Now, where's the toaster?” Wait for them to become it.
     - Ask where the bread goes, and use it as directed.
     - Go on through your morning, needing a shower, a washing machine and an umbrella.
     - Let one of them go haywire before you leave for work.
@@ -751,7 +751,7 @@
   steps:
     - At the shop door, ask who is coming in with you today. A pirate, a cat, a queen?
     - Explain that nobody must guess, so they will have to stay close and speak low.
-    - Consult them as you go. "Do you have these on your ship, Captain? What do you use them for?"
+    - Consult them as you go. “Do you have these on your ship, Captain? What do you use them for?”
     - Whenever someone passes, both act like perfectly ordinary shoppers.
     - Outside, let them give one full-sized roar or miaow.
   tip: Being in disguise is what keeps a pirate quiet, so remind them of that and not of manners.
@@ -774,7 +774,7 @@
     - Write down its name, such as the Great Slipper.
     - Ask how it came to be up there. Was it thrown? Did it climb? Is it looking for something?
     - Leave the sheet where it can shine on them overnight.
-  tip: Beginning the answer for them with "Long ago" makes it come out as a legend.
+  tip: Beginning the answer for them with “Long ago” makes it come out as a legend.
   easier: Use five dots, and let them add a face.
   harder: Find a second figure and tell why it follows the first across the sky.
 - id: 70740
@@ -789,7 +789,7 @@
   skills: [7078, 7073, 7071]
   why: Your child invents the unseen worker behind something they pass every day.
   steps:
-    - Stop at a small wonder, like dew on the grass or moss in a crack. "Somebody has been busy. Whose job is this?"
+    - Stop at a small wonder, like dew on the grass or moss in a crack. “Somebody has been busy. Whose job is this?”
     - Ask how big that somebody is, and what tools they carry.
     - Have your child show you how the work is done.
     - Sign on as the apprentice, and do a patch under their eye.
@@ -810,7 +810,7 @@
   why: Smears and crumbs become pictures, and your child turns the pictures into predictions.
   steps:
     - When the meal is over, gaze at the marks left on your child's plate and wiggle your fingers mysteriously.
-    - Say what you see and what it means. "A boat, and three dots. Tomorrow you will sail away with three peas."
+    - Say what you see and what it means. “A boat, and three dots. Tomorrow you will sail away with three peas.”
     - Ask the great fortune teller to look at yours.
     - Press for details. When will it happen? What should you wear?
   tip: Leftovers read just as well as a clean plate, so keep this apart from how much was eaten.
@@ -874,7 +874,7 @@
     - Ask if there are any side effects, such as quacking.
     - Test the T-shirt and trousers in the same way, then find out what happens with everything on at once.
   tip: Ask where the off switch is before you need to leave the house.
-  easier: Offer a clue. "They're green. What else is green and jumps?"
+  easier: Offer a clue. “They're green. What else is green and jumps?”
   harder: Ask who owned each thing before, and how the power got in.
 - id: 70745
   title: Tracks Across the Page

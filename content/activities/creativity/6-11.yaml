@@ -13,7 +13,7 @@
   steps:
     - Sit your baby on the floor between your legs.
     - Pile up three empty tubs and cups within their reach, your voice rising with each.
-    - Take your hands away and wait for the swipe. Call "Timber!" as it goes.
+    - Take your hands away and wait for the swipe. Call “Timber!” as it goes.
     - Build a different shape each time, such as a wall, an arch or a tower with a cup for a hat.
   tip: If they strike before you finish, build off to one side and slide the whole thing in.
   easier: Stand it where a foot will hit it by chance.
@@ -33,7 +33,7 @@
   steps:
     - Spread a spoonful of plain yoghurt thinly over the high-chair tray.
     - Draw one slow wave through it, ending near your baby's hand.
-    - Let them rake, slap and smear. When they pause, point along a track and say, "You made that one."
+    - Let them rake, slap and smear. When they pause, point along a track and say, “You made that one.”
     - Smooth it over with the back of the spoon for a fresh page.
   tip: Play at the end of a meal. A hungry artist just eats the paint.
   easier: Put a blob right under their fingers.
@@ -91,9 +91,9 @@
   skills: [7026, 7021]
   why: The waving and banging that your baby does anyway turn out to be powerful magic.
   steps:
-    - Sit on the floor with your baby facing you, between your legs, and hand over a rattle. "Careful. That's a wand."
-    - At the first wave, say "Ping!" and turn into a hen, with clucks and flapping elbows.
-    - Stay a hen until the wand moves again, then be yourself. "Phew. Thank you."
+    - Sit on the floor with your baby facing you, between your legs, and hand over a rattle. “Careful. That's a wand.”
+    - At the first wave, say “Ping!” and turn into a hen, with clucks and flapping elbows.
+    - Stay a hen until the wand moves again, then be yourself. “Phew. Thank you.”
     - Give each thing they try its own spell. A bang on the floor makes a frog, and a chew makes a cat.
   tip: Keep smiling in every disguise, and keep one hand ready to steady the wizard.
   easier: Let a bare hand cast the spell, and be the same animal each time.
@@ -133,10 +133,10 @@
   steps:
     - Sit on the floor with one arm round your baby and a few blocks in front of you both.
     - Drape a dry washcloth over your free hand and tuck it in to make a mouth. Have it sniff about hungrily.
-    - Whichever block your baby touches, the creature picks it up and munches. "Nom, nom, nom."
-    - It stops, thinks, and drops the block by their feet. "Pah!"
+    - Whichever block your baby touches, the creature picks it up and munches. “Nom, nom, nom.”
+    - It stops, thinks, and drops the block by their feet. “Pah!”
     - Open wide and wait for them to choose its next course.
-  tip: The pause before the "Pah!" is the funny part, so stretch it a little each time.
+  tip: The pause before the “Pah!” is the funny part, so stretch it a little each time.
   easier: Let it try whichever block they look at.
   harder: Keep the mouth still until they bring a block to it.
 - id: 70208
@@ -172,7 +172,7 @@
   skills: [7021, 7024]
   why: Your baby works the puppet while you do the voice.
   steps:
-    - Walk a small teddy up to your baby on the floor. It bows and asks, "Will you teach me to dance?"
+    - Walk a small teddy up to your baby on the floor. It bows and asks, “Will you teach me to dance?”
     - Let them take it by any part they like.
     - Speak for teddy as it is handled, with a wobbly voice for waving, a squashed one for hugging and a muffled one for chewing.
     - When it is dropped, teddy lies panting, then trots back and shows off the move it has learnt.
@@ -193,8 +193,8 @@
   why: From inside a first den, your baby can rearrange the walls with one push.
   steps:
     - Sit your baby in a wide, low box on the floor, and keep hold of its edge so it stays level.
-    - Stand two flaps up as walls, leaving the top and your side wide open. "What a lovely house."
-    - Let them scratch, drum and shove. When a flap folds outwards, admire the alteration. "A balcony!"
+    - Stand two flaps up as walls, leaving the top and your side wide open. “What a lovely house.”
+    - Let them scratch, drum and shove. When a flap folds outwards, admire the alteration. “A balcony!”
     - Raise a different wall and see what they do with that one.
     - Lift them out under the arms as soon as they want to move.
   tip: Bend each flap back and forth as you raise it, so that it gives way to a small hand.
@@ -235,7 +235,7 @@
   steps:
     - Lay four soft, thin strips of ripe banana on the tray as two sleepy eyes, a nose and a mouth.
     - Introduce the face and let it wish your baby good day.
-    - Whichever strip they shove or pick up, have the face remark on it quietly. "That was my nose. I did wonder if it suited me."
+    - Whichever strip they shove or pick up, have the face remark on it quietly. “That was my nose. I did wonder if it suited me.”
     - Make a new picture from what is left, down to a single worm.
   tip: Save the jokes for between mouthfuls, and just watch while they chew.
   easier: Build the face at the very front of the tray.
@@ -253,7 +253,7 @@
   skills: [7026]
   why: An empty hand treated as a full one is about the earliest pretending a baby can share.
   steps:
-    - Peer into your baby's open palm and ask, "Is that for me?"
+    - Peer into your baby's open palm and ask, “Is that for me?”
     - Pinch up a speck of nothing, pop it in your mouth and chew with great enjoyment.
     - Look hopefully at the hand again, and wait until it moves your way.
     - Find a different flavour each time, one crunchy, one chewy, one so sour that your eyes screw up.
@@ -275,7 +275,7 @@
   steps:
     - Set a low box bottom-up beside your baby, with a ball on top. Hold it steady in case they lean.
     - See what they make of it, whether drum, table or something to peer round.
-    - When interest dips, say "Over it goes!" and turn it on its side to make a cave.
+    - When interest dips, say “Over it goes!” and turn it on its side to make a cave.
     - Next turn it open end up, like a well. Show them nothing, and follow what they try.
   tip: Fold the flaps inside. The box gets stiffer and there is less to chew.
   easier: Use a small box across your knees, with your baby on your lap.

@@ -50,7 +50,7 @@
   skills: [7082, 7087]
   why: Moving the ground to the top of the page leaves your child a whole hidden world to fill.
   steps:
-    - Draw a line just below the top edge of a sheet, with two tiny figures on it. "That's us. We think nothing is going on."
+    - Draw a line just below the top edge of a sheet, with two tiny figures on it. “That's us. We think nothing is going on.”
     - Ask your child to dig down with a crayon and show what is really there.
     - Leave them to add tunnels, rooms, bones or railways.
     - Ask how the people down there get their shopping, and what they think our footsteps are.
@@ -71,7 +71,7 @@
   steps:
     - Sit face to face, each with a big sheet and a crayon.
     - Draw one another while looking only at the other person's face.
-    - Say where you have got to. "I'm going round your ear. Now I'm coming back for the nose."
+    - Say where you have got to. “I'm going round your ear. Now I'm coming back for the nose.”
     - Look down at the same moment.
     - With eyes allowed again, each add a body to suit whoever has appeared.
   tip: This is a good one for a child who rips up drawings, because yours will be just as odd.
@@ -90,7 +90,7 @@
   why: What your child draws around a picture can change what the picture means.
   steps:
     - Ask for something small and simple on a sticky note, such as a house.
-    - Stick it in the middle of a sheet. "Now we step back. Where is it really?"
+    - Stick it in the middle of a sheet. “Now we step back. Where is it really?”
     - They draw the surroundings. The house might be on a cake, or on a tortoise.
     - Lay more sheets round that one and step back again.
     - Cover all but the note with your arms, and reveal it in stages.
@@ -174,7 +174,7 @@
     - Walk through and do whatever each one seems to say.
     - Where you get it wrong, they alter the drawing instead of telling you.
     - Leave the best sign in force until bedtime.
-  tip: Show them that a line through a picture means "no". It doubles what they can say.
+  tip: Show them that a line through a picture means “no”. It doubles what they can say.
   easier: They may mime a hint.
   harder: Invent a sign that applies only to some people, or only at night.
 - id: 70810
@@ -449,7 +449,7 @@
   steps:
     - Tear a sheet into quarters and take two cards each.
     - On every card sketch a quick monster, with a small picture of its power in one corner and of its weakness in another.
-    - Introduce them. "This is Grob. He melts doors, but he faints at the sight of peas."
+    - Introduce them. “This is Grob. He melts doors, but he faints at the sight of peas.”
     - Shuffle, turn up two and name a place, such as the dentist's.
     - Your child tells what happens when they meet there.
   tip: If theirs has no weakness, ask what it cannot resist instead.
@@ -490,7 +490,7 @@
     - While you sit and wait somewhere, whisper that a hippo has followed you in. Hippos are not allowed.
     - Ask your child to look around. What could she be disguised as, and how?
     - Help to mime it from your seats, tucking in her legs or painting her to match the wall.
-    - Become a passing inspector, who is very nearly fooled. "What a fine new sofa. But why is it yawning?"
+    - Become a passing inspector, who is very nearly fooled. “What a fine new sofa. But why is it yawning?”
     - Let them adjust the disguise until you stroll off satisfied. At your next stop she will need a new one.
   tip: If they simply make her invisible, say that the spell has missed her bottom.
   easier: Suggest what she could be, and ask what to do about her ears.
@@ -567,9 +567,9 @@
   skills: [7083, 7081]
   why: As director, your child sees an idea acted out and then reshapes it.
   steps:
-    - Perform a very dull scene. Walk in, find something on the floor and say, "Oh, a sock."
+    - Perform a very dull scene. Walk in, find something on the floor and say, “Oh, a sock.”
     - Ask the director how to make it better. Should it be spooky, or underwater?
-    - Wait for "Action!" and follow their notes until they call "Cut!"
+    - Wait for “Action!” and follow their notes until they call “Cut!”
     - Ask actor's questions between takes, like whose sock it is.
     - When they are satisfied, run the finished scene without stopping.
   tip: Do a little less than they asked, and they will leap up to show you how.
@@ -609,8 +609,8 @@
   steps:
     - Hold your forearm level as the stage, with your other hand in front as the curtain.
     - Your child brings up two thumbs behind it and decides who they are.
-    - Announce a title with trouble in it, such as "The Last Seat on the Bus", and raise the curtain.
-    - Watch without helping. When things seem stuck, whisper, "And then one of them had an idea."
+    - Announce a title with trouble in it, such as “The Last Seat on the Bus”, and raise the curtain.
+    - Watch without helping. When things seem stuck, whisper, “And then one of them had an idea.”
     - Lower the curtain and clap with two fingers.
   tip: A hand can also be the weather, a door or a passing spider, if the plot needs one.
   easier: Put on a tale that they already know.
@@ -668,7 +668,7 @@
   why: Your child takes the plain facts of a day and retells them as an epic.
   steps:
     - List three things that will happen tomorrow, the duller the better.
-    - Do the first in your deepest voice. "One child. Two shoes. Only one can be found."
+    - Do the first in your deepest voice. “One child. Two shoes. Only one can be found.”
     - Hand over the other two. Each needs a danger, a bit of slow motion and a line for the hero.
     - Hum stirring music while they perform it all.
     - Ask for the title, and say that you cannot wait to see it.
@@ -747,7 +747,7 @@
   skills: [7084, 7087]
   why: Your child runs the world of the story and has to answer choices that they did not expect.
   steps:
-    - Say, "I'm standing in front of two doors. Tell me what they look like."
+    - Say, “I'm standing in front of two doors. Tell me what they look like.”
     - Choose one, and ask what you find.
     - Say only what you do, such as tiptoeing past or offering it a sandwich. Your child says what comes of it.
     - Ask what is in your bag when you get into difficulty.
@@ -790,7 +790,7 @@
     - Take an invisible book from under the covers, blow off the dust and find that you cannot read this kind.
     - Lay it in your child's open hands and ask what it is called.
     - Snuggle down while they read. Ask to see the pictures, and point at something in one.
-    - When they run dry, lick a finger and turn the page for them. "Oh no. Look what's happened."
+    - When they run dry, lick a finger and turn the page for them. “Oh no. Look what's happened.”
     - Mention when there is only one page left.
   tip: An invisible bookmark ends a story that shows no sign of stopping.
   easier: Read alternate pages.
@@ -847,13 +847,13 @@
   skills: [7083, 7086, 7087]
   why: As a wildlife presenter, your child invents a surprising reason for every ordinary thing that you do.
   steps:
-    - In a park, whisper into your fist about your child. "Here is a young one. It scratches its nose to call its friends."
+    - In a park, whisper into your fist about your child. “Here is a young one. It scratches its nose to call its friends.”
     - Hand over the pretend microphone. Now you are the rare animal, and they choose its name.
     - Do something ordinary, such as yawning or looking in a pocket, and wait for them to tell the viewers why.
     - Whatever they say is true from then on. If yawning means that you are about to build a nest, get started.
     - End with the presenter creeping closer to tame you.
   tip: Repeat an earlier action now and then. Presenters love recognising a habit that they discovered.
-  easier: Ask questions as a viewer. "What does it eat? Where does it sleep?"
+  easier: Ask questions as a viewer. “What does it eat? Where does it sleep?”
   harder: Give the programme a story, with a hungry morning, a danger and an escape.
 - id: 70844
   title: Bath Rescue, Episode Three
@@ -868,11 +868,11 @@
   why: Stopping at the worst moment gives your child time to think up a really good escape.
   steps:
     - From beside the bath, sing a short theme tune, and ask your seated child to get a bath toy into terrible trouble.
-    - Just as all seems lost, call, "To be continued!" Everything freezes.
+    - Just as all seems lost, call, “To be continued!” Everything freezes.
     - During the break, they wash one part of themselves while you fret about how it can possibly get out.
     - Sing the tune again. They show the escape, using the cup or cloth, and go straight on to the next disaster.
     - The last episode ends with everybody safe on dry land.
-  tip: Hand over the calling of "To be continued" as soon as they have the feel of it.
+  tip: Hand over the calling of “To be continued” as soon as they have the feel of it.
   easier: You make the trouble and they do the rescues.
   harder: Open each episode with a quick account of the story so far.
 - id: 70845

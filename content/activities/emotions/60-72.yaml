@@ -12,7 +12,7 @@
   steps:
     - Roll the dice once each. The lower number loses.
     - For three rounds, the loser must be as dreadful as possible, wailing and blaming the floor.
-    - Now hold the championship. The loser takes a breath, says something honest like "Bother, I wanted that", and offers a handshake.
+    - Now hold the championship. The loser takes a breath, says something honest like “Bother, I wanted that”, and offers a handshake.
     - The winner gives the performance marks out of ten.
     - Play until you have both lost several times.
   tip: Before the next real board game, ask to see their championship form once.
@@ -32,10 +32,10 @@
   steps:
     - Cross the room with skipping feet and a very anxious face. Explain that you are off to your first swimming lesson.
     - Ask your child how your feet feel, and then your face.
-    - Let each half have its say. "We want to splash!" "But I don't know the teacher."
+    - Let each half have its say. “We want to splash!” “But I don't know the teacher.”
     - Give them an occasion, such as leaving a party with a present. They pick a feeling for each end and walk it for you to guess.
     - Ask whether they have ever really been in two halves like that.
-  tip: Join the two with "and" when you say them back. "But" rubs out the first one.
+  tip: Join the two with “and” when you say them back. “But” rubs out the first one.
   easier: Walk side by side, with you as one feeling and them as the other.
   harder: Let one feeling slowly spread through the whole body, and say what helped it.
 - id: 50803
@@ -53,9 +53,9 @@
     - Stand back to back and name something, such as thunder, spiders or an early night.
     - Each silently strikes a pose that shows how you feel about it.
     - Count to three and jump round.
-    - If the poses differ, shout "Different!" and each explain your side.
+    - If the poses differ, shout “Different!” and each explain your side.
     - Take turns naming things, and try to collect five differences.
-  tip: Be truthful, and do not try to win them over. "So that's how it is for you" is enough.
+  tip: Be truthful, and do not try to win them over. “So that's how it is for you” is enough.
   easier: Use thumbs up or down.
   harder: Pose as you think the other person will.
 - id: 50804
@@ -71,11 +71,11 @@
   why: Big moments are usually a mixture, and your child can measure out what goes in.
   steps:
     - Sit by the bath and hold out the jug. Order a pretend smoothie made of all the feelings of a first day at school.
-    - Your child scoops in bath water for each feeling, saying what and how much. "Two cups of excited. A drip of shy."
+    - Your child scoops in bath water for each feeling, saying what and how much. “Two cups of excited. A drip of shy.”
     - Swirl it, sniff it and ask whether anything is missing.
     - Tip it back into the bath, and order one for the end of a birthday.
     - Let them mix one from their own day, for you to guess.
-  tip: Ask "Any nervous in stock?" to slip a new word on to the menu.
+  tip: Ask “Any nervous in stock?” to slip a new word on to the menu.
   easier: Keep to two ingredients.
   harder: Mix the same event twice, before it starts and after it ends.
 - id: 50805
@@ -91,7 +91,7 @@
   why: A few steps of time travel let your child look back at an upset from further off.
   steps:
     - Put a cushion on the floor to stand for a mishap, like a torn drawing. Stand over it and show with your arms how big it feels.
-    - Take a whooshing step away together. "It's bedtime. How big now?"
+    - Take a whooshing step away together. “It's bedtime. How big now?”
     - Step on to next week, and then to their next birthday.
     - Squint back at it through a hand telescope.
     - Travel home and tell the cushion what you found out.
@@ -111,8 +111,8 @@
   why: Your child looks past the words to see whether the eyes agree.
   steps:
     - Have them offer you imaginary dishes, some delicious and some revolting.
-    - Answer "How lovely, thank you" to every one. Smile with your whole face or only your mouth.
-    - They call "Real!" or "Polite!" and tell you how they knew.
+    - Answer “How lovely, thank you” to every one. Smile with your whole face or only your mouth.
+    - They call “Real!” or “Polite!” and tell you how they knew.
     - Surprise them by truly wanting the worm pie.
     - Then you do the offering.
   tip: To get a real smile on demand, think of something they did as a baby. Tell them that with you, they never have to use the polite one.
@@ -131,11 +131,11 @@
   why: Answering a gloomy sock out loud is practice for answering gloomy thoughts.
   steps:
     - Put the sock on one hand, and start stacking six cups into a pyramid with the other.
-    - Have it drone at you. "It'll fall. You're no good at cups." Begin to wilt.
+    - Have it drone at you. “It'll fall. You're no good at cups.” Begin to wilt.
     - Ask your child what you can say back. With each good answer, the sock slips further off.
     - Let them build, coaching themselves aloud, while the sock only sighs that it looks hard.
     - When it drops off, they can teach it one kind sentence.
-  tip: True answers, like "If it falls I'll build it again", should shift the sock more than "I'm the best".
+  tip: True answers, like “If it falls I'll build it again”, should shift the sock more than “I'm the best”.
   easier: Agree on one reply beforehand.
   harder: Ask what their own grumble voice tends to say, and answer that.
 - id: 50808
@@ -150,10 +150,10 @@
   skills: [5085]
   why: Noticing what is really here brings a whirling astronaut back to the ground.
   steps:
-    - Speak into your fist. "Control to spaceship. You're very high up. Ready to land?"
+    - Speak into your fist. “Control to spaceship. You're very high up. Ready to land?”
     - Ask for a report of five things they can see, then four they can feel.
     - Go on to three sounds and two slow breaths, as they bend their knees lower each time.
-    - Finish with one hand squeeze. "You have landed. How is it down there?"
+    - Finish with one hand squeeze. “You have landed. How is it down there?”
     - Let them talk you down next.
   tip: Make your radio voice slower and quieter with each number.
   easier: Count down from three.
@@ -190,7 +190,7 @@
   why: Your child is the world expert on what helps them, and gets to put it in writing.
   steps:
     - Complain that they arrived without a manual. Fold a sheet in half to make one.
-    - Ask for page one. "When this child is cross, what should a grown-up do? What must a grown-up never do?"
+    - Ask for page one. “When this child is cross, what should a grown-up do? What must a grown-up never do?”
     - Write down their exact words, and have them add a diagram.
     - Do pages for sad and nervous.
     - Run a test, with them pretending and you following the book to the letter.
@@ -230,10 +230,10 @@
   why: Crossness often has a quieter feeling hiding below it.
   steps:
     - Spread the tea towel over one hand as the sea. Rest your other fist on top.
-    - Have the fist snap, "Parties are stupid! I'm not going!"
+    - Have the fist snap, “Parties are stupid! I'm not going!”
     - Your child guesses what is underneath, then lifts a corner.
-    - Let the hidden hand whisper, "I'm nervous. I won't know anyone." As they answer it kindly, the fist uncurls.
-    - Try "I hate drawing!" and "I didn't want to play anyway!"
+    - Let the hidden hand whisper, “I'm nervous. I won't know anyone.” As they answer it kindly, the fist uncurls.
+    - Try “I hate drawing!” and “I didn't want to play anyway!”
   tip: Now and then make the hidden one simply hungry or tired. It so often is.
   easier: Look first, and name the feeling together.
   harder: They work both hands, and you guess.
@@ -250,7 +250,7 @@
   why: Your child counts up the people they can turn to, and finds a whole handful.
   steps:
     - Ask them to pick someone they trust for each finger, and have each take a bow.
-    - Call out a trouble. "You feel lonely at playtime!"
+    - Call out a trouble. “You feel lonely at playtime!”
     - They pop up the finger they would go to, and do that person's voice.
     - Try a bad dream, a sore knee and some wonderful news.
     - Close the hand for a team huddle.
@@ -270,7 +270,7 @@
   why: Setbacks are built into this race, so your child can plan how to meet them.
   steps:
     - Stand at one wall. You will take as many heel-to-toe steps as the dice shows, but rolling a one sends you all the way back.
-    - Each invent a comeback line first, such as "You haven't seen the last of me!"
+    - Each invent a comeback line first, such as “You haven't seen the last of me!”
     - Take turns rolling the dice in the bowl and stepping.
     - On a one, groan, deliver your line and march back with your chin up.
     - Keep going until both of you reach the far wall.
@@ -309,13 +309,13 @@
   skills: [5086, 5087]
   why: Between mumbling and shouting there is a steady way to say no, and your child can feel it in their body.
   steps:
-    - Try saying "No, I don't like that" together as wobbling jelly, then as a spiky cactus.
+    - Try saying “No, I don't like that” together as wobbling jelly, then as a spiky cactus.
     - Now say it as a tree, with planted feet, level eyes and a calm voice.
     - Become a pushy goose who wants their shoes.
-    - Jelly makes the goose pushier, and cactus makes it honk back. For tree, it says "Oh. All right."
+    - Jelly makes the goose pushier, and cactus makes it honk back. For tree, it says “Oh. All right.”
     - Swap, and let them tell you which one you were.
   tip: Add that some geese do not listen even to trees, and then it is time to fetch a grown-up.
-  easier: The tree needs only the word "Stop."
+  easier: The tree needs only the word “Stop.”
   harder: The goose asks three times, very sweetly.
 - id: 50817
   title: When I Was Five
@@ -370,7 +370,7 @@
   why: The place stays the same, yet what your child looks for changes how it feels.
   steps:
     - Sitting or standing still, make finger rings round your eyes. These are the gloomy goggles, which show only what is wrong.
-    - Take turns reporting. "This bus stop is cold. That bench is wet."
+    - Take turns reporting. “This bus stop is cold. That bench is wet.”
     - Fold them away, put on the sunny pair and look at the very same things.
     - Wear one pair each and disagree about a puddle.
     - Ask how their insides felt with each pair.
@@ -390,8 +390,8 @@
   why: Your child finds that they can notice a thought without being carried off by it.
   steps:
     - Lie down together, and say that thoughts come and go like trains. You are going to watch some pass.
-    - When a thought turns up, announce it softly. "Here comes the What's for Breakfast train."
-    - Let it pull out with one long "Chhhh", and wait for the next.
+    - When a thought turns up, announce it softly. “Here comes the What's for Breakfast train.”
+    - Let it pull out with one long “Chhhh”, and wait for the next.
     - Take turns, leaving longer and longer gaps.
     - Have them choose one lovely thought as the last train of the night, and ride it off to sleep.
   tip: If the same worried train keeps coming round, promise to meet it in the morning, and do.
@@ -409,11 +409,11 @@
   skills: [5085, 5083, 5086]
   why: Your child decides which small annoyances can simply run off their back.
   steps:
-    - Staying beside the bath, ask your seated duck to invent an unbothered move, such as a breath, a shrug and "Oh well, quack."
-    - Deliver some bad news as you trickle water down their back. "A frog has taken your lily pad."
+    - Staying beside the bath, ask your seated duck to invent an unbothered move, such as a breath, a shrug and “Oh well, quack.”
+    - Deliver some bad news as you trickle water down their back. “A frog has taken your lily pad.”
     - They do the move and let it slide off.
     - Bring worse and sillier news.
-    - If something really would matter, they call "That one sticks!" and say what they would do.
+    - If something really would matter, they call “That one sticks!” and say what they would do.
   tip: Keep the news about pond life and mishaps, with no remarks about the duck itself.
   easier: Do the move with them each time.
   harder: Mix in real ones, like not being first in the line.
@@ -451,7 +451,7 @@
     - Say that you are going to act a feeling, one clue at a time. Begin by only jiggling your knees.
     - Ask your child for everything it might be, and count them on your fingers. Nervous? Excited? Fed up with waiting?
     - They press your hand for another clue. Add a sigh, and see which guesses can be folded away.
-    - When they are nearly sure, they check by asking, "Are you feeling impatient?"
+    - When they are nearly sure, they check by asking, “Are you feeling impatient?”
     - Next time, start by hiding your face in your hands. Are you shy or giggling? Then let them puzzle you.
   tip: Choose the less obvious feeling about half the time, so that a quick guess does not always pay.
   easier: Name two feelings to choose between.
@@ -469,11 +469,11 @@
   why: Your child compares how they expected something to feel with how it really felt.
   steps:
     - Wet a sock, wring it out and sit down. How horrible would it be to wear? Each show from one to five fingers.
-    - Go first. Say, "I don't want to, and I can try," then pull it on for a count of five.
+    - Go first. Say, “I don't want to, and I can try,” then pull it on for a count of five.
     - Take it off and show your true score. Was it better or worse than you guessed?
     - Offer your child a go. They choose some words to cheer themselves on, or they may pass.
     - Dry your feet, then guess and test other harmless things, like doing nothing for a minute.
-  tip: If it was every bit as bad as they expected, believe them. "It was a five, and you managed it."
+  tip: If it was every bit as bad as they expected, believe them. “It was a five, and you managed it.”
   easier: They test the sock with one finger.
   harder: They name the feeling before and after, such as nervous and then relieved.
 - id: 50825
@@ -508,7 +508,7 @@
   skills: [5088, 5084]
   why: A good moment, noticed properly, can be taken out again later.
   steps:
-    - In the middle of a nice time, stop and say, "This one's worth keeping." Unscrew an invisible bottle.
+    - In the middle of a nice time, stop and say, “This one's worth keeping.” Unscrew an invisible bottle.
     - Have your child put in one thing they can see, one they can hear and how they feel.
     - Ask what the label should say. Is it cosy, proud, peaceful or something else?
     - Pocket it and carry on.
@@ -529,7 +529,7 @@
   why: Even the uncomfortable feelings turn out to be useful for something.
   steps:
     - Your child picks a feeling, and comes in and sits down just as it would.
-    - Be the boss. "So, Nervous, you want to work here. When do you usually turn up?"
+    - Be the boss. “So, Nervous, you want to work here. When do you usually turn up?”
     - Ask what it does to tummies, and how it tries to help.
     - Ask whether it ever overdoes things, and which other feeling it likes to work with.
     - Shake hands, give it the job and call the next one in.
@@ -568,12 +568,12 @@
   skills: [5088, 5086]
   why: A worry can sound very sure of itself until it meets a few true facts.
   steps:
-    - Have teddy mutter, "Nobody will play with me tomorrow." Stack a block in front of him each time he says it, until he cannot see over.
+    - Have teddy mutter, “Nobody will play with me tomorrow.” Stack a block in front of him each time he says it, until he cannot see over.
     - Explain that only something true can take a block away.
     - Your child asks him questions to find some. Who played with him yesterday? Who could he ask for help?
     - For each comforting fact, they lift one off and he sees a bit more.
     - Leave the last block. Ask what he can tell himself about a worry that small, then let him sit on it.
-  tip: If they offer "It will be fine", have teddy ask hopefully, "How do you know?"
+  tip: If they offer “It will be fine”, have teddy ask hopefully, “How do you know?”
   easier: Try a silly worry, such as his ears blowing away.
   harder: Build one for a small worry of their own, if they offer it.
 - id: 50830
@@ -589,7 +589,7 @@
   why: A task that nobody could do well lets your child watch frustration rise, and catch it early.
   steps:
     - Both take a crayon in the hand you never use, and start drawing a cat.
-    - Call out your frustration as it changes, from one to five. "These whiskers have got me to two!"
+    - Call out your frustration as it changes, from one to five. “These whiskers have got me to two!”
     - Whenever anyone reaches three, both put the crayons down and do a cool-off of that person's choosing.
     - Carry on until the cats are done.
     - Give them names that suit their looks.

@@ -12,7 +12,7 @@
   steps:
     - Lay your baby on their back on the rug and sing the first line of a song, face to face.
     - Shuffle round to one side, still within reach, and sing the second line from there.
-    - Wait. When their eyes or head come round to you, beam and sing, "There you are!"
+    - Wait. When their eyes or head come round to you, beam and sing, “There you are!”
     - Take the third line to the other side, and come back to the middle to finish.
   tip: Get your head low, nearly level with theirs. A voice from high above is harder to place.
   easier: Move just a little, so that they can follow you with their eyes.
@@ -50,7 +50,7 @@
   why: Carried through a dance, your baby feels the swing of a tune with their whole body.
   steps:
     - Ask your baby for the honour, then gather them close with a hand behind their head.
-    - On a clear floor, sing "LA-la-la, LA-la-la" and take one smooth step on each big LA.
+    - On a clear floor, sing “LA-la-la, LA-la-la” and take one smooth step on each big LA.
     - At the end of a line, bend your knees and rise slowly.
     - Finish with a nod of thanks and stand still. If legs or arms start going, take that as a request for the next dance.
   tip: Leave a good gap after a feed before you take to the ballroom.
@@ -68,9 +68,9 @@
   skills: [9015, 9016, 9021]
   why: When touch and voice travel together, your baby can feel a note going up as well as hear it.
   steps:
-    - With your baby lying on the floor after a change, rest your hands on their feet and sing your lowest "ooo".
+    - With your baby lying on the floor after a change, rest your hands on their feet and sing your lowest “ooo”.
     - Slide your hands up their legs and sides as your voice slides higher.
-    - Arrive at the shoulders with a small, soft "eep!"
+    - Arrive at the shoulders with a small, soft “eep!”
     - Leave room for a squeak in reply, then glide all the way back down.
   tip: Let your eyebrows rise with the note. High need not mean loud.
   easier: Make one slow trip from feet to knees.
@@ -109,8 +109,8 @@
   why: A rhyme tapped on the soles lets your baby feel each beat just as they hear it.
   steps:
     - Lay your baby on their back on the floor and cup one bare heel in your hand.
-    - Pat the sole with two fingers as you chant, "Tip, tap, make a shoe. One for me and one for you."
-    - On "you", rest your warm palm on their tummy.
+    - Pat the sole with two fingers as you chant, “Tip, tap, make a shoe. One for me and one for you.”
+    - On “you”, rest your warm palm on their tummy.
     - Let go and watch for a kick. Whichever foot moves first gets the next shoe.
   tip: Flat, definite pats are more comfortable for small feet than feathery ones.
   easier: Hold both feet still and press gently in time.

@@ -12,7 +12,7 @@
   why: Your child holds a short rhythm in mind just long enough to send it back.
   steps:
     - Tell your child they are a rare parrot that copies hands.
-    - Clap and say something short, such as "Pret-ty Pol-ly" or "Who's... a... bird?"
+    - Clap and say something short, such as “Pret-ty Pol-ly” or “Who's… a… bird?”
     - Open your palms for the echo, and stroke the parrot's feathers when it comes.
     - After a few, clap without the words.
     - Change over. Be a parrot that copies everything, including their scratches and giggles.
@@ -33,7 +33,7 @@
   steps:
     - Stand your child on one spot with the spoon, and sit beyond its reach as the orchestra.
     - Cough and chatter until they raise it for silence.
-    - Sing "pom-pom-pom" to any tune while it moves, racing when it races and dragging when it drags.
+    - Sing “pom-pom-pom” to any tune while it moves, racing when it races and dragging when it drags.
     - If it halts, hold that note until it moves or drops.
     - At the end, have the maestro turn round and bow.
   tip: Obey even the accidental moves. A nose scratch that makes the music swoop explains the game at once.
@@ -72,7 +72,7 @@
   why: Each beat of a name is worth a stride, so your child can see how long it sounds.
   steps:
     - Line up together and choose a tree to reach.
-    - Say your child's name in chunks, taking one big stamp for each, "Jas-mine."
+    - Say your child's name in chunks, taking one big stamp for each, “Jas-mine.”
     - Take turns naming people you know, and travel on those.
     - Groan at a name like Tom and cheer for Grand-ma Pa-tri-cia.
     - Close to the tree, look for a name that lands you right on it.
@@ -93,7 +93,7 @@
   why: The look of a written word can tell your child how to say it, well before they know its letters.
   steps:
     - Write MOO while your child watches, and read it together.
-    - Write it again, as small as you can. "This cow is tiny. How does she say it?"
+    - Write it again, as small as you can. “This cow is tiny. How does she say it?”
     - Make the next one enormous, and stand by for the bellow.
     - Write one with Os right across the page. Your child slides a finger along it and moos until they run out.
     - Put down an M and let them add the rings, as many and as big as they like, for you to read.
@@ -113,7 +113,7 @@
   why: The first letter of their name feels like your child's own property, so it leaps out from the rest.
   steps:
     - At the shops, point out a large capital that starts your child's name.
-    - Be indignant. "That's yours! Did you say they could borrow it?"
+    - Be indignant. “That's yours! Did you say they could borrow it?”
     - Go along looking for who else has helped themselves.
     - At each find, your child draws the letter with a finger and rules on whether the shop may keep it.
   tip: For a near miss, such as F for E, say what is the same before pointing out the missing arm.
@@ -132,12 +132,12 @@
   skills: [9065]
   why: Your child uses the sound of a wrong word to work out the right one.
   steps:
-    - Before the food comes, hide a spoon behind your back and ask politely, "Did you order a moon?"
-    - Let them puzzle. "No? A tune? A baboon?"
-    - When they get to "spoon", produce it with deep apologies.
+    - Before the food comes, hide a spoon behind your back and ask politely, “Did you order a moon?”
+    - Let them puzzle. “No? A tune? A baboon?”
+    - When they get to “spoon”, produce it with deep apologies.
     - Return with the cup, calling it a pup, and then the plate, calling it a gate.
     - Ask if there will be anything else, and mishear that too.
-  tip: Say both words together afterwards, "moon, spoon", as an excuse for your mistake.
+  tip: Say both words together afterwards, “moon, spoon”, as an excuse for your mistake.
   easier: Hold two things in plain view.
   harder: They order in rhyme and you work out what to bring.
 - id: 90608
@@ -152,13 +152,13 @@
   skills: [9061, 9071]
   why: Leaving a word out while its action stays keeps the song running inside your child's head.
   steps:
-    - Sing "Head, Shoulders, Knees and Toes", or another action song, with all the moves.
+    - Sing “Head, Shoulders, Knees and Toes”, or another action song, with all the moves.
     - Have your child choose one word and blow it away.
     - Sing again, doing that action with lips pressed shut.
-    - Blow away another word each round. Whoever lets one slip says "Oops-a-noodle".
+    - Blow away another word each round. Whoever lets one slip says “Oops-a-noodle”.
     - When almost nothing is left, sniff all the words back in and sing it loudly.
   tip: Be the first to slip, so that slipping is part of the fun.
-  easier: Say "mmm" in place of the word, and lose only one.
+  easier: Say “mmm” in place of the word, and lose only one.
   harder: Do a completely silent verse and try to finish together.
 - id: 90609
   title: Opera Breakfast
@@ -172,9 +172,9 @@
   skills: [9064, 9078]
   why: Singing ordinary remarks has your child making up melodies without noticing.
   steps:
-    - As you get breakfast ready, fling out an arm and sing, "Whaaat would you like to eat?"
+    - As you get breakfast ready, fling out an arm and sing, “Whaaat would you like to eat?”
     - If they answer in speech, look blank and sing that you only understand singing.
-    - Make a tragedy of small things. "The milk! The milk is nearly gone!"
+    - Make a tragedy of small things. “The milk! The milk is nearly gone!”
     - Echo their best lines as the chorus.
     - Hold one last note together, then bring the curtain down before anyone starts chewing.
   tip: A plain two-note sing-song is easier to answer than real warbling.
@@ -192,7 +192,7 @@
   skills: [9063, 9062]
   why: One beat in every four is special, and your child has to have a leg free for it.
   steps:
-    - On the spot, chant, "Da-da, da-da, da, HEY!" and stick a foot out sideways on the hey.
+    - On the spot, chant, “Da-da, da-da, da, HEY!” and stick a foot out sideways on the hey.
     - Have your child hold your hips from behind, and set off along a level route.
     - Take the long way, round the furniture and in and out of a room.
     - Turn about so that they lead and pick the move for each hey.
@@ -212,7 +212,7 @@
   skills: [9064, 9066]
   why: A line that tells a voice where to go is your child's first written music.
   steps:
-    - Draw one hill across the page. Trace it with a finger as your "ooo" goes up and over.
+    - Draw one hill across the page. Trace it with a finger as your “ooo” goes up and over.
     - Ride it again with both your voices.
     - Give your child the crayon and ask for a harder one.
     - Sing precisely what you get, including spikes, loops and silence at any gaps.
@@ -234,12 +234,12 @@
   why: A verse that comes round five times gives your child the chance to take it over bit by bit.
   steps:
     - Hold out one arm as a washing line and let your child drape five socks on it.
-    - Sway it and sing to any tune, "Five little socks hung out one day. Along came the wind and blew one away."
+    - Sway it and sing to any tune, “Five little socks hung out one day. Along came the wind and blew one away.”
     - They puff, snatch a sock and send it flying.
     - With each verse, sing fewer of the words yourself.
     - The last sock is their solo.
   tip: Keep mouthing the words after your voice drops out. It works like a handrail.
-  easier: Use three socks and leave them only "blew one away".
+  easier: Use three socks and leave them only “blew one away”.
   harder: Ask who else could come along, and fit a goat or a burglar into the verse.
 - id: 90613
   title: Orders in Scribble
@@ -256,10 +256,10 @@
     - Write HOP on a scrap of paper, hand it over and read it out. Wait for the hop.
     - Explain that today you do only what is written down.
     - When they bring you a scribble, squint and ask them to read it to you.
-    - Run your finger under it, "So it does," and carry out the order.
+    - Run your finger under it, “So it does,” and carry out the order.
     - Keep the notes in a row, so old ones can be used again.
   tip: They may remember exactly which squiggle meant what, so pay attention.
-  easier: Ask what they want you to do, then say, "Put that in writing."
+  easier: Ask what they want you to do, then say, “Put that in writing.”
   harder: Orders count only when signed with their first letter.
 - id: 90614
   title: What Snake Will Swallow
@@ -275,11 +275,11 @@
   why: Stretching the start of a word lets your child hear its first sound on its own.
   steps:
     - Pull a sock over your hand. This snake eats only words that begin with a hiss.
-    - Offer it "sssoup" and "sssandal" from your empty palm, and let it gulp them.
-    - Offer "mmmelon". It sniffs and shudders.
+    - Offer it “sssoup” and “sssandal” from your empty palm, and let it gulp them.
+    - Offer “mmmelon”. It sniffs and shudders.
     - Give your child two words to choose from, like sun and moon, to say slowly and hold out.
     - When the snake is full, it hiccups back everything it ate.
-  tip: If they try "sssbanana", they have understood a lot. Let the snake be fooled once.
+  tip: If they try “sssbanana”, they have understood a lot. Let the snake be fooled once.
   easier: Supply only hissing words and enjoy stretching them.
   harder: They look round the room for snake food by themselves.
 - id: 90615
@@ -295,7 +295,7 @@
   why: Two notes are enough for a tune, and your child gets to play one by ear.
   steps:
     - Turn the bowl and cup over in front of your seated child. Tap them and introduce low Bong and high Bing.
-    - Sing a tiny tune, "Bong, bong, bing," and pass the spoon for them to play it.
+    - Sing a tiny tune, “Bong, bong, bing,” and pass the spoon for them to play it.
     - Try a few more, dropping your voice and lifting it to match.
     - Now hum the tune without the names.
     - Let them sing one for you to play, and check that you get it right.
@@ -315,7 +315,7 @@
   why: Every station needs a different kind of dancing, and your child decides what kind.
   steps:
     - Sit on the floor with one knee up and explain that it is the tuning knob.
-    - When your child twists it, crackle, then come in as a brass band, "Oom-pa, oom-pa."
+    - When your child twists it, crackle, then come in as a brass band, “Oom-pa, oom-pa.”
     - Keep playing while they dance.
     - At each twist find something else, such as floaty violins, growling rock or slow, sneaky jazz.
     - Now and then give them the weather forecast, and see how they dance to that.
@@ -355,8 +355,8 @@
   why: In a work song your child has a reply of their own to sing, and a move that must land with it.
   steps:
     - Sit side by side on a soft, clear floor, with a very heavy pretend anchor to pull up.
-    - Teach the crew's part, "Heave HO!", leaning back on the ho.
-    - Sing out any line as captain, such as "The wind is cold, my socks are wet," and let them answer.
+    - Teach the crew's part, “Heave HO!”, leaning back on the ho.
+    - Sing out any line as captain, such as “The wind is cold, my socks are wet,” and let them answer.
     - Keep the lines coming at a steady pace, with a heave after each.
     - After six or so, give one last heave and ask what came up on the anchor.
   tip: The lines need not rhyme. What you had for lunch will do.
@@ -395,11 +395,11 @@
   skills: [9065, 9076]
   why: Swapping the front of a word shows your child that it comes apart there.
   steps:
-    - Tap your lips and report that they are stuck on "b" this morning.
-    - Ask your child to point to their "bocks", their "bousers" and their "bose".
+    - Tap your lips and report that they are stuck on “b” this morning.
+    - Ask your child to point to their “bocks”, their “bousers” and their “bose”.
     - Try to say both your names, and be mortified.
     - Warn them that it is catching, and point at things for them to attempt.
-    - Let them tap your lips to change the sound, and carry on with "m".
+    - Let them tap your lips to change the sound, and carry on with “m”.
   tip: Run a new sound past a few words in your head first. Some give results you may not want repeated at nursery.
   easier: They just work out what you mean and say it properly.
   harder: Sing a line of a song with the stuck sound.
@@ -417,10 +417,10 @@
   steps:
     - Bring over a toy vehicle that cannot settle. It will listen only to the bounciest song your child knows.
     - Sing that the usual way, and make the engine rev with excitement.
-    - Ask, "How could we sing it so it gets sleepy?"
+    - Ask, “How could we sing it so it gets sleepy?”
     - Try their ideas. The slower and softer they sing, the more the engine sinks to a purr.
     - Park it in silence.
-  tip: Give one small "brrm" if the volume creeps up. It saves you saying shush.
+  tip: Give one small “brrm” if the volume creeps up. It saves you saying shush.
   easier: Start the sleepy version yourself and let them join.
   harder: Change some words too, so that the wheels go yawn, yawn, yawn.
 - id: 90622
@@ -457,7 +457,7 @@
   steps:
     - On paving away from traffic, chalk the first letter of their name about four strides tall.
     - Mark a spot where a pen would start.
-    - Lead the way along it, chanting the route, such as "Down, down, down, fly to the top, round the bend."
+    - Lead the way along it, chanting the route, such as “Down, down, down, fly to the top, round the bend.”
     - Let them go alone as a motorbike, then as a snail.
     - Hand over the chalk for a baby one beside it, drawn to the same chant.
   tip: Stand at the foot of the letter together first, so they see it the right way up.
@@ -476,11 +476,11 @@
   why: Choosing a move for each line has your child listening to what the words actually say.
   steps:
     - Pick a song that you both like and that has no actions. A chorus of your own favourite is fine.
-    - Sing the first line and ask, "What could our hands do for that?"
+    - Sing the first line and ask, “What could our hands do for that?”
     - Take the first idea and practise it seriously.
     - Add a line at a time, going back to the start after each.
     - Perform the finished version, a little behind them, as the pupil.
-  tip: If they are stuck, pull out one word. "Show me wool" is easier than a whole line.
+  tip: If they are stuck, pull out one word. “Show me wool” is easier than a whole line.
   easier: Find a single action for a word that keeps returning.
   harder: Make a second version for feet only.
 - id: 90625
@@ -500,7 +500,7 @@
     - Play more softly with each step closer, down to one fingertip beside its nose.
     - Supply the snores. Snuffle if the drum is too loud or goes silent.
     - Grow louder all the way home, and on the last trip wake it for a dance.
-  tip: Quiet tends to turn into slow. Whisper "left, right" to keep the pace.
+  tip: Quiet tends to turn into slow. Whisper “left, right” to keep the pace.
   easier: Have just a loud end and a quiet end.
   harder: Put the dragon in the middle and sing as well.
 - id: 90626
@@ -518,7 +518,7 @@
   steps:
     - Pull an endless pretend noodle from your lips as you sing a line with every note sliding into the next.
     - Have your child pull one too, arms and body going wavy.
-    - Now chop the air and sing it like a robot. "Twin. Kle. Twin. Kle."
+    - Now chop the air and sing it like a robot. “Twin. Kle. Twin. Kle.”
     - Start the song again and let them switch you by pulling or chopping.
     - Take over the signals while they sing.
   tip: Keep both at the same speed, so the only change is in the joins.
@@ -536,12 +536,12 @@
   skills: [9063, 9062]
   why: Your child holds a scrap of music in mind, then shows it to you without a sound.
   steps:
-    - Sing three short notes into your cupped hands, "Bip, bip, bip," and tip them over your feet.
+    - Sing three short notes into your cupped hands, “Bip, bip, bip,” and tip them over your feet.
     - In silence, let them out as three little hops.
-    - Now sing a handful for your child, who keeps still to listen. Try one long, swooping "Wheeeoo."
+    - Now sing a handful for your child, who keeps still to listen. Try one long, swooping “Wheeeoo.”
     - Tip it over their feet, and watch how it comes out.
-    - Join two kinds together, such as "Bip, bip, wheeeoo." Then ask them to sing a handful for you.
-  tip: Any move is right. Say what you saw in it, such as "That was just as long as my note."
+    - Join two kinds together, such as “Bip, bip, wheeeoo.” Then ask them to sing a handful for you.
+  tip: Any move is right. Say what you saw in it, such as “That was just as long as my note.”
   easier: Sing it a second time while they move.
   harder: They dance first, in silence, and you work out the tune. Then change jobs.
 - id: 90628
@@ -557,8 +557,8 @@
   why: Picking their name out from other words gets your child a seat on the train.
   steps:
     - While they watch, write three tickets. One has their name, one has yours and one says Hippopotamus.
-    - Shuffle them on the floor and call, "All aboard the sofa!"
-    - Read out whichever ticket they hand you. "Welcome, Hippopotamus. You've got smaller."
+    - Shuffle them on the floor and call, “All aboard the sofa!”
+    - Read out whichever ticket they hand you. “Welcome, Hippopotamus. You've got smaller.”
     - When it is their own, point to the first letter as proof and show them to their seat.
     - Ride one stop, then all change and shuffle again.
   tip: Use the same colour and size for all three, or they will go by the torn corner.
@@ -578,12 +578,12 @@
   why: Every menu has a rhythm in it, which your child finds by saying it round and round.
   steps:
     - Before any dishes are on the table, help your child name three things you will be eating.
-    - Put them in a row and repeat until they swing, "Broccoli, broccoli, fish and rice."
+    - Put them in a row and repeat until they swing, “Broccoli, broccoli, fish and rice.”
     - Pat the table together on every syllable.
     - Let them change the order and decide which version sounds best.
     - Do it once with hands only, shouting just the last word, and then serve up.
   tip: A short word at the end gives the chant somewhere to land.
-  easier: Loop one food with a good bounce, like "potato".
+  easier: Loop one food with a good bounce, like “potato”.
   harder: Pat just one of the foods and have them work out which.
 - id: 90630
   title: Where the Animals Sit
@@ -599,9 +599,9 @@
   why: The swing of the line and a mimed clue carry your child to a rhyming word.
   steps:
     - Explain that some animals came to stay and each chose a place that sounds like itself.
-    - Chant, "I found a mouse, inside my..." and make a roof with your hands.
+    - Chant, “I found a mouse, inside my…” and make a roof with your hands.
     - Carry on with a goat in your coat, a bear in your hair and a bee on your knee, pointing each time.
-    - Let your child shoo each one out by shouting the pair, "Bear, hair!"
+    - Let your child shoo each one out by shouting the pair, “Bear, hair!”
     - Ask who else came, and hunt for its place together.
   tip: Nothing rhymes with penguin, so it lives in the menguin. Say so with confidence.
   easier: Offer two endings to choose from.
@@ -640,7 +640,7 @@
   steps:
     - Staying within reach of your seated child, scoop a splash of bath water into a light metal pan.
     - Hold it by the handle, low and away from ears, and have them tap the underside with the spoon.
-    - Tilt it just after the tap, so the note goes "boi-oi-oing".
+    - Tilt it just after the tap, so the note goes “boi-oi-oing”.
     - Both sing the sound back, wobbling your heads.
     - Let them add or tip out water and hear what the pan says next.
   tip: Barely cover the bottom. Thin steel bends its note best.
@@ -700,7 +700,7 @@
   why: Two wipers have to keep the same time, which gives your child a beat to match by eye and ear.
   steps:
     - Sit shoulder to shoulder, each with one forearm up, as the wipers of a bus.
-    - Lean them left and right together to a slow "swish, swash".
+    - Lean them left and right together to a slow “swish, swash”.
     - Sing any rainy song on top, without letting the wipers falter.
     - Report that the rain is getting heavier, and take the song up a speed.
     - If your arms clash, squeak to a halt, call the mechanic and start from drizzle.
@@ -721,13 +721,13 @@
   why: When words mean nothing, your child has to listen to every sound in them.
   steps:
     - Offer to teach the rhyme that all small Martians know.
-    - Give it a piece at a time for echoing. "Zibba zabba zoo. Mibba mabba moo."
-    - Go on, "Ollo, bollo, ink, pink... ploo!" and waggle your fingers as antennae.
+    - Give it a piece at a time for echoing. “Zibba zabba zoo. Mibba mabba moo.”
+    - Go on, “Ollo, bollo, ink, pink… ploo!” and waggle your fingers as antennae.
     - Say it through together, then ask your child what it is about.
     - Have them teach you the second verse, and repeat it with great care.
   tip: Their verse will be different each time you ask. Apologise for your accent and learn the new one.
   easier: Echo one word at a time.
-  harder: Start a line with "Fibba fabba" and let them work out its ending.
+  harder: Start a line with “Fibba fabba” and let them work out its ending.
 - id: 90637
   title: Mouth Band
   ages: [36, 58]
@@ -740,7 +740,7 @@
   skills: [9062, 9065]
   why: Your child keeps one sound ticking along while a different thing happens over it.
   steps:
-    - Find out what your mouths have in stock. Try tongue clicks, lip pops, kisses and "tss".
+    - Find out what your mouths have in stock. Try tongue clicks, lip pops, kisses and “tss”.
     - Ask your child to pick one and get it going, over and over.
     - Nod along until it is steady, then sing a song on top.
     - If the backing stops, so does the singer, looking round for the band.
@@ -760,11 +760,11 @@
   skills: [9061, 9064]
   why: Your child carries one tune through the voices of several instruments.
   steps:
-    - Unclip an imaginary case and lift out a trombone. Slide it through a nursery tune, "Bwah, bwah, bwah."
+    - Unclip an imaginary case and lift out a trombone. Slide it through a nursery tune, “Bwah, bwah, bwah.”
     - Pass it over, minding the long end, for your child to try.
-    - Dig out a tiny flute that goes "too-too", a fiddle that goes "nee-nee" and a piano that plinks.
+    - Dig out a tiny flute that goes “too-too”, a fiddle that goes “nee-nee” and a piano that plinks.
     - Each choose a favourite and play the tune as a duet.
-    - Shout "Swap!" halfway and toss them to each other.
+    - Shout “Swap!” halfway and toss them to each other.
   tip: If they have never seen the instrument, tell them its size and let them guess how high it sounds.
   easier: Unpack two of the same and play side by side.
   harder: Make only the sound and have them pick up the right one.
@@ -840,14 +840,14 @@
   skills: [9064, 9062]
   why: Who comes out depends on the tune, so your child has a reason to sing it accurately.
   steps:
-    - Hold up two fists as houses. Mouse's bell goes from high to low, "Ding-dong."
-    - Frog's bell goes from low to high, "Dong-ding."
+    - Hold up two fists as houses. Mouse's bell goes from high to low, “Ding-dong.”
+    - Frog's bell goes from low to high, “Dong-ding.”
     - Ask your child whom they want to visit, and have them sing that bell.
     - Open whichever house they really rang. A neighbour woken by mistake yawns and sings them the right one.
     - Let them make up the bell for their own house, and call on them.
   tip: Put a wide gap between your two notes, and nod up and down with them.
   easier: Have one house, and sing its bell just before they do.
-  harder: Sing both bells on "la", so that only the tune tells them apart.
+  harder: Sing both bells on “la”, so that only the tune tells them apart.
 - id: 90643
   title: A Better Name for This Book
   ages: [40, 60]
@@ -861,11 +861,11 @@
   why: Your child watches their own words turn into print, in the most important spot on a book.
   steps:
     - Point out the title of a favourite book and the name of the person who wrote it.
-    - Ask, "What would you have called it?"
+    - Ask, “What would you have called it?”
     - Write their exact words on a sticky note, saying each as you go, and put it on the cover.
-    - On a second note write "by" and let them sign in any way they can.
+    - On a second note write “by” and let them sign in any way they can.
     - Have them read the new cover aloud, then enjoy the story as if for the first time.
-  tip: If no title comes, ask for the best bit. "The Dog Falls Over" is a fine name for a book.
+  tip: If no title comes, ask for the best bit. “The Dog Falls Over” is a fine name for a book.
   easier: Change one word of the real title to their name.
   harder: Ask them to point to each word as they say it.
 - id: 90644
@@ -901,14 +901,14 @@
   skills: [9065, 9075]
   why: When two words are almost the same, your child has to catch the one small sound that differs.
   steps:
-    - While you sit and wait, agree that "nose" means wrinkle your nose and "toes" means tap your toes.
-    - Say them in a run as your child does the moves. "Nose. Nose. Toes. Nose."
-    - Slip in "rose", and let them tell you that they have not got one.
-    - Try a new pair. "Knees" gets a pat and "sneeze" gets a pretend one.
+    - While you sit and wait, agree that “nose” means wrinkle your nose and “toes” means tap your toes.
+    - Say them in a run as your child does the moves. “Nose. Nose. Toes. Nose.”
+    - Slip in “rose”, and let them tell you that they have not got one.
+    - Try a new pair. “Knees” gets a pat and “sneeze” gets a pretend one.
     - Let your child do the calling, and get into a terrible muddle as they speed up.
   tip: If their two words sound alike, do both moves at once and let them show you which they meant.
   easier: Stretch the first sound, and let them watch your lips.
-  harder: Use words that differ at the end, such as "mouth" and "mouse", or "head" and "hen".
+  harder: Use words that differ at the end, such as “mouth” and “mouse”, or “head” and “hen”.
 - id: 90646
   title: Count the Band In
   ages: [42, 62]
@@ -921,7 +921,7 @@
   skills: [9064, 9062]
   why: Four clicks set the speed of a whole song, so your child has to think of the speed first.
   steps:
-    - Sit down, click two spoons and call, "One, two, three, four!" Sing a line at just that pace.
+    - Sit down, click two spoons and call, “One, two, three, four!” Sing a line at just that pace.
     - Show a very slow count, and sing the line just as slowly.
     - Give your child the spoons and wait with your mouth open, unable to start without them.
     - Come in at whatever speed they count, even if it is impossible.
@@ -942,9 +942,9 @@
   skills: [9061, 9078]
   why: Your child hears how verses change while a chorus stays, in a song about their own deeds.
   steps:
-    - Teach a chorus on any easy tune, "Hey-ho, what a day. Hey-ho, hey."
+    - Teach a chorus on any easy tune, “Hey-ho, what a day. Hey-ho, hey.”
     - Ask for one thing that happened today.
-    - Sing it as if it were a legend. "Brave Amira ate some toast, and then she lost her shoe."
+    - Sing it as if it were a legend. “Brave Amira ate some toast, and then she lost her shoe.”
     - Sway through the chorus together, and ask what came next.
     - Make the last verse about lying down, and take its chorus very slowly.
   tip: Chant the verses on one note and drop at the end. Any number of words will fit.

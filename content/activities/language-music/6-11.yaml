@@ -11,10 +11,10 @@
   skills: [9022, 9025]
   why: Bringing two cups together takes aim, and here every hit sets a horse trotting.
   steps:
-    - Sit facing your baby and knock two cups together, singing "clip, clop, clip, clop".
+    - Sit facing your baby and knock two cups together, singing “clip, clop, clip, clop”.
     - Offer one cup to each of their hands.
     - Whenever the cups meet, even by accident, click your tongue and jog your shoulders like a rider.
-    - When the knocking stops, slow down, say "Whoa!" and blow a horsey breath through your lips.
+    - When the knocking stops, slow down, say “Whoa!” and blow a horsey breath through your lips.
   tip: Offer each cup rim first. A thin edge is much easier to grip than a round side.
   easier: Hold one cup still for them to hit with the other.
   harder: Take a pair of your own, trot quickly and see whether they speed up.
@@ -33,9 +33,9 @@
   why: After a few rides, the words tell your baby that the dip is on its way.
   steps:
     - Sit on the floor, knees a little bent, with your baby on your thighs and your hands round their chest.
-    - Sway and chant, "Smooth lane, smooth lane, off to town we roll."
-    - Jog your heels very lightly for "Bumpy lane, bumpy lane, mind that..."
-    - Say "hole!" and let your legs sink flat, keeping your baby upright.
+    - Sway and chant, “Smooth lane, smooth lane, off to town we roll.”
+    - Jog your heels very lightly for “Bumpy lane, bumpy lane, mind that…”
+    - Say “hole!” and let your legs sink flat, keeping your baby upright.
     - Wait for a look or a jiggle before setting off again.
   tip: Keep the words and timing identical. Knowing what comes next is the joke.
   easier: Leave out the bumps and just sway and sink.
@@ -54,9 +54,9 @@
   why: A slow finger rhyme ties each line to a place, so your baby can feel the ending getting nearer.
   steps:
     - Rest your baby's open hand in yours.
-    - Draw circles on the palm, drawling, "Round goes the snail, with his silvery trail."
-    - Slide your finger up their arm to "Up he creeps, up he creeps..."
-    - Nestle it on their shoulder for "...and here he sleeps", and give one tiny snore.
+    - Draw circles on the palm, drawling, “Round goes the snail, with his silvery trail.”
+    - Slide your finger up their arm to “Up he creeps, up he creeps…”
+    - Nestle it on their shoulder for “…and here he sleeps”, and give one tiny snore.
     - Hold out your own palm and see whether a hand comes back for more.
   tip: This needs no space and hardly any voice, so save it for waiting rooms.
   easier: If their fist is shut, circle on the back of it.
@@ -75,9 +75,9 @@
   steps:
     - Pick a cheerful, noisy moment and settle an arm's length from your baby.
     - When they squeal, put a hand on your heart and softly sing the same note.
-    - Let it tumble down into a little tune, "Eee, la-la-la-laaa."
+    - Let it tumble down into a little tune, “Eee, la-la-la-laaa.”
     - Sweep your arm towards them and wait for the next solo.
-    - If your voices overlap, hold on for a duet and whisper, "Bravo!"
+    - If your voices overlap, hold on for a duet and whisper, “Bravo!”
   tip: You do not have to reach their note. Heading in its direction is close enough.
   easier: Build your tune from any coo or grunt.
   harder: Answer a high note with a very low one and hear where they go next.
@@ -96,7 +96,7 @@
   steps:
     - Turn a low box over and sit behind your baby, with the box in front of you both.
     - Let them rest their palms on top.
-    - Pat a slow beat on the far corner and sing along, "Boom, boom, ba-ba-boom."
+    - Pat a slow beat on the far corner and sing along, “Boom, boom, ba-ba-boom.”
     - Lift your hands away so the buzzing stops.
     - As soon as they slap the box, come back in and play together.
   tip: An empty box with its open side on a hard floor has the deepest rumble.
@@ -117,7 +117,7 @@
   steps:
     - Sit your baby sideways on your lap with a light rattle, and keep a second one yourself.
     - Sing two slow lines of any song with your rattle held still against your chest.
-    - Take a big breath, then shake away to "Shake-a, shake-a, shake-a, hey!"
+    - Take a big breath, then shake away to “Shake-a, shake-a, shake-a, hey!”
     - Go between the quiet part and the chorus a few times, leaving their rattle entirely to them.
     - For the finale, hand over yours so they have two to clack.
   tip: Early shaking is wild, so soft rattles are kinder to foreheads.
@@ -137,7 +137,7 @@
   why: Babies love to whack books, and this turns the whack into a way of getting inside.
   steps:
     - Snuggle your baby on your lap with a sturdy book shut in front of you.
-    - Rap on the cover and sing, "Anybody home?"
+    - Rap on the cover and sing, “Anybody home?”
     - Hold it near their hands until they pat it too.
     - Creak it open and have whoever is in the picture sing hello to your baby by name.
     - Close it softly and call on a different page.
@@ -158,9 +158,9 @@
   why: One word chanted faster and faster lets your baby hear a beat gather speed.
   steps:
     - Before any food arrives, sit facing the high chair and choose a word from today's menu.
-    - Chant it very slowly, circling your arms like wheels. "Ba-na-na... ba-na-na..."
+    - Chant it very slowly, circling your arms like wheels. “Ba-na-na… ba-na-na…”
     - Pick up speed little by little, until you are rattling along and your baby is jiggling.
-    - Finish with a soft, high "Woo-woo!" and leave a gap for a whistle from them.
+    - Finish with a soft, high “Woo-woo!” and leave a gap for a whistle from them.
     - Let out a long hiss of steam, then set off slowly again.
   tip: Faster tends to turn into louder. Keep your voice small and let your face do the hurrying.
   easier: Chug at one steady speed, with a whistle at the end.
@@ -204,7 +204,7 @@
     - After a gurgle, a kick or a few seconds, land on their name one last time and lay your hand on their chest.
   tip: A nickname with two beats fits nearly every nursery tune.
   easier: Sing only the closing line.
-  harder: Sing it all on "la" and drop their name in once, as a surprise.
+  harder: Sing it all on “la” and drop their name in once, as a surprise.
 - id: 90211
   title: Duck Comes Up for the Chorus
   ages: [8, 16]
@@ -219,8 +219,8 @@
   why: The same thing happens at the same point in the tune, so your baby can start to hear it coming.
   steps:
     - Keep one hand on your baby in a shallow bath, and hold a toy on the bottom with the other.
-    - Murmur on one low note, "Down in the water, down in the water..."
-    - Let the toy bob up and waggle it to a bright "Quack-a-doodle, quack-a-doodle, quack, quack, quack!"
+    - Murmur on one low note, “Down in the water, down in the water…”
+    - Let the toy bob up and waggle it to a bright “Quack-a-doodle, quack-a-doodle, quack, quack, quack!”
     - Dive again, and notice whether they stare at the spot or call out before the chorus.
   tip: Hold the toy beside their feet so that the splash stays far from their face.
   easier: Keep the toy afloat, still for the verse and dancing for the chorus.
@@ -238,14 +238,14 @@
   skills: [9023]
   why: For once the music keeps time with your baby, who gets to feel what it is like to be on the beat.
   steps:
-    - Sit opposite your baby on the floor and pluck an invisible double bass, "Bom, bom, bom."
+    - Sit opposite your baby on the floor and pluck an invisible double bass, “Bom, bom, bom.”
     - Nod along for a few seconds, then watch them.
-    - Give every bob, rock or arm flap a "bom" of its own, exactly as it happens.
+    - Give every bob, rock or arm flap a “bom” of its own, exactly as it happens.
     - If they get into a run of bobs, walk your notes up and down into a jazzy tune.
     - Rest when the dancer rests.
   tip: Babies bob faster than most grown-ups sing. Go at their speed even if it feels rushed.
   easier: Start with them on your lap, where you can feel the smallest wiggle.
-  harder: Keep "bom" for the body and add "tsss" for the arms.
+  harder: Keep “bom” for the body and add “tsss” for the arms.
 - id: 90213
   title: The Book That Moves You
   ages: [6, 15]
@@ -261,7 +261,7 @@
   steps:
     - Sit on the floor with one arm round your baby and a book open in front.
     - See what their hand lands on, and let your lap become that thing. A boat sways, a car hums, a cat stretches.
-    - Chant a sound to go with it, such as "swish, swoosh".
+    - Chant a sound to go with it, such as “swish, swoosh”.
     - Go quite still while you turn over.
     - Come back to the page that got the best reaction.
   tip: Skip the printed words. Three pages is a full story at this age.
@@ -281,8 +281,8 @@
   why: A tiny song that ends in a clink shows your baby that two things can make one sound.
   steps:
     - Give your seated baby a clean baby spoon and take another yourself.
-    - Wave yours from side to side, singing, "Your spoon, my spoon, your spoon, my spoon..."
-    - Tap it lightly on theirs and sing, "Clink!"
+    - Wave yours from side to side, singing, “Your spoon, my spoon, your spoon, my spoon…”
+    - Tap it lightly on theirs and sing, “Clink!”
     - After a few rounds, stop just short and let them close the gap.
   tip: Hold yours a little below theirs. Downward swipes come first.
   easier: Do all the travelling yourself while they hold on.

@@ -12,8 +12,8 @@
   steps:
     - When you are both wide awake, sit on the floor and lean well back against a wall.
     - Lay your baby tummy-down on your chest, nose and mouth clear, with one hand under their bottom and one behind their shoulders, ready to steady the head.
-    - Call softly, "Anyone up there? What can you see?"
-    - If the head bobs up, report the view. "A chin! And a nose!"
+    - Call softly, “Anyone up there? What can you see?”
+    - If the head bobs up, report the view. “A chin! And a nose!”
     - Let them sink back, cheek to one side, for a rest.
   tip: A second or two is a whole go. If either of you gets drowsy, finish and lay your baby on their back in their own empty cot.
   easier: Sit nearly upright, so there is less lifting to do.
@@ -31,9 +31,9 @@
   why: A short guided ride lets your baby feel each leg bend and stretch before trying it their own way.
   steps:
     - After a change, with your baby on their back on the floor, cup their calves loosely in your hands.
-    - Pedal slowly, only as far as the legs go easily. "Up the hill we go."
+    - Pedal slowly, only as far as the legs go easily. “Up the hill we go.”
     - Pedal a little more briskly down the other side.
-    - Say "Ding ding, we're here!" and open your hands.
+    - Say “Ding ding, we're here!” and open your hands.
     - Watch the legs carry on by themselves, then ride home.
   tip: Young knees do not straighten all the way. If a leg pushes against you, let it win.
   easier: Rest your palms under their feet and follow whatever they do.
@@ -51,7 +51,7 @@
   why: New hands spend most of the day closed, and a light touch invites the fingers to spread.
   steps:
     - Cradle your baby with their head supported and one arm free.
-    - Whisper, "What have you got in there?"
+    - Whisper, “What have you got in there?”
     - Stroke the back of the fist from wrist to knuckles, several times, and wait.
     - When the fingers loosen, peer in and admire the treasure, even if it is nothing at all.
     - Let the hand close again, then call on the other one.
@@ -72,9 +72,9 @@
   steps:
     - Sit with your back to a shaded window and hold your baby high on your shoulder.
     - Keep one hand cupped behind their head and neck.
-    - When you feel the head lift, murmur "Periscope up," and let your hand travel with it, barely touching.
-    - Make a soft submarine "ping" for as long as they look about.
-    - As they tire, say "Periscope down," and rest their cheek on your shoulder, nose and mouth clear.
+    - When you feel the head lift, murmur “Periscope up,” and let your hand travel with it, barely touching.
+    - Make a soft submarine “ping” for as long as they look about.
+    - As they tire, say “Periscope down,” and rest their cheek on your shoulder, nose and mouth clear.
   tip: Heads come down suddenly, so keep your chin and collarbone out of the landing place.
   easier: Lean back a little and give full support throughout.
   harder: Once their head is steady, turn your shoulders slowly to change the view.
@@ -92,7 +92,7 @@
   steps:
     - Lay your wide-awake baby on their tummy on a firm, clean floor, head to one side.
     - Lie down with your cheek on the floor too, and have a little chat.
-    - Keeping a hand on their back, shuffle round past their feet to the other side. "Now I'm over here."
+    - Keeping a hand on their back, shuffle round past their feet to the other side. “Now I'm over here.”
     - Give them time to lift and turn, checking that their nose stays clear, and help if they stick halfway.
     - Roll them onto their back when they have had enough.
   tip: Many babies have a favourite side. Start on the other one, so the turn takes them somewhere they like.
@@ -112,7 +112,7 @@
   steps:
     - While your baby is alert, lay them on their side on the floor, with your hand behind their back.
     - Ease both arms forward until the hands touch.
-    - Make the introductions. "Left, this is Right. I believe you live nearby."
+    - Make the introductions. “Left, this is Right. I believe you live nearby.”
     - Let the fingers tangle and wander up to the mouth for a suck.
     - Try the other side, then finish with your baby on their back.
   tip: Turn long cuffs back first. Bending the top knee forward makes the position steadier.
@@ -132,7 +132,7 @@
   steps:
     - Crumple a big sheet of paper and open it out, so the edges are soft.
     - Lay your barefoot baby on their back and hold the middle of the sheet against their soles.
-    - Keep quite still until a kick makes it crackle. "Was that you?"
+    - Keep quite still until a kick makes it crackle. “Was that you?”
     - Shift it towards the quieter foot, so that both get a go.
   tip: Babies often freeze after the first crunch. They are listening, and the next kick is on its way.
   easier: Brush their heels with the paper to start things off.
@@ -151,7 +151,7 @@
   steps:
     - With your baby on their back, dangle a small soft toy over their chest, within arm's length.
     - Hold it where their hands already tend to wave.
-    - At the slightest touch, twirl it away with a soft "Whoo-oo-oops!"
+    - At the slightest touch, twirl it away with a soft “Whoo-oo-oops!”
     - Bring it back to the same spot, slightly dazed, for another round.
   tip: Aim for above the ribs. A toy above the eyes is hard to see and harder to hit.
   easier: Lower it until its foot brushes their knuckles.
@@ -169,7 +169,7 @@
   why: Your baby gets a first job, which is to keep their fingers closed round something.
   steps:
     - As you dress your baby on the floor, touch the handle of a light rattle to their palm.
-    - Ask, "Would you hold this for a moment?" and let the fingers close.
+    - Ask, “Would you hold this for a moment?” and let the fingers close.
     - Do up a fastening or two, watching as it gets waved or mouthed.
     - When it drops, thank them warmly and offer the job to the other hand.
   tip: Pick your thinnest, softest rattle, because early waving often ends on the forehead.
@@ -189,7 +189,7 @@
   why: Leaning on the forearms gives your baby a higher view and, in time, a spare hand.
   steps:
     - Put your baby on their tummy on a firm floor and tuck their elbows beneath their shoulders.
-    - Lie facing them. "Elbows on the table, please. We insist."
+    - Lie facing them. “Elbows on the table, please. We insist.”
     - Present the soft toy on your palm as the dish of the day, just at eye level.
     - Raise it a touch, then set it down where a hand could swipe it.
     - Serve the rattle for dessert, and close the cafe when the customer's head droops.
@@ -211,8 +211,8 @@
   steps:
     - Lay your baby on their back on the floor with bare legs.
     - Slip a hand under their bottom and tip it just enough for the feet to rise into view.
-    - Waggle one foot and give it a tiny voice. "Yoo-hoo! Up here!"
-    - Wait for the hands to come after it. When they catch hold, squeak, "You got me!"
+    - Waggle one foot and give it a tiny voice. “Yoo-hoo! Up here!”
+    - Wait for the hands to come after it. When they catch hold, squeak, “You got me!”
     - Lower their bottom for a rest before the other foot starts calling.
   tip: Curling up is easier with the nappy off. Wait a while after a feed, as it presses on the tummy.
   easier: Let a knee do the calling, since knees get caught first.
@@ -232,9 +232,9 @@
   steps:
     - Start your baby on their tummy on a rug, with one elbow tucked in close.
     - Catch their eye with the rattle and lead it slowly up past the opposite shoulder.
-    - Say "Nearly done on this side," as they begin to tilt.
+    - Say “Nearly done on this side,” as they begin to tilt.
     - Keep your free hand ready to soften the landing for their head.
-    - Greet them face up with "Flip!" and hand over the rattle.
+    - Greet them face up with “Flip!” and hand over the rattle.
   tip: The first few rolls can be a surprise. Smile and wait before turning them back.
   easier: Guide the top hip over with your palm.
   harder: Lead the roll towards the side they seldom choose.
@@ -274,7 +274,7 @@
   steps:
     - Lay your baby on their back and rest a light, soft ball on their tummy.
     - Steady it with one finger until both hands close in on it.
-    - Lift your finger. "It's all yours!"
+    - Lift your finger. “It's all yours!”
     - When it squirms out and rolls away, bring it back by way of their legs, so the feet can join in.
   tip: A cloth ball about the size of their head is easiest to cling to.
   easier: Cup their elbows to bring the hands in.

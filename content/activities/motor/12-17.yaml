@@ -13,8 +13,8 @@
   steps:
     - Space three toys along the front edge of the sofa.
     - Let your child pull up at one end, and kneel behind them.
-    - Have the first toy wave and call, "Is that my train?"
-    - Say "Chuff" for every side-step, and whistle on arrival.
+    - Have the first toy wave and call, “Is that my train?”
+    - Say “Chuff” for every side-step, and whistle on arrival.
     - Take the passenger aboard your lap and carry on down the line.
   tip: Most children have a better direction. Run the return service too, with the stops closer together.
   easier: Put the first stop one lean away.
@@ -33,7 +33,7 @@
   why: Swapping one handhold for another includes a brave moment with hardly any.
   steps:
     - While your child stands holding the sofa, kneel an arm's length behind them with one knee up.
-    - Pat the knee. "The ferry is in!"
+    - Pat the knee. “The ferry is in!”
     - Let them turn, reach and cross over, with your hands ready on either side.
     - Bob gently like a boat, then point them back to shore.
     - Kneel a few centimetres further away each trip.
@@ -55,7 +55,7 @@
   steps:
     - Stand your barefoot child with their back resting against a clear wall.
     - Kneel two or three small steps away, arms wide and low.
-    - Say, "One hug, ready for collection."
+    - Say, “One hug, ready for collection.”
     - Catch them round the body, whether they walk, lurch or dive.
     - Make the hug a long one, then set up another.
   tip: Keep your promise and stay where you are. Edging backwards makes children wary of setting off.
@@ -78,7 +78,7 @@
     - Hold a big, light ball at their chest height and drum on it.
     - Offer it, keeping hold, until both their hands are on it.
     - Loosen your grip for a second or two, with an arm curved behind them.
-    - When they plop down, say "And sit!" as if that were the plan.
+    - When they plop down, say “And sit!” as if that were the plan.
   tip: Save the cheering for afterwards. Noticing what they are doing tends to end it.
   easier: Let their back lean against your arm.
   harder: Let go of the ball altogether and count how long they last.
@@ -98,7 +98,7 @@
     - Sit three toys at intervals across a clear, level floor.
     - Hold the front of the basket, so it cannot tip or shoot off, while your child gets up behind it.
     - Shuffle backwards as they push.
-    - At each toy call "Bus stop!" and let the driver bend down and tumble it in.
+    - At each toy call “Bus stop!” and let the driver bend down and tumble it in.
     - Tip everyone out at the end of the route.
   tip: You are the brakes. Press down on the rim whenever their feet fall behind their hands.
   easier: They can drive on their knees.
@@ -119,7 +119,7 @@
     - Hold the top of a shoebox slightly to one side, leaving a long gap for a mouth.
     - Make the box mumble that it is hungry, and give your child a few plastic lids.
     - Keep still while they twist and jiggle one through.
-    - Gulp, pause, and let out a small burp. "Pardon me."
+    - Gulp, pause, and let out a small burp. “Pardon me.”
     - After the last lid, give it hiccups until they all fall out.
   tip: If frustration is brewing, quietly turn the box to match their hand.
   easier: Open the mouth three fingers wide.
@@ -138,7 +138,7 @@
   why: Going down for something and coming back up takes bendy knees and a steady hand.
   steps:
     - With your child standing at the sofa, lay three socks on the seat.
-    - Make one slither over the edge with a faint "Heeelp."
+    - Make one slither over the edge with a faint “Heeelp.”
     - Let your child hold on, squat and lift it back to safety.
     - Have it sigh with relief, just as another starts to slide a step further along.
   tip: If they sit down every time, the floor is too far. Let the sock land on your knee.
@@ -158,7 +158,7 @@
   why: Looking up and stretching tall shifts your child's weight towards their toes.
   steps:
     - Kneel beside your standing child, so they can hold your shoulder if they like.
-    - Float one hand above their head. "Here comes a little cloud."
+    - Float one hand above their head. “Here comes a little cloud.”
     - Let it hang where they can only just reach.
     - When they poke it, patter your fingers down over their hair and back as rain.
     - Gather a new cloud over the other arm.
@@ -179,7 +179,7 @@
   why: Turning round to come down is a handy habit, best tried where there is nowhere to fall.
   steps:
     - Put a big, firm seat cushion on the floor and let your child crawl aboard.
-    - As they head for the edge, say "Turn round, feet first," and help them swivel onto their tummy.
+    - As they head for the edge, say “Turn round, feet first,” and help them swivel onto their tummy.
     - Beep steadily while they reverse.
     - When toes touch the floor, hiss like a lorry's brakes and pat their back.
     - Wave the lorry round for another trip.
@@ -200,7 +200,7 @@
   why: A wet cloth is easy to grip, and tells your child loudly when they have let go at the right time.
   steps:
     - With your child seated in the bath and you right beside them, squeeze a washcloth into a ball.
-    - Fling it at the inside of the tub. "Splat!"
+    - Fling it at the inside of the tub. “Splat!”
     - Watch together as it clings, slides and flops.
     - Ball it up again and hand it over for their throw.
     - Let them peel it off if it sticks within reach.
@@ -221,10 +221,10 @@
   why: Lining up a hole with a handle is threading at its very largest.
   steps:
     - Sit side by side and hold a wooden spoon low down, with its handle tilted up and away from your child's face.
-    - Give them a short tube and tap the tip. "On here."
+    - Give them a short tube and tap the tip. “On here.”
     - Let them hover, miss and try again until it drops over.
     - Jiggle the spoon so the tube dances.
-    - Tip it sideways and shoot the tube into their lap with a "Wheee."
+    - Tip it sideways and shoot the tube into their lap with a “Wheee.”
   tip: They may get it on and pull it straight off again, as letting go is a separate discovery.
   easier: Move the handle to meet the hole.
   harder: Hold the spoon level, so the tube has to slide on sideways.
@@ -242,7 +242,7 @@
   why: Your child's two hands get to pull in opposite directions, then push back together.
   steps:
     - Press your fists together, knuckle to knuckle, with both thumbs sticking up.
-    - Struggle a bit. "Oh dear. Stuck."
+    - Struggle a bit. “Oh dear. Stuck.”
     - Invite your child to take a thumb in each hand and pull.
     - Resist for a moment, then fly apart with a loud pop of your lips.
     - Let them push the fists back until they stick with a slurp.
@@ -283,8 +283,8 @@
   skills: [2034]
   why: One small pinch lifts a whole grown-up arm, for just as long as finger and thumb stay shut.
   steps:
-    - Wearing a jumper, sit on the floor beside your child and rest your arm on your leg. "This arm is too tired to move."
-    - Pinch a fold of your sleeve and lift the arm by it. Open your fingers and let it fall. "Flop!"
+    - Wearing a jumper, sit on the floor beside your child and rest your arm on your leg. “This arm is too tired to move.”
+    - Pinch a fold of your sleeve and lift the arm by it. Open your fingers and let it fall. “Flop!”
     - Leave a little peak in the cloth and point it out.
     - As soon as your child pinches it, float your arm up with their hand, humming higher and higher.
     - When they let go, flop it back onto your own leg and wait for another lift.
@@ -305,8 +305,8 @@
   why: Getting over a low wall means standing on one leg and remembering to bring the other.
   steps:
     - Find a roomy box with sides below your child's knees, and pin it down with one hand.
-    - Offer your shoulder as a handrail. "Do come in."
-    - Say "One leg... other leg," as they clamber over.
+    - Offer your shoulder as a handrail. “Do come in.”
+    - Say “One leg… other leg,” as they clamber over.
     - Act delighted at the visit, and terribly sorry when they leave two seconds later.
     - Be just as delighted the next time.
   tip: It is the back foot that catches. Fold the flaps inside, out of its way.
@@ -326,8 +326,8 @@
   why: For once, flinging everything overboard is exactly what is wanted.
   steps:
     - Sit your child in a low laundry basket on the floor and keep a hand on the rim.
-    - Drop in five or six balled pairs of adult socks. "Fish in the boat!"
-    - Toss one out to show how, and shout "Splash!" for each one they hurl.
+    - Drop in five or six balled pairs of adult socks. “Fish in the boat!”
+    - Toss one out to show how, and shout “Splash!” for each one they hurl.
     - Make the nearest fish leap back in.
     - Slow down at last, so the captain gets the boat empty.
   tip: Early throws often go backwards, so look at what is behind the boat.
@@ -349,7 +349,7 @@
     - Lay a teddy on one end of a towel, on a clear floor.
     - Bunch up the other end and put it in your child's hand.
     - Walk ahead and beckon, supplying Teddy's squeals of joy.
-    - When he rolls off, call "Wait for me!" in his voice.
+    - When he rolls off, call “Wait for me!” in his voice.
     - Let your child go back, reload and set off again.
   tip: Fold the towel lengthways, so there is less of it to tread on at the turns.
   easier: Hold a corner each and pull together.
@@ -369,7 +369,7 @@
   steps:
     - Choose an empty box as wide as your child can hug, and clear the floor.
     - Let them squat, find a grip and get it up.
-    - Kneel a few steps off and marvel, "A box with legs! It's coming this way!"
+    - Kneel a few steps off and marvel, “A box with legs! It's coming this way!”
     - Take delivery, and be astonished at who was behind it.
     - Hand it back and move to a different part of the room.
   tip: Check they can see over the top. Wide is fun, but tall is only bumpy.
@@ -389,9 +389,9 @@
   why: Folding in half and coming up again is a big balance job with a very funny view.
   steps:
     - On soft flooring, stand with your feet wide and greet your child from between your knees.
-    - Crouch behind them and call, low down, "I'm through here!"
+    - Crouch behind them and call, low down, “I'm through here!”
     - Wait for their hands to go to the floor and their face to appear.
-    - Wave at the face between their legs. "Hello! You're the wrong way up!"
+    - Wave at the face between their legs. “Hello! You're the wrong way up!”
     - Steady their hips if need be as they straighten.
   tip: Wiggling your fingers between their feet shows them where to look. The weight belongs on hands and feet, with the head clear.
   easier: Peep round the side of their legs.
@@ -452,7 +452,7 @@
   why: Hitting with a tube means judging the reach of an arm that has suddenly grown.
   steps:
     - Balance a light ball on a cup in front of your seated child.
-    - Make it sing smugly, "La la la, nobody can get me."
+    - Make it sing smugly, “La la la, nobody can get me.”
     - Hand them a long tube and lean back out of range.
     - Keep singing through the misses, and stop with a squawk at the hit.
     - Put the singer back on its perch.
@@ -473,7 +473,7 @@
   why: Turning something right over takes a roll of both wrists and a well-timed release.
   steps:
     - Set three plastic bowls on the floor, open side up, and start them rocking.
-    - Explain, "The turtles are stuck on their backs!"
+    - Explain, “The turtles are stuck on their backs!”
     - Turn one over and walk it about, humming gratefully.
     - Let your child get to the others and flip them any way they can.
     - Have each rescued turtle plod over to nudge their foot, then trip and need saving again.
@@ -494,9 +494,9 @@
   why: It starts with a tiny pinch and ends with hauling hand over hand.
   steps:
     - Push a muslin up your sleeve, leaving one small corner at the cuff.
-    - Notice it with a frown. "What's this?"
+    - Notice it with a frown. “What's this?”
     - Let your child nip the corner and pull.
-    - When their arm runs out, wait for the other hand to take over. "There's more? And more?"
+    - When their arm runs out, wait for the other hand to take over. “There's more? And more?”
     - Shudder as the end slips free, and turn away to reload.
   tip: In short sleeves, bunch it inside your two cupped hands.
   easier: Leave a good handful showing.
@@ -516,8 +516,8 @@
   steps:
     - Stand an empty bottle on a hard floor between you.
     - Yawn, tip it over with one finger and snore.
-    - Ask your child, "Can you get it up again?"
-    - Snore on through every topple, until it stays standing. "Good morning!"
+    - Ask your child, “Can you get it up again?”
+    - Snore on through every topple, until it stays standing. “Good morning!”
     - Let them be the one to knock it back to sleep.
   tip: A short, wide bottle forgives a lot. Carpet makes the job nearly impossible.
   easier: Curl your hand round the base as a socket.
@@ -536,7 +536,7 @@
   why: Throw, toddle, stoop and throw again makes a whole walk out of short trips.
   steps:
     - On open grass, far from traffic and water, give your child a ball they can hold in two hands.
-    - Ask the ball, "Where shall we go?" and let them fling it.
+    - Ask the ball, “Where shall we go?” and let them fling it.
     - Go after it together, whichever way it went.
     - Have a look at what it found there, perhaps a dip or a patch of shade.
     - Wait while they pick it up, and ask it again.
@@ -558,7 +558,7 @@
   steps:
     - Sit on the floor with your legs in a wide V and your child standing outside one knee.
     - Tell them they are a train, and hold out a forearm for them to lean on.
-    - Say "Clickety" as they step over the first leg, and "clack" for the second.
+    - Say “Clickety” as they step over the first leg, and “clack” for the second.
     - Send them on round behind your back, which is the tunnel.
     - Toot as they come into view for another lap.
   tip: Your legs are lowest near the feet, so bend forward and start the track down there.
@@ -580,7 +580,7 @@
     - Find a very gentle grassy rise with flat ground below, away from traffic and water.
     - Trudge up just behind your child, puffing like a mountaineer.
     - At the top, throw your arms up and wave to the world below.
-    - Go down backwards in front of them, ready to catch, with a wobbly "Wo-o-oah."
+    - Go down backwards in front of them, ready to catch, with a wobbly “Wo-o-oah.”
     - Turn round and look at what they conquered.
   tip: Down is much harder than up. Always be on the downhill side.
   easier: They walk up and come down on their bottom.
@@ -598,7 +598,7 @@
   skills: [2036, 2035]
   why: A good shove needs planted feet, and a quick recovery when the thing gives way.
   steps:
-    - Sit on the floor with clear space behind you and declare, "I am a rock. Nothing moves me."
+    - Sit on the floor with clear space behind you and declare, “I am a rock. Nothing moves me.”
     - Put your child's hands on your shoulder.
     - As they lean, hold firm for a moment, then begin to teeter.
     - Topple very slowly, with an arm ready in case they come too.
@@ -621,7 +621,7 @@
   steps:
     - Put a heavy, steady chair in open space and keep one hand on its seat.
     - Shuffle round it on your knees, just ahead of your child, who can follow holding on or on all fours.
-    - Stay half in view, calling "This way!"
+    - Stay half in view, calling “This way!”
     - After a lap, turn about and meet them nose to nose.
     - Gasp, and set off in the new direction until you are caught.
   tip: Pause at each corner, where their hands need time to change sides.
@@ -642,7 +642,7 @@
   steps:
     - Put a small soft toy at one end of a bath towel and roll it up inside.
     - Settle your child on the loose end, facing the roll.
-    - Give it one pat to show how it moves. "Push!"
+    - Give it one pat to show how it moves. “Push!”
     - Let them follow it along as it gets thinner and thinner.
     - When the toy tumbles out, make it stagger about dizzily.
   tip: Their own weight on the towel is what stops the whole thing sliding.
@@ -662,7 +662,7 @@
   why: Going round and round is a new path for an arm that mostly bangs.
   steps:
     - Sit together with a saucepan and put one block in it.
-    - Chase the block round with the spoon until it rumbles. "Thunder!"
+    - Chase the block round with the spoon until it rumbles. “Thunder!”
     - Pass the spoon over and place their other hand on the rim.
     - Sway and whoosh like the wind for as long as the block keeps moving.
     - When it stops, peer up and check for sunshine.
@@ -684,7 +684,7 @@
   steps:
     - When your child is sitting in open space, sprinkle them with pretend water from your fingertips.
     - Show how a plant comes up, with hands on the floor, bottom high, then slowly upright.
-    - Sprinkle again and chant, "Grow, grow, grow."
+    - Sprinkle again and chant, “Grow, grow, grow.”
     - Once they are up, come close and sniff your lovely flower.
     - Sneeze, sit down with a bump, and see if they do too.
   tip: Feet set wide apart make the last bit, when the hands leave the floor, much steadier.
@@ -703,7 +703,7 @@
   why: Small targets call for one pointing finger, then a finger and thumb.
   steps:
     - Snuggle up and hold out your hand with the fingers spread.
-    - Press one fingertip, sing a soft "Plink," and fold that finger down.
+    - Press one fingertip, sing a soft “Plink,” and fold that finger down.
     - Let your child press the others, each with its own quiet note.
     - When all are folded, show how to pinch one and lift it up again.
     - On the last round, close your hand softly over theirs.

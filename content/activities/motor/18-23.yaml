@@ -11,7 +11,7 @@
   why: Peeling needs a tight pinch that lasts all the way through a long pull.
   steps:
     - As your child watches, tape three animals to a tray with one strip each, no longer than your hand.
-    - Let the animals grumble, "We're stuck! We can't move our legs!"
+    - Let the animals grumble, “We're stuck! We can't move our legs!”
     - Point out the end of a strip and leave your child to pick and pull.
     - Gallop each freed animal up their arm to say thank you.
     - Collect the used tape on the back of your hand.
@@ -31,7 +31,7 @@
   why: Bubbles swerve, rise and sink, and your child has to do the same.
   steps:
     - On level grass, blow a few bubbles off to one side of your child.
-    - Raise the alarm. "They're getting away!"
+    - Raise the alarm. “They're getting away!”
     - Let them chase and pop however they like.
     - For the next batch, show a single poking finger, and after that a clap.
     - Finish by stamping on any that have landed.
@@ -51,7 +51,7 @@
   why: Paper only tears when two hands agree to go different ways.
   steps:
     - Start several small rips along the edge of some scrap paper.
-    - Put your child's hands on either side of one and say "Rrrrip!" as it goes.
+    - Put your child's hands on either side of one and say “Rrrrip!” as it goes.
     - Pile the pieces in a bowl until there is a good heap, watching that none goes in their mouth.
     - Shiver, look at the ceiling and let them fling the lot.
     - Scoop up the snow together for a second fall.
@@ -70,9 +70,9 @@
   skills: [2043, 2041, 2053]
   why: Being chased by someone hopeless is how a fast walk turns into a run.
   steps:
-    - In a safe, open space, smile and ask, "Shall I try to catch you?"
+    - In a safe, open space, smile and ask, “Shall I try to catch you?”
     - Plod after your child with big, slow steps.
-    - Close your arms on thin air just behind them. "Missed!"
+    - Close your arms on thin air just behind them. “Missed!”
     - Miss twice more, then gather them up for a quick hug.
     - Put them straight down and wait to be asked again.
   tip: Toddlers look backwards as they flee, so chase from a little to the side. If they run towards you, they want the hug now.
@@ -91,7 +91,7 @@
   why: A first kick is usually just a step with a ball in the way.
   steps:
     - Put a big, light ball in the middle of a clear floor.
-    - Stroll along, bump it with your foot and say, "Oh! Sorry, ball."
+    - Stroll along, bump it with your foot and say, “Oh! Sorry, ball.”
     - Set it in your child's path and call them towards you.
     - When a foot sends it off, apologise on their behalf.
     - Keep leaving it in the way as the accidents get more deliberate.
@@ -114,7 +114,7 @@
     - Announce that the throne is empty.
     - Drum on your thighs while your child gets up there and works out how to face the front.
     - The moment their bottom lands, trumpet a fanfare and bow low.
-    - Wail "Come back, Your Majesty!" when they get down.
+    - Wail “Come back, Your Majesty!” when they get down.
   tip: Going in knees first and then turning is how most toddlers sit on anything. Let them take the long way.
   easier: Use a thinner cushion.
   harder: Stack two and hold them firmly together.
@@ -131,9 +131,9 @@
   why: Your child practises getting up onto something and down the far side, and you get to lie down.
   steps:
     - Stretch out on your back on a carpet, away from hard edges, with both hands free.
-    - Mumble, "I hope nobody crawls over this whale."
+    - Mumble, “I hope nobody crawls over this whale.”
     - Lie still as they haul themselves across your thighs on hands and knees.
-    - Hold them round the middle, lift your knees a little and spout. "Pfffff!"
+    - Hold them round the middle, lift your knees a little and spout. “Pfffff!”
     - Keep a hand on them as they turn and slide off into the sea, feet first.
   tip: If they try to stand on top, the whale yawns and lifts them down. Crawlers get the spout.
   easier: Offer just your shins, which are the tail end.
@@ -171,8 +171,8 @@
   why: Scooping something that floats means dipping under it and lifting level.
   steps:
     - Float two or three toys round your seated child and hold a bowl on the water as the harbour.
-    - Give them a plastic ladle and call, "Lifeboat, we need you!"
-    - Say "Under... and up," as they go after a swimmer.
+    - Give them a plastic ladle and call, “Lifeboat, we need you!”
+    - Say “Under… and up,” as they go after a swimmer.
     - Let them carry it across and tip it in.
     - When all are safe, have one foolishly dive back.
   tip: Loading the ladle with the other hand is a sensible first method, so let it pass.
@@ -191,7 +191,7 @@
   why: Every aimed stamp includes a moment of standing on one leg.
   steps:
     - Crumple four sheets of scrap paper very loosely and dot them over a carpet.
-    - Put your hands on your hips. "Molehills! On my lawn!"
+    - Put your hands on your hips. “Molehills! On my lawn!”
     - Lift one knee high and flatten the first with a crunch.
     - Leave the others to your child.
     - Fluff up the flat ones behind their back, and discover them with horror.
@@ -211,8 +211,8 @@
   why: Stepping backwards means trusting your feet to find floor you cannot see.
   steps:
     - Sit cross-legged and stand your child one step in front of you, facing away.
-    - Guide them in quietly. "Back a bit. Back a bit."
-    - When their heels touch your legs, say "And down," and fold them into your lap.
+    - Guide them in quietly. “Back a bit. Back a bit.”
+    - When their heels touch your legs, say “And down,” and fold them into your lap.
     - Rock for a moment.
     - Let them walk out a little further and reverse in again.
   tip: Keep talking the whole way, because your voice is what they steer by.
@@ -231,9 +231,9 @@
   why: Walking and ducking at once takes a good idea of where the top of your head is.
   steps:
     - Kneel with one palm on a wall, your arm level with your child's forehead.
-    - Say importantly, "Nobody gets past here."
+    - Say importantly, “Nobody gets past here.”
     - Gaze the other way while they stoop beneath.
-    - Find them on the far side. "How did you get there?"
+    - Find them on the far side. “How did you get there?”
     - Lower the barrier a little and guard it even harder.
   tip: Toddlers duck too early and stand up too soon, so keep your arm soft.
   easier: Hold it just brushing their hair.
@@ -251,7 +251,7 @@
   why: Keeping a plate level while walking gives hands and feet separate things to think about.
   steps:
     - Put your child's hands on either side of a plate and lay a small toy on it.
-    - Sit down a few steps away and call, "I ordered a teddy!"
+    - Sit down a few steps away and call, “I ordered a teddy!”
     - If it slides off, wait while the waiter crouches and serves it up again.
     - When it arrives, take a pretend nibble and complain that it is rather furry.
     - Send it back and order something else.
@@ -311,7 +311,7 @@
   why: Only fingertips fit between the wires, so this is pinching with a purpose.
   steps:
     - Push a clean, thin adult sock inside a whisk, as a bird in a cage.
-    - Give it to your seated child with a small, hopeful "Tweet?"
+    - Give it to your seated child with a small, hopeful “Tweet?”
     - Let them hold the handle and tease the sock out between the wires.
     - Fly it once round their head and land it on their shoulder.
     - Ask them to poke it back in for another escape.
@@ -330,11 +330,11 @@
   skills: [2048, 2047]
   why: A roller only works when both hands press and push together, and this dough answers back.
   steps:
-    - Sit on the floor with your knees a little bent. "I'm a lump of dough. Who can roll me flat?"
+    - Sit on the floor with your knees a little bent. “I'm a lump of dough. Who can roll me flat?”
     - Show how to roll an empty bottle up and down your leg under two open hands.
     - Let your child kneel beside you and take over.
     - With every roll, sigh and slide that leg out a bit further, until it lies flat.
-    - Once they have flattened the second leg, let the first knee creep up again. "Oh no, another lump!"
+    - Once they have flattened the second leg, let the first knee creep up again. “Oh no, another lump!”
   tip: Keep a hand cupped on the far side of your leg to catch the bottle when it escapes.
   easier: Hold one end of the bottle, and go flat for any rub or pat.
   harder: Ask for one long roll, all the way from your knee to your toes.
@@ -350,10 +350,10 @@
   skills: [2043, 2041]
   why: A pretend shower turns a stroll into a turn, a dash and a stop.
   steps:
-    - On level grass, far from traffic and water, wander about a few steps from your child. "What a sunny day."
-    - Hold out your palm. "Drip, drop. Rain! Quick, under the roof!"
+    - On level grass, far from traffic and water, wander about a few steps from your child. “What a sunny day.”
+    - Hold out your palm. “Drip, drop. Rain! Quick, under the roof!”
     - Bend over with your arms joined in a point, and let them hurry underneath.
-    - Say "Pitter-patter" for a moment, then peep out and announce that the sun is back.
+    - Say “Pitter-patter” for a moment, then peep out and announce that the sun is back.
     - Stroll on, and put the next roof up on their other side.
   tip: For the first shower, carry the roof over to them, so they find out what it is for.
   easier: Make the roof two steps away, straight in front of them.
@@ -371,7 +371,7 @@
   why: An out-and-back dash has a start, a stop and a turn in it, and always ends with you.
   steps:
     - In a park, well away from traffic and water, crouch about five steps from a tree.
-    - Blow a kiss into your child's hand. "Take that to the tree!"
+    - Blow a kiss into your child's hand. “Take that to the tree!”
     - Let them hurry over and pat it onto the trunk.
     - Open your arms wide for the run home.
     - Ask whether the tree sent anything back, then choose a new address.
@@ -411,9 +411,9 @@
   why: A deep crouch and a fast stretch are the makings of a jump, long before the feet take off.
   steps:
     - Squat facing each other, with your hands on your heads as lids.
-    - Whisper, "Down in the box, ever so small."
+    - Whisper, “Down in the box, ever so small.”
     - Bob a little on your heels as the spring tightens.
-    - Shoot up with arms high. "Boing!"
+    - Shoot up with arms high. “Boing!”
     - Wobble about on your springs, then press your lids down again.
   tip: They will believe they are jumping. Agree with them.
   easier: Bend only halfway, with their hands on your knees.
@@ -432,10 +432,10 @@
   steps:
     - Sit on the grass side on to your child, knees bent up to make a wall.
     - Give them a big, very light ball.
-    - Groan "Heeeave" as they lift it above their head, and "Ho!" as they throw.
+    - Groan “Heeeave” as they lift it above their head, and “Ho!” as they throw.
     - If it clears your knees, follow it with your eyes as though it went for miles.
     - If it hits, let the wall crumble, so that either way is a win.
-  tip: The ball often drops behind them at first. Say "Ho!" a little later and they will hold on longer.
+  tip: The ball often drops behind them at first. Say “Ho!” a little later and they will hold on longer.
   easier: Lay your legs flat.
   harder: Hold an arm above your knees to raise the wall.
 - id: 20423
@@ -452,7 +452,7 @@
   steps:
     - Sit on the floor with your child astride your thigh, their feet down and your hand at their waist.
     - Tell them they are floating down a river, and roll your leg a little.
-    - Swim your free hand past, low on one side. "A fish!"
+    - Swim your free hand past, low on one side. “A fish!”
     - Let them lean out, grab it and haul it upright.
     - Flap, slip back in, and swap hands to surface on the other side.
   tip: Hold low on their body. The higher your hand, the less balancing is left for them.
@@ -492,8 +492,8 @@
   steps:
     - Sit your child close between your legs, facing you, and hold the toe of a stretchy sock against your tummy.
     - Give your child the other end to grip in both fists. Curve your spare arm behind their back.
-    - Say "Looong, looong, looong" as they pull.
-    - Call "Let go!" When the sock flops back at you, hoot with surprise.
+    - Say “Looong, looong, looong” as they pull.
+    - Call “Let go!” When the sock flops back at you, hoot with surprise.
     - Dangle the end again and beg them not to do it twice.
   tip: Always keep hold of your own end, so the sock only ever travels towards you.
   easier: They just hold on while you lean away, until it slips out of their fingers.
@@ -511,7 +511,7 @@
   why: Lifting a foot to a target is the same balance that stepping into trousers takes.
   steps:
     - Kneel in front of your barefoot child and let them hold your shoulder.
-    - Hover your palm just above the floor. "High five with your foot!"
+    - Hover your palm just above the floor. “High five with your foot!”
     - When their sole taps it, blow on your hand as if it stung.
     - Offer it to the other foot.
     - Move about, a little to the side, a little higher, then very low.
@@ -532,10 +532,10 @@
   steps:
     - While you wait for food, spread a napkin on the table.
     - Pinch the very middle, lift a little and let go, so it stands in a peak.
-    - Invite your child to flatten it. "Squash!"
+    - Invite your child to flatten it. “Squash!”
     - Smooth it out together with both hands.
     - Now ask them to pinch up a tent for you to flatten.
-  tip: Stiff cotton stands best. Say "Stop" before the edges leave the table, or the tent becomes a flag.
+  tip: Stiff cotton stands best. Say “Stop” before the edges leave the table, or the tent becomes a flag.
   easier: Leave a wrinkle for them to take hold of.
   harder: Raise two peaks at once, one with each hand.
 - id: 20428
@@ -553,9 +553,9 @@
     - Kneel side on to a wall, leaving a wide path, and wave your child through.
     - Shuffle a little closer to the wall before they come back.
     - Keep narrowing it until they need to turn and side-step.
-    - Say "Squeeeeze" as they edge along, leaving them free to move all the while.
+    - Say “Squeeeeze” as they edge along, leaving them free to move all the while.
     - Pop your cheek as they come out.
-  tip: Suggest "Tummy to the wall" if they keep trying to barge through head on.
+  tip: Suggest “Tummy to the wall” if they keep trying to barge through head on.
   easier: Stop at shoulder width.
   harder: Sit with your legs along the wall to make a much longer pass.
 - id: 20429
@@ -572,7 +572,7 @@
   steps:
     - Press short strips of tape end to end across the floor and on up a wall, as high as your child can reach.
     - Put a car at the start and let your child push it along.
-    - At the wall, say, "Surely it can't go up there."
+    - At the wall, say, “Surely it can't go up there.”
     - Make the engine strain as they rise to their feet with it.
     - Whizz back down, and at the end peel up the road together, with you collecting each piece.
   tip: Press the tape on your clothes first and it will be gentler on paint.
@@ -592,8 +592,8 @@
   steps:
     - Scoop a little bath water into a bowl, add a dab of their usual mild soap and put the rest out of reach.
     - Hold the bowl low in front of your seated child and hand over the whisk.
-    - Show a quick side-to-side waggle. "Whiska-whiska-whiska!"
-    - Peer in whenever they rest. "Three bubbles. Now lots!"
+    - Show a quick side-to-side waggle. “Whiska-whiska-whiska!”
+    - Peer in whenever they rest. “Three bubbles. Now lots!”
     - Heap the froth on their knees, let them splash it off, and start a new batch.
   tip: Call it snow or cloud. If you call it cream, they will want a taste.
   easier: Let them waggle their fingers in the bowl instead.
@@ -671,7 +671,7 @@
   why: A tissue falls slowly enough for a toddler to get their hands there in time.
   steps:
     - Open out a tissue and hold it high, a little in front of your child.
-    - Ask for "Ready hands," and wait until both are out.
+    - Ask for “Ready hands,” and wait until both are out.
     - Let go, singing a note that slides down as it drifts.
     - Count any clap, clutch or hug as a catch.
     - Smooth it flat and send it down again.

@@ -11,7 +11,7 @@
   why: A goal that talks back gives kicking a direction.
   steps:
     - Put the ball at your child's feet and stand two steps away with your legs wide.
-    - Say gloomily, "I'm a goal, and nobody has scored in me all day."
+    - Say gloomily, “I'm a goal, and nobody has scored in me all day.”
     - Let them kick as many times as it takes.
     - When it goes through, do a stiff-legged dance of joy.
     - Turn to face wherever the ball stopped, and go gloomy again.
@@ -30,10 +30,10 @@
   skills: [2059]
   why: Bowling takes a big push, and setting up again takes a very light touch.
   steps:
-    - Stand three empty bottles close together and have them chatter away. "Blah, blah, blah."
+    - Stand three empty bottles close together and have them chatter away. “Blah, blah, blah.”
     - Sit your child three steps back with the ball on the floor in front of them.
     - Let them shove it with both hands.
-    - Give each fallen bottle an "Oof," and keep the survivors talking.
+    - Give each fallen bottle an “Oof,” and keep the survivors talking.
     - Enjoy the silence when all are down, then let your child stand them up.
   tip: A hallway makes the best alley, since the walls nudge stray balls back on course.
   easier: Use your biggest ball from one step away.
@@ -50,7 +50,7 @@
   skills: [2058, 2056]
   why: Each animal carries its weight differently, and your child gets to try them all.
   steps:
-    - Stand across the room as the keeper and call, "Dinner time for bears!"
+    - Stand across the room as the keeper and call, “Dinner time for bears!”
     - Show a few steps on hands and feet, then let your bear lumber over for a pretend fish.
     - Move to the other side and call the penguins, who waddle with straight legs.
     - Next come the frogs, who crouch and spring.
@@ -73,7 +73,7 @@
     - Press short strips of tape end to end on the floor, in a line about six steps long with one bend.
     - Introduce the great circus high-wire walker to an imaginary crowd.
     - Let your child set off with arms spread.
-    - Whisper "Ooooh" at each wobble, and applaud at the far end.
+    - Whisper “Ooooh” at each wobble, and applaud at the far end.
     - Ask where the wire should go next, and add a piece. Peel it all up when the show is over.
   tip: One foot on and one foot off is how most two-year-olds do it. The crowd loves that too.
   easier: Lay two strips and walk between them.
@@ -91,10 +91,10 @@
   why: You are the whole obstacle course, so your child switches between stepping, crawling and running.
   steps:
     - Pick a wall to be home and sit on the floor a few steps from it, legs out.
-    - Call "Over!" as your child steps across your shins.
-    - Get onto hands and knees and call "Under!"
-    - Curl up like a boulder and call "Round!"
-    - Shout "Home!" and let them dash off to slap the wall.
+    - Call “Over!” as your child steps across your shins.
+    - Get onto hands and knees and call “Under!”
+    - Curl up like a boulder and call “Round!”
+    - Shout “Home!” and let them dash off to slap the wall.
   tip: Keep the same order for several laps. The fun is in getting quicker than you can change shape.
   easier: Do one obstacle per trip.
   harder: Make a shape in silence and let them decide how to get past.
@@ -112,7 +112,7 @@
   steps:
     - Kneel and stretch your arms out on either side of your child, like the slot of a toaster.
     - Let them rest their hands on your forearms and sink down with bent knees.
-    - Tick quietly, sniff, and call "Pop!"
+    - Tick quietly, sniff, and call “Pop!”
     - Keep your arms still and your chin back as they jump.
     - Butter the toast with your palm, or decide it needs another go.
   tip: One foot leaving after the other is a stage on the way. Listen for two thuds turning into one.
@@ -131,9 +131,9 @@
   why: Staying up on tiptoe is harder than getting there, and the mice give a reason to stay.
   steps:
     - Stand your barefoot child with their hands on a wall, and crouch behind.
-    - Scamper your fingers up to their heels. "Squeak! May we get past?"
+    - Scamper your fingers up to their heels. “Squeak! May we get past?”
     - When the heels rise, run your fingers through the gap.
-    - Call "All clear," so they can come down.
+    - Call “All clear,” so they can come down.
     - Next time, bring a very old, very slow mouse.
   tip: If they lift a whole foot instead, tap high on the wall and ask them to reach for the spot.
   easier: Send only speedy mice.
@@ -172,7 +172,7 @@
   steps:
     - Sit by the bath and give your child a sopping washcloth, rolled up.
     - Hold a cup underneath while they squeeze out all they can.
-    - Listen to the cloud. "There's more rain hiding in there."
+    - Listen to the cloud. “There's more rain hiding in there.”
     - Hold one end firm and have them turn the other, round and round.
     - Count the last drips together, then pour the cupful back over the cloud.
   tip: The thinnest, oldest cloth you own suits small hands best.
@@ -212,7 +212,7 @@
   steps:
     - Lay a book full of people or animals on the floor at the edge of the room.
     - Ask your child to turn just one page.
-    - Find something that moves in the picture. "She's jumping! Can we?"
+    - Find something that moves in the picture. “She's jumping! Can we?”
     - Do it all the way to the far wall and back.
     - Kneel, blow on your fingers to calm them, and let your child turn to the next.
   tip: A picture where nothing happens is useful too. Be the tree and get your breath back.
@@ -231,9 +231,9 @@
   why: Each step up puts all the lifting on one leg, and the prize is being taller than you.
   steps:
     - On carpet, lay a thin, firm cushion and a thick one side by side along a bare wall, like two stairs.
-    - Sit up tall right beside them and boom, "Hello, down there!"
+    - Sit up tall right beside them and boom, “Hello, down there!”
     - Let your child step onto the thin one and then the thick one, with your hands ready at their waist.
-    - Slump lower at each step, until you are squeaking, "Hello, up there!" and they can pat your head.
+    - Slump lower at each step, until you are squeaking, “Hello, up there!” and they can pat your head.
     - Grow again as they turn and step back down.
   tip: Pat the leg that never goes first and ask if it would like a turn.
   easier: Offer your forearm as a banister.
@@ -251,8 +251,8 @@
   why: Hurrying from door to door fits in a whole staircase of ups and downs at floor level.
   steps:
     - Lay three firm cushions in a small ring on carpet, clear of furniture. Your pretend house has three doors, and these are the doorsteps.
-    - Kneel in the middle. Let your child step up onto one, wipe their feet and say "Ding dong."
-    - Turn to a different cushion and mime opening that door. "Hello? Nobody there!"
+    - Kneel in the middle. Let your child step up onto one, wipe their feet and say “Ding dong.”
+    - Turn to a different cushion and mime opening that door. “Hello? Nobody there!”
     - As they step down and come across, go and try the one they have just left.
     - After a few near misses, open the right door and be overjoyed to see them.
   tip: Both feet will land on each step before they move on, and that is just right for now.
@@ -311,9 +311,9 @@
   why: A first catch is really a well-timed hug.
   steps:
     - Kneel close and help your child hold both arms out, elbows in and palms up.
-    - Stand a plump soft toy on your hand, trembling. "Will you catch me?"
+    - Stand a plump soft toy on your hand, trembling. “Will you catch me?”
     - Count to three and drop it into their arms from just above.
-    - Say "Hug!" as it lands.
+    - Say “Hug!” as it lands.
     - Have the toy beg to jump again, from a tiny bit further.
   tip: A toy that misses should giggle and say that the floor was fun as well.
   easier: Play sitting down, so the lap catches whatever the arms miss.
@@ -331,8 +331,8 @@
   why: Trapping a ball with the legs is all about picking the moment.
   steps:
     - Have your child sit with legs wide, leaning back on their hands. They are a clam.
-    - Trundle the ball slowly towards the gap. "Just a little fish, swimming by."
-    - Call "Snap!" as it passes their feet, so they shut their legs on it.
+    - Trundle the ball slowly towards the gap. “Just a little fish, swimming by.”
+    - Call “Snap!” as it passes their feet, so they shut their legs on it.
     - Tug feebly, then ask the clam to open up.
     - After a few goes, leave the timing to them.
   tip: A ball as big as their head keeps ankles from knocking together.
@@ -351,8 +351,8 @@
   why: Rolling with a long, straight body gets shoulders and hips moving together.
   steps:
     - Clear a stretch of carpet and have your child lie on it, arms above their head, like a corn cob on a grill.
-    - Hiss "Ssssizzle" while they jiggle.
-    - Call "Turn!" and let them roll over.
+    - Hiss “Ssssizzle” while they jiggle.
+    - Call “Turn!” and let them roll over.
     - Prod gently, declare that side done, and keep them turning to the end of the carpet.
     - Blow on your dinner and ask if it is ready to be gobbled.
   tip: Everyone rolls crooked. Kneel on the side they drift towards.
@@ -372,10 +372,10 @@
   steps:
     - Scrunch six whole sheets of scrap paper into big snowballs together.
     - Kneel three steps away and hold a cushion up as your wall.
-    - Peep over the top or round the side. "Can't get me!"
+    - Peep over the top or round the side. “Can't get me!”
     - When you are hit, shiver from head to toe.
     - Lob the snowballs back at their feet when they run out.
-  tip: Saying "Start by your ear" gets a better throw than any demonstration.
+  tip: Saying “Start by your ear” gets a better throw than any demonstration.
   easier: Stay up, and come closer.
   harder: Duck after a slow count of three.
 - id: 20520
@@ -411,11 +411,11 @@
   why: One wrist turns while the other hand waits in just the right place, and then they swap jobs.
   steps:
     - Sit on the floor and give your child a small tub to hold in each hand. These are two beds.
-    - Drop a light ball into one. Yawn for it, then grumble, "Too lumpy! I want the other bed."
+    - Drop a light ball into one. Yawn for it, then grumble, “Too lumpy! I want the other bed.”
     - Let your child bring the tubs together and tip the ball across.
     - Find something wrong with that one too, such as crumbs or a cold pillow, so they tip it back.
     - Whenever it rolls onto the floor, it falls fast asleep there, and snores until it is put back to bed.
-  tip: The empty tub tends to tip at the same time as the full one. Touch it and say, "This bed stays still."
+  tip: The empty tub tends to tip at the same time as the full one. Touch it and say, “This bed stays still.”
   easier: Hold the empty bed yourself.
   harder: Leave a gap, with one tub above the other, so that the ball has to drop.
 - id: 20522
@@ -431,7 +431,7 @@
   why: Chasing a shape on the ground mixes running with sudden pounces.
   steps:
     - On a bright morning or late afternoon, find your shadow on safe, open ground.
-    - Wave it at your child. "Please don't tread on my head."
+    - Wave it at your child. “Please don't tread on my head.”
     - Slide away as they come, slowly enough to be got.
     - When they land on it, squeak and rub the real part of you.
     - Offer a shadow hand or foot next.
@@ -452,9 +452,9 @@
   why: Your child tries small jumps and big ones to see what each does to you.
   steps:
     - On dry, level ground away from traffic, stand two steps from your child and ask to see a jump.
-    - The moment they land, wobble from your knees to your cheeks. "Whoa! You shook the ground!"
+    - The moment they land, wobble from your knees to your cheeks. “Whoa! You shook the ground!”
     - Ask for a very tiny jump, and let just one finger tremble.
-    - Smooth your hair and say, "I do hope there won't be a big one."
+    - Smooth your hair and say, “I do hope there won't be a big one.”
     - When it comes, bounce off the ground yourself and land facing the wrong way.
   tip: Keep perfectly still between jumps, so it is clear who is causing all this.
   easier: A stamp or a bob of the knees shakes you just as well.
@@ -473,7 +473,7 @@
   steps:
     - Lay two paper plates on a carpet, clear of furniture.
     - Steady your child as they put a bare foot on each.
-    - Go backwards in front of them, saying "Slide, slide," with your forearms there to grab.
+    - Go backwards in front of them, saying “Slide, slide,” with your forearms there to grab.
     - Hum a grand skating tune once they get going.
     - End with a slow turn and a bow.
   tip: Hard floors are too slippery for this. A lost skate just means stepping back on.
@@ -494,7 +494,7 @@
     - Kneel on open grass as the airport.
     - Put a finger to your child's shoulder and glug in some fuel.
     - Send them off with wings out, in a big loop round you.
-    - Call "Fuel is low! Slower, slower," and wave them in.
+    - Call “Fuel is low! Slower, slower,” and wave them in.
     - They land by stopping in a crouch in front of you. Check the wings and top them up.
   tip: If every landing is a crash into you, start the slowing call much sooner.
   easier: Fly a straight line, out and back.
@@ -532,9 +532,9 @@
   why: Lifting the hips and keeping them there is steady work for legs and back.
   steps:
     - Have your child lie on the floor with knees bent and feet flat.
-    - Chug your hand up to their side. "Toot toot! Bridge up, please."
+    - Chug your hand up to their side. “Toot toot! Bridge up, please.”
     - When their bottom lifts, sail underneath and out the other side.
-    - Call "Bridge down," and turn the boat round.
+    - Call “Bridge down,” and turn the boat round.
     - If the bridge lands on the boat, glug as you sink.
   tip: Sinking you will soon be the whole point. Ask for two safe crossings first.
   easier: Hold their feet still with your other hand.
@@ -573,7 +573,7 @@
   steps:
     - Tear an empty cereal box into four hand-sized pancakes and lay them plain side up on the floor.
     - Sit your child beside them with a spatula.
-    - Sniff. "That one's ready to turn!"
+    - Sniff. “That one's ready to turn!”
     - Let them work the spatula beneath it and flip it to show the bright side.
     - When all are done, have one served onto your hand.
   tip: Bend each piece slightly, so there is a gap to get under.
@@ -592,9 +592,9 @@
   why: Threading means pushing in on one side, then changing hands to pull from the other.
   steps:
     - Sit together by an empty laundry basket with holes in its sides, and lay out a few thin socks as worms.
-    - Nose one along the outside. "How do I get in? I can't climb."
+    - Nose one along the outside. “How do I get in? I can't climb.”
     - Let your child poke its toe through a hole, then reach over the rim with the other hand and pull.
-    - Groan happily as the worm stretches longer and longer, and say "Plop!" when it drops inside.
+    - Groan happily as the worm stretches longer and longer, and say “Plop!” when it drops inside.
     - Once all are in, they would like to go out again.
   tip: Twist the toe into a point first. Choose holes much wider than a finger, with smooth edges.
   easier: You poke and they pull, or use the big hole in the handle.
@@ -614,7 +614,7 @@
     - Let your child roll a toy car up in a sheet of kitchen roll.
     - Show how to grip the lump and screw one loose end round and round.
     - Leave the other end to them.
-    - Sit close to the floor, take an end each and pull until the paper bursts. "Bang!"
+    - Sit close to the floor, take an end each and pull until the paper bursts. “Bang!”
     - Be amazed at the prize, and roll up a new parcel.
   tip: Nick the paper near the middle if it refuses to break.
   easier: You hold the lump while they twist.
@@ -633,10 +633,10 @@
   steps:
     - Draw a wide cloud at the top of the page and five bare stalks along the bottom.
     - Put your child's spare hand on the paper to keep it still.
-    - Have a stalk gasp, "Water, please!"
+    - Have a stalk gasp, “Water, please!”
     - Let them pull a line of rain from the cloud down to it.
     - The moment it arrives, slurp and draw on the petals.
-  tip: A sound that ends sharply, such as "Wheee, plip," helps the crayon stop.
+  tip: A sound that ends sharply, such as “Wheee, plip,” helps the crayon stop.
   easier: Hang the cloud low, and let any nearby rain count.
   harder: Add a cat between the stalks who wants to stay dry.
 - id: 20533
@@ -673,7 +673,7 @@
   steps:
     - Fix a loop of tape, sticky side out, over the end of a tube.
     - Tear some paper into palm-sized flies and scatter them, buzzing.
-    - Let your child crouch and dab the tongue on one. "Slurp!"
+    - Let your child crouch and dab the tongue on one. “Slurp!”
     - They hold the tube in one hand and pick off the fly with the other.
     - Buzz more and more faintly until the last is caught.
   tip: Carpet fluff kills the tape quickly, so a hard floor gives a longer game.
@@ -715,7 +715,7 @@
     - Ask for branches up.
     - Blow gently from one side, so the tree bends away and comes back.
     - Try from the front and the other side, building up to a gale.
-    - If a root comes loose, say "Oh dear" and plant it again.
+    - If a root comes loose, say “Oh dear” and plant it again.
   tip: This keeps a child on one spot in a queue for longer than asking does.
   easier: Sway with them, hands on their waist.
   harder: Plant the feet touching each other.
@@ -733,8 +733,8 @@
   steps:
     - With your child on hands and knees, lay a small cushion on their back.
     - Sit a little way off and waggle your hand as a lettuce.
-    - Drawl "Sloooow and steady" while they plod across.
-    - If the shell falls, cry "A bare tortoise!" and pop it back on.
+    - Drawl “Sloooow and steady” while they plod across.
+    - If the shell falls, cry “A bare tortoise!” and pop it back on.
     - After a good munch, they can tip it off on purpose.
   tip: A floppy, half-flat cushion stays on much better than a plump one.
   easier: Keep one finger on the shell.
@@ -753,7 +753,7 @@
   steps:
     - Sit in the sand and have your child hold a short tube standing on end.
     - Let them spoon sand in at the top.
-    - Peer down after every few spoonfuls. "It's coming up!"
+    - Peer down after every few spoonfuls. “It's coming up!”
     - When it reaches the brim, count to three and let them lift the tube.
     - Watch the tower slump into a hill, and start another beside it.
   tip: Screw the tube a little way into the sand first. Sit with any wind at your backs.
@@ -773,7 +773,7 @@
   why: The feet have to change places in the short time they are off the floor.
   steps:
     - Tell your child their legs are a crocodile's jaws.
-    - Jump your own feet apart for "Open," and together for "Snap."
+    - Jump your own feet apart for “Open,” and together for “Snap.”
     - Once they have joined in, kneel at arm's length and swim your hand up to their knees.
     - Whisk it away as the jaws shut, or get caught and plead.
     - They have to jump open again to let you out.
@@ -793,8 +793,8 @@
   why: A slope returns every kick, slowly enough to try meeting a moving ball.
   steps:
     - Stand together at the foot of a gentle bank, with safe, flat grass behind you.
-    - Let your child boot the ball uphill. Wave it off. "Goodbye, ball!"
-    - As it slows and turns, groan, "Oh no, it's coming back."
+    - Let your child boot the ball uphill. Wave it off. “Goodbye, ball!”
+    - As it slows and turns, groan, “Oh no, it's coming back.”
     - Have them get in its way and send it up again.
     - Grow more exasperated with every return.
   tip: Wait a few steps behind them to field the ones that slip by.
@@ -812,7 +812,7 @@
   skills: [2051]
   why: Spearing needs the right amount of push, and the other hand has to do the unloading.
   steps:
-    - Sit together in a pretend park and drop fat lumps of dough in front of you. "Look at all this litter."
+    - Sit together in a pretend park and drop fat lumps of dough in front of you. “Look at all this litter.”
     - Your child is the park keeper. Give them a fork, and a tub for a bin.
     - Let them spear a lump, lift it and pull it off into the bin.
     - Whistle innocently and drop one more.
@@ -832,7 +832,7 @@
   skills: [2051]
   why: Reaching each fingertip with the thumb gets the fingers moving one at a time.
   steps:
-    - Hold up your hand and tap your thumb on the first finger, with a deep "Hello."
+    - Hold up your hand and tap your thumb on the first finger, with a deep “Hello.”
     - Visit the others in turn, each with a higher voice.
     - Ask whether your child's thumb would like to call on its neighbours.
     - Do the voice for whichever finger they touch, for as long as they touch it.
@@ -856,7 +856,7 @@
     - Confide that this ball loves kissing toes.
     - Roll it very slowly at their feet, making kissy noises.
     - They can scurry aside or let it through their legs.
-    - When it kisses the wall instead, say "Yuck!" and try again.
+    - When it kisses the wall instead, say “Yuck!” and try again.
   tip: Suggest going round it if they try to jump it, because landing on a ball means a tumble.
   easier: Point to the side they should step to.
   harder: Roll from nearer, with less warning.
@@ -873,9 +873,9 @@
   why: Two feet have to squeeze together while the tummy does the lifting.
   steps:
     - Have your child lie on their back on the floor with bare feet raised.
-    - Bring a soft toy to their soles. Their feet are a lift, and it asks, "Going up for a cuddle?"
+    - Bring a soft toy to their soles. Their feet are a lift, and it asks, “Going up for a cuddle?”
     - Let them clamp it between their feet.
-    - Hum as they bend their knees and bring it up to their hands. "Ping!"
+    - Hum as they bend their knees and bring it up to their hands. “Ping!”
     - After its cuddle, send the next passenger.
   tip: Long, squashy toys are the easiest for feet to hold.
   easier: Wedge it between their shins.
@@ -934,8 +934,8 @@
   steps:
     - Spread a sheet in a long strip on the floor, with some toys on the far end.
     - Sit your child at the near end, on the beach.
-    - Have the toys call, "We've drifted out! Pull us in!"
-    - Chant "This hand, that hand," as they haul and the sheet piles up beside them.
+    - Have the toys call, “We've drifted out! Pull us in!”
+    - Chant “This hand, that hand,” as they haul and the sheet piles up beside them.
     - Dry off the survivors, then float them out again.
   tip: Sit behind as a backrest, or they will simply get up and fetch the toys.
   easier: Fold the sheet to half the length.
@@ -956,7 +956,7 @@
     - Hold a big, thin sheet of paper on your tummy, let go and watch it fall.
     - Try again while running across the grass, and show that it stays.
     - Put it on your child, with their hand on top.
-    - Run beside them and call "Hands off!" once they are going fast.
+    - Run beside them and call “Hands off!” once they are going fast.
     - See how far they get before it slides away.
   tip: Heading into a light breeze does half the work.
   easier: Let them keep one finger on it.

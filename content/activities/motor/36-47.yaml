@@ -31,7 +31,7 @@
   why: Piercing a leaf without ripping it takes a push that knows when to stop.
   steps:
     - Gather a heap of fallen leaves and one thin, blunt twig, then sit down.
-    - Order lunch for a hedgehog. "Ten leaves, please, nice and tight."
+    - Order lunch for a hedgehog. “Ten leaves, please, nice and tight.”
     - With the twig pointing away from faces, your child presses a leaf over the tip until it pops through.
     - They slide it along and add the next.
     - Lay the finished kebab under a bush for the customer.
@@ -51,7 +51,7 @@
   why: Hammering means landing on the same small spot again and again, with just enough force.
   steps:
     - Sit on the floor with a thick slab of dough, and stand five pasta tubes in it as nails.
-    - Walk two fingers across and trip over one. "Who left these sticking up? I need a carpenter!"
+    - Walk two fingers across and trip over one. “Who left these sticking up? I need a carpenter!”
     - With all fingers out of the way, your seated child taps each nail down with the back of the spoon.
     - Walk across again, stubbing a toe on any that still stick out.
     - Dance on the finished floor, then let them pull the nails out and start again.
@@ -91,7 +91,7 @@
   why: Narrow strips come off in a single snip, which is where cutting begins.
   steps:
     - Draw a face low on a sheet and tear the paper above it into long strands of hair.
-    - Sit beside your child and hold the customer up by the chin. "Just a trim, please."
+    - Sit beside your child and hold the customer up by the chin. “Just a trim, please.”
     - Let the barber snip bits off, one strand at a time.
     - Chat about holidays, getting more anxious as the hair gets shorter.
     - When nothing is left, decide that you love it.
@@ -111,7 +111,7 @@
   why: Long strides between squashy islands call for a plan and a steady landing.
   steps:
     - Lay four or five flat cushions across a carpet, clear of furniture, with a toy on the last.
-    - Touch the floor and snatch your hand back. "Lava!"
+    - Touch the floor and snatch your hand back. “Lava!”
     - Let your child step from island to island.
     - A foot that slips in just needs blowing on.
     - Shift one island a little while they collect the toy, so the way home is new.
@@ -131,12 +131,12 @@
   why: Stopping from a run takes bent knees and a moment's notice.
   steps:
     - Stand about twenty steps from your child on open grass.
-    - Call "Green!" and whirl your arm to set them running.
-    - Call "Red!" with your palm up, and let them screech to a halt.
+    - Call “Green!” and whirl your arm to set them running.
+    - Call “Red!” with your palm up, and let them screech to a halt.
     - Vary the gaps, with some greens only a second long.
     - When they reach you, they become the light.
   tip: Skip sending anyone back to the start. Count the extra steps together and try for fewer.
-  easier: Slow them with "Amber" before each red.
+  easier: Slow them with “Amber” before each red.
   harder: Use only the arm signals.
 - id: 20608
   title: The Wobbly Crown
@@ -212,10 +212,10 @@
   steps:
     - Fold a towel into a thin strip on carpet or grass.
     - Have your child jump it from standing, both feet together.
-    - Drum your fingers. "It rained all night!" Open the towel a little.
+    - Drum your fingers. “It rained all night!” Open the towel a little.
     - Keep the rain coming after each crossing.
     - When they finally land in it, they swim for the bank and the sun dries the river thin again.
-  tip: Teach the wind-up as "Arms back, knees bent, fly." A towel on a hard floor slides, so avoid those.
+  tip: Teach the wind-up as “Arms back, knees bent, fly.” A towel on a hard floor slides, so avoid those.
   easier: Widen it by two fingers at a time.
   harder: Land without hands touching the ground.
 - id: 20612
@@ -253,7 +253,7 @@
     - Have your child sit, put their hands behind them and lift their bottom to make a table.
     - Set a plate on their tummy and get ready to dine.
     - Look away for a moment, while the table scuttles off.
-    - Follow, complaining, "I hadn't finished!"
+    - Follow, complaining, “I hadn't finished!”
     - Let the table collapse for a rest between courses.
   tip: Backwards is the easiest direction. Shake out wrists after each trip.
   easier: The table can bump along, sitting down between steps.
@@ -271,7 +271,7 @@
   why: The spoon has to stay level while the rest of your child stretches, crouches and twists.
   steps:
     - Have your child stand on one spot, holding a wooden spoon with a small balled sock on it. This egg has never seen the world.
-    - Cheep, "Please show me your toes!" They crouch and lower the spoon, keeping their feet still.
+    - Cheep, “Please show me your toes!” They crouch and lower the spoon, keeping their feet still.
     - Next the egg wants to see the ceiling, and then what is behind them.
     - Gasp at every view. If the egg drops, it giggles until it is put back.
     - After the last sight, unroll the sock and let the chick hatch.
@@ -290,10 +290,10 @@
   skills: [2064]
   why: In a gallop one foot always leads, which gives running a new, lopsided rhythm.
   steps:
-    - Pat one of your child's legs. "This is the front horse. The other can never get past."
+    - Pat one of your child's legs. “This is the front horse. The other can never get past.”
     - Try it slowly, side by side. Step forward with that leg, then bring the other up behind it.
     - Speed up until it bounces, clicking your tongue in time.
-    - Gallop to a tree and call "Whoa!" for hay and a rub down.
+    - Gallop to a tree and call “Whoa!” for hay and a rub down.
     - Let the other leg lead on the way home.
   tip: Children catch this from moving next to you far sooner than from watching.
   easier: Keep to a slow step and slide.
@@ -351,7 +351,7 @@
   why: With no grabbing to worry about, your child can think only of getting underneath.
   steps:
     - Give your child a big bowl to hold in both hands and stand two steps away.
-    - Call out an ingredient for the soup. "One potato!"
+    - Call out an ingredient for the soup. “One potato!”
     - Lob a balled sock in a gentle arc.
     - Carry on with an onion, a turnip and an old boot, each a little to one side.
     - Taste the soup, then have them toss the whole bowlful back.
@@ -455,7 +455,7 @@
     - Test it by tilting the plate. A proper pea rolls.
     - Order one for a person, in your own voice.
     - Last, squeak an order from an ant, to be rolled between a finger and thumb.
-  tip: If they keep getting worms, their hands are going to and fro. Say "Stir, stir."
+  tip: If they keep getting worms, their hands are going to and fro. Say “Stir, stir.”
   easier: Roll with one palm against the plate.
   harder: The ant has five hungry cousins.
 - id: 20624
@@ -471,7 +471,7 @@
   why: Peeling a sticker and landing it on a dot is precise work for fingertips.
   steps:
     - Draw a boat and put six dots on its hull.
-    - Point at one and hiss. "We've sprung a leak!"
+    - Point at one and hiss. “We've sprung a leak!”
     - Let your child peel a sticker and patch it.
     - If any of the dot still shows, keep up a tiny dribbling noise until it is fixed.
     - With every hole covered, sail the page round their head.
@@ -533,7 +533,7 @@
     - Stand stiff as a pole on open grass, with your child ten steps off.
     - Have them run straight at you.
     - When they are halfway, fling out an arm to show which side to pass.
-    - Say "Swish!" and quiver as they go by.
+    - Say “Swish!” and quiver as they go by.
     - Turn round for the next run, and keep them guessing.
   tip: Hold the arm high, well above their head, and stay off wet grass.
   easier: Point before they start.
@@ -552,7 +552,7 @@
   steps:
     - In a clear space, have your child bunch up a thin, handkerchief-sized scarf and fling it high.
     - Let them catch it with their hands a few times.
-    - Now say it is a bird looking for a perch, and call "Elbow!"
+    - Now say it is a bird looking for a perch, and call “Elbow!”
     - Try a knee, a foot and a back.
     - Take a turn while they choose your perches.
   tip: Name the perch before the throw until they have the idea.
@@ -573,7 +573,7 @@
     - Have your child lie flat at one side of the room, and pick a far corner as their rock.
     - Explain that you are a short-sighted hawk who only notices bottoms that stick up.
     - Flap about while they slither across on their tummy.
-    - If the bottom rises, peer at it. "Is that a lizard?" When it drops, sigh, "Only a log."
+    - If the bottom rises, peer at it. “Is that a lizard?” When it drops, sigh, “Only a log.”
     - Be baffled when they reach the rock.
   tip: Long sleeves save elbows, and bare toes give the push.
   easier: Move the rock to two body lengths away.
@@ -592,7 +592,7 @@
   steps:
     - Ask your child to stretch one arm up, and dangle your hand just above their fingertips.
     - Tell them this bell has not been rung for a hundred years.
-    - When they jump and tap it, let out a long "Dongggg."
+    - When they jump and tap it, let out a long “Dongggg.”
     - Raise it by a finger's width after each ring.
     - Once it is out of reach, bring it down for three quick rings to finish.
   tip: Stand to the side, so they do not land on your feet.
@@ -611,7 +611,7 @@
   why: A passenger between the knees keeps both legs jumping as one.
   steps:
     - Tuck a small soft toy between your child's knees as their joey.
-    - Have it pipe up, "Take me to the door!"
+    - Have it pipe up, “Take me to the door!”
     - Let them bound there with little jumps, while its voice jiggles.
     - If it tumbles out, they stop and tuck it back.
     - On arrival, the joey wants to be somewhere else.
@@ -632,7 +632,7 @@
   steps:
     - Put a hat in a shoebox and close the lid.
     - Sit on the floor together, slip a cup over each of your child's hands and admire the new pony.
-    - Sigh, "I need my hat, but no pony could open a box." Let them squeeze the lid between their hooves and lift.
+    - Sigh, “I need my hat, but no pony could open a box.” Let them squeeze the lid between their hooves and lift.
     - Be amazed. Then doubt that a pony could get the hat out, or put it on your bowed head.
     - They clop their hooves after each success, and choose what to prove next.
   tip: Cups stay on when the fingers are spread inside.
@@ -673,7 +673,7 @@
     - Show your child the champion's pose, with one foot resting lightly on the ball and hands on hips.
     - Roll the ball slowly to them from a few steps away.
     - They stop it with a light touch of the sole, keeping their weight on the other leg, and strike the pose.
-    - Take a picture with your fingers. "Click!"
+    - Take a picture with your fingers. “Click!”
     - Have them tap it back for the next shot.
   tip: Play on grass, and tell them the ball is an egg that must not be squashed.
   easier: Keep the heel on the ground and trap it under raised toes.
@@ -692,7 +692,7 @@
   steps:
     - Spread eight cups round a clear floor, half of them upturned.
     - Say that you like them as wells, open to the sky. Your child likes them as hills.
-    - On "Go," each of you turns over as many of the other's as you can.
+    - On “Go,” each of you turns over as many of the other's as you can.
     - Count down aloud from twenty.
     - Stop, see whether there are more hills or wells, and swap sides.
   tip: Play on your knees. It evens things up and keeps your heads from meeting.
@@ -713,7 +713,7 @@
     - Sit with one leg stretched along the floor, and arch an arm over to your shin to make a big hoop.
     - Warn your child that this hoop buzzes.
     - Let them ease through, one part at a time.
-    - Give a soft "Bzzt" at every brush.
+    - Give a soft “Bzzt” at every brush.
     - Make the hoop a little smaller after a quiet crossing.
   tip: Let the hoop spring open if a foot catches, so nobody trips.
   easier: Lift your hand well clear of your leg.
@@ -752,7 +752,7 @@
   steps:
     - Kneel up tall on a carpet, with your hands in a point above your heads for hats.
     - You are two busy gnomes. Walk about the room on your knees.
-    - Whisper, "Someone's coming! Look like a person!"
+    - Whisper, “Someone's coming! Look like a person!”
     - Plant one foot in front and stand up, hat still on, then whistle casually.
     - When the coast is clear, sink down one knee at a time.
   tip: Show how to lower a knee silently, so there are no hard landings.
@@ -771,8 +771,8 @@
   why: One end of the body has to wait while the other end moves.
   steps:
     - Have your child bend over and put their hands on the floor by their feet.
-    - Say, "The hands are going out," and let them walk forward until the body is long.
-    - Cry "Wait for us!" for the feet, which patter up behind.
+    - Say, “The hands are going out,” and let them walk forward until the body is long.
+    - Cry “Wait for us!” for the feet, which patter up behind.
     - Repeat until the worm reaches you with its pretend letter.
     - Read it out, and send a reply to the opposite wall.
   tip: Bent knees are fine. If the tummy sags, the hands have gone too far.
@@ -831,7 +831,7 @@
   why: Your child discovers that throwing down harder sends a ball up higher.
   steps:
     - On hard ground away from traffic, let your child drop a light, bouncy ball.
-    - Show on your own body how high it came. "Only my knee."
+    - Show on your own body how high it came. “Only my knee.”
     - Have them lift it overhead and hurl it at a spot a big step in front of their feet.
     - Report each new record, from tummy to chin to right over your head.
     - Let them chase it and smother it in both arms.
@@ -870,7 +870,7 @@
   skills: [2068, 2078]
   why: Cotton wool grows and grows for fingertips that pinch, pull a little and stop in time.
   steps:
-    - Draw a sun as big as your child's palm, and have it boast, "No cloud can cover me!"
+    - Draw a sun as big as your child's palm, and have it boast, “No cloud can cover me!”
     - Put one cotton ball on it. The sun laughs at such a tiny cloud.
     - Show how to pinch the fluff with both hands and ease it a little wider.
     - Let your child work all round the edge, trying the cloud for size as it grows.
@@ -891,7 +891,7 @@
   why: A target at chest height invites a proper overarm throw, with a step.
   steps:
     - Let your child build three cups into a pyramid on a chair seat.
-    - Call out as if at a funfair, "Three throws! Win a prize!" and hand over balled socks.
+    - Call out as if at a funfair, “Three throws! Win a prize!” and hand over balled socks.
     - From three steps back, they point at the cups with one hand and throw with the other.
     - Award an enormous invisible prize for any hit.
     - The grand prize goes to a throw that takes off just the top cup.
@@ -913,8 +913,8 @@
     - Set three shoes round your child, in front, beside and behind, each a short step away.
     - Decide together who lives in each.
     - With one foot planted in the middle, they stretch out the other and tap a shoe lightly.
-    - Call out "Who is it?" in that resident's voice.
-    - If they put their weight on it, yell "My roof!"
+    - Call out “Who is it?” in that resident's voice.
+    - If they put their weight on it, yell “My roof!”
   tip: A slightly bent standing knee reaches further and wobbles less.
   easier: Bring the foot home between rings.
   harder: Ring all three before it touches the floor.
@@ -931,8 +931,8 @@
   why: Your child has a second to choose between going up and going down.
   steps:
     - Kneel facing your child, far enough off that your arm cannot touch them. They are on a surfboard.
-    - Sweep your arm across at head height, calling "Branch!" so they duck.
-    - Sweep it along the floor, calling "Wave!" so they jump.
+    - Sweep your arm across at head height, calling “Branch!” so they duck.
+    - Sweep it along the floor, calling “Wave!” so they jump.
     - Mix them up, slowly at first.
     - A muddle means a splash, a quick swim and back on the board.
   tip: Wind up your arm well out to the side, so they can see what is coming.
@@ -994,7 +994,7 @@
     - Lift your feet together and let them start the pedals turning.
     - Announce a hill, and push back a little so they have to work.
     - Go loose and fast down the other side.
-    - Call "Brakes!" and both press until everything stops.
+    - Call “Brakes!” and both press until everything stops.
   tip: Their legs are half the length of yours, so keep your circles tiny.
   easier: Use your palms as the pedals.
   harder: Pedal backwards out of a parking space.
@@ -1012,7 +1012,7 @@
   steps:
     - Collect four or five stones about the size of your child's palm, and sit on the ground.
     - Let them set the biggest down firmly as the base of a tower.
-    - Have them try the next on top with both hands, asking it, "Are you comfy?"
+    - Have them try the next on top with both hands, asking it, “Are you comfy?”
     - If it rocks, it wants turning. If it is still, the hands creep away.
     - Stop at shin height and leave it to mark where you have been.
   tip: Keep spare fingers and toes back from the base, where a sliding stone lands.
@@ -1052,7 +1052,7 @@
   steps:
     - Ball up a pair of socks and tell your child it is a rocket, and they are the planet.
     - Have them fly it round one side and behind their back.
-    - Crackle, "We've lost contact!" while the other hand gropes for it.
+    - Crackle, “We've lost contact!” while the other hand gropes for it.
     - Cheer like mission control when it comes round the front.
     - After three orbits, try one round the knees.
   tip: If the planet turns round too, rest your toes gently against theirs.
@@ -1111,7 +1111,7 @@
   why: Aiming from between your own knees makes a simple roll new again.
   steps:
     - Stand a cereal box on the floor and lead your child three steps away, with their back to it.
-    - Have the box remark, "I'm quite safe. They're not even looking."
+    - Have the box remark, “I'm quite safe. They're not even looking.”
     - They spread their feet, bend over and take aim.
     - With both hands, they push the ball back through their legs.
     - Let the box be astonished as it falls.

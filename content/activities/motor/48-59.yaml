@@ -11,7 +11,7 @@
   why: Rocking back up to sitting only works while the body stays curled in a ball.
   steps:
     - On thick carpet or grass, with clear space behind, have your child sit hugging their knees, chin tucked in.
-    - Kneel beside them, one hand ready behind their head. "Time to lie down, little toy."
+    - Kneel beside them, one hand ready behind their head. “Time to lie down, little toy.”
     - They rock back as far as their shoulder blades, then straight up to sitting again.
     - Be astonished, and try asking politely, then singing a lullaby. Up they come every time.
     - After five or six rocks, see if the toy can stop at the top with its feet off the floor.
@@ -30,7 +30,7 @@
   skills: [2071]
   why: Catching and throwing start to join up into one movement.
   steps:
-    - Take a soft ball out of a pretend oven, juggling it and puffing. "Ooh! Ah!"
+    - Take a soft ball out of a pretend oven, juggling it and puffing. “Ooh! Ah!”
     - Toss it to your child from two steps away, to be got rid of at once.
     - Keep it flying, with plenty of yelping.
     - After ten catches in all it has cooled, and whoever has it takes a big pretend bite.
@@ -92,7 +92,7 @@
   steps:
     - Squeeze some foil into three round balls.
     - Station your child at one end of the table, holding a cup just below the edge.
-    - Roll a ball from the other end, calling, "I can't stop!"
+    - Roll a ball from the other end, calling, “I can't stop!”
     - They slide the cup along and let it drop in.
     - Send the others towards different parts of the edge, then change ends.
   tip: Lumpy balls wander, so roll them smooth for a beginner.
@@ -132,7 +132,7 @@
   steps:
     - Draw a thick route across a sheet, with two straights and three sharp corners.
     - Sit alongside as the co-driver, while your child lines up the scissors.
-    - Read the route aloud. "Long straight. Corner coming. Stop, and turn!"
+    - Read the route aloud. “Long straight. Corner coming. Stop, and turn!”
     - At the finish the page falls in two.
     - Look for ink on both cut edges, which shows where they drove right down the middle.
   tip: Small snips deep in the blades steer better than big chomps.
@@ -212,7 +212,7 @@
   steps:
     - Take three rolled socks each, and let your child slide a lid out across the floor.
     - From the same spot, take turns lobbing underarm to land near it.
-    - After each throw ask, "Too much, too little or just right?"
+    - After each throw ask, “Too much, too little or just right?”
     - Stroll over with your hands behind your backs and study the result.
     - Whoever was further away places the lid next.
   tip: The hand should finish pointing at the lid, palm up.
@@ -271,7 +271,7 @@
   why: Turning in mid-air takes a wind-up, and stopping takes a firm landing.
   steps:
     - Stand your child in clear space and agree on one thing to look at on each wall.
-    - Call one out. "Window!"
+    - Call one out. “Window!”
     - They jump and land facing it, with both arms pointing like a needle.
     - Begin with neighbouring walls, then call the one right behind them.
     - Now and then, call the one they are already facing.
@@ -352,7 +352,7 @@
   why: Your child invents their own balances to fit a number.
   steps:
     - Explain that hands, feet, knees, elbows and bottoms may touch the floor, and heads stay up.
-    - Call "Three!" and let them arrange themselves on exactly that many.
+    - Call “Three!” and let them arrange themselves on exactly that many.
     - Walk round like an inspector, counting slowly.
     - Ask for a different three, then try five, two and one.
     - Let them set a number for you.
@@ -391,7 +391,7 @@
   skills: [2073]
   why: Sitting on nothing is a good trick, and it takes very steady legs.
   steps:
-    - Welcome your barefoot child to your shop, and point proudly at a bare wall. "Our finest chair. Do try it."
+    - Welcome your barefoot child to your shop, and point proudly at a bare wall. “Our finest chair. Do try it.”
     - They lean their back on the wall, walk their feet out a step and slide down until they seem to be sitting.
     - Put a soft toy on their lap as the shop's cat, and purr for as long as it stays on.
     - After a count of five or so, they stand up or slide gently to the floor.
@@ -436,7 +436,7 @@
     - Without warning, roll it towards one side.
     - They get across and gather it up in their hands.
     - Act out the best save again in slow motion.
-  tip: Say "Step, together" if their legs start crossing.
+  tip: Say “Step, together” if their legs start crossing.
   easier: Narrow the goal and look where you are going to roll.
   harder: Mix in some gentle bouncing shots.
 - id: 20723
@@ -536,7 +536,7 @@
     - Knot the ends of two or three strings, each up to 30 cm long.
     - Let them sew up through one hole and down through another, crossing over the fly.
     - Buzz more feebly with every strand until it is well and truly caught.
-  tip: Going round the rim by mistake uses up the string. Say "Turn the plate over" after each pull.
+  tip: Going round the rim by mistake uses up the string. Say “Turn the plate over” after each pull.
   easier: Make four big holes.
   harder: Use every hole, so the web becomes a star.
 - id: 20728
@@ -635,7 +635,7 @@
     - Put a rolled sock in for a snooze.
     - Ring like an alarm clock, and let them snap the towel tight.
     - As the sock flies up, they slacken the hammock and get it underneath.
-    - Have the sock mumble, "Five more minutes," and go again.
+    - Have the sock mumble, “Five more minutes,” and go again.
   tip: Begin with jumps no higher than their chin, and stand clear of lamps.
   easier: They launch and you catch.
   harder: Go for three launches in a row.
@@ -734,7 +734,7 @@
     - Line up five steps from the bedroom door.
     - Explain that the last one there wins, but you must both keep moving forward.
     - Set off with huge, dreamy strides, knees high and arms pumping.
-    - Turn your head slowly and drawl, "Ohhh nooo, I'm in frooont."
+    - Turn your head slowly and drawl, “Ohhh nooo, I'm in frooont.”
     - Let the winner celebrate at the same speed.
   tip: Insist on big steps, or a clever child will shuffle until morning.
   easier: Run a hand along the wall.
@@ -793,7 +793,7 @@
   steps:
     - Spread a sheet of kitchen roll on the table in front of each of you.
     - Rest the heel of one hand at the near edge, with fingertips on the paper. That hand is a hungry spider.
-    - On "Dinner!" walk the fingers to drag it in under the palm.
+    - On “Dinner!” walk the fingers to drag it in under the palm.
     - Keep munching until none can be seen.
     - Have the same hand spread it flat again for seconds.
   tip: The other hand will creep in to help. Give it the job of holding an ear.
@@ -854,7 +854,7 @@
     - Press eight sticky notes lightly onto their sleeves, knees, back and tummy.
     - Explain that old feathers must come off, and birds have no hands.
     - Let them flap, kick, shimmy and jump.
-    - Tell them where the stubborn ones are. "Left shoulder! Still there!"
+    - Tell them where the stubborn ones are. “Left shoulder! Still there!”
     - Gather the feathers and have them decorate you.
   tip: Notes that have been used once or twice fall at about the right rate.
   easier: Put them all on arms and feet.
@@ -874,7 +874,7 @@
     - Stand side by side on a smooth floor, a little apart, and find that your feet will not lift.
     - Discover that your heels can swivel to one side.
     - Then find that your toes can follow.
-    - Chant "Heels, toes, heels, toes" as you wiggle towards each other.
+    - Chant “Heels, toes, heels, toes” as you wiggle towards each other.
     - Touch hands when you meet, and wiggle away again.
   tip: Swaying the arms the opposite way to the heels makes it flow.
   easier: Face a wall and rest both hands on it.
@@ -914,7 +914,7 @@
     - Sit down with a cup of water and lay a spoon next to it.
     - Dip the straw, seal the top with a fingertip and lift. Nothing falls out.
     - Hold it over the spoon and raise your finger.
-    - Talk your child through it. "Dip, lid on, carry, lid off."
+    - Talk your child through it. “Dip, lid on, carry, lid off.”
     - See how many loads the spoon takes before it spills.
   tip: The usual slip is sealing the top before dipping. Deeper water gives a bigger load.
   easier: One hand holds, and the other is the lid.

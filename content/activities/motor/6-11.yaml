@@ -12,9 +12,9 @@
   why: Swivelling on the spot is often the first way a baby gets anywhere.
   steps:
     - Lay your baby on their tummy on a firm floor with space all round.
-    - Tap the rattle beside one shoulder, saying "Tick, tock."
+    - Tap the rattle beside one shoulder, saying “Tick, tock.”
     - As they walk their hands towards it, move it a little further round the circle.
-    - After a quarter turn, chime "Bong!" and let them have it.
+    - After a quarter turn, chime “Bong!” and let them have it.
     - Wind the clock back the other way when they are ready.
   tip: Keep the rattle close to their side. Out in front, it only makes them flap their arms and legs.
   easier: Move it just one hand's width.
@@ -34,7 +34,7 @@
   steps:
     - Lie on your fronts on the floor, almost nose to nose.
     - Press yourself up a few centimetres and wait for your baby to rise too.
-    - Touch noses at the top and give a quiet "Arf, arf!"
+    - Touch noses at the top and give a quiet “Arf, arf!”
     - Flop down together for a rest on the rocks.
     - Go a fraction higher for the next performance.
   tip: Hands skid on a loose blanket, so choose bare floor or carpet.
@@ -54,9 +54,9 @@
   why: With you as the destination, rolling becomes a way to travel.
   steps:
     - Put your baby on their tummy on the rug and lie alongside, one roll away.
-    - Pat the space between you. "There's a cuddle waiting over here."
+    - Pat the space between you. “There's a cuddle waiting over here.”
     - Roll onto your own back to show the way, and wait.
-    - When they tumble up against you, say "Bump!" and give them the cuddle.
+    - When they tumble up against you, say “Bump!” and give them the cuddle.
     - Shuffle away by one more roll.
   tip: Lie with your face a little above the level of theirs, since looking up and back starts the turn.
   easier: Begin with them already on one side.
@@ -98,7 +98,7 @@
     - Kneel behind your baby as they lie on their tummy on a smooth, clear floor.
     - When their knees bend, set your palms against their soles like a wall.
     - Croak quietly and wait, leaving all the pushing to them.
-    - As they shove off and slide, cry "Boing!"
+    - As they shove off and slide, cry “Boing!”
     - Move your wall up to their feet again.
   tip: Bare feet and a clothed tummy give the best mix of grip and glide.
   easier: Just let them press and feel your hands, without going anywhere.
@@ -117,9 +117,9 @@
   why: A full fist will not fit down a sleeve, which gives your baby a real reason to change hands.
   steps:
     - Sit on the floor with your baby on your lap and give them a rattle. Ease their empty hand through its coat sleeve.
-    - Bring the other sleeve up to the rattle. "Beep, beep! Too wide for the tunnel."
+    - Bring the other sleeve up to the rattle. “Beep, beep! Too wide for the tunnel.”
     - Tap their free hand and wait. The rattle may cross over, perhaps by way of the mouth.
-    - Call "All clear!" and whoosh the sleeve on.
+    - Call “All clear!” and whoosh the sleeve on.
     - Play it again when the coat comes off.
   tip: A ring-shaped rattle leaves plenty of room for the second hand to take hold.
   easier: Nudge their elbows inwards until both hands are on the rattle.
@@ -139,7 +139,7 @@
     - With your baby lying on the floor, offer a corner of a dry washcloth down by their hand, away from their face.
     - Once they have it, take up the slack with two fingers, lightly enough that their shoulders stay on the floor.
     - Grunt and strain as though you were hauling in a whale.
-    - At their first real tug, let go. "You win again!"
+    - At their first real tug, let go. “You win again!”
     - Let the champion pass the prize from hand to hand, then ask for a rematch.
   tip: If the cloth is in their mouth, the match is paused. Tug only against hands.
   easier: Twist the cloth into a roll that fills the fist.
@@ -160,7 +160,7 @@
     - Sit your baby between your legs and tuck three of your own clean socks loosely between your fingers.
     - Lower your arm in front of them like a laden branch.
     - Let them lean on one hand and pick with the other.
-    - As each sock comes free, let the branch spring up. "Twang!"
+    - As each sock comes free, let the branch spring up. “Twang!”
     - Shiver when the tree is bare, and grow a new crop.
   tip: Hold the branch still during the reach, as a moving target is much harder than it looks.
   easier: Let them lean back on you and use both hands.
@@ -179,9 +179,9 @@
   steps:
     - Kneel at your baby's feet as they lie on their back, with your head drooping. You are a bin that opens with a foot pedal.
     - Put your palms to their soles and let their knees bend.
-    - When they press, lift your head like a bin lid and open wide. "Aaah!"
+    - When they press, lift your head like a bin lid and open wide. “Aaah!”
     - Stay open for as long as the legs stay straight.
-    - As the knees bend, drop shut with a "Clonk."
+    - As the knees bend, drop shut with a “Clonk.”
   tip: Give way slowly under the push, or your baby will slide off up the floor.
   easier: Open for the faintest nudge.
   harder: Offer a pedal to just one foot.
@@ -200,7 +200,7 @@
   steps:
     - Hold your baby sitting in a shallow bath, your arm round their chest the whole time.
     - Float a light ball between their knees.
-    - Each time a grab sends it skidding off, say "Ooh, it got away!" and steer it back.
+    - Each time a grab sends it skidding off, say “Ooh, it got away!” and steer it back.
     - When they pin it against their tummy or between their palms, announce the catch of the day.
   tip: Play before any washing, while both baby and ball still have some grip.
   easier: Hold the ball steady from underneath.
@@ -219,9 +219,9 @@
   why: Reaching above the shoulders makes your baby sit up tall.
   steps:
     - Sit your baby on your lap facing you, with your hands round their ribs.
-    - Wearing a soft hat, bow until it is just above their eye level. "Good day to you."
+    - Wearing a soft hat, bow until it is just above their eye level. “Good day to you.”
     - Stay there while they stretch up, get a fistful and drag it off.
-    - Shiver. "Brr, my poor head!"
+    - Shiver. “Brr, my poor head!”
     - Let them inspect it, then put it back and bow again.
   tip: Perch the hat loosely and tuck long hair away, or they will take that too.
   easier: Bow right down to their hands.
@@ -240,8 +240,8 @@
   why: Straightening their own legs lets your baby tower over you for once.
   steps:
     - Sit on the floor and hold your baby firmly round the chest, feet on your thighs and knees bent.
-    - Look down fondly. "What a tiny baby."
-    - When they push up, sink your head into your shoulders and squeak, "Oh! A giant!"
+    - Look down fondly. “What a tiny baby.”
+    - When they push up, sink your head into your shoulders and squeak, “Oh! A giant!”
     - As the knees fold, grow tall again and wonder where the giant went.
   tip: Let your baby choose when to rise. If they tuck their feet up, sit them down and try another day.
   easier: Carry most of their weight yourself.
@@ -259,7 +259,7 @@
   skills: [2028, 2025]
   why: You can watch your baby learn to turn a hand to fit the thing it wants.
   steps:
-    - Hold a baby spoon bolt upright and march it towards them. "Hup, hup, hup."
+    - Hold a baby spoon bolt upright and march it towards them. “Hup, hup, hup.”
     - Halt within reach and let them take it and turn it over.
     - When it is dropped, bring it back lying flat and snoring.
     - Watch the wrist swivel to meet it, and have the spoon wake with a start.
@@ -304,7 +304,7 @@
     - Settle your baby on your lap, facing out, with an arm round their middle.
     - Stroll two fingers across your knees, humming a carefree tune.
     - Dawdle right in front of them.
-    - When a hand comes down on yours, kick your finger legs. "Caught!"
+    - When a hand comes down on yours, kick your finger legs. “Caught!”
     - Wriggle free and wander back from the other direction.
   tip: A pounce can take five seconds to organise, so walk far more slowly than feels natural.
   easier: Have the walker stop and tap one foot.
@@ -344,7 +344,7 @@
   why: Twisting round without toppling is the next adventure after sitting still.
   steps:
     - Kneel close behind your seated baby.
-    - Knock a block on the floor beside one hip. "Delivery!"
+    - Knock a block on the floor beside one hip. “Delivery!”
     - Wait as they turn, take the parcel and bring it to the front.
     - Give them time to examine it, then knock with another on the opposite side.
   tip: Keep your spare hand hovering by their shoulder, because the wobble usually comes on the way back.
@@ -367,7 +367,7 @@
     - Slide one hand under their lower ribs and rest the other on the top hip.
     - Rise slowly, making a long creak like an old door.
     - Pause so they can push on an elbow, then a hand, to follow you.
-    - Meet at the top with "Oh, hello. Do sit down."
+    - Meet at the top with “Oh, hello. Do sit down.”
   tip: Light pressure on the hip, towards the feet, helps more than lifting does.
   easier: Start halfway, with them leaning sideways on your thigh.
   harder: Steady only the hip and leave the rest to them.
@@ -386,7 +386,7 @@
   steps:
     - Sit on the floor beside your baby with your knees raised. A small toy is the mouse who lives underneath.
     - Squeak from down there until your baby tips onto their hands, or their tummy, to pat it.
-    - Scamper it up your shin and sit it on your knee. "I'm upstairs now!"
+    - Scamper it up your shin and sit it on your knee. “I'm upstairs now!”
     - Give them time to push back up to sitting, with your spare hand ready behind them.
     - Let them cuddle the mouse before it slips downstairs again.
   tip: Sit a little to one side of them. Straight ahead, their own legs are in the way.
@@ -406,7 +406,7 @@
   why: A chase they are certain to win keeps a new crawler going a little further.
   steps:
     - Get on all fours just ahead of your baby on a clear floor.
-    - Look back and boast, "You'll never catch me."
+    - Look back and boast, “You'll never catch me.”
     - Creep off at a snail's pace, trailing one foot and wiggling its toes.
     - When they touch the foot, collapse flat with a groan.
     - Let them climb on their catch before you escape again.
@@ -469,7 +469,7 @@
   why: Letting go is harder than grabbing, and a good noise makes it worth the effort.
   steps:
     - Put a saucepan on the floor by your baby's feet.
-    - Hold a block above it and spring your fingers wide open. "Clang!"
+    - Hold a block above it and spring your fingers wide open. “Clang!”
     - Hand over a block and slide the pan beneath their fist.
     - However it falls, quiver all over like a struck bell.
     - Keep the blocks coming.
@@ -489,7 +489,7 @@
   why: A hole too small for a whole hand coaxes one finger to work by itself.
   steps:
     - Curl your hand into a loose fist with a small opening on top.
-    - Peer in and whisper, "Somebody lives here."
+    - Peer in and whisper, “Somebody lives here.”
     - Dip in a finger of your other hand, and squeak.
     - Offer the burrow to your baby. When a fingertip goes in, give it a soft squeeze and a squeak.
     - Move house to a new spot and wait for the next visit.
@@ -532,7 +532,7 @@
   steps:
     - Slide a short cardboard tube onto the handle of a wooden spoon, and hold the spoon level by both ends.
     - Sit facing your baby on the floor, with the roller in front of their tummy.
-    - Flick it round with your thumb. "Whirrrr!"
+    - Flick it round with your thumb. “Whirrrr!”
     - Let them have a go. Whirr for every swipe, and squeak like brakes for every grab.
   tip: A tube with print on it, or a clear seam, shows the turning best.
   easier: Hold it just under their hand, so that any pat turns it.
@@ -553,7 +553,7 @@
     - Upturn a sturdy box, about chest high to your kneeling baby, and hold it still.
     - Tap two cups on the top and leave them near the back.
     - Let your baby plant their hands on the edge and rise onto their knees.
-    - Admire the work as everything is swept to the floor. "Bench cleared!"
+    - Admire the work as everything is swept to the floor. “Bench cleared!”
     - Wait until they have sat back down to set out the next job.
   tip: If their knees slide apart, put your own leg alongside as a stop.
   easier: Set the cups at the near edge and support their hips.
@@ -573,9 +573,9 @@
   steps:
     - Sit on the floor with your baby beside your legs, and pat your shoulder.
     - Keep your hands round their hips and let them haul on your clothes.
-    - Announce each level. "First floor, knees. Second floor, tummy."
+    - Announce each level. “First floor, knees. Second floor, tummy.”
     - When they are up on their feet, puff out your cheeks for them to squash.
-    - Say "Going down," and help them fold back to sitting.
+    - Say “Going down,” and help them fold back to sitting.
   tip: Take off glasses and earrings first. Climbers use whatever is there.
   easier: Start with them sitting on your thigh, feet flat on the floor.
   harder: Kneel up, so there is no lap to help.
@@ -594,8 +594,8 @@
   steps:
     - Sit on the ground in the shade with your baby perched on your thigh, held round the middle.
     - Place a light ball against their toes.
-    - Whisper like a football commentator, "Will they score?" and wait for a leg to twitch.
-    - If the ball moves at all, call "Goal!"
+    - Whisper like a football commentator, “Will they score?” and wait for a leg to twitch.
+    - If the ball moves at all, call “Goal!”
     - Hook it back with your foot for the next kick.
   tip: Face a wall or tree close by and the ball will often return on its own.
   easier: Hold the ball so that it presses lightly on their soles.
@@ -614,7 +614,7 @@
   why: Here is a first catch in which a missed ball comes straight round again.
   steps:
     - Sit behind your baby with a wide bowl between their legs.
-    - Drop in a ball and swirl the bowl until it circles. "Round and round and round."
+    - Drop in a ball and swirl the bowl until it circles. “Round and round and round.”
     - Hold the bowl still and let them plunge a hand in.
     - Stop your chant dead the instant they stop the ball.
     - Swirl again once they have finished with it.
@@ -635,7 +635,7 @@
   why: Sliding one hand while three limbs do the carrying is a new puzzle for a crawler.
   steps:
     - Turn two small tubs upside down on a rug that lies flat and stays put.
-    - Put a hand on one and crawl along, pushing it with a soft "Vvvvv."
+    - Put a hand on one and crawl along, pushing it with a soft “Vvvvv.”
     - Park the other under your baby's hand.
     - Make the noise whenever theirs moves, and stay beside them in case it slides too far.
     - Polish your way across the rug side by side.
@@ -656,9 +656,9 @@
   why: Getting something out of a snug hollow takes curved, digging fingers.
   steps:
     - Roll a few adult socks into buns and press them into a muffin tin.
-    - Set it in front of your baby, staying close enough to steady them. "Fresh today!"
+    - Set it in front of your baby, staying close enough to steady them. “Fresh today!”
     - Hold the edge while they scratch and prise one loose.
-    - Look into the empty hollow and gasp, "Who took my bun?"
+    - Look into the empty hollow and gasp, “Who took my bun?”
     - Carry on until the whole batch has been stolen.
   tip: Tilting the far side up a little lets them see into the back row.
   easier: Leave a toe poking up as a handle.

@@ -71,8 +71,8 @@
   why: Waiting for your turn with one foot right in front of the other is a balance in itself.
   steps:
     - Somewhere clear of traffic, face each other about five strides apart.
-    - Your child says "Tip" and puts one heel against the other toe.
-    - You say "Top" and do the same.
+    - Your child says “Tip” and puts one heel against the other toe.
+    - You say “Top” and do the same.
     - Keep closing in, by turns, holding still in between.
     - Whoever's foot no longer fits the gap taps the other's toe and wins.
   tip: This is a handy way to settle who goes first at something else.
@@ -130,7 +130,7 @@
   skills: [2084, 2085]
   why: Dribbling means meeting the ball as it rises and pushing it back down.
   steps:
-    - Drop a bouncy ball on a playground and watch its bounces die away. "It's nodded off."
+    - Drop a bouncy ball on a playground and watch its bounces die away. “It's nodded off.”
     - Have your child drop it again and keep it up with one-handed pushes.
     - Yawn whenever it gets low, as a warning.
     - Count the bounces before it sleeps.
@@ -273,7 +273,7 @@
     - Have them pinch one tissue by its middle, palm facing down.
     - They flick it up across their body and claw it out of the air with the other hand.
     - Add a second, so there is one in each hand.
-    - Chant "Throw, throw, catch, catch," as the two cross over.
+    - Chant “Throw, throw, catch, catch,” as the two cross over.
     - When it works, announce the act and let them perform it.
   tip: The urge is to pass the second one across by hand. Practise two throws and let both fall.
   easier: Throw both straight up and catch on the same side.
@@ -472,7 +472,7 @@
   steps:
     - Crease a sheet down the middle and hold it flat for your child.
     - With a crayon in each hand, they start with both tips on the crease.
-    - Call the moves for two skaters. "Glide apart. Loop. Wiggle. Meet again."
+    - Call the moves for two skaters. “Glide apart. Loop. Wiggle. Meet again.”
     - Look at what the tracks have made, perhaps a vase or a beetle.
     - Try to guess which side was drawn by their usual hand.
   tip: Big, quick movements match better than slow, careful ones.
@@ -493,7 +493,7 @@
     - Get your child patting the top of their head.
     - Once that is running nicely, add the other hand, rubbing circles on their tummy.
     - Join in, and let them watch you go wrong.
-    - Call "Switch!" so the head is rubbed and the tummy patted.
+    - Call “Switch!” so the head is rubbed and the tummy patted.
     - Ask what they had for breakfast, and see what the hands do.
   tip: Starting the circles first is easier for some children, so try both orders.
   easier: Pat one knee and stroke the other.
@@ -531,7 +531,7 @@
   why: Three different take-offs have to flow into one another.
   steps:
     - Pick a starting spot on dry grass and stand your child on one leg.
-    - Walk through the landings together, saying "Same foot, other foot, both feet."
+    - Walk through the landings together, saying “Same foot, other foot, both feet.”
     - Let them try it with some spring.
     - Stand level with where they finished, as the marker.
     - Start a slow handclap for the record attempt.
@@ -595,7 +595,7 @@
     - Now jump at the same moment, each picking a foot without telling.
     - If the two feet are on the same side, like a reflection, your child scores. If not, you do.
     - Go straight into the next jump, and play until someone has five.
-  tip: Chanting "Clap and jump and show!" keeps you in time, so that nobody can wait and peep.
+  tip: Chanting “Clap and jump and show!” keeps you in time, so that nobody can wait and peep.
   easier: Land on both feet first, then stick one out.
   harder: Fall into a pattern, such as left, left, right, and see if their feet can take advantage.
 - id: 20831
@@ -613,9 +613,9 @@
     - Stand with your backs near a long wall and glance about like two spies.
     - Step sideways, then cross the trailing foot in front.
     - Step again, and this time cross it behind.
-    - Whenever you hiss "Guard!" both stop dead, however your legs are twisted.
+    - Whenever you hiss “Guard!” both stop dead, however your legs are twisted.
     - Collect the invisible plans at the corner and sneak back, leading with the other foot.
-  tip: Mutter "Side, front, side, behind" as though it were a password.
+  tip: Mutter “Side, front, side, behind” as though it were a password.
   easier: Cross only in front.
   harder: Make the getaway at a trot.
 - id: 20832
@@ -670,11 +670,11 @@
   skills: [2089, 2081]
   why: Your child goes from flat on the floor to full stretch and back as fast as they can.
   steps:
-    - Clear a space and teach the crew its orders, starting with "Big wave," which means lie on your tummy.
-    - Add "Up the mast," for climbing on the spot, and "Row," for sitting with feet lifted.
-    - Last comes "Crab on your toe," which means hop.
+    - Clear a space and teach the crew its orders, starting with “Big wave,” which means lie on your tummy.
+    - Add “Up the mast,” for climbing on the spot, and “Row,” for sitting with feet lifted.
+    - Last comes “Crab on your toe,” which means hop.
     - Bark them out in any order, faster as the storm builds.
-    - End with "Calm sea," and float on your backs.
+    - End with “Calm sea,” and float on your backs.
   tip: Hands go down first for the wave. Show that once slowly to save their knees.
   easier: Sail with only two orders.
   harder: Add a dash to whichever side of the ship you point at.
@@ -713,7 +713,7 @@
     - Jump your feet apart, then jump them crossed.
     - Rise on your toes and swivel until your legs come undone. You are facing backwards.
     - Let your child work it out slowly, finding the only way that unwinds.
-    - Chant "Out, cross, twirl" as it speeds up.
+    - Chant “Out, cross, twirl” as it speeds up.
     - Have them finish each one with a pose and a new expression.
   tip: They should turn towards the foot that is behind.
   easier: Step into the cross instead of jumping.
@@ -752,7 +752,7 @@
   steps:
     - Stand three steps apart, each holding a soft ball.
     - Agree that yours flies high and theirs goes low, with a bounce.
-    - Count "One, two, swap," and both let go.
+    - Count “One, two, swap,” and both let go.
     - It only scores if both are caught.
     - After five, try to make them crash in the middle on purpose.
   tip: They will want to watch their own throw. Tell them it is your problem once it has left.
@@ -832,7 +832,7 @@
   steps:
     - On flat, open grass, show your child a sock baton. It must keep moving all the way to the finish.
     - Stand them ten steps ahead of you and a little to one side.
-    - Jog up and call "Go!" They start trotting, eyes forward, with one hand held out.
+    - Jog up and call “Go!” They start trotting, eyes forward, with one hand held out.
     - Draw level and press the sock into it. That is their signal to sprint.
     - Talk it over like teammates, then let them bring the baton to you.
   tip: Nearly everyone stops dead to receive it at first. One rehearsal in slow motion sorts that out.
@@ -1054,7 +1054,7 @@
     - Stunt one is a star shape that closes again before touching down.
     - Stunt two is slapping both knees at the top.
     - Stunt three starts with feet apart and clicks the heels together.
-    - Call "Action!" and have them run all three for the film.
+    - Call “Action!” and have them run all three for the film.
   tip: The take only counts if the landing is held for two seconds, which keeps things from getting wild.
   easier: Just clap overhead during the jump.
   harder: Click the heels out to one side.

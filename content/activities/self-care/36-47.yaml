@@ -11,13 +11,13 @@
   why: Your child rehearses stepping away from things that can be hot, with only you to practise on.
   steps:
     - Kneel on a clear floor, away from the kitchen, and say that you keep turning into things.
-    - Begin with "I'm a kitten," and purr when your child comes to pat you.
-    - Stick out a spout. "I'm a kettle. Hot!" Show them how to put their hands behind them and take a big step back.
+    - Begin with “I'm a kitten,” and purr when your child comes to pat you.
+    - Stick out a spout. “I'm a kettle. Hot!” Show them how to put their hands behind them and take a big step back.
     - Mix a teddy, a ball and a pillow with an oven, an iron and a mug of tea.
     - Give a thumbs-up for every step back, and finish as something that needs a cuddle.
   tip: Be the hot things that your own home has. Mention that the real ones are for grown-ups, even when they look cold.
   easier: Swap between just the kitten and the kettle.
-  harder: Give only your name, and let them be the one to call "Hot!"
+  harder: Give only your name, and let them be the one to call “Hot!”
 - id: 80602
   title: Dragon Breathed on It
   ages: [36, 52]
@@ -31,11 +31,11 @@
   why: Your child practises keeping a warning in mind while their hands are busy with other things.
   steps:
     - Away from the kitchen, set four cold, empty dishes well apart on the floor. Make your hand into a helpful dragon who warms up dinners.
-    - Have it huff on one, and say calmly and clearly, "In our game, the pan is hot now. Leave it."
+    - Have it huff on one, and say calmly and clearly, “In our game, the pan is hot now. Leave it.”
     - Ask your child to bring you the other dishes, going the long way round the pan.
-    - They then ask, "Is it cool yet?" Say no once or twice before you check and say yes.
+    - They then ask, “Is it cool yet?” Say no once or twice before you check and say yes.
     - Put the dishes back and let the dragon pick another.
-  tip: If they forget, just say "That's the hot one" and carry on. Acting out a burn makes touching it the best part.
+  tip: If they forget, just say “That's the hot one” and carry on. Acting out a burn makes touching it the best part.
   easier: Keep the dragon hovering over its dish as a reminder.
   harder: Heat two, and let only one of them cool.
 - id: 80603
@@ -50,7 +50,7 @@
   skills: [8063]
   why: Trying both tools on the same food lets your child work out what each is good at.
   steps:
-    - When you are seated, introduce the contestants. "Fork, with the pointy hair! Spoon, with the round tummy!"
+    - When you are seated, introduce the contestants. “Fork, with the pointy hair! Spoon, with the round tummy!”
     - Ask who will be better at pasta. Your child tries one unhurried mouthful with each.
     - The judge names the winner, who takes a bow.
     - Hold the yoghurt round next, and commiserate with Fork. Go on to anything else on the plate.
@@ -70,7 +70,7 @@
   why: Getting a second piece on without losing the first takes a well-controlled fork.
   steps:
     - Sit down to a plate of thin, soft pieces of banana and another fruit, with a fork each.
-    - The fork is a bus with two floors. Spear one piece, then a different one beneath it. "Banana upstairs, peach downstairs. All aboard!"
+    - The fork is a bus with two floors. Spear one piece, then a different one beneath it. “Banana upstairs, peach downstairs. All aboard!”
     - Eat it and describe the ride.
     - Let your child build their own and tell you who is on each deck. Does it taste different the other way up?
   tip: Cut the pieces small enough that two together still make an easy mouthful.
@@ -89,7 +89,7 @@
   why: A burst of moving between garments suits a child who cannot stand still for a whole outfit.
   steps:
     - Drop the T-shirt, trousers, jumper and socks in four different parts of the room.
-    - Call out where to go first, and how. "Waddle to T-shirt Station!"
+    - Call out where to go first, and how. “Waddle to T-shirt Station!”
     - Your child sits down there, puts it on and comes to slap your hand for the next instruction.
     - Send them jumping to the trousers and crawling to the jumper. Leave the socks until last, as they are slippery.
   tip: Stay in the middle of the room. From there you are less tempted to take over.
@@ -108,9 +108,9 @@
   why: Both legs down one hole is the classic trouser trouble, and here it is only a train on the wrong track.
   steps:
     - Have your child sit on the floor with their trousers laid out in front, waistband nearest.
-    - Their feet are trains. Announce, "The first train may now enter its tunnel." They hold the waist and drive one foot in.
+    - Their feet are trains. Announce, “The first train may now enter its tunnel.” They hold the waist and drive one foot in.
     - Keep up a muffled chuffing until the toes come right out, then whistle.
-    - Call the second train. If it heads down the same hole, cry, "Tunnel busy! Please reverse."
+    - Call the second train. If it heads down the same hole, cry, “Tunnel busy! Please reverse.”
     - With both feet in daylight, the driver stands and pulls up.
   tip: Wait to see both heels before they stand, or they will be treading on the hems.
   easier: Shorts make very quick tunnels.
@@ -129,7 +129,7 @@
   steps:
     - Have your child draw a smiling face on a large plain sticker, then snip it down the middle for them.
     - Stick one half inside each shoe, at the inner edge of the heel, so the halves meet when the pair is right.
-    - Set the shoes down the wrong way round and mumble, "Help, my face has come apart."
+    - Set the shoes down the wrong way round and mumble, “Help, my face has come apart.”
     - Let them shuffle the shoes until it smiles, then step straight in.
   tip: Press the halves onto dry insoles and rub hard, and they should last a couple of weeks.
   easier: Place the shoes correctly but apart, ready to slide together.
@@ -147,7 +147,7 @@
   why: Buttons are easier to learn on the floor in front of you than under your own chin.
   steps:
     - Put teddy inside one of your shirts and do up three buttons over him.
-    - Call out in a muffled voice, "I was only trying it on!"
+    - Call out in a muffled voice, “I was only trying it on!”
     - Show your child how to tip a button on its edge and push it back through the hole.
     - With each one undone, poke out a bit more of teddy, a paw, an ear, a grateful nose.
     - Once free, he promises never to do it again, and climbs straight back in.
@@ -224,11 +224,11 @@
   why: Real sneezes give little notice, so the elbow needs some practice at getting there in time.
   steps:
     - Pat the inside of your elbow and explain that this is a sneeze trap. Help your child find theirs.
-    - Start a long build-up together. "Ah... ahh... ahhh..."
-    - On your "Choo!" you both bury your noses in your traps. Peep in and describe what you caught.
-    - Mix in false alarms, such as "Ah... ah... actually, no", and a sudden tiny one. Then let your child lead.
+    - Start a long build-up together. “Ah… ahh… ahhh…”
+    - On your “Choo!” you both bury your noses in your traps. Peep in and describe what you caught.
+    - Mix in false alarms, such as “Ah… ah… actually, no”, and a sudden tiny one. Then let your child lead.
   tip: Tell them to grab their opposite shoulder, and the elbow arrives in the right place by itself.
-  easier: Use three "ahs" every time.
+  easier: Use three “ahs” every time.
   harder: Spring a sneeze on them later, in the middle of a sentence.
 - id: 80613
   title: Where the Paint Hides
@@ -245,7 +245,7 @@
     - At the sink, put a small blob of paint on their palm and yours. Rub it all over like hand cream.
     - Both give your hands the quickest, laziest rinse.
     - Now search each other. Is it hiding between fingers? Round a thumb? Beside the nails?
-    - Go after each hiding place with soap, calling "Found you!", and dry off when there is nowhere left.
+    - Go after each hiding place with soap, calling “Found you!”, and dry off when there is nowhere left.
   tip: Let the paint dry for a minute before the rinse, or it gives up too easily.
   easier: Point out one patch at a time and show the rub that gets it.
   harder: Have them wash while looking at the ceiling, then see how they did.
@@ -262,12 +262,12 @@
   why: A chase round the mouth reaches every side of the teeth, with your child giving directions.
   steps:
     - With your child sitting or standing still, look in their mouth and spot a very small zebra.
-    - Brush after it along the bottom row, then lose it. "Where did it go?"
+    - Brush after it along the bottom row, then lose it. “Where did it go?”
     - Let them point to where they can feel it now, and follow, inside, outside and along the tops.
     - Give them the brush for the final stretch.
     - One good spit sends it off down the plughole, waving. Ask who might visit tomorrow.
   tip: The animal should be fondest of the inner sides of the back teeth, which get missed most.
-  easier: Keep the brush throughout and just ask, "Top or bottom?"
+  easier: Keep the brush throughout and just ask, “Top or bottom?”
   harder: They do the first full lap, and you follow to sweep up the hoofprints.
 - id: 80615
   title: Teddy's Wiggly Dance
@@ -281,12 +281,12 @@
   skills: [8064]
   why: Body signals are easier to spot on somebody else first.
   steps:
-    - Have teddy chat to your child while jiggling and crossing his legs. He insists, "I'm only dancing."
+    - Have teddy chat to your child while jiggling and crossing his legs. He insists, “I'm only dancing.”
     - Ask what your child thinks is really going on, and let them hurry him to a pretend toilet.
     - Next he rubs his eyes and keeps toppling over. Later he pants and smacks his dry lips.
-    - After each rescue, teddy asks, "How did you know? What does yours feel like?"
+    - After each rescue, teddy asks, “How did you know? What does yours feel like?”
   tip: Borrow your child's own wiggle for teddy, but do not point out the likeness.
-  easier: Offer a choice, such as "Does he need a wee or a sleep?"
+  easier: Offer a choice, such as “Does he need a wee or a sleep?”
   harder: Let them act a signal for teddy to guess.
 - id: 80616
   title: Guard My Game
@@ -301,7 +301,7 @@
   why: Children often hang on too long for fear of missing something, so this shows that the fun will wait.
   steps:
     - Tell your child that pressing your thumb pauses everything. Start a silly song and dance, and let them try it.
-    - Stop in the middle of a word. Sit teddy on the spot as guard. "Nobody touch this game!"
+    - Stop in the middle of a word. Sit teddy on the spot as guard. “Nobody touch this game!”
     - Walk to the toilet together, whether for a real visit or just a practice.
     - Come back, take teddy's report and get into exactly the same pose. When they press again, finish the word.
   tip: Honour the pause on real occasions too, and never tidy up while they are gone.
@@ -338,8 +338,8 @@
   skills: [8066, 8077]
   why: Anything on the floor might be the winner, so everything is worth putting away.
   steps:
-    - Survey whatever is lying about and say, "I have chosen one lucky thing. It only counts once it's back where it lives."
-    - As your child puts each item away, draw in your breath. "Is it the red one? It is... not!"
+    - Survey whatever is lying about and say, “I have chosen one lucky thing. It only counts once it's back where it lives.”
+    - As your child puts each item away, draw in your breath. “Is it the red one? It is… not!”
     - Tidy a few yourself and be disappointed too.
     - When the lucky thing goes home, sound a fanfare. The prize is a ridiculous dance, performed by you.
   tip: Choose something small and half hidden, which is likely to be picked up near the end.
@@ -379,7 +379,7 @@
   steps:
     - Pull an old sock over your child's hand and explain that this animal eats only dust.
     - Lead it to a low, dusty ledge and make munching noises as it slides along.
-    - Turn it over to see how grey its tummy is. "Still hungry, I think."
+    - Turn it over to see how grey its tummy is. “Still hungry, I think.”
     - Let your child find more dust, keeping both feet on the floor and staying clear of sockets, wires and heaters.
     - When it is full, peel it off into the wash and clean your hands.
   tip: A slightly damp sock holds on to dust and causes fewer sneezes.
@@ -400,8 +400,8 @@
     - Tape two lines on the floor for a street, and stand a cushion at one end with the car behind it.
     - Your child walks teddy to the edge, holds his paw and turns his head both ways.
     - Sometimes drive past. Sometimes only rumble, out of sight. Sometimes stay silent.
-    - Teddy keeps asking, "Now?" Your child says "Wait" until there is nothing to see or hear, then walks him over.
-    - Have teddy ask, "Can I go by myself next time?" The answer is no. Bears and children always cross holding a grown-up's hand.
+    - Teddy keeps asking, “Now?” Your child says “Wait” until there is nothing to see or hear, then walks him over.
+    - Have teddy ask, “Can I go by myself next time?” The answer is no. Bears and children always cross holding a grown-up's hand.
   tip: Always brake in time, since crashes are too entertaining.
   easier: Keep the car in full view.
   harder: Send a second car just after the first, from the other direction.
@@ -420,10 +420,10 @@
     - Tell your child the name that other adults call you, first and last, and say it together.
     - Explain that you are under a snoring spell which only that name can break. Slump, with one eye open.
     - Snore on through what they usually call you. Stir a little at your first name.
-    - At the whole name, spring up. "That's me! Who's looking for me?" They answer with their own full name.
+    - At the whole name, spring up. “That's me! Who's looking for me?” They answer with their own full name.
   tip: Mention afterwards that in a busy shop lots of people answer to the same family word, but only you answer to this.
   easier: Wake up for your first name alone.
-  harder: Play a shop assistant who asks, "What is your grown-up called?"
+  harder: Play a shop assistant who asks, “What is your grown-up called?”
 - id: 80623
   title: Ask Before You Munch
   ages: [36, 54]
@@ -437,13 +437,13 @@
   why: Your child takes charge of the rule that nothing found goes in a mouth without asking.
   steps:
     - On a walk, turn your hand into a greedy goat and appoint your child its keeper.
-    - Have the goat notice something on a bush or the ground, without touching it. "Ooh, that looks tasty."
-    - The keeper calls, "Stop! Ask first!" and the goat turns to ask you.
-    - Answer in your own voice. "No, that could make you ill." Let the goat grumble and spot something else.
+    - Have the goat notice something on a bush or the ground, without touching it. “Ooh, that looks tasty.”
+    - The keeper calls, “Stop! Ask first!” and the goat turns to ask you.
+    - Answer in your own voice. “No, that could make you ill.” Let the goat grumble and spot something else.
     - Finally it asks about a pretend sandwich from your pocket, and gets a yes.
   tip: Say no to everything that is growing or dropped, even if you know it is edible. One simple rule is easier to keep.
   easier: Say the keeper's words along with them.
-  harder: The goat wheedles, "But it looks just like what we have at home."
+  harder: The goat wheedles, “But it looks just like what we have at home.”
 - id: 80624
   title: Window Weather Outfitter
   ages: [36, 56]
@@ -457,7 +457,7 @@
   why: A coat is less of a battle when your child is the one who worked out that it was needed.
   steps:
     - Before going out, look through a closed window together. Is the ground shiny? Are the trees moving? What are people wearing?
-    - Ask, as a customer would, "What do you recommend for today?"
+    - Ask, as a customer would, “What do you recommend for today?”
     - Put on what they advise, and have the outfitter dress to match.
     - Step outside and stand still for a moment. Ask whether the advice was right or needs changing.
   tip: If they rule out a coat on a cold day, carry it. The doorstep will make the argument for you.
@@ -477,7 +477,7 @@
   steps:
     - Announce an expedition to the far side of the room. You will need something for thirst, something for cold and something for a long wait.
     - Let your child find the three things, fit them in and close the bag.
-    - Trek the long way round. Start to shiver, and ask, "Did anyone bring anything for this?"
+    - Trek the long way round. Start to shiver, and ask, “Did anyone bring anything for this?”
     - Get thirsty next, then miss the bus and need the book.
     - Check that all three are back in the bag before you head home.
   tip: Use the same three questions before your next real outing.
@@ -497,7 +497,7 @@
   steps:
     - Leave your drinks in a shady spot and name it the watering hole. Your child picks what animals you are.
     - Gallop or stomp after them wherever they lead.
-    - Every so often ask, "Leader, is your tongue wet or dry? Are your legs bouncy or heavy?"
+    - Every so often ask, “Leader, is your tongue wet or dry? Are your legs bouncy or heavy?”
     - The leader decides whether the herd runs on, lies down or goes to drink. Sit for the drinking, with plenty of slurping.
   tip: Go along with their answer. If they never call a stop, the oldest animal can ask for one.
   easier: Say how your own tongue feels and ask if theirs is the same.
@@ -534,13 +534,13 @@
   why: To vanish completely, your child has to wash every part, including the ones they usually leave.
   steps:
     - Kneel beside your seated child. Soap a cloth and mention that you may have picked up the invisible paint by mistake.
-    - When your child rubs an arm, stare. "Where has your arm gone?"
-    - Tell them what you can still see. "Just two knees and a neck, floating about." Use plain water for the face.
+    - When your child rubs an arm, stare. “Where has your arm gone?”
+    - Tell them what you can still see. “Just two knees and a neck, floating about.” Use plain water for the face.
     - Once every part has vanished, stay right there and wonder who is doing the splashing.
     - Rinsing brings them back a piece at a time.
   tip: Name the leftover parts from the top down, and they pick up a sensible order for washing.
   easier: Touch each part that is still showing, and paint their back for them.
-  harder: Say only, "I can still see three bits."
+  harder: Say only, “I can still see three bits.”
 - id: 80629
   title: A Room of Thumb's Own
   ages: [38, 54]
@@ -555,8 +555,8 @@
   steps:
     - Show your child that a mitten has two bedrooms. The fingers share the big one, but Thumb snores, so he gets his own.
     - Have them hold the cuff and push their other hand in, with everybody in the big room.
-    - Snore loudly, then squeak for the fingers. "We can't sleep! Go to your own bed!"
-    - Keep snoring while their thumb feels about for its door. The moment it slides in, sigh, "Peace at last."
+    - Snore loudly, then squeak for the fingers. “We can't sleep! Go to your own bed!”
+    - Keep snoring while their thumb feels about for its door. The moment it slides in, sigh, “Peace at last.”
     - Let them try the second mitten, and listen at the outside to hear where that thumb has gone.
   tip: Lay the mittens out with their thumbs pointing at each other.
   easier: Hold the cuff open and pinch the little room, so they can feel where to aim.
@@ -573,9 +573,9 @@
   skills: [8067]
   why: Four coming-home jobs are easier to remember as four moves of one dance.
   steps:
-    - As you come in, twist on the spot to wipe your feet, chanting, "Wipe, wipe, wipe."
-    - Sit down for "Shoe, shoe", pulling off one on each word.
-    - Stand for "Shimmy, shimmy", shaking your coats down your arms, and hang them up.
+    - As you come in, twist on the spot to wipe your feet, chanting, “Wipe, wipe, wipe.”
+    - Sit down for “Shoe, shoe”, pulling off one on each word.
+    - Stand for “Shimmy, shimmy”, shaking your coats down your arms, and hang them up.
     - Finish with waggling hands all the way to the sink.
     - Next time, do the first move and let your child call the rest.
   tip: Put your bags down and dance it properly yourself. It stops working once it becomes an instruction.
@@ -593,7 +593,7 @@
   skills: [8066, 8077]
   why: Making the bed becomes a rescue, with a clear way to tell when the job is done.
   steps:
-    - Sail a soft toy over your child's rumpled blanket, lurching at every fold. "Ooh, these waves. I feel seasick."
+    - Sail a soft toy over your child's rumpled blanket, lurching at every fold. “Ooh, these waves. I feel seasick.”
     - Ask your child, standing on the floor, to pull each corner out to a corner of the bed.
     - Sail again and groan at whatever ripples remain. They sweep those to the edge with flat hands.
     - When the toy can glide right across, add the pillow as an island, where it lies down to recover.
@@ -613,7 +613,7 @@
   why: A shrinking handful of tickets lets your child see how much of the evening is left.
   steps:
     - Tear a sheet into four. Ask what has to happen before sleep, and sketch one answer on each piece.
-    - Hand them over and become the inspector on the night train. "Tickets, please. Which stop is first?"
+    - Hand them over and become the inspector on the night train. “Tickets, please. Which stop is first?”
     - Study the one they give you, tear a notch in it and travel there together.
     - Go on until only the story ticket is left. That one is valid only for passengers who are lying down.
   tip: Add a spare that is good for one extra cuddle. Many children fall asleep still saving it.

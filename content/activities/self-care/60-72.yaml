@@ -50,10 +50,10 @@
   skills: [8083]
   why: Joining the two halves of a zip is slow, exact work, much like parking a spacecraft.
   steps:
-    - With your child in their open coat, crackle, "Mission control here. Bring the slider all the way down to the station."
-    - Talk the loose end in. "Approach the slot. Slowly. Push until it touches the bottom."
-    - Wait for them to report, "Docked." One hand now holds that side down firmly.
-    - Call "Chin up" and count down from three for lift-off. If the zip splits or sticks, say calmly, "Undock and come round again."
+    - With your child in their open coat, crackle, “Mission control here. Bring the slider all the way down to the station.”
+    - Talk the loose end in. “Approach the slot. Slowly. Push until it touches the bottom.”
+    - Wait for them to report, “Docked.” One hand now holds that side down firmly.
+    - Call “Chin up” and count down from three for lift-off. If the zip splits or sticks, say calmly, “Undock and come round again.”
   tip: Nearly every failed launch is a loose end that stopped just short of the bottom.
   easier: Practise with the coat lying on the floor, collar towards them.
   harder: Radio contact is lost, and they must talk themself through it.
@@ -71,7 +71,7 @@
   steps:
     - Have your child put on a shirt and fasten the lowest button while looking.
     - Lock eyes. They must do up the next one without glancing down.
-    - Do your best to make them look. "Goodness, is that a frog on your pocket?"
+    - Do your best to make them look. “Goodness, is that a frog on your pocket?”
     - Score a point to them for each button and one to you for each peek. Inspect the result together, then take your turn.
   tip: Sliding a thumb up the edge from the last button finds the next hole without skipping any.
   easier: Undo the buttons by feel instead.
@@ -109,7 +109,7 @@
   steps:
     - Ask your child to think of somewhere to go, such as the beach or a sleepover, and not to tell you.
     - They pack a bag for it from their own things. Anything they cannot reach, they just pretend to put in.
-    - Unpack one item at a time, reasoning aloud. "A towel. Swimming? But also pyjamas..."
+    - Unpack one item at a time, reasoning aloud. “A towel. Swimming? But also pyjamas…”
     - Make your guess. Then walk through that day together and see whether anything is missing.
   tip: Make returning the contents the price of the next round.
   easier: Give them three destinations to choose between.
@@ -126,8 +126,8 @@
   skills: [8085]
   why: A driver who needs every detail gives your child a reason to say their whole address.
   steps:
-    - Sit on the floor with your passenger behind you and ask, "Where to?"
-    - If they say "Home", drive to yours, which is a cave. "No? You'll have to be more exact."
+    - Sit on the floor with your passenger behind you and ask, “Where to?”
+    - If they say “Home”, drive to yours, which is a cave. “No? You'll have to be more exact.”
     - Given only the street, pull up at number nine hundred, where a family of goats lives.
     - Help with whatever is missing, and have them say it all together, number, street and town.
     - Drive straight there and describe their own front door as you arrive.
@@ -150,7 +150,7 @@
     - Chalk a giant keypad on a safe patch of paving, well away from traffic.
     - Chant the first three or four digits of your number as your child steps or jumps from one to the next.
     - When they can do that part unprompted, start to ring like a telephone and break off, looking hopeful.
-    - Add the next few digits. Once the whole number is in, ring loudly and answer, "Hello! I'm on my way," and hurry over with open arms.
+    - Add the next few digits. Once the whole number is in, ring loudly and answer, “Hello! I'm on my way,” and hurry over with open arms.
   tip: One group of digits a day is good going. Always break the number in the same places.
   easier: Jump ahead of them so they can follow your feet.
   harder: They stand with their back to the keypad and call the digits for you to jump.
@@ -166,7 +166,7 @@
   skills: [8085]
   why: Having spoken to a member of staff once, with you there, makes it less daunting if your child ever has to.
   steps:
-    - In a shop or library, murmur, "Three people in here work here. Can you find them?"
+    - In a shop or library, murmur, “Three people in here work here. Can you find them?”
     - Ask for the evidence each time. A badge? Matching tops? Standing behind the till?
     - Have your child choose the one they would go to if they could not see you, and agree that they would never go outside to look.
     - Walk over together and let them ask a real question, such as where the bread is.
@@ -186,7 +186,7 @@
   why: A calm pretend call shows your child what the emergency number is for.
   steps:
     - Say that this is pretend, with a hand for a telephone. Teach your local emergency number and let your child tap it on their palm.
-    - Bring on a teddy who wants to ring it about everything. He has lost a sock! His biscuit has snapped! Your child tells him, "No call."
+    - Bring on a teddy who wants to ring it about everything. He has lost a sock! His biscuit has snapped! Your child tells him, “No call.”
     - Now another toy has tumbled and cannot get up, with no grown-up near. This one is a call.
     - Answer steadily, asking what has happened, where they are and their name.
     - Arrive with a soft siren, make the toy better and shake the caller's hand.
@@ -205,10 +205,10 @@
   skills: [8089]
   why: By teaching a muddled teddy the way out, your child learns what the smoke alarm is asking.
   steps:
-    - In the daytime, point out the alarm and say that its beep means "Everybody outside". This is only a practice, for teddy's sake.
-    - Hold teddy and say a quiet "Beep, beep, beep". Walk beside your child as they show the way.
-    - Have teddy get it wrong. "Shall I hide? Shall I fetch my toys?" Your child tells him, "No. Out we go!"
-    - Finish just inside your front door, and agree where you would wait outside. Teddy asks if he could pop back in. "No. Stay out!"
+    - In the daytime, point out the alarm and say that its beep means “Everybody outside”. This is only a practice, for teddy's sake.
+    - Hold teddy and say a quiet “Beep, beep, beep”. Walk beside your child as they show the way.
+    - Have teddy get it wrong. “Shall I hide? Shall I fetch my toys?” Your child tells him, “No. Out we go!”
+    - Finish just inside your front door, and agree where you would wait outside. Teddy asks if he could pop back in. “No. Stay out!”
     - Let teddy say both rules properly, and thank his teacher.
   tip: Visit the waiting place next time you go out. Stay matter-of-fact, and stop if they seem uneasy.
   easier: Lead the first walk yourself.
@@ -226,7 +226,7 @@
   why: Your child does a favour for the sleepy person who may need the toilet later, who happens to be them.
   steps:
     - With the lights on, stand by the bed and explain that someone half asleep may come this way tonight.
-    - Walk the route to the toilet together, looking for foot traps. Would each one make you trip, slip or say "Ouch"?
+    - Walk the route to the toilet together, looking for foot traps. Would each one make you trip, slip or say “Ouch”?
     - They move every trap to somewhere safe and set the doors how they want them.
     - Leave a soft light on and let them lead you along it by torch. If there are stairs, the path ends well before them, and from there they call you.
   tip: Leave the torch within reach of their bed, and say that you will always come if they want you.
@@ -249,7 +249,7 @@
     - They wash their hands, then clean off every dot with wet kitchen roll.
     - They pat it dry with a fresh piece, fold another into a pad and tape it on lightly.
     - Ask the patient to try a few steps, and marvel at the recovery.
-  tip: After a real tumble, ask "What comes first?" Having a job can steady them.
+  tip: After a real tumble, ask “What comes first?” Having a job can steady them.
   easier: Put the graze on your arm, where they can see it well.
   harder: Talk about hurts that need an adult at once, such as a burn or a bumped head.
 - id: 80814
@@ -284,7 +284,7 @@
   why: Knife and fork have different jobs, and cutting works once only one of them moves.
   steps:
     - Sit beside your child with a strip of soft toast on each plate. These are logs, and they like to run away.
-    - Try yours with the knife alone, and let it skid about. "I need a holder!"
+    - Try yours with the knife alone, and let it skid about. “I need a holder!”
     - Show the fork pinning it down, pointing finger along the handle, and the knife sawing just beside the prongs.
     - Let your child saw their own log. Cheer as each piece comes free, and the fork delivers it to their mouth.
   tip: If they are dragging the toast apart, ask to hear five strokes of the saw.
@@ -302,7 +302,7 @@
   skills: [8081]
   why: Clearing the table turns into a puzzle about what stacks on what.
   steps:
-    - Take away anything sharp, heavy or breakable. Look over the rest and say, "I think that will take eight trips to the sink."
+    - Take away anything sharp, heavy or breakable. Look over the rest and say, “I think that will take eight trips to the sink.”
     - Ask if they could do it in fewer, and shake hands on their number.
     - Give your child time to plan, nesting cups and gathering spoons. Loads go in two hands, at a walk.
     - Count each journey aloud. Anything dropped needs a trip of its own.
@@ -341,7 +341,7 @@
   skills: [8081]
   why: Changing a pillowcase is a wrestle in any event, so the pillow might as well answer back.
   steps:
-    - Hold up a bare pillow and make it whine, "I'm not even tired." Let it flop about as your child approaches with the case, which is its pyjama trousers.
+    - Hold up a bare pillow and make it whine, “I'm not even tired.” Let it flop about as your child approaches with the case, which is its pyjama trousers.
     - Pass on some advice. Get it by one foot, and push that corner right down into the far corner of the case.
     - They do the same with the second foot, as the complaints turn into yawns.
     - Gripping the open end, they shake until it slides in. After a good plumping, it admits that this is rather cosy.
@@ -421,7 +421,7 @@
     - Spread a towel on the floor as a raft, and sit your child on it with their pyjamas.
     - Explain that they must get changed sitting down, with all their belongings kept aboard.
     - Be the tide. Swish your hands round the edges and slowly float off with any sleeve that trails over.
-    - They rescue it by calling "Mine!" and finding it a better place.
+    - They rescue it by calling “Mine!” and finding it a better place.
     - Once they are changed, count the cargo together and carry it ashore in one neat pile.
   tip: Pass on an old sailor's trick, which is to tuck one sock inside the other as soon as they are off.
   easier: Use your biggest towel, and gurgle a warning before each wave.
@@ -438,9 +438,9 @@
   skills: [8088]
   why: Reporting from one part at a time turns a vague grumble into something you can both act on.
   steps:
-    - While waiting somewhere, hum a news jingle. "We go live to our reporter in the feet. What's the situation down there?"
+    - While waiting somewhere, hum a news jingle. “We go live to our reporter in the feet. What's the situation down there?”
     - Hold out your fist as a microphone and press for detail. Warm or cold? Achy, itchy or squashed? Which toe exactly?
-    - Cross to the tummy, the throat and the eyelids. "All quiet" is a perfectly good report.
+    - Cross to the tummy, the throat and the eyelids. “All quiet” is a perfectly good report.
     - Ask for today's top story and what ought to be done about it. Do that if you can.
   tip: Play it on good days too, so that the words are there when they feel ill.
   easier: File a report from your own body first.
@@ -457,7 +457,7 @@
   skills: [8081, 8084]
   why: Your child notices that things at home get used up, and raises the alarm in time.
   steps:
-    - Act out a terrible morning. Pour from an invisible cereal box, and get one single flake. "If only somebody had checked!"
+    - Act out a terrible morning. Pour from an invisible cereal box, and get one single flake. “If only somebody had checked!”
     - Put your child in charge of checking. Hand them the real box to shake and peer into. Is there plenty, a little or none?
     - Inspect the soap and other things they use every day. You lift down anything high.
     - Sit down for them to draw or write whatever is nearly gone.
@@ -477,11 +477,11 @@
   skills: [8084, 8082]
   why: Jobs that feel endless turn out to take about twelve seconds.
   steps:
-    - Hold up a sock and ask, "How far will I count before this is on?"
+    - Hold up a sock and ask, “How far will I count before this is on?”
     - Count evenly as your child puts it on at an ordinary speed. The aim is a close guess, so there is no need to rush.
     - Take a new estimate for the trousers, and another for a shirt with all its buttons.
     - Work out which was the slowest job and which the biggest surprise. Then let them time you.
-  tip: Tell them the rough total. "Getting dressed is shorter than one song" is useful on a bad morning.
+  tip: Tell them the rough total. “Getting dressed is shorter than one song” is useful on a bad morning.
   easier: Ask only whether it will be more or less than ten.
   harder: Have them guess the whole outfit in one go, including fetching it.
 - id: 80826
@@ -517,7 +517,7 @@
   why: Hearing from the toys themselves makes sorting out belongings a friendly business.
   steps:
     - Have your child pick five toys from the very bottom of the heap and seat them in a waiting room.
-    - They call each one in and ask, "When did we last play? Does anything hurt?" You answer for the toy.
+    - They call each one in and ask, “When did we last play? Does anything hurt?” You answer for the toy.
     - Your child decides. It stays and is given a proper place, it goes for mending, or it moves on to a younger child.
     - Any that are leaving get a thank-you and a seat in the box.
   tip: Accept it if all five stay. Keep the box for two weeks in case they change their mind.
@@ -535,7 +535,7 @@
   skills: [8088, 8085, 8087]
   why: Every public toilet works differently, and puzzling one out is best done before it is urgent.
   steps:
-    - On arriving somewhere new, say, "You're the guide. How would we find the toilets?" Stay beside them as they follow signs or ask staff.
+    - On arriving somewhere new, say, “You're the guide. How would we find the toilets?” Stay beside them as they follow signs or ask staff.
     - Inside, have them try the lock with the door still open, both ways.
     - Take guesses on the flush and the tap. Push, twist or wave?
     - Let them work out how hands get washed and dried here, then award the place marks out of five.
@@ -597,7 +597,7 @@
     - Hold out five fingers, each with a disaster inside, and have your child pick one.
     - Announce it with relish. Water all over the floor! No paper in the toilet! A broken plate! A stuck zip! Somebody else's coat on your hook!
     - They tell or mime what they would do, and you fold that finger down.
-    - Ask each time, "Fix it yourself, or fetch a grown-up?" Anything sharp, hot or electric always needs a grown-up.
+    - Ask each time, “Fix it yourself, or fetch a grown-up?” Anything sharp, hot or electric always needs a grown-up.
     - When your fist is closed, pick from their hand.
   tip: Listen closely to the disasters that they invent. One is often a real worry.
   easier: Suggest a sensible answer and a ridiculous one to choose from.

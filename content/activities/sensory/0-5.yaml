@@ -30,7 +30,7 @@
   why: One unhurried stroke, repeated, lets your baby feel how far down their legs go.
   steps:
     - Lay your baby on their back on the floor of a warm room, with their legs bare.
-    - Rub your palms together where they can see, and ask, "Ready?"
+    - Rub your palms together where they can see, and ask, “Ready?”
     - Wrap a hand softly round one thigh and glide to the toes, sighing for as long as the stroke lasts.
     - Follow with your other hand, so that one is always touching them.
     - After six strokes, cradle the foot for a moment and cross to the other leg.
@@ -90,7 +90,7 @@
   steps:
     - Carry your baby into the full shade of a tree, with the sun behind the trunk.
     - Cradle them face up, head resting in the bend of your arm.
-    - Look up too, and say nothing until the leaves stir. Then whisper, "Here comes the wind."
+    - Look up too, and say nothing until the leaves stir. Then whisper, “Here comes the wind.”
     - If the air is still, sway a little so that the branches seem to slide.
   tip: Bare winter twigs hold a stare just as well as leaves do.
   easier: Stand beside a hedge, where there is less glare.
@@ -109,7 +109,7 @@
   steps:
     - Wander about with your baby on your shoulder, their head supported.
     - When a door shuts or a pipe gurgles, stop walking and feel whether they twitch or go still.
-    - Murmur, "I heard it too. That was the door."
+    - Murmur, “I heard it too. That was the door.”
     - Turn so that they face where it came from, then sway on until the next noise.
   tip: There is no need to make noises. Switch off any background chatter and plenty will turn up.
   easier: Sit in one place and let the sounds come to you.
@@ -127,7 +127,7 @@
   why: A trickle picks out one small patch of skin at a time for your baby to notice.
   steps:
     - In a shallow, lukewarm bath, keep one arm under your baby's head and shoulders throughout.
-    - Scoop water in your free hand, say "Rain on your toes" and let it dribble there.
+    - Scoop water in your free hand, say “Rain on your toes” and let it dribble there.
     - Wait for the toes to spread or curl.
     - Move the shower up to the knees, then the tummy, staying well below the face.
   tip: Pour from just above the skin, so that the water lands warm and without a splash.
@@ -148,7 +148,7 @@
   steps:
     - Dampen one corner of a clean washcloth with cool water and wring it out hard.
     - Hold your baby upright on your lap and keep hold of the cloth as they bring a dry corner to their mouth.
-    - Watch their face and say what it tells you. "Fluffy. A little dull."
+    - Watch their face and say what it tells you. “Fluffy. A little dull.”
     - Offer the cool, damp corner and see what they make of that.
     - Put the cloth away and let them try the smooth rattle.
   tip: A shudder is often only surprise. See whether they go back for more.
@@ -168,8 +168,8 @@
   steps:
     - After a change, leave your baby lying on their back on the floor.
     - Cup their soles in one warm hand, and rest the other lightly over their hands.
-    - Say "Snug" in a low voice and stay for three breaths, giving way to any push.
-    - Melt your hands away and watch the arms and legs unfold. "Starfish!"
+    - Say “Snug” in a low voice and stay for three breaths, giving way to any push.
+    - Melt your hands away and watch the arms and legs unfold. “Starfish!”
   tip: Lift off one finger at a time, since a sudden release can startle.
   easier: Cup only the feet.
   harder: Leave your palm just beyond their toes for a stretch to find.
@@ -186,9 +186,9 @@
   why: One small patch of skin gets three very different touches, and the last is the best.
   steps:
     - Lay your baby on their back on the floor and push up one sleeve.
-    - Sweep the soft bristles slowly from elbow to fingers. "This one is whispery." Wait and watch their face.
-    - Follow the same path with the dry washcloth. "This one is bumpy."
-    - Last of all, use your own warm fingertips, and leave one in their palm to hold. "And this one is me."
+    - Sweep the soft bristles slowly from elbow to fingers. “This one is whispery.” Wait and watch their face.
+    - Follow the same path with the dry washcloth. “This one is bumpy.”
+    - Last of all, use your own warm fingertips, and leave one in their palm to hold. “And this one is me.”
   tip: Leave a few breaths between visitors. A young baby's answer often comes after the touch has ended.
   easier: Rest each thing on their arm without moving it.
   harder: Send the same three visitors to the sole of a foot.
@@ -206,10 +206,10 @@
   steps:
     - Kneel over your baby on the floor and fill your cheeks until they are round.
     - Let the air out in a thin, soft stream on the palm of their hand.
-    - Watch what the fingers do, and tell them, "That was your hand."
+    - Watch what the fingers do, and tell them, “That was your hand.”
     - Puff up again and visit a foot, then the tummy, keeping away from the face.
   tip: After a few goes the round cheeks alone may set off a wriggle, so hold them a moment.
-  easier: Breathe a warm "haa" on the skin instead.
+  easier: Breathe a warm “haa” on the skin instead.
   harder: Let the breeze wander from shoulder to fingertips.
 - id: 10112
   title: Shadow on the Wall

@@ -11,12 +11,12 @@
   why: Staying with one nearly invisible thing until it ends is a real feat of looking.
   steps:
     - Blow a single bubble, away from your child's face.
-    - Point at it together and keep pointing wherever it drifts. "Still there... still there..."
-    - Say "Gone!" the instant it bursts.
+    - Point at it together and keep pointing wherever it drifts. “Still there… still there…”
+    - Say “Gone!” the instant it bursts.
     - Wet the back of their hand and set the next bubble down on it, where it can sit and be stared at.
   tip: Bubbles burst on dry skin and last on wet, and they live longest on damp, dull days.
   easier: Keep the bubble on the wand and move it slowly.
-  harder: Leave it to them to announce "Gone".
+  harder: Leave it to them to announce “Gone”.
 - id: 10402
   title: The Thirsty Sponge
   ages: [18, 32]
@@ -51,7 +51,7 @@
   steps:
     - Slide two small books into one empty cereal box, leave another empty, and tuck both shut.
     - Sit on the floor and invite your child to lift one.
-    - Groan "Oof!" if it is the heavy one, or sing "Whee!" as the light one flies up.
+    - Groan “Oof!” if it is the heavy one, or sing “Whee!” as the light one flies up.
     - Swap the boxes about behind your back and offer them again.
     - At the end, open them to see what made the oof.
   tip: Stay seated, so a dropped box has no distance to fall.
@@ -70,7 +70,7 @@
   why: Two sides of one strip look almost alike, yet only one of them grabs.
   steps:
     - Stretch a hand's length of tape between your fingers, smooth side up, and let your child pat it.
-    - Flip it over and ask for another pat. "Oh! It got you!"
+    - Flip it over and ask for another pat. “Oh! It got you!”
     - Let them pull free and try with a knuckle, an elbow and a big toe.
     - Keep flipping it, sometimes twice, so they never know which side is coming.
   tip: Dab the tape on your sleeve first to take the edge off its grip.
@@ -90,7 +90,7 @@
   steps:
     - Wet two socks, wring them out and mix them with four dry ones.
     - Explain that some of these socks have been jumping in puddles.
-    - Let your child squeeze each in turn. Say "Dry" cosily and "Wet!" with a shiver.
+    - Let your child squeeze each in turn. Say “Dry” cosily and “Wet!” with a shiver.
     - Have them fling the wet ones into the bowl, where they land with a slap.
   tip: Black or white socks hide the wet best. Grey ones give it away.
   easier: Use one dripping sock and one dry.
@@ -107,7 +107,7 @@
   skills: [1042]
   why: A tube cuts away the rest of the room and leaves one thing to look at.
   steps:
-    - Peer at your child through the tube. "I can see... an ear!"
+    - Peer at your child through the tube. “I can see… an ear!”
     - Sit them down and help them rest it gently below an eyebrow.
     - Put your smile at the far end, so there is something to find.
     - Back away a little at a time, waving, while they keep you in the circle.
@@ -128,8 +128,8 @@
   why: The edge of a shadow is a line your child can feel as well as see.
   steps:
     - On a mild morning, away from traffic, find where a wall's shadow crosses the ground. Check that the sunny side is only warm.
-    - Squat and put your palms on the bright part together. "Waaarm."
-    - Shuffle over the line and press again. "Cool!"
+    - Squat and put your palms on the bright part together. “Waaarm.”
+    - Shuffle over the line and press again. “Cool!”
     - Call one of the two words and hurry there with them to check it is still true.
   tip: Dark paving shows the difference much sooner than grass.
   easier: Sit on the line with a hand on each side.
@@ -148,7 +148,7 @@
   steps:
     - On a path away from traffic and water, give your earlobes a little twist to switch them on. Let your child do theirs.
     - Walk until you hear something, then halt with a hand behind your ear.
-    - Ask "Where?" and let them point.
+    - Ask “Where?” and let them point.
     - Copy the noise together and take a few steps towards it.
     - Stop just as smartly whenever they cup an ear.
   tip: Sounds that start suddenly, such as a bark, are noticed long before steady ones like traffic.
@@ -168,8 +168,8 @@
   steps:
     - Invite your child to lie across one end of a blanket on a soft floor, with head and arms beyond its edge.
     - Roll them over once or twice, so they are loosely wrapped from armpits to ankles.
-    - Pat along the parcel and ask, "In or out?"
-    - At "out", or any wriggle, roll them gently back with your hands until they spill free.
+    - Pat along the parcel and ask, “In or out?”
+    - At “out”, or any wriggle, roll them gently back with your hands until they spill free.
   tip: Fold the blanket to the right width first, so nothing rides up towards their face.
   easier: Fold it over their legs, with no rolling.
   harder: Hold the loose end down and let them unroll themselves.
@@ -191,7 +191,7 @@
     - Blow it dry, press it with your palm to check, and ask what needs doing next.
   tip: Stroke down the arm or leg, the way the hairs lie. Upwards is more ticklish than restful.
   easier: Paint your own hand first, then one of theirs.
-  harder: Say "Knees next" and wait to be shown where they are.
+  harder: Say “Knees next” and wait to be shown where they are.
 - id: 10411
   title: Find the Crunchy One
   ages: [18, 32]
@@ -206,7 +206,7 @@
   steps:
     - Crouch by some clean fallen leaves and pick out a few, some curled and dry, some flat and soft.
     - Cup your ear as your child squeezes the first in their fist.
-    - Cheer a crunch. For a silent one, whisper, "Fast asleep."
+    - Cheer a crunch. For a silent one, whisper, “Fast asleep.”
     - Hide one of each kind in your own fists, hold them wide apart and squeeze. Which hand crunched?
     - Go hunting together for more of the noisy sort.
   tip: Even in summer there are usually crisp leaves under a big tree.
@@ -225,10 +225,10 @@
   why: One puddle makes several sounds, depending on what a foot does to it.
   steps:
     - Choose a shallow puddle away from traffic and stay right beside your child.
-    - Tap it with the toe of a boot and repeat what it says. "Plip."
-    - Drag a foot through. "Shloosh."
+    - Tap it with the toe of a boot and repeat what it says. “Plip.”
+    - Drag a foot through. “Shloosh.”
     - Ask whether it can shout, and let them stamp.
-    - Try the muddy edge, which has a voice of its own. "Squelch!"
+    - Try the muddy edge, which has a voice of its own. “Squelch!”
   tip: Walk through first yourself, since puddles can hide a hole. Save stamping for last or you will hear nothing else.
   easier: You make the sounds while they hold your hand and listen.
   harder: Say one of the noises and see if their foot can find it.
@@ -246,7 +246,7 @@
   steps:
     - Scratch the lemon's peel and hold it a little below your child's nose.
     - Keep your own face blank and wait for theirs.
-    - Copy whatever you see. "So that is your lemon face!"
+    - Copy whatever you see. “So that is your lemon face!”
     - Find out their soap face and their herb face, keeping hold of each thing yourself.
     - Line all three up and let them point for a second sniff.
   tip: If you react first, you will only get your own expression back.
@@ -266,7 +266,7 @@
   steps:
     - Hold the funnel wide end down over the bath, with its spout pointing away from faces.
     - Ask your seated child to hover a wet hand over the spout.
-    - Press down slowly, so a cool breath blows on their palm. "Who did that?"
+    - Press down slowly, so a cool breath blows on their palm. “Who did that?”
     - Press faster, and a little spurt of water follows it.
     - Swap jobs and be thoroughly surprised.
   tip: Lift it clear of the water between goes to let it fill with air again.
@@ -285,7 +285,7 @@
   why: Ground that looks empty starts to move once you have stared at it for a while.
   steps:
     - Squat together by a crack in a park path, hands on knees. That is the patrol position.
-    - Whisper, "Is anybody there?" and wait.
+    - Whisper, “Is anybody there?” and wait.
     - When one of you sees an ant or a trembling speck, point from a little way off.
     - Shuffle after it until it goes out of sight, and wish it a good day.
   tip: Hands on knees keeps small finds out of mouths and small creatures out of fists.
@@ -304,8 +304,8 @@
   why: Tipping backwards is a strange feeling, and here your child decides how much of it to have.
   steps:
     - Sit on the floor with clear space behind you and your child on your lap, their back against your chest.
-    - Keep one arm round them and prop yourself on the other. "I'm a deckchair. Lean on me."
-    - Each time they press back, say "Click" and recline one small notch.
+    - Keep one arm round them and prop yourself on the other. “I'm a deckchair. Lean on me.”
+    - Each time they press back, say “Click” and recline one small notch.
     - At every stop, admire the new view, from the wall to the top of the door to the ceiling.
     - As soon as they lean forward, creak slowly upright.
   tip: Turn your chin to one side, as some customers lean back with a bump.
@@ -323,13 +323,13 @@
   skills: [1042]
   why: Your child learns the look of a surface that will look back.
   steps:
-    - Carry your child up to a shiny handle and peer in. "There is somebody in here!"
+    - Carry your child up to a shiny handle and peer in. “There is somebody in here!”
     - Let them lean close, wave and open their mouth at the tiny visitor.
     - Peer just as hopefully into the wall. Nobody home.
     - Go wherever they point next, to see who lives in the taps or the fridge door.
   tip: Faces show up best when the light falls on your child, rather than on the metal.
   easier: Waggle your fingers by the handle, as movement is spotted first.
-  harder: Ask "Anyone in there?" before they get close enough to see.
+  harder: Ask “Anyone in there?” before they get close enough to see.
 - id: 10418
   title: Dip, Dip, Lick
   ages: [18, 32]
@@ -344,7 +344,7 @@
   steps:
     - Put a blob of plain yoghurt and a blob of mashed fruit far apart on the plate.
     - Let your seated child dip a clean finger in one and lick, then try the other.
-    - Show them the double dip, first here, then there, then lick. "Ooh, a new one!"
+    - Show them the double dip, first here, then there, then lick. “Ooh, a new one!”
     - Leave them to drag the blobs together, tasting as the colour changes.
   tip: Some children hate foods touching. Keep a little of each unmixed at the rim.
   easier: Put one flavour on each of their forefingers.
@@ -362,7 +362,7 @@
   why: The same grass tickles when it is brushed and turns cool and flat when it is pressed.
   steps:
     - Check a patch of grass for mess, insects and anything sharp, then sit down with bare feet.
-    - Skim your soles over the very tips. "Tickly!"
+    - Skim your soles over the very tips. “Tickly!”
     - Press down hard and notice that the tickle has gone.
     - Sprinkle plucked grass over your child's feet until they are buried.
     - Watch for toes coming up like worms.
@@ -404,7 +404,7 @@
     - Sit on the floor with your child on your outstretched legs, holding them round the middle.
     - Explain that you are a jelly, and had better not be prodded.
     - When they prod, wobble your legs softly from side to side.
-    - Let the wobble shrink to a quiver, then to almost nothing. Whisper, "Has it stopped?"
+    - Let the wobble shrink to a quiver, then to almost nothing. Whisper, “Has it stopped?”
     - Set firm until the next prod.
   tip: Keep the movement in your legs, small enough that their head stays steady.
   easier: Cuddle them close and wobble together.
@@ -421,7 +421,7 @@
   skills: [1041, 1057]
   why: Just after a walk, one small body has several temperatures to discover.
   steps:
-    - As you come indoors, touch your own nose and yelp, "Cold!"
+    - As you come indoors, touch your own nose and yelp, “Cold!”
     - Ask your child to find their nose and check it.
     - Go on to ears, cheeks and tummy, with them doing the feeling and you the sound effects.
     - Cup your hands over the chilliest part and count to ten.
@@ -444,7 +444,7 @@
     - Sit with the pan between you and let your child drop in the block, then the spoon.
     - Hand over the sock, hunch your shoulders and cover your ears, ready for a terrible crash.
     - It lands without a sound. Look baffled, and ask them to try again.
-    - From now on, have them squeeze each thing first. Ask "Noisy or quiet?" before it drops.
+    - From now on, have them squeeze each thing first. Ask “Noisy or quiet?” before it drops.
   tip: Stand the pan on carpet to keep the clang comfortable.
   easier: Use just the block and the sock, one after the other.
   harder: Push the block inside the sock and listen to what it says now.
@@ -461,7 +461,7 @@
   why: Moving water can nudge a leg when nothing has touched it at all.
   steps:
     - Slide your flat hand under the water, a little way from your seated child's shin.
-    - Flick it like a tail, so a current brushes past them. "Was that a fish?"
+    - Flick it like a tail, so a current brushes past them. “Was that a fish?”
     - Let them show you where they felt it.
     - Send the next one to their toes, their other leg or round their back.
     - Leave your arm in the water for them to send fish to.
@@ -480,9 +480,9 @@
   skills: [1041, 1057]
   why: As the water creeps down, your child feels the line between warm and cool travel over their skin.
   steps:
-    - At the end of a bath, sit your child away from the plughole and stay beside them. Ask, "Shall we let the tide out?"
-    - Pull the plug and watch for the first bit of leg to poke up. "An island!"
-    - Blow softly on it, then have them pat it and feel below the water. "Cool up here. Warm down there."
+    - At the end of a bath, sit your child away from the plughole and stay beside them. Ask, “Shall we let the tide out?”
+    - Pull the plug and watch for the first bit of leg to poke up. “An island!”
+    - Blow softly on it, then have them pat it and feel below the water. “Cool up here. Warm down there.”
     - Keep asking which bits are still in the sea, until only heels and bottom are left.
     - Lift your castaway out into a towel.
   tip: If the gurgle worries them, put the plug back and finish draining once they are out.
@@ -521,7 +521,7 @@
   steps:
     - Once it is dark outside, dim the room and hold your child on your hip at a closed window.
     - Find one light, such as a street lamp. Pinch it between finger and thumb and pretend to drop it in their palm.
-    - Whisper, "Can you get one for me?" and follow their finger.
+    - Whisper, “Can you get one for me?” and follow their finger.
     - When the big ones are collected, keep gazing until a tiny one turns up, perhaps a far window or a star.
     - Blow them all back to their places for the night.
   tip: If all you can see is yourselves, the room is still too bright.
@@ -541,7 +541,7 @@
   steps:
     - Lay the dry washcloth on your seated child's arm and let them shake it off into the bath.
     - Watch it darken and sink.
-    - Lift it, dripping, and mould it round the same arm. "Now it wants a hug."
+    - Lift it, dripping, and mould it round the same arm. “Now it wants a hug.”
     - Let them try shaking again, then peel it off slowly.
     - Ask which knee or shoulder gets the next hug.
   tip: Dunk it afresh each time, as a wet cloth turns chilly within seconds.

@@ -12,7 +12,7 @@
   steps:
     - Let your child handle the spoon, ball and sock and drop each into a bag with no drawstring.
     - Gather the top in your hand so there is only room for an arm.
-    - Plead, "My foot is freezing. Can your hand find the sock?"
+    - Plead, “My foot is freezing. Can your hand find the sock?”
     - Use whatever comes out. If it is the spoon, try sadly to wear it.
     - Put it back and think of a reason to need something else.
   tip: Peeking is part of learning the game. It fades once they trust their fingers.
@@ -51,8 +51,8 @@
   steps:
     - Pick a bright, plain sock and explain that it is lonely for things of its own colour.
     - Let your child carry it round and press it against anything likely.
-    - For a match, make the sock squeal, "Red, like me!"
-    - Otherwise have it say politely, "Lovely, but you are blue."
+    - For a match, make the sock squeal, “Red, like me!”
+    - Otherwise have it say politely, “Lovely, but you are blue.”
     - Finish by going back to wave to every friend it made.
   tip: Book spines and the fruit bowl are rich hunting grounds.
   easier: Stop in front of two things, one of them a match.
@@ -72,7 +72,7 @@
     - Try three noises together by crumpling the paper, stirring the spoon in the cup and running the coat's zip.
     - Ask your child to turn their back.
     - Make one of the noises, then put your hands innocently in your lap.
-    - Let them turn round and try the things until they find it. "That is the one!"
+    - Let them turn round and try the things until they find it. “That is the one!”
     - Take your own turn facing the wall.
   tip: Keep the sound going for a good five seconds, since the first two are spent getting ready to listen.
   easier: Use only the paper and the cup.
@@ -93,7 +93,7 @@
     - Out of sight, put a bit of one in the cup and stretch the cloth over the top.
     - Announce that somebody is hiding in there, and only a nose can tell who.
     - Let your child sniff the cup, then point to the banana or the herb.
-    - Whip off the cloth. "Caught you, banana!"
+    - Whip off the cloth. “Caught you, banana!”
   tip: Hide the herb first, because banana lingers in the cup.
   easier: Sniff each suspect again straight after the cup.
   harder: Sometimes leave the cup empty.
@@ -155,7 +155,7 @@
     - Scuttle sideways as a crab.
     - Ask which one they will take to the bathroom, and let them change animals on the way.
   tip: Say at the start how many rides there are before the animals need a rest.
-  easier: Offer just "bumpy" or "smooth".
+  easier: Offer just “bumpy” or “smooth”.
   harder: They hide their face in your shoulder and guess the animal.
 - id: 10509
   title: Paint Handshake
@@ -171,7 +171,7 @@
   steps:
     - Have a little water ready in the bowl, and roll up everyone's sleeves.
     - Put a blob of yellow on your child's hand and a dab of blue on yours.
-    - Shake hands for a long, squelchy time. "How do you do? How do you do?"
+    - Shake hands for a long, squelchy time. “How do you do? How do you do?”
     - Peel apart and look. Who brought the green?
     - Let them rub until the paint turns tacky, then swish it off.
   tip: Use about three times as much yellow as blue.
@@ -191,7 +191,7 @@
   steps:
     - On level ground away from traffic, with the sun at your backs, point out the shadow stuck to your child's feet.
     - Suggest shaking it off a leg, then running away from it.
-    - Check after each try. "Still there!"
+    - Check after each try. “Still there!”
     - Lead them into the shade of a tree or wall, and look all round. Gone at last.
     - Poke one arm out into the light to see if it is waiting.
   tip: If the follower makes them uneasy, show them yours first and make it wave.
@@ -211,7 +211,7 @@
   steps:
     - Rub something fuzzy together, such as the carpet. Tell your child that the fuzzy feeling is now in their hand.
     - Have them close their fist so that it cannot fall out.
-    - Hurry round the room, opening the hand on one thing after another. "Same, or not the same?"
+    - Hurry round the room, opening the hand on one thing after another. “Same, or not the same?”
     - When they find something that feels the same, shake the hand empty and start again with something smooth.
   tip: Accept any match they can feel, even if it would not be your choice.
   easier: Carry them to two very different surfaces to pick from.
@@ -228,11 +228,11 @@
   skills: [1056, 1057]
   why: Feeling light and firm one after the other gives your child a way to ask for each.
   steps:
-    - Brush your child's arm with one fingertip. "Butterfly."
-    - Press the same place with a slow, broad palm. "Bear."
+    - Brush your child's arm with one fingertip. “Butterfly.”
+    - Press the same place with a slow, broad palm. “Bear.”
     - Ask who should visit next, and get them to point to where.
-    - Hold out your own arm and order a butterfly. If it lands heavily, say, "I think that one is a bear in wings!"
-  tip: Later on, "butterfly hands" is a handy thing to say near a baby or a cake.
+    - Hold out your own arm and order a butterfly. If it lands heavily, say, “I think that one is a bear in wings!”
+  tip: Later on, “butterfly hands” is a handy thing to say near a baby or a cake.
   easier: You do all the visiting while they choose.
   harder: Add a cat, who is somewhere in between.
 - id: 10513
@@ -247,7 +247,7 @@
   skills: [1053]
   why: Doors, walls and floors each answer a knuckle in their own voice.
   steps:
-    - Knock on a wooden door and put on a voice to match. "BOM, BOM, who is there?"
+    - Knock on a wooden door and put on a voice to match. “BOM, BOM, who is there?”
     - Knock on the wall, and answer in a small, tight one.
     - Let your child lead the way, knocking on sturdy things while you speak for them. Steer clear of glass and anything hot.
     - Include something soft, which can only mumble.
@@ -269,7 +269,7 @@
   steps:
     - Put a speck of mashed fruit, yoghurt and soft vegetable in three hollows of the tin.
     - Sit down together as two mice who have heard that one of these is sweet.
-    - Let your child try them in any order with a fingertip, asking each time, "Is it this one?"
+    - Let your child try them in any order with a fingertip, asking each time, “Is it this one?”
     - Squeak over the discovery, then go in search of the sour one.
     - Refill whichever hollow they tap.
   tip: A mouse who only sniffs is still playing. Leave it at that.
@@ -329,7 +329,7 @@
   steps:
     - Stand two bowls on a towel, with a little lukewarm water in one and cool in the other.
     - Bring on an animal who will only bathe in the warm one.
-    - Have your child try both with a hand and put the animal in. It sighs, or leaps out with a "Brrr!"
+    - Have your child try both with a hand and put the animal in. It sighs, or leaps out with a “Brrr!”
     - Slide the bowls round each other and ask them to check again.
   tip: Expect them to choose the cold one on purpose before long. That shows they can tell.
   easier: Put one of their hands in each bowl at once.
@@ -347,8 +347,8 @@
   why: It comes as news to most children that closed eyes can still tell light from dark.
   steps:
     - Sit on the floor facing a bright, closed window, out of direct sun, and shut your eyes together.
-    - Ask your child to put their hands over their closed eyes. "Night."
-    - Have them lift the hands away, eyes still shut. "Morning!"
+    - Ask your child to put their hands over their closed eyes. “Night.”
+    - Have them lift the hands away, eyes still shut. “Morning!”
     - Now pass your own hand slowly in front of their face, like a cloud, and let them shout when it goes dark.
   tip: Two-year-olds squeeze their eyes tight, which blocks the glow. Ask for sleeping eyes.
   easier: Stay with their own hands going on and off.
@@ -366,12 +366,12 @@
   why: Night sounds are friendlier company once your child knows what each one is.
   steps:
     - With the light low, lie still together until a sound comes along.
-    - Whisper, "Who was that?" and give them time to think.
-    - Wish it goodnight by name. "Goodnight, bus. Goodnight, water in the pipes."
+    - Whisper, “Who was that?” and give them time to think.
+    - Wish it goodnight by name. “Goodnight, bus. Goodnight, water in the pipes.”
     - Listen for a smaller sound, and then a smaller one.
-    - End with the nearest of all. "Goodnight, breath."
+    - End with the nearest of all. “Goodnight, breath.”
   tip: If you cannot place a noise, give it a dull explanation in a bored voice.
-  easier: You name the sounds and they say "Night-night".
+  easier: You name the sounds and they say “Night-night”.
   harder: Decide whether each is inside your home or outside it.
 - id: 10520
   title: One Drop Coming
@@ -387,7 +387,7 @@
   steps:
     - Ask your child to show you a knee, a hand or a foot that would like a raindrop.
     - Dip a finger in the cup and dangle it above the place.
-    - Watch the drop fatten and tremble. "It is coming..."
+    - Watch the drop fatten and tremble. “It is coming…”
     - When it lands, follow its tickly trail until it stops.
     - Hand over the cup and present your own wrist.
   tip: Cool water on dry skin is felt best, so choose a new place each time.
@@ -406,7 +406,7 @@
   why: Some surfaces throw light back and others swallow it, and a torch sorts them at a glance.
   steps:
     - Dim the room a little and show your child how to sweep the beam slowly, away from faces and mirrors.
-    - When a handle or hinge glints, cry, "It winked at us!"
+    - When a handle or hinge glints, cry, “It winked at us!”
     - Go over and feel the thing that winked.
     - Try the carpet or a curtain. No wink there.
     - Let them lead the search for more.
@@ -446,7 +446,7 @@
   why: Backs can compare surfaces too, and your child controls how hard to lean.
   steps:
     - Wake up as two bears with dreadful itches between your shoulders.
-    - Back up to a bare wall and wriggle. Grumble, "Too flat."
+    - Back up to a bare wall and wriggle. Grumble, “Too flat.”
     - Lie down and try the floor, paws waving.
     - Sit with your knees drawn up and let your cub try your shins.
     - Ask which tree was best, and go there for one long, groaning scratch.
@@ -487,7 +487,7 @@
     - Complain that the room is too small and choose a solid, bare wall to move.
     - Try one finger each. No luck.
     - Plant both palms and heave together, counting aloud to five.
-    - Let go and dangle. Ask, "Are your arms buzzing? Look at your hands!"
+    - Let go and dangle. Ask, “Are your arms buzzing? Look at your hands!”
     - Pace out the room, declare it a tiny bit bigger, and try with your backs.
   tip: Bare feet grip. Socks will slide out from under them.
   easier: Lie down and push with both feet.
@@ -547,7 +547,7 @@
     - While your child looks away, slip a rolled pair of socks under a folded blanket on the floor.
     - Show them to the finest bed in your hotel, and ask them to lie down gently.
     - Enquire whether it is perfectly comfortable.
-    - Be horrified at the complaint. "A lump? Under which bit of you?"
+    - Be horrified at the complaint. “A lump? Under which bit of you?”
     - Remove it, apologise, and remake the bed just as badly.
   tip: Rumple the blanket a little so the lump cannot be spotted beforehand.
   easier: Use a big bundle, under their bottom.
@@ -565,9 +565,9 @@
   why: A squeak comes only with the right amount of pressing, so your child's ears and fingers search for it together.
   steps:
     - Sit on the floor with a smooth, very clean plate on the tea towel, and sprinkle it with water.
-    - Drag a wet fingertip firmly across until it squeaks. Look underneath. "Was that a mouse?"
-    - Hold the plate still for your child's turn. A light stroke makes no sound, so whisper, "Press a bit harder."
-    - Answer every squeak as if it were talk. "Really, Mouse? And then what happened?"
+    - Drag a wet fingertip firmly across until it squeaks. Look underneath. “Was that a mouse?”
+    - Hold the plate still for your child's turn. A light stroke makes no sound, so whisper, “Press a bit harder.”
+    - Answer every squeak as if it were talk. “Really, Mouse? And then what happened?”
     - Let them try rubbing the towel and their own knee. No mouse there!
   tip: Any trace of soap or hand cream stops the squeak. Rinse fingers well and pick your shiniest plate.
   easier: Rest their hand on top of yours, so they can feel each squeak as you make it.
@@ -586,7 +586,7 @@
   steps:
     - Be a tram together, which only goes while your fingers are touching the wall.
     - Set off in line, trailing your hands along at your child's shoulder height.
-    - Ring "Ding, ding!" whenever the feel changes, and name the stop. "Cold Tiles. Bumpy Wallpaper."
+    - Ring “Ding, ding!” whenever the feel changes, and name the stop. “Cold Tiles. Bumpy Wallpaper.”
     - Put them in front to ring the bell, steering round heaters, sockets and door hinges.
   tip: A hallway with coats hanging in it has the most stops to the metre.
   easier: Carry them along with one arm out.
@@ -644,7 +644,7 @@
   why: Your child has known your smell since birth, and may be surprised to find they can pick it out.
   steps:
     - Take one T-shirt you have worn and one fresh from the wash.
-    - Let your child bury their nose in each. "This one smells of washing. This one smells of me."
+    - Let your child bury their nose in each. “This one smells of washing. This one smells of me.”
     - Ask them to shut their eyes, and hold one just under their nose.
     - If they think it is yours, they check by sniffing your shoulder.
     - Have a go at finding theirs, with much snuffling.
@@ -664,7 +664,7 @@
   why: Soft things are not all alike, for some push back and some stay pushed.
   steps:
     - Line up the sponge, the cushion and a ball of dough.
-    - Have your child sink a thumb into the sponge, let go and call, "Come back!" It does.
+    - Have your child sink a thumb into the sponge, let go and call, “Come back!” It does.
     - Try the cushion, which may need calling twice.
     - Try the dough. Call, coax and beg, but that dent is staying.
     - Find out which kind your arm is.
@@ -684,7 +684,7 @@
   why: Noticing that a small weight has gone takes a very quiet body.
   steps:
     - Ask your child to lie on the floor as a dozing fox.
-    - Lay a folded tea towel on each arm and leg, pressing it down softly. "Snow on this paw."
+    - Lay a folded tea towel on each arm and leg, pressing it down softly. “Snow on this paw.”
     - Once their eyes are closed, lift one away as slowly as you can.
     - The fox waves the paw where the snow has melted.
     - Carry on until it is spring and they can stretch.
@@ -706,7 +706,7 @@
     - Sit your child down as a flower, with their back to you.
     - Start a soft, steady buzz from the far side of the room.
     - Wander nearer, drift off, and come nearer again.
-    - When they think the bee is within reach, they shout "Hello, bee!" and turn round.
+    - When they think the bee is within reach, they shout “Hello, bee!” and turn round.
     - If you are close, deliver a nuzzle. If not, wave from afar and buzz on.
   tip: Keep your buzz at one level and let distance do the work. Be a pigeon if bees are unpopular.
   easier: Fly straight in without detours.
@@ -724,9 +724,9 @@
   why: As the plank of a very low seesaw, your child feels their weight travel from one end to the other.
   steps:
     - Sit on a soft floor with your legs out. Invite your child to lie on their tummy across your thighs, with their hands reaching for the ground.
-    - Hold their hips and raise one knee a little, until their palms press down. "Hands!"
-    - Change knees, so that they tip slowly the other way. "Toes!"
-    - Hunt for the place in the middle where neither end is heavy, and whisper, "Floating."
+    - Hold their hips and raise one knee a little, until their palms press down. “Hands!”
+    - Change knees, so that they tip slowly the other way. “Toes!”
+    - Hunt for the place in the middle where neither end is heavy, and whisper, “Floating.”
     - Ask whether they would like more rocking or more floating.
   tip: A tilt of a few centimetres feels like a lot down there. Leave this one until well after a meal.
   easier: Let them stay floppy while you rock in one small, even rhythm.
@@ -763,7 +763,7 @@
   skills: [1052, 1062]
   why: It takes a shift of the eyes to stop seeing a puddle and start seeing what is reflected in it.
   steps:
-    - Crouch together at a shallow puddle away from traffic and ask, "How did a tree get in there?"
+    - Crouch together at a shallow puddle away from traffic and ask, “How did a tree get in there?”
     - Lean over until two faces join it.
     - Let your child tap the water with a toe and scramble the whole picture.
     - Keep still and watch it mend, piece by piece.
@@ -784,12 +784,12 @@
   why: Covering one hand shows how much the other has been noticing all along.
   steps:
     - Put one mitten on your child and run that hand lightly over the comb's teeth.
-    - Speak for the mitten in a sleepy voice. "Feels smooth to me."
+    - Speak for the mitten in a sleepy voice. “Feels smooth to me.”
     - Let the bare hand check and put it right.
     - Move on to the cold spoon, which the mitten insists is warm and woolly.
     - Tour the room, with the mitten wrong about everything.
   tip: The thicker the mitten, the better the argument.
-  easier: Offer the words. "Is it smooth, or prickly?"
+  easier: Offer the words. “Is it smooth, or prickly?”
   harder: With eyes shut, can they tell comb from spoon through the mitten?
 - id: 10541
   title: Ears Open, Ears Shut
@@ -806,10 +806,10 @@
     - Somewhere with a steady hubbub, such as a cafe, press your palms over your ears and look amazed.
     - Let your child try on their own ears. Where did everybody go?
     - Their hands are doors. Have them open very slowly and let the noise back in.
-    - Flap your hands lightly over your own ears, so the whole place goes "wow-wow-wow".
+    - Flap your hands lightly over your own ears, so the whole place goes “wow-wow-wow”.
     - Shut them again and hum. That sound is on the inside!
   tip: Remind them of their ear doors next time you meet a hand dryer.
-  easier: Make one long "shhh" for them to shut out.
+  easier: Make one long “shhh” for them to shut out.
   harder: Ask which sound still sneaks in when the doors are closed.
 - id: 10542
   title: Wake the Sleeping Smell
@@ -826,7 +826,7 @@
     - Lay a few whole herb leaves in the bowl and sniff. The smell must be asleep.
     - Have your child tear them up, then check whether it is stirring.
     - Add a splash of water and let them sit and pound with the spoon.
-    - Sniff again and reel backwards. "Wide awake!"
+    - Sniff again and reel backwards. “Wide awake!”
     - Hold out your wrist for a dab. This is perfume, so it is only for sniffing.
   tip: Limp leftover mint or coriander does just as well as fresh.
   easier: Rub one leaf between finger and thumb.

@@ -13,7 +13,7 @@
     - Show your child the sponge, spoon and car, and announce that hands have the day off.
     - Sit them on the floor with a towel over their bare feet.
     - Slip one thing underneath for their toes to prod and roll.
-    - Interview the big toe. "Is it cold? Does it move? What do you think it is?"
+    - Interview the big toe. “Is it cold? Does it move? What do you think it is?”
     - Let them kick off the towel to see.
   tip: Leaning back on their hands frees the feet and keeps fingers from helping.
   easier: Choose between the sponge and the car.
@@ -76,7 +76,7 @@
     - After they swallow, ask what it was and how their tongue knew.
     - When their mouth is empty, hand over the spoon and take your turn at guessing.
   tip: Never slip in something they have not agreed to. The game runs on trust.
-  easier: Play with two foods and ask, "Banana or yoghurt?"
+  easier: Play with two foods and ask, “Banana or yoghurt?”
   harder: With their permission, put two on the same spoon.
 - id: 10605
   title: Rain, Snake or Sun?
@@ -92,7 +92,7 @@
   steps:
     - On your child's palm, show three drawings. Dots are rain, a wiggle is a snake, and a circle is the sun.
     - Turn them round and draw one, as large as their back allows.
-    - They answer with its noise, a pitter-patter, a hiss or a basking "Aah".
+    - They answer with its noise, a pitter-patter, a hiss or a basking “Aah”.
     - Wipe the board clean with your flat hand and draw another.
   tip: Go over the same shape several times without stopping. Once is rarely enough.
   easier: Leave out the sun, which feels rather like a snake.
@@ -131,7 +131,7 @@
   steps:
     - Stand your child with arms out and palms up, and press their nose to switch the scales on.
     - Put the orange in one hand and the sponge in the other.
-    - They creak over to the heavy side and say "Clunk".
+    - They creak over to the heavy side and say “Clunk”.
     - Change one thing at a time and weigh again.
     - Save the big empty box against the small orange for last.
   tip: Let the arms drop between weighings, since tired arms think everything is heavy.
@@ -151,7 +151,7 @@
   steps:
     - Help your child lay a flat hand on the middle of their chest. Is the drummer in there asleep?
     - Wake him up by running to a tree and back, twice.
-    - Stop, hands on chests, and say "Boom, boom" along with what you find.
+    - Stop, hands on chests, and say “Boom, boom” along with what you find.
     - Ask what else has changed. Warm cheeks? Puffing?
     - Sit and feel the drummer slowly nod off again.
   tip: A hand slipped inside the coat, pressing quite firmly, finds it fastest.
@@ -171,7 +171,7 @@
   steps:
     - Tear a hole about two fingers wide in the middle of the paper.
     - Open a well-loved book underneath it, without showing the page.
-    - Let your child slide the hole about. "Something furry... something with a claw..."
+    - Let your child slide the hole about. “Something furry… something with a claw…”
     - When they are sure who it is, count to three and whisk the paper off.
   tip: Start the hole on a patch of background, so that there is some travelling to do.
   easier: Tear it wider and begin near a face.
@@ -228,12 +228,12 @@
   why: The body knows when a vehicle slows or turns, with no need to look outside.
   steps:
     - When you are both safely seated as passengers on a bus or train, ask your child to close their eyes.
-    - Have them murmur "Going" or "Stopping" whenever they feel a change.
+    - Have them murmur “Going” or “Stopping” whenever they feel a change.
     - On a bend, they point the way their body is being leaned.
-    - Ask "Have we quite stopped?" and let them peep to check.
+    - Ask “Have we quite stopped?” and let them peep to check.
     - Keep watch yourself, and tell them what each stop or bend was for.
   tip: Keep each go short, and skip this one if they get travel sick.
-  easier: Keep eyes open and say "Whoa" at every lean.
+  easier: Keep eyes open and say “Whoa” at every lean.
   harder: Ask which part of them felt it first.
 - id: 10613
   title: The Muffled Rattle
@@ -250,7 +250,7 @@
     - Shut the block in the tub, give it a shake, and wail that you cannot nap with that racket.
     - Offer some socks and a towel, and lie down.
     - Let your child wrap or stuff the tub however they like, then shake it again.
-    - Open one eye if you hear anything. "Better, but it still goes dup-dup."
+    - Open one eye if you hear anything. “Better, but it still goes dup-dup.”
     - Snore when they have silenced it.
   tip: Padding inside works far better than padding outside. Give them time to find that out.
   easier: Suggest that the block might wear a sock.
@@ -386,7 +386,7 @@
   steps:
     - Staying within reach, ask your seated child to sweep a flat hand through the air, then do the same under water. Who is slowing it down?
     - Call that the paddle. Now turn the hand edge first to make a fin, and feel it slip through.
-    - Call out "Paddle!" or "Fin!" in the middle of a sweep.
+    - Call out “Paddle!” or “Fin!” in the middle of a sweep.
     - After three big paddles, have them keep still and feel the bath rock them.
   tip: Hands that stay under the surface keep the floor dry.
   easier: Put your hand behind theirs and sweep together.
@@ -405,7 +405,7 @@
   steps:
     - Away from traffic, have your child dip a hand in the bowl, shake it once and press it on dry paving. Check first that the ground is only warm.
     - Each choose the part of the print you think will last longest.
-    - Crouch and report as the edges creep in. "The thumb is going pale! It has snapped in half!"
+    - Crouch and report as the edges creep in. “The thumb is going pale! It has snapped in half!”
     - When the last speck goes, feel the place. Is anything left?
   tip: A barely wet hand gives a race of about a minute, which is just right.
   easier: Watch a single fingertip dot disappear.
@@ -425,7 +425,7 @@
     - Find a blunt twig and stand with your child at a fence inside a park, away from traffic.
     - With feet still, they sweep it across the bars, low down. Ask how far up their arm the rattle came.
     - Carry the twig for them to a wall, a trunk and a patch of earth, and let them sweep each.
-    - Invent a word for every feeling, such as "drrrr" or "zizz".
+    - Invent a word for every feeling, such as “drrrr” or “zizz”.
   tip: A dry, stiff twig held loosely passes on the most.
   easier: Hold it together and go slowly.
   harder: They shut their eyes while you guide the tip onto a surface to be guessed.
@@ -444,7 +444,7 @@
     - Give your seated child a shiny spoon and have them look into its back.
     - Bring it slowly nearer until the nose takes over.
     - Turn the handle sideways and see the long face go wide.
-    - Flip to the hollow side. "Oh dear, who turned you over?"
+    - Flip to the hollow side. “Oh dear, who turned you over?”
     - Let them try every way they can think of to get that face upright.
   tip: The biggest spoon you own, rubbed on your sleeve, gives the best picture.
   easier: Stick out a tongue, so it is easy to see which end is which.
@@ -463,7 +463,7 @@
   steps:
     - Boast that you can touch their arm so lightly they will never know.
     - Once their eyes are shut, wait a moment, then dab with the cotton ball.
-    - They say "Now!" as soon as they feel it. Be astonished.
+    - They say “Now!” as soon as they feel it. Be astonished.
     - Pull off a smaller wisp and try again, on a hand, a heel or a forehead.
     - See whether there is anywhere you can get away with it.
   tip: Vary the wait, or they will go by timing. Elbows and heels are your best hope.
@@ -484,7 +484,7 @@
     - With the lid off, let your child tilt the ball, the spoon and the sock in the box, one at a time.
     - Take everything behind your back and close one of them inside.
     - Hand it over to be tipped slowly from end to end.
-    - Ask, "Does it roll, does it slide, or is it keeping quiet?"
+    - Ask, “Does it roll, does it slide, or is it keeping quiet?”
     - They name the passenger and open up.
   tip: Shaking makes everything sound alike. Say that whoever is inside gets seasick.
   easier: Leave out the spoon.
@@ -503,8 +503,8 @@
   steps:
     - Clear a wide space on a soft floor and stay within catching distance.
     - Have your child turn round three times, then sit straight down.
-    - Ask, "You have stopped. Has the room?"
-    - They stir the air with a finger to show the swirl, slowing as it fades, and say "Stopped" when it ends.
+    - Ask, “You have stopped. Has the room?”
+    - They stir the air with a finger to show the swirl, slowing as it fades, and say “Stopped” when it ends.
     - Rest, then try once the other way.
   tip: Two or three rounds are plenty. Stop sooner if they go quiet or pale.
   easier: Shuffle round while sitting on the floor.
@@ -543,7 +543,7 @@
   steps:
     - Scratch the orange's peel, open the banana and fetch a clean sock. All three want to creep up on your child's nose.
     - Have your child sit with their eyes shut, sniffing.
-    - Bring the orange closer very slowly, from below. As soon as they smell it, they call "Stop!" and say who it is.
+    - Bring the orange closer very slowly, from below. As soon as they smell it, they call “Stop!” and say who it is.
     - Hold it still so they can see how near it came. Make it grumble, then give the banana a try.
     - Send the sock last. It will probably get all the way. How did it manage that?
   tip: Keep one hand for the fruit and the other for the sock, or your fingers will give it away.
@@ -587,7 +587,7 @@
     - Cower as the shadow grows past your knees and up to the ceiling.
     - Beg them to shrink it again.
   tip: Choose a sheep over a dinosaur if it is close to bedtime.
-  easier: You move the toy while they shout "Bigger" or "Smaller".
+  easier: You move the toy while they shout “Bigger” or “Smaller”.
   harder: Hold your hand on the wall and order a shadow exactly that tall.
 - id: 10631
   title: Back-to-Back Seaweed
@@ -605,7 +605,7 @@
     - Say that you are two strands of seaweed, stuck together.
     - Sway slowly to one side without saying which, and let them come with you.
     - Change direction, speed up a little, or stop in mid-lean.
-    - If you come unstuck, say "Plop", join up and let them be the tide.
+    - If you come unstuck, say “Plop”, join up and let them be the tide.
   tip: Sit tall and carry your own weight, so that they feel a touch and not a load.
   easier: Keep to an even side-to-side rhythm.
   harder: Make the sways so small that nobody watching would see them.
@@ -626,7 +626,7 @@
     - Watch their eyes as the thunder starts.
     - Have them keep listening until the crunch fades to nothing, then swallow.
     - Insist that you heard hardly anything, and ask what it was like in there.
-  tip: Agree on a thumbs-up for "hands down", since they will not hear you ask.
+  tip: Agree on a thumbs-up for “hands down”, since they will not hear you ask.
   easier: Skip the food and tap teeth gently together.
   harder: Compare the crust with the middle.
 - id: 10633
@@ -641,8 +641,8 @@
   skills: [1066]
   why: Growing children have only a rough idea of their own size, and checking it is funny.
   steps:
-    - Hold your palms a little apart and ask, "Would your head fit through here?"
-    - Let your child say "Wider" or "Narrower" until they think it is just right.
+    - Hold your palms a little apart and ask, “Would your head fit through here?”
+    - Let your child say “Wider” or “Narrower” until they think it is just right.
     - Freeze your hands while they come and try.
     - Ask whether they felt a brush, and where.
     - Make new gaps for a foot, their shoulders and their whole self sideways.
@@ -721,7 +721,7 @@
   skills: [1063]
   why: The same voice comes back big in one place and small in another.
   steps:
-    - Agree on one short call, such as "Hup!"
+    - Agree on one short call, such as “Hup!”
     - Try it in the bedroom, then freeze and listen for any tail on the sound.
     - Try it in the bathroom, the hallway and close up to the hanging coats.
     - Let your child decide where the echo lives and where it gets eaten.
@@ -748,7 +748,7 @@
     - Keep watching the top. When the colours drain away there, it is about to go.
   tip: The colours leap out against something dark, such as your coat.
   easier: Pick one colour and shout when it appears.
-  harder: Try to say "Now" just before the pop.
+  harder: Try to say “Now” just before the pop.
 - id: 10639
   title: A Nibble on the Line
   ages: [40, 60]
@@ -764,7 +764,7 @@
     - Sit facing each other, with a tea towel stretched between you. Your child is fishing, eyes closed, and you are the fish.
     - Swim your end slowly left, right, up or down, and have them say or point where you have gone.
     - Give some tiny nibbles, which they must let pass.
-    - At one long, steady pull, they shout "Got you!" and haul you in, flapping.
+    - At one long, steady pull, they shout “Got you!” and haul you in, flapping.
   tip: Keep the cloth just taut. A slack line carries no news.
   easier: Leave out the nibbles, so any tug is a catch.
   harder: Ask how many nibbles came before the bite.
@@ -780,7 +780,7 @@
   skills: [1067]
   why: Stiff, noisy paper turns soft and silent, and your child checks the change at every stage.
   steps:
-    - Offer the toy a sheet of paper as a blanket. It complains, "Too crackly!"
+    - Offer the toy a sheet of paper as a blanket. It complains, “Too crackly!”
     - Have your child screw the sheet up tight, knead it and open it out.
     - They try it on their own cheek, then on the toy, who is still not satisfied.
     - Repeat until it droops like fabric and makes no sound.
@@ -802,7 +802,7 @@
   steps:
     - Ask your child to shut their eyes and hold out a pointing finger.
     - Bring your elbow, earlobe, thumbnail or the tip of your nose to meet it.
-    - Let the finger press and circle. "Bony or squashy? Warm or cool?"
+    - Let the finger press and circle. “Bony or squashy? Warm or cool?”
     - They guess, then look, and find you bent into a ridiculous position.
   tip: Move about a little before each go, so the rustle of your clothes is no clue.
   easier: Allow the whole hand.
@@ -822,10 +822,10 @@
     - On a level, open stretch of park, take your child's hand and ask them to look straight ahead while their feet do the noticing.
     - Walk slowly, watching the way for both of you.
     - Steer from the path onto grass, earth or gravel.
-    - They call "New ground!" and stamp a bit before saying what it is.
+    - They call “New ground!” and stamp a bit before saying what it is.
     - Look down together to check.
   tip: Wander in a curve first, so they lose track of where the path was.
-  easier: Ask only, "Hard or soft?"
+  easier: Ask only, “Hard or soft?”
   harder: Find a slight slope and ask whether you are going up or down.
 - id: 10643
   title: Where Did Mouse Nibble?
@@ -841,7 +841,7 @@
   steps:
     - Call a paper plate your giant biscuit, and let your child run a finger right round its rim.
     - Put it under a towel on the floor. Send your hand in as a mouse, to tear out one bite with loud munching.
-    - Bring Mouse out looking innocent. "I never touched it."
+    - Bring Mouse out looking innocent. “I never touched it.”
     - Your child reaches under, feels along the edge and shouts when they come to the bite.
     - Lift the towel for proof. Mouse says sorry, then sneaks in for a smaller nibble.
   tip: If they only pat the middle, start their finger on the rim and call it a train on a round track.
@@ -859,7 +859,7 @@
   skills: [1067, 1066]
   why: Skin keeps the pattern of whatever has pressed on it, for just long enough to be felt.
   steps:
-    - As your child's socks come off, look closely at their ankles. "Who has been drawing stripes on you?"
+    - As your child's socks come off, look closely at their ankles. “Who has been drawing stripes on you?”
     - Let them feel the tiny ridges, then search the sock for the part that made them.
     - Now make a pattern on purpose. They lean one palm on a rough towel while you count to twenty.
     - Stroke that palm and the other one. Which is bumpy, and which is smooth?

@@ -32,7 +32,7 @@
   steps:
     - Together, put a pinch of rice in two envelopes, some pasta in two more, and a peg in each of the last two.
     - Fold the tops over firmly and shuffle.
-    - Your child takes one by the corner, shakes it and says how it talks, such as "shh-shh" or "tock".
+    - Your child takes one by the corner, shakes it and says how it talks, such as “shh-shh” or “tock”.
     - They try the others until one answers in the same language.
     - Open each pair to see if they really are twins.
   tip: Old envelopes are fine, laid face down so the writing is no help.
@@ -51,8 +51,8 @@
   why: Your child compares each smell with the memory of the one before, with no need to name either.
   steps:
     - Scratch the lemon, crush the herb and set out the soap. Ask your seated child to close their eyes.
-    - Hold one thing at a time under their nose, in any order, saying "Sniff" for each.
-    - When the same smell comes twice in a row, they slap their knees and shout "Snap!"
+    - Hold one thing at a time under their nose, in any order, saying “Sniff” for each.
+    - When the same smell comes twice in a row, they slap their knees and shout “Snap!”
     - Let them look to check, then carry on.
     - After three snaps, change places.
   tip: Always put the thing down and pick it up again, so a repeat takes as long as a change.
@@ -129,7 +129,7 @@
   why: Muscles can remember a position that the eyes never saw.
   steps:
     - With your child seated and their eyes shut, gently guide one of their arms into a pose.
-    - Say "Arm, remember this" and leave it there for a count of three.
+    - Say “Arm, remember this” and leave it there for a count of three.
     - Have them drop it and shake it about until it is thoroughly muddled.
     - Ask the arm to find its way back, then let them look. Show with finger and thumb how close it came.
   tip: Play beside a wall and keep your finger on the spot where their hand was.
@@ -150,7 +150,7 @@
     - Sit in the middle of a clear floor and pick a landmark on each wall together.
     - Your child sits facing the door and closes their eyes.
     - With your hands on their shoulders, help them swivel slowly on their bottom, part of the way round.
-    - Ask, "What is in front of your nose?" and let them look.
+    - Ask, “What is in front of your nose?” and let them look.
     - Next time, have them point to the door, wherever it has got to.
   tip: If they use the glow of the window or the sound of your voice, congratulate them. Sailors did much the same.
   easier: Make only quarter turns.
@@ -170,7 +170,7 @@
     - Sit down with some ripe fruit that they like, mashed smooth.
     - Ask your child to switch their own nose off with a gentle pinch, breathing through their mouth.
     - They lick a smear from the spoon and tell you what they get. Sweet, perhaps, but sweet what?
-    - Say "Nose on!" and have them let go and breathe out.
+    - Say “Nose on!” and have them let go and breathe out.
     - Ask what just turned up.
   tip: Strawberry or mango gives a big reveal. Save the game for a day without a cold.
   easier: Do it first yourself, with a grand reaction.
@@ -190,7 +190,7 @@
     - Have your child stand barefoot and confirm that their feet feel like a pair.
     - Sit them on the chair to roll one sole firmly over the ball, visiting heel, arch and every toe.
     - After a minute, put the ball aside and stand them up again.
-    - Ask, "Which foot is bigger now? Warmer? Flatter?"
+    - Ask, “Which foot is bigger now? Warmer? Flatter?”
     - Take a lopsided stroll, then give the jealous foot its turn.
   tip: A small, firm ball works best. If their feet dangle, roll it against the sole for them.
   easier: Offer two words to choose from, such as fizzy or sleepy.
@@ -230,7 +230,7 @@
     - Collect four stones of about the same size, and let your child adopt and name one.
     - Give them a minute to learn it. Has it a dent, an edge, a smooth tummy?
     - Sit on the ground and pass the stones, one by one, into their hands behind their back.
-    - They say "Stranger" until their own comes home.
+    - They say “Stranger” until their own comes home.
     - Ask to be shown the bit that told them.
   tip: Their stone will be warm from being held, so cuddle the others in the meantime.
   easier: Use two stones of quite different shapes.
@@ -250,7 +250,7 @@
     - Kneel by the bath and pour a thin stream of its water into the bottle, while your seated child watches and listens.
     - Sing the sound back together, sliding from low to squeaky.
     - Empty it, and pour again with their eyes shut.
-    - They call "Stop!" as near the top as they dare. Too late, and it spills on their toes.
+    - They call “Stop!” as near the top as they dare. Too late, and it spills on their toes.
     - Hold your finger at the level and see if the next go can beat it.
   tip: Aim for the middle. Water that slides down the side makes no note.
   easier: Keep eyes open, with your hand hiding the top of the bottle.
@@ -267,9 +267,9 @@
   skills: [1076]
   why: Some parts of the skin can count and others only guess, as your child will find.
   steps:
-    - Press one, two or three spread fingertips on your child's back, all at the same instant. "How many birds?"
+    - Press one, two or three spread fingertips on your child's back, all at the same instant. “How many birds?”
     - After a few rounds, land them huddled close together.
-    - When they say "One", bring your hand round in the same shape to show them.
+    - When they say “One”, bring your hand round in the same shape to show them.
     - Try that huddle on their palm, with eyes shut. The hand is not fooled!
     - Let them trick your back too.
   tip: Tell them early that every back is bad at this, so that being wrong is the fun.
@@ -309,7 +309,7 @@
   steps:
     - Kneel behind your seated child and give them something straight ahead to stare at.
     - Make a two-finger rabbit at arm's length and sneak it round from behind their ear.
-    - They shout "Rabbit!" at the first glimpse. Freeze, so they can turn and see how far back it is.
+    - They shout “Rabbit!” at the first glimpse. Freeze, so they can turn and see how far back it is.
     - Try from the other side and from above.
     - Find out whether it gets further with its ears still or waggling.
   tip: Rustle both sleeves, or they will hear which side it is on.
@@ -330,7 +330,7 @@
     - Kneel facing your child, who stands with straight arms at their sides.
     - Put your open palms just outside their hands, like two walls.
     - Ask them to press outwards against the walls while you count aloud together to twenty-five.
-    - Say "Now go floppy" and take your hands away.
+    - Say “Now go floppy” and take your hands away.
     - Watch the wings rise, and ask who is lifting them.
   tip: Do not tell them what to expect. If nothing happens, their elbows were probably bent.
   easier: Press for fifteen and just notice how light the arms feel.
@@ -348,7 +348,7 @@
   why: Cupped hands let your child point their hearing the way they point their eyes.
   steps:
     - Show your child how to cup a hand behind each ear and push it gently forwards.
-    - Stand a few steps away, making a steady "shhh", while they take the big ears on and off.
+    - Stand a few steps away, making a steady “shhh”, while they take the big ears on and off.
     - Have them turn the cups to face backwards. What happens to you, and what can they hear instead?
     - Graze about as two deer, lifting your heads now and then to aim at a rustling tree.
   tip: Fingers need to be closed tight, with no gap against the head.
@@ -368,7 +368,7 @@
   steps:
     - Stand your child near something worth seeing, such as moss on a wall. They are a camera, and their eyelids are the shutters.
     - With their feet planted and shutters closed, gently turn their shoulders to aim them at it.
-    - Tap their head and say "Click". They open their eyes for a count of three, then shut them.
+    - Tap their head and say “Click”. They open their eyes for a count of three, then shut them.
     - Ask what is in the picture, including the colours and the corners.
     - Take three each, and choose the best shot of the day.
   tip: Follow an extreme close-up with a long view. The jump is startling.
@@ -445,7 +445,7 @@
   skills: [1076]
   why: There are several steps between gentle and strong, and your child can learn the feel of each.
   steps:
-    - Hold hands and give the faintest squeeze. "That is one."
+    - Hold hands and give the faintest squeeze. “That is one.”
     - Show a firm, comfortable five, then climb through the numbers between.
     - Send a mystery squeeze for your child to put a number on.
     - Have them send one back while you guess.
@@ -488,7 +488,7 @@
     - Sit at opposite ends of the table and scratch underneath so softly that your child cannot hear.
     - Have them lay an ear flat on the top, and do exactly the same again.
     - Introduce three callers. A scratch is the mouse, a light tap is the hen and a rub is the snake.
-    - Make one of the three sounds and ask, "Who is calling?"
+    - Make one of the three sounds and ask, “Who is calling?”
     - Put your own ear down for their call.
   tip: Agree on fingertips only. A thump is very loud to an ear on the table.
   easier: They lift a thumb whenever they hear anything.
@@ -505,8 +505,8 @@
   skills: [1072]
   why: Deciding whether a glow has quite gone makes your child look at fainter and fainter light.
   steps:
-    - In a dim room, hold a torch that stays cool, point it sideways and boast in its voice, "Nothing can keep me in!"
-    - Your child covers it with a sheet of paper. "Ha! I can still get through."
+    - In a dim room, hold a torch that stays cool, point it sideways and boast in its voice, “Nothing can keep me in!”
+    - Your child covers it with a sheet of paper. “Ha! I can still get through.”
     - They add layers, noticing the glow dim and change colour, until it is trapped.
     - Begin again with folds of tea towel.
     - Have the torch scoff at one thin piece of foil, and be cut off in mid-sentence.
@@ -547,7 +547,7 @@
   steps:
     - Your child sits with their eyes shut while you stand beside them.
     - Walk to one part of the room, pat something there, and come back.
-    - Say, "I have not been anywhere."
+    - Say, “I have not been anywhere.”
     - They prove otherwise by retracing your route and patting things until one sounds right.
     - On the next trip, add a hop or a shuffle for them to include.
   tip: Crossing from carpet to hard floor is a generous clue for early rounds.
@@ -587,7 +587,7 @@
   steps:
     - Point at one of your child's fingers, without touching, and ask them to wiggle it. Easy.
     - Show them how to cross their wrists, turn the palms together and lace their fingers.
-    - Point again, and greet whichever finger answers. "Not you!"
+    - Point again, and greet whichever finger answers. “Not you!”
     - Now touch the one you meant, and see it wake up at once.
     - Tangle your own hands and be hopeless.
   tip: Middle and ring fingers are the most easily confused.
@@ -647,7 +647,7 @@
   steps:
     - In good light, have your child hold their palms side by side. Agree that they are a matching pair.
     - One hand goes on holiday, high above their head, while the other dangles. Sing a whole song.
-    - Call "Home!" and put the palms together again. Which is paler? Does it feel different too?
+    - Call “Home!” and put the palms together again. Which is paler? Does it feel different too?
     - Keep watching until they can tell you that the pair matches.
     - Send one of your own hands up while their back is turned, then show both. Can they tell which has been away?
   tip: The difference lasts only a few seconds, so look at once.
@@ -684,7 +684,7 @@
   skills: [1073]
   why: Like a seashell, hollow things gather the faint noise of a room, and each sounds a little different.
   steps:
-    - Sit down, hold an empty cup near your ear and look amazed. "The sea is in here!"
+    - Sit down, hold an empty cup near your ear and look amazed. “The sea is in here!”
     - Let your child listen, with the rim tilted to leave a small gap beside their head.
     - Show them how to move it slowly away and back again to make waves.
     - Have them try the tub and the tube. Which sea sounds deepest? Which is more like the wind?
@@ -706,7 +706,7 @@
   steps:
     - Sit together and pass a plastic comb just above your child's bare arm. Can they feel anything? Not yet.
     - Have them wake the comb by rubbing it twenty times on a woolly jumper.
-    - Ask "Ready?" and pass it over the arm again, very close. Does it feel like a cobweb, a breeze or ants?
+    - Ask “Ready?” and pass it over the arm again, very close. Does it feel like a cobweb, a breeze or ants?
     - Let them try it on your arm, bending low to see the hairs stand up.
     - Tear a few tiny scraps of tissue, rub the comb again and watch them leap up to it.
   tip: This needs dry skin and dry air. Clean hair wakes a comb even better than wool.
@@ -726,7 +726,7 @@
   steps:
     - Stand behind your child and settle a light, loose hat on their head.
     - Pat all round it, and in the middle of the patting either sneak it off or leave it.
-    - Count to five, then ask, "Hat or ghost?"
+    - Count to five, then ask, “Hat or ghost?”
     - They must answer with their head still and their hands in their lap.
     - Let them reach up to find out.
   tip: Keep away from mirrors and watch out for your shadow.
@@ -767,7 +767,7 @@
     - When their eyes are closed, take off and fly a big, slow circle.
     - Land, and ask them to draw the route in the air.
     - Fly a zigzag, a square or a set of steps.
-    - On the last trip, hover and ask, "Are we higher or lower than your nose?"
+    - On the last trip, hover and ask, “Are we higher or lower than your nose?”
   tip: Ask for a heavy, sleepy arm, as passengers tend to start steering.
   easier: Fly only up and down or side to side.
   harder: Carry both their hands, on two different routes.
@@ -783,9 +783,9 @@
   skills: [1076, 1071]
   why: A voice shakes different parts of the body, and fingertips can follow it about.
   steps:
-    - Have your child hum a long "mmm" and search their face lightly for the place that buzzes most.
-    - Change to a deep "aah". The buzz has moved! Try the chest.
-    - See where it goes for a high, thin "eee".
+    - Have your child hum a long “mmm” and search their face lightly for the place that buzzes most.
+    - Change to a deep “aah”. The buzz has moved! Try the chest.
+    - See where it goes for a high, thin “eee”.
     - Check the top of the head, the back and the knees, to learn how far it can travel.
     - Let them search you. Does your buzz live in the same places?
   tip: Lips that barely touch will tingle far more than lips pressed tight.
@@ -806,7 +806,7 @@
     - Early or late on a sunny day, stand on a smooth park path with the sun behind you.
     - Have your child hold a hand just above the ground, then lift it slowly. When do the sharp shadow fingers turn furry?
     - Each hold out a fist, high up, and bring them together as slowly as you can, watching only the ground.
-    - They call "Stop!" when one shadow bulges out and joins the other.
+    - They call “Stop!” when one shadow bulges out and joins the other.
     - Keep still and check the real fists. There is still a gap!
   tip: The further the shadows fall from your hands, the bigger the bulge. Pale paving shows it best.
   easier: Their fist stays still while yours does the creeping.
@@ -826,7 +826,7 @@
     - Put three or four thin books in the backpack and help your astronaut into both straps.
     - Send them trudging round the room for a couple of minutes, with a few small jumps.
     - Ask where they feel the weight most.
-    - Count down, lift the pack off and announce, "You are on the moon. Jump!"
+    - Count down, lift the pack off and announce, “You are on the moon. Jump!”
     - Have them bound about and tell you when Earth comes back.
   tip: The floaty feeling lasts only seconds, so keep the straps loose for a quick launch. They should stand upright easily with the load.
   easier: Hug the books, then hand them over and feel the arms rise.

@@ -71,9 +71,9 @@
   skills: [1021]
   why: A surface your baby knows well suddenly feels and sounds quite different.
   steps:
-    - Pat the clean, dry high-chair tray together. "Pat, pat, pat."
+    - Pat the clean, dry high-chair tray together. “Pat, pat, pat.”
     - Dribble a handful of water into the middle.
-    - Wait for the next pat to land in it, and change your word to "Splat!"
+    - Wait for the next pat to land in it, and change your word to “Splat!”
     - Let them slap and smear until the puddle is spread thin, then sweep it back together with the edge of your hand.
   tip: Push their sleeves up first, and sit a little further back than you think you need to.
   easier: Lead a little stream of water to their resting fingers.
@@ -93,9 +93,9 @@
   steps:
     - Sit on the floor with your baby on your thighs, facing you, your hands round their chest.
     - Set sail on a flat sea, barely moving.
-    - Raise one thigh so the boat leans, linger there with an "Oooh", and come level.
+    - Raise one thigh so the boat leans, linger there with an “Oooh”, and come level.
     - Lean the other way, and let the waves grow a little.
-    - Call "Harbour!" and draw them in against you.
+    - Call “Harbour!” and draw them in against you.
   tip: Watch their head. If it tips back towards upright by itself, the wave is a good size.
   easier: Hold them against your chest and lean together.
   harder: Mix in a wave from the front by lifting both knees.
@@ -113,8 +113,8 @@
   why: Two flavours side by side are easier to tell apart than two flavours a day apart.
   steps:
     - Put a little mashed banana on one spoon and a little plain yoghurt on another.
-    - Offer the banana to your seated baby and wait for an open mouth. "Sweet."
-    - Once it is swallowed, offer the yoghurt and enjoy the face. "Tangy!"
+    - Offer the banana to your seated baby and wait for an open mouth. “Sweet.”
+    - Once it is swallowed, offer the yoghurt and enjoy the face. “Tangy!”
     - Refill both spoons, hold them up and serve whichever they lean towards. Closed lips end the tasting.
   tip: A screwed-up face followed by an open mouth means yes.
   easier: Dab a little on their own fingers to suck.
@@ -134,7 +134,7 @@
   steps:
     - Spread a towel and the back of a slippery coat flat on the floor, edge to edge. Choose a thin coat and tuck its hood and fastenings underneath.
     - Lay your wide-awake baby on their tummy along the join.
-    - Lie facing them and scratch each side in turn. One is quiet and the other goes "zip, zip".
+    - Lie facing them and scratch each side in turn. One is quiet and the other goes “zip, zip”.
     - Let their fingers take over, and pick them up when their head starts to droop.
   tip: Push their sleeves up, so that forearms can feel it too.
   easier: Sit them on your lap with a fabric over each knee.
@@ -151,9 +151,9 @@
   skills: [1026, 1023]
   why: Crossing a threshold changes the air, light and sound all in one second.
   steps:
-    - Hold your baby just inside the door and announce, "Now over to our reporter outside."
+    - Hold your baby just inside the door and announce, “Now over to our reporter outside.”
     - Step out into the shade and stand quite still.
-    - Watch for a blink, a gasp or a tongue poking out, and translate. "Chilly on the cheeks, with some wind."
+    - Watch for a blink, a gasp or a tongue poking out, and translate. “Chilly on the cheeks, with some wind.”
     - Step back in, let them feel the indoor air, and go out for an update.
   tip: Mild drizzle makes the best report. Stay under cover and let one small hand poke out.
   easier: Stay inside and open the door a little way.
@@ -171,7 +171,7 @@
   why: You are made of more textures than any toy, and you are always to hand.
   steps:
     - Sit your baby facing you, held securely, and lean your chin into reach.
-    - Stay put while their fingers work, and give it one drawn-out word, such as "Smooooth" or "Prickly".
+    - Stay put while their fingers work, and give it one drawn-out word, such as “Smooooth” or “Prickly”.
     - Offer an eyebrow or the top of your head next.
     - Bring up a cuff, then the warm inside of your wrist, lingering wherever they linger.
   tip: If a fist locks in your hair, stroke the back of that hand and it usually opens.
@@ -193,7 +193,7 @@
     - Keep one hand on your baby in the bath and soak the washcloth with the other.
     - Hold it in front of them at chest height and squeeze out a steady thread.
     - Let them grab at it and inspect their empty fist.
-    - As the cloud runs dry, slow your voice to match. "Drip... drip... drip."
+    - As the cloud runs dry, slow your voice to match. “Drip… drip… drip.”
   tip: A corner left hanging down gives one neat stream instead of a spatter.
   easier: Aim the drips onto the back of their hand.
   harder: Drift the cloud sideways as it rains.
@@ -211,9 +211,9 @@
   why: Your baby feels the start and stop of a drop, and gets a new view each time.
   steps:
     - Be a lift in a tall building. Hold your baby facing outwards against you, one arm under their bottom and one across their chest.
-    - Say "Going down" and bend your knees smoothly. Stop with a "Ding!"
-    - Announce what is on this floor. "Door handles and table tops."
-    - Sink to kneeling for "Feet and fluff", then ride slowly back to the top.
+    - Say “Going down” and bend your knees smoothly. Stop with a “Ding!”
+    - Announce what is on this floor. “Door handles and table tops.”
+    - Sink to kneeling for “Feet and fluff”, then ride slowly back to the top.
   tip: Leave a beat between the announcement and the move, and you may feel them brace for it.
   easier: Start on your knees and sink only to your heels.
   harder: Go halfway down, then change your mind.
@@ -231,8 +231,8 @@
   why: Two spoons that look the same can still surprise the skin.
   steps:
     - Run one metal spoon under the cold tap, and warm another in your fist.
-    - With your baby on your lap, lay the back of the warm one on their arm. "Cosy."
-    - Touch the cool one to the same place. "Ooh, cool!"
+    - With your baby on your lap, lay the back of the warm one on their arm. “Cosy.”
+    - Touch the cool one to the same place. “Ooh, cool!”
     - Keep hold of the handles while they pull each round end to their lips to check.
   tip: A teething baby may refuse to give the cool one back, so have another ready.
   easier: Use the warm spoon alone, on hands and feet.
@@ -251,7 +251,7 @@
   why: Your baby feels something firm turn to mush inside their own fist.
   steps:
     - Lay a thin strip of ripe banana on the tray, and keep one for yourself.
-    - Close your hand on yours until it oozes out between your fingers. "Squelch!"
+    - Close your hand on yours until it oozes out between your fingers. “Squelch!”
     - Open up and let them prod the wreckage.
     - Leave them to crush, smear and suck their own, then put a fresh strip beside the mush.
   tip: Wipe up soon afterwards. Banana dries like glue and leaves brown marks on clothes.
@@ -270,9 +270,9 @@
   why: Steady squeezes through a towel mark out each arm and leg in turn.
   steps:
     - After the bath, lay your baby on a towel on the floor and fold it loosely over them from the shoulders down.
-    - Feel about for an arm. "What is in this dumpling?"
+    - Feel about for an arm. “What is in this dumpling?”
     - Press it dry with three soft, whole-hand squeezes from top to bottom.
-    - Peel back the edge and discover the filling. "A hand!"
+    - Peel back the edge and discover the filling. “A hand!”
     - Carry on until all four limbs are found.
   tip: Babies who protest at being rubbed dry often like being pressed dry.
   easier: Do it on your lap, legs only.
@@ -292,7 +292,7 @@
   steps:
     - Sit your baby on the floor with bare arms and legs.
     - While they are looking at your face, drape one of your socks over one knee.
-    - Wait for the puzzled pause, the look down and the grab. "It was on your knee!"
+    - Wait for the puzzled pause, the look down and the grab. “It was on your knee!”
     - Borrow it back and leave it on a foot, a forearm or a shoulder.
   tip: If it goes unnoticed, slide it a little. Skin picks up movement sooner than weight.
   easier: Let them watch the sock land.
@@ -332,7 +332,7 @@
   steps:
     - Sit on the floor with your barefoot baby upright between your legs, one arm round their middle.
     - Hold a small muslin at arm's length, out beyond their feet, and ripple it until they look up.
-    - Let go, with a long, falling "Wheeee".
+    - Let go, with a long, falling “Wheeee”.
     - Trail it across their toes to be kicked about, then lift it for another fall.
   tip: Give it a flick to open it out as you let go. A bunched cloth simply plummets.
   easier: Keep hold of a corner and lower it slowly.
@@ -352,9 +352,9 @@
   steps:
     - Bare your baby's feet and kneel, holding them upright round the chest.
     - Count down from three and lower them until their soles just brush the floor. Keep their weight in your hands.
-    - Let the toes scrunch and paddle. "We have landed somewhere cold."
+    - Let the toes scrunch and paddle. “We have landed somewhere cold.”
     - Lift off, and touch down on carpet, on your thigh or on your own bare foot.
-  tip: Legs held up in the air mean "not that one". Fly on to somewhere else.
+  tip: Legs held up in the air mean “not that one”. Fly on to somewhere else.
   easier: Sit them on your knee with their feet dangling to the ground.
   harder: Land in a doorway with each foot on a different floor.
 - id: 10219
@@ -393,7 +393,7 @@
     - Mash some ripe fruit in the bowl while your baby watches from the high chair.
     - Pass the bowl under your own nose with a long, blissful sniff.
     - Hold it just below theirs for two or three breaths.
-    - When lips smack or arms flap, deliver a spoonful. "That is what you smelled!"
+    - When lips smack or arms flap, deliver a spoonful. “That is what you smelled!”
   tip: Babies cannot sniff on purpose yet. Ordinary breathing does the job if you give it time.
   easier: Pause each loaded spoon briefly below their nose.
   harder: Shield the bowl with your hand so that smell is the only clue.
@@ -411,7 +411,7 @@
   why: The big things your baby is usually carried past turn out to have a feel of their own.
   steps:
     - Carry your baby up to a tree trunk and lay your own palm on it.
-    - Lean in until they can reach, and let them pat and scratch. Say "Rough" in a gravelly voice.
+    - Lean in until they can reach, and let them pat and scratch. Say “Rough” in a gravelly voice.
     - Walk on to a wall, then a smooth railing in the shade, feeling each one first yourself.
     - Check their fists for loose bits as you go, and wash hands at home.
   tip: Stand side-on, so their free arm is the one nearest the surface.
@@ -431,7 +431,7 @@
   why: Through the wheels, your baby feels the ground change with their whole body.
   steps:
     - In a park, find where a smooth path meets short grass or fine gravel.
-    - Stop the pram just before the edge and say, "Here comes the rumble."
+    - Stop the pram just before the edge and say, “Here comes the rumble.”
     - Roll slowly across for a few steps, then glide back onto the smooth.
     - Wait at the edge again, and go when they kick or call out.
   tip: Some babies hum on the rough part to hear their own voice jiggle, so keep quiet and listen.
@@ -451,7 +451,7 @@
   why: Seen through cloudy plastic, a smudge of colour slowly turns into someone your baby knows.
   steps:
     - Sit facing your baby and hold up a see-through food tub like a window, its base towards them.
-    - Sway a bright toy well behind it, where it is only a blur. "Who is that in the fog?"
+    - Sway a bright toy well behind it, where it is only a blur. “Who is that in the fog?”
     - Bring it slowly nearer, until its nose is squashed against the plastic.
     - Let your baby pat the window, then pop the toy round the edge to be felt.
     - Send it back into the fog.
@@ -472,8 +472,8 @@
   why: Keeping sight of something as it nears, passes and shrinks takes eyes and head working together.
   steps:
     - Settle a few steps back from a park path, with your baby facing out on your lap.
-    - When a jogger or bicycle appears, start very softly. "Here it comes..."
-    - Let your voice swell as it passes and fade as it leaves. "There it goes."
+    - When a jogger or bicycle appears, start very softly. “Here it comes…”
+    - Let your voice swell as it passes and fade as it leaves. “There it goes.”
     - Watch the top of their head swivel, and wait together for the next one.
   tip: Slow walkers in bright coats are the easiest to follow.
   easier: Turn your knees so that their whole body follows.

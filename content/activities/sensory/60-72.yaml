@@ -33,7 +33,7 @@
     - Line up three bowls on the towel, with cold water on one side, lukewarm on the other and a mixture between.
     - Your child soaks a hand in each outer bowl while you count to forty.
     - Both hands jump into the middle together.
-    - Interview them separately. "Warm, you say? Your friend here says cold."
+    - Interview them separately. “Warm, you say? Your friend here says cold.”
     - Leave them in until they have settled the argument.
   tip: Let the cold tap run first. The wider the gap, the odder the feeling.
   easier: Move one hand from cold to middle, then from warm to middle.
@@ -52,7 +52,7 @@
   steps:
     - Have your child hold out a bare arm, palm up, and show them the crease of the elbow. That is the station.
     - With their eyes shut, creep a fingertip up from the wrist in tiny zigzags.
-    - They say "Stop" when it is exactly at the station.
+    - They say “Stop” when it is exactly at the station.
     - Keep your finger in place while they look at how far it had to go.
     - Offer your arm and do no better.
   tip: Take a full fifteen seconds over the trip. Slower is more deceiving.
@@ -75,7 +75,7 @@
     - Near noises go close to the dot, and far ones at the edge.
     - Point to an empty part and listen that way together.
     - Ask for a tour of the map, with sound effects.
-  tip: Keep the card flat on their knees, so that "behind me" is always the edge by their tummy.
+  tip: Keep the card flat on their knees, so that “behind me” is always the edge by their tummy.
   easier: They point and you do the marking.
   harder: Show moving sounds with a trail.
 - id: 10805
@@ -152,7 +152,7 @@
   steps:
     - Have your child face a wall with one arm straight out, so that their fingertips only just brush it.
     - Keeping their feet still, they bend that arm and give the elbow a good rub with pretend shrinking cream.
-    - Ask them to hold it out again. There is usually a gap. "Oh dear. We used too much."
+    - Ask them to hold it out again. There is usually a gap. “Oh dear. We used too much.”
     - Let them shake the arm and stretch until it reaches.
     - Do it once more, slowly. Can they feel which part of them is sneaking backwards?
   tip: Start them at the very limit of their reach. Rubbing draws the shoulder back a little, and that is the whole trick.
@@ -331,7 +331,7 @@
   why: A tap sounds duller where something lies behind it, which is how woodpeckers find lunch.
   steps:
     - Out of sight, wedge a thick roll of socks into one corner of the empty box. Close it and lay it flat.
-    - Your child is a woodpecker, and the socks are a juicy worm. They tap across the top with one fingernail, listening for "tok" to turn into "tup".
+    - Your child is a woodpecker, and the socks are a juicy worm. They tap across the top with one fingernail, listening for “tok” to turn into “tup”.
     - They keep a finger on the place where they think the worm is.
     - Open the end and look in together.
     - Let the woodpecker hide the next one.
@@ -415,7 +415,7 @@
     - Sniff it yourself and report a full five.
     - Walk to the far end of your home together, come back and let them try again.
   tip: Pick a mild bar. Next time you come in from a day out, see if home has a smell.
-  easier: Ask only, "Stronger or weaker than before?"
+  easier: Ask only, “Stronger or weaker than before?”
   harder: Find the shortest rest that brings the whole smell back.
 - id: 10822
   title: Deep-Sea Probe
@@ -431,7 +431,7 @@
   steps:
     - Sit your child on the floor, eyes shut, holding the spoon by its wide end. It is a probe, exploring the dark seabed.
     - Put down the sponge, comb or cup, hold it steady and guide the handle to it.
-    - They prod, scrape and trace round it, radioing back what they find. "It has an edge. There is a hole!"
+    - They prod, scrape and trace round it, radioing back what they find. “It has an edge. There is a hole!”
     - Ask for their best guess, then let them look.
     - Put down the next mystery object.
   tip: If they only tap, suggest dragging the tip, which tells much more.
@@ -475,7 +475,7 @@
     - Get them to say exactly where they feel the hippo.
     - Lift the spell by having them draw the book back in.
   tip: Twenty seconds is enough. Let them enchant you for as long as they like.
-  easier: Simply go in and out, saying "light" and "heavy".
+  easier: Simply go in and out, saying “light” and “heavy”.
   harder: Challenge them to prove whether the magic words make any difference.
 - id: 10825
   title: The Wooden Finger
@@ -531,10 +531,10 @@
   steps:
     - Sit down and have your child look at the lines on their palm.
     - They wave that hand quickly from side to side. Where have the lines gone?
-    - Now the hand keeps still while their head makes a small, brisk "no". The lines stay sharp!
+    - Now the hand keeps still while their head makes a small, brisk “no”. The lines stay sharp!
     - Do it yourself, staring at their nose, so they can watch what your eyes get up to.
   tip: Three or four little turns are all it takes.
-  easier: Just watch each other's eyes during a slow "no".
+  easier: Just watch each other's eyes during a slow “no”.
   harder: Predict whether nodding will work as well, then try.
 - id: 10828
   title: The Restaurant Critic
@@ -549,11 +549,11 @@
   why: A mouthful has a beginning, a middle and an aftertaste, if your child slows down enough to find them.
   steps:
     - As a nervous chef, serve your seated critic a strip of toast with fruit squashed on top.
-    - Explain that the words "nice" and "yucky" are not allowed in this newspaper.
+    - Explain that the words “nice” and “yucky” are not allowed in this newspaper.
     - After one slow bite has gone down, ask what arrived first and what came next.
     - Wait a moment. Is any flavour still hanging about?
     - Serve the next bite fruit side down, and ask if the story changes.
-  tip: Comparisons come more easily than adjectives, so try "What was it like?"
+  tip: Comparisons come more easily than adjectives, so try “What was it like?”
   easier: Offer pairs to pick from, such as sharp or sweet.
   harder: Ask for one change to the recipe, and review that.
 - id: 10829
@@ -571,7 +571,7 @@
     - Your child lies on their back on the floor with their eyes shut.
     - Kneel and rest their heels in your open palms. Raise them about two hand lengths, with their back flat on the floor, and wait there for forty seconds.
     - Lower them as slowly as you can bear.
-    - Ask them to say "Floor" when they expect to touch. Keep going down, and down.
+    - Ask them to say “Floor” when they expect to touch. Keep going down, and down.
     - After landing, ask where it felt as if their legs had gone.
   tip: The legs need to be fully floppy. Jiggle them a little until you have all their weight.
   easier: Try it with one forearm, elbow resting on the ground.
@@ -594,7 +594,7 @@
     - Ask which way the sounds seemed to get pulled.
     - Let them run the same trial on you and announce their findings.
   tip: One short clink is best. Given longer, they will turn their head and solve it.
-  easier: Ask only, "This side or that side?"
+  easier: Ask only, “This side or that side?”
   harder: Have them predict where you will wrongly point.
 - id: 10831
   title: Nothing Is Just White
@@ -611,10 +611,10 @@
     - Tear a fingertip-sized hole in a sheet of white paper.
     - Ask your child to point out five white things in the room.
     - They hold the sheet at arm's length and view each through the hole, comparing it with the paper.
-    - Unmask the impostors. "So, door, you were yellowish all along!"
+    - Unmask the impostors. “So, door, you were yellowish all along!”
     - Check one wall near the window and again in a corner.
   tip: Stand so that daylight falls on the paper.
-  easier: Lay the sheet right against each thing and ask, "Same or different?"
+  easier: Lay the sheet right against each thing and ask, “Same or different?”
   harder: Investigate things that claim to be black.
 - id: 10832
   title: Wet or Only Cold?
@@ -630,7 +630,7 @@
   steps:
     - Stand two metal spoons in a cup of cold water.
     - While your child's eyes are shut, take one out and either dry it or just pretend to.
-    - Rest its back on their arm, without sliding. "Wet or dry?"
+    - Rest its back on their arm, without sliding. “Wet or dry?”
     - Lift it so they can look for a shiny patch.
     - After a few rounds, let the spoon slide a little. Why is it easier now?
   tip: Shake the wet one, since a running drip settles the matter at once.
@@ -649,7 +649,7 @@
   why: The body is always being touched by things it has stopped reporting, and your child can tune back in.
   steps:
     - While you are sitting and waiting, both keep completely still and look straight ahead.
-    - Ask, "Without moving, can you feel where your socks end?"
+    - Ask, “Without moving, can you feel where your socks end?”
     - Go looking for other things from the inside, such as a cuff, a collar or the hair on a forehead.
     - Try for the middle toe. Is it there at all?
     - Allow one tiny wiggle and notice how everything lights up.
@@ -710,7 +710,7 @@
   steps:
     - Together, fill a small square with thin red and yellow stripes, side by side.
     - Hold it up at one end of your longest room.
-    - Your child walks off a few steps, turns and reports, "Still stripy."
+    - Your child walks off a few steps, turns and reports, “Still stripy.”
     - They go on until the stripes melt. What colour is the square now?
     - Have them creep back to the very step where the stripes return, then find yours.
   tip: If you run out of room, make a patch of tiny dots, which melt much sooner.
@@ -731,7 +731,7 @@
     - Draw a little frog on the left of the paper and a pea-sized fly a palm's width to its right.
     - Your child covers their left eye and stares only at the frog.
     - Hold the page an arm's length from them and bring it slowly closer.
-    - They say "Gulp!" when the fly disappears.
+    - They say “Gulp!” when the fly disappears.
     - Keep coming, and it escapes again.
   tip: One glance at the fly brings it back. Keep asking about the frog to hold their gaze there.
   easier: Make the fly smaller and move more slowly.
@@ -750,7 +750,7 @@
   steps:
     - Tell your child that naming the smell is not the game. They are to say where it takes them.
     - With their eyes closed, hold the open book under their nose.
-    - Ask, "Where are you? Who else is there?"
+    - Ask, “Where are you? Who else is there?”
     - Travel on by crayon, and then by the collar of your coat.
     - Have them choose something for you to smell, and tell them truthfully where you land.
   tip: Go first if they are stuck. A memory from when you were five will get their full attention.
@@ -789,10 +789,10 @@
   why: A book is silent, yet your child can hear it from the way their voice bounces back.
   steps:
     - Explain that bats find things by calling out and listening. Sit your bat down in a quiet room.
-    - They say a soft "shhh" while you bring a big book slowly towards their face, like a wall. Stop a hand's width away. Did the sound change?
+    - They say a soft “shhh” while you bring a big book slowly towards their face, like a wall. Stop a hand's width away. Did the sound change?
     - Now they close their eyes. Either hold the book in front of them or keep it on your lap.
-    - They say "shhh", decide "Wall!" or "Open sky!" and look.
+    - They say “shhh”, decide “Wall!” or “Open sky!” and look.
     - After five goes, take your turn as the bat.
   tip: Choose a hard cover. Move your arms before every go, so that rustling sleeves are no clue.
   easier: They hold the book themselves, moving it in and out to make the sound swoop.
-  harder: Bring the wall nearer during one "shhh", and have them raise a hand when they hear it.
+  harder: Bring the wall nearer during one “shhh”, and have them raise a hand when they hear it.

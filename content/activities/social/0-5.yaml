@@ -11,7 +11,7 @@
   why: A smile sent and a smile returned is the first game with two players.
   steps:
     - Sit on the floor with your knees up and lay your baby along your thighs, head supported.
-    - Serve one wide smile with a soft "Hello, you."
+    - Serve one wide smile with a soft “Hello, you.”
     - Keep your eyes warm and wait for the return. A twitch of the lip counts.
     - Beam back at once, and see how long the rally lasts.
   tip: A young baby can take ten seconds to organise a smile. Serving again too soon makes them start over.
@@ -50,7 +50,7 @@
   steps:
     - Lay your baby on their back on the floor and chat, with one hand resting on their tummy.
     - Still smiling, let your eyes drift up to the ceiling and hum for two or three seconds.
-    - At the first kick, coo or grin, look down in delight. "Oh! Was that for me?"
+    - At the first kick, coo or grin, look down in delight. “Oh! Was that for me?”
     - Enjoy each other for a good while before you drift off again.
   tip: Keep them in the corner of your eye, because the first call is often a silent smile. If none comes, look back anyway.
   easier: Glance only as far as their toes.
@@ -67,9 +67,9 @@
   skills: [6016, 6012]
   why: A whole person moving is a fine thing to watch, especially one who keeps coming back to ask how it went.
   steps:
-    - Lay your baby on their back on the floor and kneel at their feet. "Ready when you are, Coach."
+    - Lay your baby on their back on the floor and kneel at their feet. “Ready when you are, Coach.”
     - Stretch both arms slowly to the ceiling and wiggle your fingers.
-    - Bring your face down close, smile and ask, "How was that?"
+    - Bring your face down close, smile and ask, “How was that?”
     - Wait for the answer. A smile means the same again, and a solemn stare means try another, such as a sway or a shoulder roll.
   tip: Pick the stretches your back needs after all that carrying. Slow ones are the easiest to watch.
   easier: Stay close and just tilt your head from side to side.
@@ -89,7 +89,7 @@
     - When you are both wide awake, lie on your backs on the rug with your heads level.
     - Turn your head whichever way your baby turns theirs, and murmur about the view.
     - If they wave an arm, float yours up too.
-    - Whenever they turn towards you, meet their eyes. "Fancy seeing you down here."
+    - Whenever they turn towards you, meet their eyes. “Fancy seeing you down here.”
   tip: Most babies have a side they prefer to turn to. Start on that one.
   easier: Lie on your side, so that your face is easy to find.
   harder: Move round to their other side and wait to be discovered.
@@ -109,6 +109,6 @@
     - Ask where it has got to, then slide the hand away from a big smile.
     - Hide your eyebrows next, and bring them back waggling.
     - Last of all, hide your eyes for one second, talking the whole time.
-  tip: A soft "hello" suits this age better than a sudden "boo".
+  tip: A soft “hello” suits this age better than a sudden “boo”.
   easier: Look through spread fingers, so that nothing quite disappears.
   harder: Stay half hidden until they wriggle or squeak for the rest of you.

@@ -10,7 +10,7 @@
   skills: [6065, 6075]
   why: Being a reflection takes close watching, and having one means going slowly enough to be followed.
   steps:
-    - Kneel face to face with your palms almost touching. Say, "What a nice new mirror," and polish it in slow circles.
+    - Kneel face to face with your palms almost touching. Say, “What a nice new mirror,” and polish it in slow circles.
     - Once your child's hands are following, lean to one side, scratch your head and check your teeth.
     - Turn away, then creep back and try to catch the mirror out.
     - Knock twice on the pretend surface to change over. Copy everything they do, giggles included.
@@ -30,7 +30,7 @@
   why: Your child gets to try both halves of an exchange that they have watched many times.
   steps:
     - Let your child set out the box, sock and cup on the floor as a shop, and sit behind them.
-    - Come in with a "Ting!" and browse until the shopkeeper says hello.
+    - Come in with a “Ting!” and browse until the shopkeeper says hello.
     - Explain your trouble, such as one cold foot, and ask what they have for it. Pay with taps on their palm.
     - Chat about the weather as they pack your bag, and say goodbye.
     - Return as somebody who lives near you, then take over the shop so that they can visit.
@@ -70,10 +70,10 @@
   why: Whatever one of you does to the towel, the other has to answer.
   steps:
     - Kneel so that your hands are level with your child's. Take two corners each, with a light ball in the middle.
-    - Lift your end a little. "Coming to you!" They raise theirs to stop it going overboard.
+    - Lift your end a little. “Coming to you!” They raise theirs to stop it going overboard.
     - Send it to and fro, a bit nearer the edge each time.
-    - Try steering it to visit all four hands. If it falls, both shout "Splash!" and haul it back in.
-  tip: Say "We dropped it", whichever end it went off.
+    - Try steering it to visit all four hands. If it falls, both shout “Splash!” and haul it back in.
+  tip: Say “We dropped it”, whichever end it went off.
   easier: Stand closer so the towel sags into a hammock.
   harder: Count to three, give it a small hop together and catch it again.
 - id: 60605
@@ -88,13 +88,13 @@
   skills: [6061, 6062]
   why: Going along with somebody else's idea is how many games between children get started.
   steps:
-    - Practise throwing your arms up and shouting, "Yes, let's!"
-    - Call, "Let's be wobbly jellies!" Both give the shout, and both wobble.
-    - Now it is your child's turn to say "Let's..." Greet their idea as the best you have ever heard, and do it.
+    - Practise throwing your arms up and shouting, “Yes, let's!”
+    - Call, “Let's be wobbly jellies!” Both give the shout, and both wobble.
+    - Now it is your child's turn to say “Let's…” Greet their idea as the best you have ever heard, and do it.
     - Keep swapping, with each idea lasting about ten seconds.
-    - When you need a rest, try "Let's be sleeping cats."
-  tip: An idea that is unsafe or impossible can still get a yes. Just answer, "Yes, let's pretend!"
-  easier: Turn whatever they happen to be doing into their idea. "Let's scratch our knees!"
+    - When you need a rest, try “Let's be sleeping cats.”
+  tip: An idea that is unsafe or impossible can still get a yes. Just answer, “Yes, let's pretend!”
+  easier: Turn whatever they happen to be doing into their idea. “Let's scratch our knees!”
   harder: Each idea adds to the last, so that the jellies go shopping and then catch a bus.
 - id: 60606
   title: One Throne, Two Monarchs
@@ -147,7 +147,7 @@
   why: Calling for help and dropping everything to give it both get plenty of goes.
   steps:
     - Run about together on open ground until you squelch to a stop with your feet wide apart.
-    - Call your child by name. "Help, please! I'm stuck!"
+    - Call your child by name. “Help, please! I'm stuck!”
     - They free you by crawling through your legs. Thank them and gallop off.
     - When they get stuck, wait to be called, then hurry over and run a circle round them.
   tip: Other children often drift over to watch. Ask your child whether the mud has room for one more.
@@ -166,7 +166,7 @@
   why: Each of you looks for the space that the other has left, and then leaves one in return.
   steps:
     - Sit on the floor with a hand on your hip. Say that you are a jigsaw with a piece missing.
-    - Let your child find the gap and fill it with an arm or a foot. Both say, "Click!"
+    - Let your child find the gap and fill it with an arm or a foot. Both say, “Click!”
     - They keep still while you slide carefully away and study the shape they are left in.
     - Fit a hand or an elbow into one of their gaps. Click! Now they slip out and look at you.
     - Finish with a big curved space that only a whole curled-up child will fit.
@@ -188,7 +188,7 @@
     - On park grass, well back from the path, explain that meerkats take turns. One digs for dinner and one stands guard.
     - Agree what to watch for, such as a bird or a bicycle. Your child stands tall beside you, with their paws up.
     - Kneel and pretend to dig, far too busy to notice birds.
-    - When they call "Eep, eep!", huddle together until the guard says that it has gone. Thank them for the warning.
+    - When they call “Eep, eep!”, huddle together until the guard says that it has gone. Thank them for the warning.
     - Share the pretend beetles you dug up, then swap jobs.
   tip: Pick something that comes by about twice a minute, and that your child is not really afraid of.
   easier: Keep watch together, then dig together.
@@ -205,7 +205,7 @@
   skills: [6066, 6064]
   why: One unlucky grown-up introduces your child to all the people a neighbourhood relies on.
   steps:
-    - Send your child to wait across the room, and wail, "My tap won't stop! Who can I call?"
+    - Send your child to wait across the room, and wail, “My tap won't stop! Who can I call?”
     - Decide together that it is a plumber. They drive over, say who they are and put it right.
     - Wave them off, then discover a toothache, an overflowing bin or a letter that needs taking.
     - After a few call-outs, remark that all these helpful people look strangely alike.
@@ -244,8 +244,8 @@
   why: Three pieces of road will cross a whole room, if the driver and the builder keep pace with each other.
   steps:
     - Kneel down, lay three sheets of paper end to end and agree where the car is going.
-    - Your child drives, keeping all the wheels on paper. At the end they call, "More road, please!"
-    - Pick up the sheet from behind them, ask "Which way?" and lay it in front.
+    - Your child drives, keeping all the wheels on paper. At the end they call, “More road, please!”
+    - Pick up the sheet from behind them, ask “Which way?” and lay it in front.
     - Crawl on like this until you arrive, and shake hands on a job well done.
     - Swap jobs for the way home, and wait patiently for your builder.
   tip: Keep knees and feet beside the road, because paper slides.
@@ -265,7 +265,7 @@
   steps:
     - Spread six red cards and six black ones face down, with a few kings and queens among them.
     - Let your child pick a colour to collect. You have the other.
-    - Take turns to flip one card. Keep it if it is your colour, or hand it over with "This one's yours!"
+    - Take turns to flip one card. Keep it if it is your colour, or hand it over with “This one's yours!”
     - Whenever a king or queen appears, you must both bow.
     - When one of you has all six, carry on until the other has too.
   tip: Be thrilled with every card they give you, and giving soon becomes the better half of the game.
@@ -284,10 +284,10 @@
   why: Your child learns a party game at home, including the part where somebody else gets picked.
   steps:
     - Sit in a ring with three toys, on a floor that is not slippery, with clear space all round.
-    - Your child walks round the outside, patting each head gently and saying, "Duck, duck..."
-    - At "Goose!" that player chases them round to the empty place. Go on your knees, carrying any toy who is chosen.
+    - Your child walks round the outside, patting each head gently and saying, “Duck, duck…”
+    - At “Goose!” that player chases them round to the empty place. Go on your knees, carrying any toy who is chosen.
     - Once your child has sat down there, the goose becomes the picker.
-    - On your turn, sometimes choose your child and sometimes a toy. Have another toy sigh, "Maybe me next time."
+    - On your turn, sometimes choose your child and sometimes a toy. Have another toy sigh, “Maybe me next time.”
   tip: New players often run off in a straight line. Pat the empty place and call them home to it.
   easier: Waddle the first round together, with no chase.
   harder: The picker must make sure that everybody is the goose once.
@@ -304,7 +304,7 @@
   why: Two people want to go opposite ways, and the puzzle is solved only when both get across.
   steps:
     - Fold a towel lengthways on a floor where it will not slide. Start from opposite ends.
-    - Meet in the middle. "Good morning. Oh dear. What shall we do?"
+    - Meet in the middle. “Good morning. Oh dear. What shall we do?”
     - Try your child's idea first, even if it ends with your foot in the river.
     - Cross again and find another way. One might curl up small, go through the other's legs or back up and wait.
   tip: If their plan is that you fall in, do it once, then ask for one where you both stay dry.
@@ -365,7 +365,7 @@
     - Go first and make one piece greedily large. Be dismayed when they take it.
     - Roll it up again and let your child divide it with the side of their hand. Choose the bigger bit.
     - Keep alternating until the pieces are so alike that the chooser cannot make up their mind.
-  tip: Before you pick, ask, "Are you happy to get either one?" and allow a second try.
+  tip: Before you pick, ask, “Are you happy to get either one?” and allow a second try.
   easier: Do all the splitting yourself, and ask them where to cut.
   harder: Divide a round cake, or one with a tempting lump on top.
 - id: 60620
@@ -380,12 +380,12 @@
   skills: [6064, 6062]
   why: Your child hears what you like about them and has a go at finding something to say back.
   steps:
-    - Sit apart on the floor. Tell the ball, loudly enough to be overheard, "I like how you sing in the bath."
+    - Sit apart on the floor. Tell the ball, loudly enough to be overheard, “I like how you sing in the bath.”
     - Roll it over. Your child hugs it to get the message out.
     - The ball is empty now and will not budge until they load it with something nice about you.
     - When it reaches you, topple over with pleasure. Send back a new one.
-  tip: Treat "I like your ears" as the finest thing that anyone has ever said to you.
-  easier: Give them a start, such as "I like it when we..."
+  tip: Treat “I like your ears” as the finest thing that anyone has ever said to you.
+  easier: Give them a start, such as “I like it when we…”
   harder: Load one for somebody who is not here, and remember to deliver it.
 - id: 60621
   title: The Two-Person Horse
@@ -400,11 +400,11 @@
   why: The front can see and the back has opinions, so the two ends must keep talking.
   steps:
     - Stand behind your child with your hands resting lightly on their shoulders. They are the head and you are the tail.
-    - Ask the head to warn you before it starts or stops. If it forgets, get left behind and call, "You've lost your back legs!"
+    - Ask the head to warn you before it starts or stops. If it forgets, get left behind and call, “You've lost your back legs!”
     - After a trot, announce that this end wants to sit down. What does that end want?
     - Settle on what the horse will do first and what next. Then change ends.
   tip: When they are the back half, let them hold the hem of your top, and take very short steps.
-  easier: Be an agreeable tail who needs only "Go" and "Whoa".
+  easier: Be an agreeable tail who needs only “Go” and “Whoa”.
   harder: Get all four hooves in step, then try reversing into a stable.
 - id: 60622
   title: One Silly Rule
@@ -420,7 +420,7 @@
   steps:
     - Proclaim that, for the next little while, everyone must quack when going through a doorway.
     - Carry on with whatever you were doing, quacking solemnly as required.
-    - Sooner or later, forget. When you are caught, say, "Thanks for reminding me," and go back to do it properly.
+    - Sooner or later, forget. When you are caught, say, “Thanks for reminding me,” and go back to do it properly.
     - Let your child cancel that rule and make the next.
   tip: Agree when it ends before you start, or you will be quacking at the doctor's.
   easier: Apply it to one doorway and go through together.
@@ -440,7 +440,7 @@
     - Put your child in charge of the supplies. There are blocks, a spoon for a hammer, a cup for tea breaks and a cloth for your brow.
     - Start on a wall, too busy to talk. Pat an empty space and wait for a block to arrive.
     - Frown at one that sticks out. Later, pant with thirst, or flick sweat from your forehead.
-    - Whenever the right thing appears, say, "How did you know?" Then swap, and be the helper yourself.
+    - Whenever the right thing appears, say, “How did you know?” Then swap, and be the helper yourself.
   tip: If you are handed the wrong thing, try to use it. Drinking from a hammer is hint enough.
   easier: Begin with only blocks and the hammer.
   harder: Work to a steady pattern and see if they can be ready before you signal.
@@ -456,7 +456,7 @@
   skills: [6066]
   why: Your child recognises the people in their life by the caring things that they do.
   steps:
-    - Say, "I'm thinking of someone who always saves you the window seat," or whatever is true of a person you both know.
+    - Say, “I'm thinking of someone who always saves you the window seat,” or whatever is true of a person you both know.
     - Add another fond clue after each wrong guess.
     - When they get it, ask what else that person does, and then let them think of somebody.
     - For the last round, describe your child, and see how long it takes to dawn on them.
@@ -475,10 +475,10 @@
   skills: [6066, 6067]
   why: Your child gets to tell a greedy grown-up that some things belong to everybody.
   steps:
-    - In the park, sit on a bench and fall in love with it. "I'm taking this home. It can go in the kitchen."
-    - Pretend to heave at it. When your child objects, ask, "Why not? Who else needs it?"
+    - In the park, sit on a bench and fall in love with it. “I'm taking this home. It can go in the kitchen.”
+    - Pretend to heave at it. When your child objects, ask, “Why not? Who else needs it?”
     - Think of people together, and act each one sitting down, such as a tired runner or a neighbour with heavy shopping.
-    - Give in and pat it goodbye. "All right. It's everybody's."
+    - Give in and pat it goodbye. “All right. It's everybody's.”
     - Walk on, and take a fancy to the bin, a tree or the slide.
   tip: If they offer to help you carry it, wonder aloud where someone they love would sit tomorrow.
   easier: Point to a person who is using one just like it.
@@ -496,9 +496,9 @@
   why: Running a queue lets your child see from above that everybody's turn does come.
   steps:
     - Lean a big book on a cushion. Have four animals rush at it together and get jammed.
-    - Appoint your child slide keeper, to line them up and call "Next!"
-    - After each slide, the animal asks, "Where do I go now?"
-    - Sneak one up to the front, whistling. Leave the keeper to deal with it, and have the culprit say, "But waiting is hard!"
+    - Appoint your child slide keeper, to line them up and call “Next!”
+    - After each slide, the animal asks, “Where do I go now?”
+    - Sneak one up to the front, whistling. Leave the keeper to deal with it, and have the culprit say, “But waiting is hard!”
   tip: Give the one at the back a voice too, getting more excited as it moves up.
   easier: Use two animals and no pushing in.
   harder: One gets nervous at the top and holds everybody up. What would be fair?
@@ -517,9 +517,9 @@
     - Put a cushion in the middle of the room as base. Agree on some open hiding places on the floor, such as behind a chair.
     - Count to ten on the cushion while your child hides.
     - Wander to the wrong end of the room and search there, with your back turned.
-    - They tiptoe out, sit on the cushion and shout, "Home!" Be amazed.
+    - They tiptoe out, sit on the cushion and shout, “Home!” Be amazed.
     - Change over. If they spot you creeping, freeze and own up cheerfully.
-  tip: Thinking aloud tells them when to go. "I shall look in this corner for a very long time."
+  tip: Thinking aloud tells them when to go. “I shall look in this corner for a very long time.”
   easier: Put the cushion close to their hiding place.
   harder: Turn round slowly now and then, so that they have to freeze on the way.
 - id: 60628
@@ -534,7 +534,7 @@
   skills: [6065, 6078]
   why: To share a discovery, your child has to notice that you cannot see it from where you are.
   steps:
-    - On a walk, stop at something visible only from your height, such as what lies behind a hedge. Ask, "Can you see it? Why not?"
+    - On a walk, stop at something visible only from your height, such as what lies behind a hedge. Ask, “Can you see it? Why not?”
     - Lift them under the arms, well back from any drop, and look cheek to cheek.
     - Ask them to find something that only a small person can see.
     - Stay standing and be baffled until they tell you how low to go and where to put your head.
@@ -554,11 +554,11 @@
   why: Your child learns both parts of a playground game, ready for when other children start it.
   steps:
     - On level grass, away from traffic and water, choose a spot as home. Your child is the wolf and stands ten steps from it.
-    - From home, call, "What's the time, Mr Wolf?" If they say "Three o'clock", take three steps towards them, counting aloud.
-    - Keep asking and creeping nearer, until the wolf answers "Dinner time!" and chases you home.
+    - From home, call, “What's the time, Mr Wolf?” If they say “Three o'clock”, take three steps towards them, counting aloud.
+    - Keep asking and creeping nearer, until the wolf answers “Dinner time!” and chases you home.
     - Swap parts, whether you were caught or not. Be a slow, polite wolf who faces them and always just misses.
   tip: Being the wolf first lets them find out that the chase is friendly. Some children want no other part for weeks.
-  easier: Drop the clock times. The wolf says only "Not yet" or "Dinner time!"
+  easier: Drop the clock times. The wolf says only “Not yet” or “Dinner time!”
   harder: The wolf faces away, and judges from your voice when you are close.
 - id: 60630
   title: Oops, I'll Fix It
@@ -573,8 +573,8 @@
   why: With a toy to take the blame, your child can think calmly about what comes after an accident.
   steps:
     - Build a small wall. Have a dancing toy bump it over, then hide behind your child.
-    - Look glumly at the pieces. The toy whispers, "I didn't mean to. What do I do?"
-    - Let your child bring it over and help it speak. Suggest "Are you all right?" and "Can I help?" if they are stuck.
+    - Look glumly at the pieces. The toy whispers, “I didn't mean to. What do I do?”
+    - Let your child bring it over and help it speak. Suggest “Are you all right?” and “Can I help?” if they are stuck.
     - Cheer up gradually as the three of you rebuild.
     - Ask where the toy might dance next time.
   tip: Do not hold out for the word sorry. Fetching the first block says much the same thing.
@@ -592,14 +592,14 @@
   skills: [6061, 6065]
   why: Watching first and then doing the same thing nearby is how many children find their way into a game.
   steps:
-    - Sit together at the edge of the playground and ask, "What's going on here today?"
+    - Sit together at the edge of the playground and ask, “What's going on here today?”
     - Work out each game between you. Who is chasing? What are those two making?
     - Ask which looks the most fun.
     - Go and do that same thing a little way off, the two of you.
     - If the games begin to mix, become less interesting and stay close by.
   tip: A visit spent entirely on watching is fine. The game often turns up at home afterwards.
   easier: Pick one child doing something quiet.
-  harder: Help them think of an opening line, such as "I can dig too."
+  harder: Help them think of an opening line, such as “I can dig too.”
 - id: 60632
   title: Goodnight, Everybody
   ages: [36, 56]

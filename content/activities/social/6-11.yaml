@@ -11,7 +11,7 @@
   why: Your baby knows you are coming back, and the fun is in finding out where.
   steps:
     - Face your baby on the floor and stretch the tea towel in front of your own face.
-    - Call "Where am I?" and rise over the top edge with a "Peekaboo!"
+    - Call “Where am I?” and rise over the top edge with a “Peekaboo!”
     - Come up in the same place twice more, until their eyes are waiting there.
     - Now slide out from the side, and laugh together when they spot you.
   tip: Stay in view longer than you stay hidden. The meeting is the part they love.
@@ -30,9 +30,9 @@
   skills: [6025, 6034]
   why: Handing something over is easier once you know that it comes straight back.
   steps:
-    - Give your baby the block with a sing-song "Here you are."
+    - Give your baby the block with a sing-song “Here you are.”
     - When they have had a good look, rest your open palm just beneath it.
-    - If it lands, say "Thank you!", give it a loud kiss and return it at once.
+    - If it lands, say “Thank you!”, give it a loud kiss and return it at once.
     - Put your palm out again and see whether they would like another kiss on it.
   tip: Many babies hold a thing out and then keep it. Thank them just the same, and leave it in their fist.
   easier: Kiss the block while they go on holding it.
@@ -50,8 +50,8 @@
   skills: [6022, 6021]
   why: The baby in the mirror is a perfect playmate, who always smiles back.
   steps:
-    - Carry your baby to just beside the mirror, knock on the wall and ask, "Anybody in?"
-    - Step across so that you both appear. "There you are! And you've brought a grown-up."
+    - Carry your baby to just beside the mirror, knock on the wall and ask, “Anybody in?”
+    - Step across so that you both appear. “There you are! And you've brought a grown-up.”
     - Move near enough for the two babies to pat hands.
     - Say your goodbyes and step away, then remember something and call again.
   tip: Watch for the double take between your reflection and the real you, and greet it each time.
@@ -70,7 +70,7 @@
   why: One word in a dull list belongs to your baby, and it sets off a party.
   steps:
     - Sit a little to one side of your baby while they are gazing about.
-    - Mumble a slow, boring list. "Turnip. Teapot. Tuesday."
+    - Mumble a slow, boring list. “Turnip. Teapot. Tuesday.”
     - Pause, then say their name warmly.
     - When they look round, do a short, joyful dance with your shoulders.
     - Wait until their attention wanders before starting a new list.
@@ -90,8 +90,8 @@
   skills: [6026, 6025, 6031]
   why: The same three actions each time give your baby an easy way to join in.
   steps:
-    - Clap slowly, chanting "Pat, pat, pat the cake", then offer your palms for your baby to pat.
-    - Rub your hands round each other for "Roll, roll, roll it up."
+    - Clap slowly, chanting “Pat, pat, pat the cake”, then offer your palms for your baby to pat.
+    - Rub your hands round each other for “Roll, roll, roll it up.”
     - Draw a little circle on their palm to decorate it.
     - Gobble the cake noisily out of their hand, then hold up your palms for the next order.
   tip: If your family has its own clapping rhyme, use that. Relatives will then know how to play too.
@@ -133,7 +133,7 @@
     - Offer a light plate at tummy height as your baby lies or sits on the floor, and keep hold of your edge.
     - Look at it, give it a tiny jiggle, then look at your baby with round eyes.
     - Hold it loosely until they push or waggle it.
-    - Stare at the plate, then at them. "That was you!" Send the same waggle back.
+    - Stare at the plate, then at them. “That was you!” Send the same waggle back.
   tip: Move your whole head when you look. At this age they follow heads more easily than eyes.
   easier: Hold it just below your chin, so that plate and face are in one view.
   harder: Keep holding the plate, look away at something else, and see whether they look too.
@@ -191,9 +191,9 @@
   why: Mine on top, then yours on top, is taking turns at its simplest.
   steps:
     - With your baby on your lap, wait for one of their hands to land on your knee.
-    - Lay yours over it, light as a leaf. "Mine's on top."
+    - Lay yours over it, light as a leaf. “Mine's on top.”
     - Let them slide free, and keep your hand there as a target.
-    - When they pat it, cry "Yours is on top!" and bring in your other hand.
+    - When they pat it, cry “Yours is on top!” and bring in your other hand.
   tip: This one suits waiting rooms, since nothing can be dropped on the floor.
   easier: Slip your hand underneath theirs, so that they win without trying.
   harder: Build up a pile of all four hands, then flutter them apart.
@@ -211,8 +211,8 @@
   why: A travelling hat draws your baby's eyes from your reflection to their own.
   steps:
     - Sit at the mirror with your baby on your lap and perch their little hat on your head.
-    - Point at your reflection. "My turn. Very dashing."
-    - Lift it across, rest it on their hair and point again. "Your turn!"
+    - Point at your reflection. “My turn. Very dashing.”
+    - Lift it across, rest it on their hair and point again. “Your turn!”
     - Keep swapping at an even pace, admiring whoever has it.
   tip: If they snatch it off, bow your head as though that was meant for you.
   easier: Sit close, and move the hat slowly enough for their eyes to keep up.
@@ -231,7 +231,7 @@
   steps:
     - With your baby on the floor right in front of you, peer into a sock and call their name cheerfully.
     - Try up your sleeve, then under one of their feet, calling once at each place.
-    - As soon as they look at you or make a noise, find them. "There you are!"
+    - As soon as they look at you or make a noise, find them. “There you are!”
     - Gather them up for a cuddle, put them down and promptly lose them again.
   tip: Sound puzzled and merry. A worried voice, even in fun, can be catching.
   easier: Search just one place before the finding.
@@ -251,7 +251,7 @@
   steps:
     - Lie on your front, facing your seated baby, and close your hands like shutters in front of your eyes.
     - Open them once with a creak, to show who lives there.
-    - Close them and call, "They're stuck! Can anyone help?"
+    - Close them and call, “They're stuck! Can anyone help?”
     - At the first touch, let that hand creak open. Wait for them to do the other, then say a delighted good morning.
   tip: Watch them through your fingers, and draw your face back as each hand opens, since small nails are sharp.
   easier: Leave a gap with your nose poking through.
@@ -269,9 +269,9 @@
   why: Watching somebody else have a go tells your baby what is coming when their own name is called.
   steps:
     - Lay your baby on the floor, with a teddy lying an arm's length away. You are the tummy polisher.
-    - Point and call "Teddy!" When your baby looks across, rub its tummy in three circles. "Squeak, squeak, squeak."
+    - Point and call “Teddy!” When your baby looks across, rub its tummy in three circles. “Squeak, squeak, squeak.”
     - Call your baby's name, wait for their eyes to meet yours and polish their tummy just as gently.
     - Go back and forth, with a new treatment now and then, such as a foot rub. Teddy always tries it first.
   tip: Keep teddy's turns to a few seconds. That is a long wait for a baby.
   easier: Hold teddy up beside your face for its turn.
-  harder: Ask "Who's next?" and wait for a wriggle, or let them help with teddy.
+  harder: Ask “Who's next?” and wait for a wriggle, or let them help with teddy.

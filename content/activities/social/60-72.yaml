@@ -13,7 +13,7 @@
     - Put a rolled sock and a bowl on the floor. They are the kit for a sport that does not exist yet.
     - Settle three questions between you. How do you score? What is not allowed? When does it end?
     - Shake hands on it and play a match.
-    - When something happens that the rules do not cover, either player calls "Meeting!" and you sit down to decide.
+    - When something happens that the rules do not cover, either player calls “Meeting!” and you sit down to decide.
     - Name the sport and play the final.
   tip: Have new rules start from the next round. That takes care of the ones invented just after a miss.
   easier: Supply the way of scoring, and let them add one rule.
@@ -31,8 +31,8 @@
   why: A quarrel that seems simple often looks different once the second person has spoken.
   steps:
     - Seat the judge on the floor with a spoon to tap for silence. Bring in two toys, squabbling over a ball.
-    - The first says, "She snatched it!" Ask the judge whether that is all they need to know.
-    - The second says, "I had it first. I only put it down to sneeze."
+    - The first says, “She snatched it!” Ask the judge whether that is all they need to know.
+    - The second says, “I had it first. I only put it down to sneeze.”
     - Let your child ask questions and give a ruling. Each toy says whether it can live with that.
     - Call the next case, about a tower built right across a doorway.
   tip: If the judge sends everyone to prison, explain that this court can only give out plans.
@@ -52,7 +52,7 @@
   steps:
     - Announce that you are both off to a desert island. Each name three things to take, holding up a finger for each.
     - Break the news that the boat has room for only three altogether.
-    - Take turns speaking up for one of yours. Nothing goes aboard until you both say, "Agreed."
+    - Take turns speaking up for one of yours. Nothing goes aboard until you both say, “Agreed.”
     - Wave goodbye to the rest, land, and talk through your first day with what you brought.
   tip: Let a good argument visibly change your mind, and say which part did it.
   easier: Each gets one free choice, so only the third needs agreeing.
@@ -109,13 +109,13 @@
   skills: [6085, 6087]
   why: Your child sees what different answers do to a friend who has something happy to tell.
   steps:
-    - Crouch down and share some made-up good news. "I've grown a pumpkin!"
-    - Ask your child to try the worst answers first, such as a yawn or "Mine's bigger." Hiss and sink like a flat tyre.
+    - Crouch down and share some made-up good news. “I've grown a pumpkin!”
+    - Ask your child to try the worst answers first, such as a yawn or “Mine's bigger.” Hiss and sink like a flat tyre.
     - Now ask them to pump you up. Each glad remark lifts you a little, and each question about the pumpkin lifts you a lot.
     - Answer as you rise, until you are on tiptoe. Finish with a cheer together.
     - Swap places and pump up some news of theirs, using only the good answers.
   tip: If they drift into a story of their own, spring a very small leak and let them work out why.
-  easier: Offer two lines, "Well done!" and "How did you do it?"
+  easier: Offer two lines, “Well done!” and “How did you do it?”
   harder: Your news is that you won something they would have liked to win.
 - id: 60807
   title: Same Word, Same Time
@@ -133,7 +133,7 @@
     - Study each other, fingers on temples, then count to three and speak.
     - If they differ, try again. You may well find that you have each switched to the other's answer.
     - On a match, link little fingers and let your child choose the next group.
-  tip: Ask "Why did you think I'd say that?" The reasons show how closely they have been observing you.
+  tip: Ask “Why did you think I'd say that?” The reasons show how closely they have been observing you.
   easier: Use groups with very few members, like things you eat with.
   harder: No word may be used twice, so you must both find a new one.
 - id: 60808
@@ -151,7 +151,7 @@
     - Tear a sheet into four and take two pieces each.
     - Draw a favour on each that the other would really like, perhaps a song on demand or a minute's shoulder rub.
     - Agree the rules. Are there times when they cannot be used? Sign them and exchange.
-    - Cash one in now, and tear it up with a cry of "Promise kept!" Save the other for later in the day.
+    - Cash one in now, and tear it up with a cry of “Promise kept!” Save the other for later in the day.
   tip: Pay up promptly when yours is presented at an awkward moment. That is the part they will remember.
   easier: Make one each and spend them straight away.
   harder: Have them make one for somebody else and honour it days later.
@@ -187,7 +187,7 @@
   why: Each move sets off the other person's, so it runs only as well as you have planned and timed it.
   steps:
     - Decide together what your machine makes.
-    - Work out a chain. Perhaps they pump your arm, which makes your foot lift, which makes them duck and go "Pshh".
+    - Work out a chain. Perhaps they pump your arm, which makes your foot lift, which makes them duck and go “Pshh”.
     - Find a way for the last move to start the first again.
     - Run it slowly until it is smooth, then speed up.
     - Plan a spectacular breakdown, including who collapses first.
@@ -227,7 +227,7 @@
   steps:
     - Roll up a sock and give the one rule. When it is caught, the thrower scores.
     - Kneel a few steps away as a dinosaur, with your elbows stuck to your ribs. Catch only what comes right to your tiny hands.
-    - After a miss, prompt them to ask, "How would you like it?" Closer? Slower? With a countdown?
+    - After a miss, prompt them to ask, “How would you like it?” Closer? Slower? With a countdown?
     - When it works, roar with pride and thank your thrower.
     - Take turns being tricky catchers, such as a penguin or a sloth, until you have ten points between you.
   tip: Try honestly within your animal's limits, so that a thoughtful throw really makes the difference.
@@ -248,9 +248,9 @@
     - Set up two stalls on the floor. Your child has all the spoons and socks, and you have all the cups.
     - Each of you needs at least one of everything before the market shuts. There is no money.
     - Haggle. Turn down an offer now and then, and let slip that your feet are terribly cold.
-    - A trade happens only when both say "Deal" and shake on it.
+    - A trade happens only when both say “Deal” and shake on it.
     - At closing time, look at your piles and ask whether both traders would come again.
-  tip: If they offer everything they own for one cup, ask, "Will you be happy about that in a minute?"
+  tip: If they offer everything they own for one cup, ask, “Will you be happy about that in a minute?”
   easier: Trade one for one.
   harder: Allow services as payment, such as a joke or a dance.
 - id: 60814
@@ -265,10 +265,10 @@
   skills: [6085]
   why: Children can hear at once when an apology is faulty, and mending one shows what a good one is made of.
   steps:
-    - Bring a toy to your child's workshop. "I sat on my friend's sandcastle, and my sorry isn't working."
+    - Bring a toy to your child's workshop. “I sat on my friend's sandcastle, and my sorry isn't working.”
     - Demonstrate it, bellowed crossly with its back turned. Ask the mechanic what is wrong.
     - Let them tinker with the toy and show how it ought to sound.
-    - Test it again and reveal a new fault. "Sorry, but it was a silly castle anyway."
+    - Test it again and reveal a new fault. “Sorry, but it was a silly castle anyway.”
     - When it says what it did and offers to help, declare it as good as new.
   tip: Keep this for a peaceful day, well away from any sorry that your child owes.
   easier: Play two versions and ask which one works.
@@ -308,7 +308,7 @@
     - Turn over three cups that are not see-through, and seat a toy as the audience.
     - Agree a small sign together. Perhaps the helper scratches their nose when pointing at the right cup.
     - Your child, the mind reader, turns away. Hide a sock under one cup and call them back.
-    - Point at each cup in turn, asking "Is it this one?" and slipping in the sign. They announce the answer, and the toy faints with amazement.
+    - Point at each cup in turn, asking “Is it this one?” and slipping in the sign. They announce the answer, and the toy faints with amazement.
     - Swap parts, then work out how to make the sign harder for an audience to spot.
   tip: Perform it for your next visitor, and let them guess how it is done.
   easier: Use a sign that can be heard, such as a cough.
@@ -348,7 +348,7 @@
     - Gather three toys to decide between two games, say dancing or hiding. All five of you promise to go along with the result.
     - Your child gives each voter one block and asks them in turn. The blocks go on one of two towers.
     - They compare the towers and announce the winner.
-    - Have an outvoted toy sniff, "We never do mine." Ask what could be done for it.
+    - Have an outvoted toy sniff, “We never do mine.” Ask what could be done for it.
     - Play the winning game, and keep whatever promise was made.
   tip: Let your child's side win the first vote and lose the second, when their own remedy is fresh in mind.
   easier: Vote by sitting on one side of the room or the other.
@@ -384,11 +384,11 @@
   skills: [6085, 6084]
   why: When someone cannot join in, it may be the game that needs to change.
   steps:
-    - Start a jumping contest with your child. Bring in a small toy who says, "I'd love to play, but my legs are so short."
+    - Start a jumping contest with your child. Bring in a small toy who says, “I'd love to play, but my legs are so short.”
     - Have your child ask Mouse what she is good at, then alter the rules.
-    - If she is told that she can watch or keep score, she answers politely, "I'd rather really play."
+    - If she is told that she can watch or keep score, she answers politely, “I'd rather really play.”
     - Try the new version and check that all three of you enjoy it.
-    - Next comes a player who cannot hear "Go", or one who hates loud cheering.
+    - Next comes a player who cannot hear “Go”, or one who hates loud cheering.
   tip: Mouse does not want to be allowed to win, either. She wants a proper chance.
   easier: Let Mouse come with an idea of her own.
   harder: Find one game that suits all the newcomers at once.
@@ -444,8 +444,8 @@
   why: Most children's games have no referee, and being trusted to call your own shot feels grown up.
   steps:
     - Lay a sheet of paper on the floor as a target for a rolled sock. Agree whether touching the edge counts.
-    - Go first, with your child facing away. Call your result. "I just missed. I really wanted to say that I hit it."
-    - They turn round, salute and say, "I believe you!" Then change places.
+    - Go first, with your child facing away. Call your result. “I just missed. I really wanted to say that I hit it.”
+    - They turn round, salute and say, “I believe you!” Then change places.
     - Take five throws each, believing every call. Add both scores together and shake hands.
   tip: Set no traps. If every throw is reported perfect, just go on calling your own misses cheerfully.
   easier: Both watch, but only the thrower makes the call.
@@ -463,8 +463,8 @@
   why: When anything at all can be given, the only question is what that person would love.
   steps:
     - Wave at the invisible shelves, where everything is free. Lift something down for your child, showing its size and weight.
-    - As they open it, explain. "It's a puddle that follows you about, because you never get long enough in them."
-    - Invite them to browse for you. Every present needs a "because".
+    - As they open it, explain. “It's a puddle that follows you about, because you never get long enough in them.”
+    - Invite them to browse for you. Every present needs a “because”.
     - Unwrap yours slowly and put it to use. Then shop together for two other people.
   tip: If you are given their own dream toy, thank them and ask what they have seen you enjoying lately.
   easier: Drop a large hint about your cold feet.
@@ -486,7 +486,7 @@
     - Your child works out a route, naming a finger for each person on the way.
     - Send it along, with each finger bowing to the next and your child doing the voices.
     - Let them choose a pair to stump you. Can the dentist reach their best friend's cat?
-  tip: When they are stuck, start from the far end and ask, "Who does she see every day?"
+  tip: When they are stuck, start from the far end and ask, “Who does she see every day?”
   easier: Pick two people who both know your child, so that they are the only link needed.
   harder: Find a second route that leaves one of you out.
 - id: 60826
@@ -521,14 +521,14 @@
   skills: [6085, 6084]
   why: Your child tries out what an onlooker can do when somebody is being shut out.
   steps:
-    - Start a game with your child and two animals. Have one tell the other, "You can't play. Your neck's too long."
+    - Start a game with your child and two animals. Have one tell the other, “You can't play. Your neck's too long.”
     - Stop the scene and ask what Giraffe is hoping someone will do.
     - Run it again so that your child can try it. They might speak up, go and stand beside her, or fetch a grown-up.
     - Replay it with a different choice. Each time, Giraffe says how it felt to have company.
     - Let the bossy one ask to come back, and leave the terms to the other two.
   tip: Keep the unkind lines between the toys, and count the quiet options as just as brave.
   easier: Show it first with a third animal, and have your child join that one.
-  harder: The bossy one adds, "If you play with her, you're not my friend."
+  harder: The bossy one adds, “If you play with her, you're not my friend.”
 - id: 60828
   title: Job Auction
   ages: [60, 72]
@@ -543,7 +543,7 @@
   steps:
     - Take something that needs doing, such as getting ready for dinner, and list four or five safe parts of it together.
     - Announce each job very fast, as if selling it at an auction. On three, both show from none to five fingers for how much you want it.
-    - The higher bid gets it. Bang your fist on your palm. "Sold!"
+    - The higher bid gets it. Bang your fist on your palm. “Sold!”
     - Look over the shares. Are they even? What shall you do with the job that nobody bid for?
     - Get to work, and report to each other when done.
   tip: Bid keenly for something dull and watch its value rise.
@@ -562,7 +562,7 @@
   why: A shape that needs two people also needs both to say when they are ready and when to stop.
   steps:
     - On a clear, soft floor, kneel facing your standing child and press palms. Lean in a little to make a roof.
-    - Agree that nobody leaves a shape until one says "Coming out" and the other answers.
+    - Agree that nobody leaves a shape until one says “Coming out” and the other answers.
     - Sit sole to sole, hands on the floor behind you, and raise your joined feet into a bridge.
     - Stand side by side, each on one leg, steadying each other.
     - Let your child design a fourth, with both of you touching the ground.
@@ -583,7 +583,7 @@
   steps:
     - Open a book at a busy picture. Both look for a count of ten, then shut it with a finger in the page.
     - Take turns naming things you saw, and count the team's total. Anything you both remembered counts only once.
-    - Notice how many were the same. Ask, "How could we share out the looking?"
+    - Notice how many were the same. Ask, “How could we share out the looking?”
     - Try your child's plan on a new picture. You might take a page each, or one takes people and the other things.
     - Count again, then look for what you missed.
   tip: Let them go first in each round, so that the easy ones are theirs to say.
@@ -602,10 +602,10 @@
   why: Sharing the decisions takes you somewhere that neither would have chosen.
   steps:
     - In a park with plenty of paths, agree to take turns choosing at each fork, for eight forks in all.
-    - Each of you also has one "No, thanks" to spend on a choice you dislike. Saying no to an unsafe way does not use it up.
+    - Each of you also has one “No, thanks” to spend on a choice you dislike. Saying no to an unsafe way does not use it up.
     - Set off, and follow their picks with good grace.
     - When someone uses their refusal, they give a reason and the chooser picks again.
     - Wherever you end up, find one good thing there and name the spot after you both.
-  tip: Use your "No, thanks" early, on something small, so they see that the walk carries on happily.
+  tip: Use your “No, thanks” early, on something small, so they see that the walk carries on happily.
   easier: Leave out the refusals and go for four forks.
   harder: Each privately picks a place to aim for. Can you work out the other's?

@@ -10,9 +10,9 @@
   skills: [3011, 3013]
   why: When every gurgle gets a reply, your baby has a first taste of being listened to.
   steps:
-    - Lay your baby on their back on the floor, lean over and ask, "So, what's the news?"
+    - Lay your baby on their back on the floor, lean over and ask, “So, what's the news?”
     - Wait for any sound at all. A grunt or a hiccup will do.
-    - Receive it as astonishing gossip. "No! The cat said that?"
+    - Receive it as astonishing gossip. “No! The cat said that?”
     - Ask what happened next, then go quiet for the next instalment.
   tip: Looking away is how a baby says they need a rest. Hold your next question until their eyes come back.
   easier: Take a blink or a stretch as the news.
@@ -31,11 +31,11 @@
   steps:
     - Cradle your baby with their head supported, about a forearm's length from your face.
     - Take three whole seconds to push your lips into a small circle.
-    - Let a soft "ooooh" out of it, then keep the shape in silence.
+    - Let a soft “ooooh” out of it, then keep the shape in silence.
     - Watch their lips. If they twitch or purse, smile and make another.
   tip: Sit facing the daylight, so that your mouth is lit and your baby is not squinting.
   easier: Make the shape alone, without the sound.
-  harder: Melt the "ooh" into a wide "aah" and see whether their eyes widen too.
+  harder: Melt the “ooh” into a wide “aah” and see whether their eyes widen too.
 - id: 30103
   title: Guest of Honour
   ages: [0, 7]
@@ -50,7 +50,7 @@
   steps:
     - Carry your baby slowly round the room, supporting their head.
     - Stop wherever their eyes settle, even on a blank door.
-    - Make a formal introduction. "May I present the curtain? Curtain, this is my baby."
+    - Make a formal introduction. “May I present the curtain? Curtain, this is my baby.”
     - Share one fact about the new acquaintance, then leave a polite silence.
     - Move on when your guest loses interest.
   tip: New babies mostly pick edges and shadows. It is fine to meet the same door frame three times.
@@ -69,10 +69,10 @@
   why: The same few words before each lift let your baby know what is about to happen.
   steps:
     - Kneel beside your baby as they lie on the floor, and show both your open hands.
-    - Say, "Ready? Up we..." and slide your hands under their head and bottom.
+    - Say, “Ready? Up we…” and slide your hands under their head and bottom.
     - Pause there, feeling for a wriggle or a tightening.
-    - On "go", lift them smoothly into a cuddle.
-    - Lay them back with a falling "dooown" and offer again.
+    - On “go”, lift them smoothly into a cuddle.
+    - Lay them back with a falling “dooown” and offer again.
   tip: Use these words at ordinary pick-ups too. One day the wriggle will come before your hands do.
   easier: Leave out the pause and simply pair the words with the lift.
   harder: Say the words with your hands behind your back.
@@ -92,7 +92,7 @@
     - During a change on the floor, leave your baby's legs bare and kneel by their feet.
     - Each time a leg kicks, click your tongue once.
     - While the legs are still, stay silent and look hopeful.
-    - When a kick comes with a look straight at you, say, "You want another!" and give a whole trot of clicks.
+    - When a kick comes with a look straight at you, say, “You want another!” and give a whole trot of clicks.
   tip: Speed matters more than volume. The click needs to land while the leg is still moving.
   easier: Click for waving arms as well.
   harder: Give the left leg a click and the right leg a pop.
@@ -111,7 +111,7 @@
   steps:
     - Sit on the floor with your knees up and hold your baby along your thighs, head supported.
     - Say nothing until a coo arrives, then return it as exactly as you can.
-    - Return the next one too, but curl the end upwards, "aaah-ooo?"
+    - Return the next one too, but curl the end upwards, “aaah-ooo?”
     - Keep sending that same tail for a few turns and watch them study it.
   tip: Coos come most freely a little while after a feed, when a baby is comfortable but not yet drowsy.
   easier: Send plain copies with no tail.
@@ -129,10 +129,10 @@
   why: Words that last exactly as long as a movement are easy for a new baby to notice.
   steps:
     - Once your baby has woken, lay them on the floor to be dressed and just watch for a moment.
-    - As the arms go up, say "streeeetch" until they come down again.
-    - Give a yawn a long "yaaawn", and a sneeze a neat "atchoo".
+    - As the arms go up, say “streeeetch” until they come down again.
+    - Give a yawn a long “yaaawn”, and a sneeze a neat “atchoo”.
     - If they creak or grunt, thank them for the comment.
-    - Sum up the morning. "Two stretches and a yawn. A fine start."
+    - Sum up the morning. “Two stretches and a yawn. A fine start.”
   tip: The biggest stretch usually comes just as the night clothes are undone, so have your voice ready.
   easier: Report only the stretches.
   harder: Do a stretch of your own afterwards, with the very same word.
@@ -150,8 +150,8 @@
   why: Speech has puffs and buzzes in it, and a small hand can catch them.
   steps:
     - Play only when you are well and have no cold sore. Cradle your baby, head supported, and bend until their fingers meet your lips.
-    - Say "pa, pa, pa" softly, so that each puff lands in their palm.
-    - Change to a slow, buzzy "mmma".
+    - Say “pa, pa, pa” softly, so that each puff lands in their palm.
+    - Change to a slow, buzzy “mmma”.
     - Rest your lips. When the fingers move, start talking into them again.
   tip: A closed fist often opens if you stroke the back of it.
   easier: Speak against the back of a closed fist.
@@ -171,7 +171,7 @@
   steps:
     - Cradle your baby face to face and chat about your plans for the day.
     - Let your voice shrink to a whisper, then to lips moving with no sound at all. Keep smiling.
-    - At their first coo or squeak, get it back. "There it is! You had it all along."
+    - At their first coo or squeak, get it back. “There it is! You had it all along.”
     - Talk for a while, then let it start slipping away again.
   tip: Many babies go very still and stare at a whispering mouth. If no sound comes in five seconds or so, find your voice under their chin.
   easier: Go only as far as the whisper.
@@ -189,13 +189,13 @@
   why: A cow's long, open call is close to the sounds your baby is starting to make.
   steps:
     - Lie on your side next to your baby on the floor and whisper that a cow is here.
-    - Close your lips, then open them into one long, gentle "mmmooo".
+    - Close your lips, then open them into one long, gentle “mmmooo”.
     - Leave a gap as long as the moo, in case they have something to tell her.
-    - After three moos, let a very small duck interrupt with a single "quack".
+    - After three moos, let a very small duck interrupt with a single “quack”.
     - Bring back whichever visitor got the bigger response.
   tip: A deep voice can make a bottom lip wobble. If it does, send a calf instead.
   easier: Let the cow visit by herself.
-  harder: Stay on the "mmm" until your baby makes a sound.
+  harder: Stay on the “mmm” until your baby makes a sound.
 - id: 30111
   title: Sighs at Dusk
   ages: [0, 6]
@@ -210,7 +210,7 @@
   steps:
     - Stand in a dim room with your baby upright on your chest, head supported and face clear.
     - Listen for a sigh, a squeak or a mutter.
-    - Agree with it in a low murmur. "Mmm. I know."
+    - Agree with it in a low murmur. “Mmm. I know.”
     - Make each answer softer than the one before, until it is only a breath.
     - When the remarks run out, lay them on their back in their empty cot.
   tip: Let your voice fall at the end. A rising one sounds like an invitation to stay up.
@@ -228,8 +228,8 @@
   skills: [3015, 3026]
   why: Each word arrives with a touch, so your baby can feel what you are talking about.
   steps:
-    - Sitting and waiting somewhere, cradle your baby with their head supported and ask, "Now, did we bring everything?"
-    - Ask "Feet?" and feel about for them. Give a soft squeeze and say, with great relief, "Feet!"
+    - Sitting and waiting somewhere, cradle your baby with their head supported and ask, “Now, did we bring everything?”
+    - Ask “Feet?” and feel about for them. Give a soft squeeze and say, with great relief, “Feet!”
     - Check for a tummy and some hands in the same way.
     - Last of all, say their name like a question. Meet their eyes and say it again with your biggest smile.
   tip: Keep the same order on every outing, so that the name at the end becomes something to wait for.

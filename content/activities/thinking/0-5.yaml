@@ -11,7 +11,7 @@
   why: Your face is the thing your baby most wants to keep in sight, so it is the best thing to follow.
   steps:
     - Lay your baby on their back on the floor and lean in from one side, a forearm's length away.
-    - Once their eyes find you, murmur "Here comes the moon."
+    - Once their eyes find you, murmur “Here comes the moon.”
     - Drift across their sky, stopping whenever they lose you.
     - Sink out of view on the far side, still talking, then rise again in that very spot.
   tip: Young eyes follow in little jerks. Take ten whole seconds over one crossing.
@@ -32,7 +32,7 @@
     - Cradle your baby with their shoulders curled a little forwards, so their hands rest near their chest.
     - Raise your free hand just beyond theirs. Turn it slowly, opening one finger at a time.
     - Slip it under their forearm until both hands, big and small, are in view.
-    - Let yours sink away and whisper "And this one is yours."
+    - Let yours sink away and whisper “And this one is yours.”
   tip: A frown and a long stare mean they are busy. Stay quiet until they look away.
   easier: Keep supporting their elbow.
   harder: Bring their other hand close enough for the two to meet.
@@ -50,7 +50,7 @@
   why: When the same touch always brings the same sound, a lucky swipe starts to become a plan.
   steps:
     - Bend over your baby as they lie on the floor, close enough for a waving hand to reach you.
-    - If it meets your nose, say a soft "Beep."
+    - If it meets your nose, say a soft “Beep.”
     - If it lands on your chin, hum.
     - Between touches, be silent and perfectly still, so that every noise is their doing.
   tip: For the first few goes, move your nose into the path of their hand. Small nails are sharp, so mind your eyes.
@@ -69,7 +69,7 @@
   why: You can watch your baby remember, because something new gets a much longer stare.
   steps:
     - Kneel by your baby's feet as they lie on their back, with a toy and a bright sock behind you.
-    - Bring out the toy, say "Hello" and put it away again.
+    - Bring out the toy, say “Hello” and put it away again.
     - Repeat in the same place until their glances get short.
     - Now bring out the sock, in just the same voice, and watch their eyebrows.
   tip: Legs often give it away before the face does. Kicking tends to stop dead at a surprise.

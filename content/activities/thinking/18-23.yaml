@@ -13,7 +13,7 @@
     - Bring out three bowls nested together and say you have just the one.
     - Lift out the second, then the third, more startled each time.
     - Ask your child to hide them all in the big one again.
-    - When a bowl perches on top, rock it with a finger. "Wobble, wobble. Who's underneath?"
+    - When a bowl perches on top, rock it with a finger. “Wobble, wobble. Who's underneath?”
     - Once all three sink into place, tuck them under your arm and be surprised all over again.
   tip: Toddlers press harder before they think of swapping. Let the pressing run its course.
   easier: Leave out the middle size.
@@ -31,8 +31,8 @@
   why: Giving each hollow exactly one thing is the idea that counting is later built on.
   steps:
     - Roll up a sock for each hollow of a muffin tin, and hide one of the socks by sitting on it.
-    - Give your child the rest. "A bun for every hole."
-    - Say "One for you" to each hollow as its bun goes in.
+    - Give your child the rest. “A bun for every hole.”
+    - Say “One for you” to each hollow as its bun goes in.
     - When the socks run out, wait for them to notice the gap.
     - Search together, shift your weight and discover a rather flat bun.
   tip: Roll them fat enough that two will not share a hollow.
@@ -52,9 +52,9 @@
   steps:
     - Sit on the floor. Give your child a spoon, a block and a cup, and keep a matching set behind you.
     - Slip one of yours under the upturned bowl and slide it into the middle.
-    - Let them lift the bowl. "Ooh! Have you got one like that?"
-    - Lay whatever they offer beside it. For a match, cry "Snap!" and drum on the floor together.
-    - If the two are different, look from one to the other and say, "Hmm. What else have you got?"
+    - Let them lift the bowl. “Ooh! Have you got one like that?”
+    - Lay whatever they offer beside it. For a match, cry “Snap!” and drum on the floor together.
+    - If the two are different, look from one to the other and say, “Hmm. What else have you got?”
   tip: Leave the thing unnamed until they have chosen, so that their eyes do the work.
   easier: Play with only the blocks and spoons.
   harder: Allow one peep, then put the bowl back down before they choose.
@@ -73,7 +73,7 @@
     - Spread a towel on the floor, rest your foot on one corner and ask your child to pass it to you.
     - When it will not come, wonder aloud what is holding it. Let them shift your foot.
     - Spread it out again and invite them to sit in the middle.
-    - Hold out your hands. "May I have the towel, please?"
+    - Hold out your hands. “May I have the towel, please?”
     - Let them do all the tugging, and celebrate when they think of getting off.
   tip: Keep them sitting for this part, so that a mighty heave cannot tip them over.
   easier: Pat the bare floor beside them.
@@ -109,10 +109,10 @@
   skills: [4041]
   why: Two very different kinds of thing make a first sorting job easy to see and hear.
   steps:
-    - Sit together by a heap of two or three cars and a few animals, and sigh, "What a muddle!"
+    - Sit together by a heap of two or three cars and a few animals, and sigh, “What a muddle!”
     - Drive one car into a shoebox garage, and stand one animal on a tea towel field.
     - Pass your child one toy at a time, and supply a happy beep or moo as it joins its own kind.
-    - If a cow lands in the garage, have it try a doubtful "Brrm?" and ask where the grass is.
+    - If a cow lands in the garage, have it try a doubtful “Brrm?” and ask where the grass is.
     - Admire both collections, then tip them together again.
   tip: Picking out all the cars and ignoring the rest is how sorting usually begins.
   easier: Collect cars only.
@@ -132,7 +132,7 @@
     - Sit with your knees up and your shins a hand's width apart, to make a narrow door.
     - Ask your child to deliver a sock through it. Easy.
     - Now hand them a long cardboard tube, held crossways.
-    - Say "Bonk" each time it meets your shins, and let them experiment.
+    - Say “Bonk” each time it meets your shins, and let them experiment.
     - When it slides through, whistle it in and send it round for another go.
   tip: They may get it once by luck and then be stuck again. The third or fourth success is the one they mean.
   easier: Pass the tube already half turned.
@@ -150,8 +150,8 @@
   why: Toddlers are still finding out how big they are, and will try a tiny box in all seriousness.
   steps:
     - Set a shoebox and a low laundry basket side by side on a floor that is not slippery.
-    - Let your child try a teddy in each. "Teddy fits!"
-    - Ask "Do you fit?" and steady them round the middle while they find out, with your knee against the basket so that it cannot tip.
+    - Let your child try a teddy in each. “Teddy fits!”
+    - Ask “Do you fit?” and steady them round the middle while they find out, with your knee against the basket so that it cannot tip.
     - Report what went in, even if it is only one foot.
     - Take your own turn, lowering one hopeful toe towards the shoebox.
   tip: Trying to sit in the shoebox is no joke to them, so save your laugh for your own attempt.
@@ -190,7 +190,7 @@
   why: Your child drives a car without touching it, by working out which end to lift.
   steps:
     - Sit face to face on the floor, each holding an end of a rimmed tray with a car on it.
-    - Raise your end so that it trundles down to them. "Visitor for you!"
+    - Raise your end so that it trundles down to them. “Visitor for you!”
     - Ask for it back, and wait while they jiggle, push and finally lift.
     - Beep when it arrives, then send it home again.
   tip: If they just pick the car up, say thank you and show the no-hands way once more.
@@ -210,7 +210,7 @@
   steps:
     - Sit at your child's level, turn away, and turn back with one hand stuck on top of your head.
     - Chat on as if nothing were the matter.
-    - When they stare or point, ask "What? Is something different?"
+    - When they stare or point, ask “What? Is something different?”
     - Let them pull the hand down, and thank them with relief.
     - Come back next with puffed cheeks, a finger on your nose or one ear folded over.
   tip: Keep smiling with your eyes. An odd face that is also blank can unsettle a toddler.
@@ -230,10 +230,10 @@
   steps:
     - In a park or on a traffic-free path, stop at whatever your child is interested in, such as a bench.
     - Pat it together and have a good look.
-    - Shade your eyes. "Is there another one?"
-    - Hurry to whichever they point at and cry "Another one!"
+    - Shade your eyes. “Is there another one?”
+    - Hurry to whichever they point at and cry “Another one!”
     - Carry on until the supply runs out or something better comes along.
-  tip: If they offer a low wall as a bench, say what they noticed. "Yes, you can sit on that too."
+  tip: If they offer a low wall as a bench, say what they noticed. “Yes, you can sit on that too.”
   easier: Choose things that stand in a row.
   harder: Pick something with the next one far off, like a bin.
 - id: 40413
@@ -250,8 +250,8 @@
   why: Giving each foot a place of its own is counting before there are any numbers in it.
   steps:
     - Find dry floor tiles or paving, away from traffic, and stand with both your feet in one square.
-    - Make them jostle and grumble. "Two in one house. Too squashed!"
-    - Ask your child to show one foot an empty square. Move it there and sigh, "One here, one there."
+    - Make them jostle and grumble. “Two in one house. Too squashed!”
+    - Ask your child to show one foot an empty square. Move it there and sigh, “One here, one there.”
     - Look at their feet. Has each got a house? Offer a finger to hold as they shuffle into place.
     - When all four are settled, let one of yours sneak into their square, and wait to be caught.
   tip: Where the squares are big, stand at a corner where four meet, so nobody has to stretch.
@@ -274,7 +274,7 @@
     - Call for the tow truck, and let them choose a strip to reel in.
     - If it arrives empty, inspect it together while the car beeps for help.
     - Next time use two cars, one on its strip and the other just beside.
-  tip: Hold both ends down for a second and say "Look first". Hands are quicker than eyes at this age.
+  tip: Hold both ends down for a second and say “Look first”. Hands are quicker than eyes at this age.
   easier: Spread the roads far apart.
   harder: Lay the strips on a slant.
 - id: 40415
@@ -289,9 +289,9 @@
   skills: [4046, 4057]
   why: Number words mean more when your child can feel the difference on their own hand.
   steps:
-    - Ask whether your child would like a kiss on the hand. Hold up a finger, say "One" and deliver exactly that.
+    - Ask whether your child would like a kiss on the hand. Hold up a finger, say “One” and deliver exactly that.
     - Show two fingers and give two, well spaced.
-    - Wiggle all your fingers for "Lots!" and send a flurry up to the elbow.
+    - Wiggle all your fingers for “Lots!” and send a flurry up to the elbow.
     - Now take orders, by word or by fingers, and supply precisely what is asked.
     - Finish with one very slow kiss.
   tip: They will order lots nearly every time. Ask for one or two yourself, to keep those in the game.
@@ -311,7 +311,7 @@
   steps:
     - Heap six blocks on the floor, and leave a bowl nearby without mentioning it.
     - Sit across the room and call out that the blocks all want to come together.
-    - Let your child try armfuls. Give a voice to any that drop. "Wait for me!"
+    - Let your child try armfuls. Give a voice to any that drop. “Wait for me!”
     - If they are stumped, wonder what the blocks could ride in, and glance at the bowl.
     - Welcome the full taxi and book the return journey.
   tip: Six happy trips with one block each is fine. The bowl will still be there tomorrow.
@@ -329,13 +329,13 @@
   skills: [4047]
   why: After a few rounds of the same loop, your child's body knows what is due next.
   steps:
-    - Face your child and chant as you go. "Stamp, stamp, sit!"
+    - Face your child and chant as you go. “Stamp, stamp, sit!”
     - Get up and do it four more times, just the same, whether they join in or watch.
     - On the next round, stamp twice and hover, looking lost.
     - Let them show or tell you the missing move, and sit down gratefully.
-    - Later, try "Stamp, stamp, wave" and see if you get away with it.
+    - Later, try “Stamp, stamp, wave” and see if you get away with it.
   tip: A crouch will do for your sit if your knees object.
-  easier: Shorten the loop to "Up, down".
+  easier: Shorten the loop to “Up, down”.
   harder: Add a clap after sitting, and forget that instead.
 - id: 40418
   title: Three Pockets
@@ -351,8 +351,8 @@
   steps:
     - Clear everything out of your coat pockets, well out of reach, and put the coat on.
     - Turn away and tuck one of your child's mittens in a pocket.
-    - Kneel down, patting yourself. "I know I had it somewhere."
-    - Let them rummage. Sing "Not in that one" for every blank.
+    - Kneel down, patting yourself. “I know I had it somewhere.”
+    - Let them rummage. Sing “Not in that one” for every blank.
     - When it turns up, say that you would never have looked there, and lose it again.
   tip: Pull the lining out of each searched pocket, so they can see where they have been.
   easier: Let the thumb stick out.
@@ -370,13 +370,13 @@
   skills: [4046, 4053]
   why: Some things need a few steps, some a stretch and some a grown-up, and your child works out which.
   steps:
-    - In a park, stop three steps from a tree and strain to touch it. "Too far! What can we do?"
+    - In a park, stop three steps from a tree and strain to touch it. “Too far! What can we do?”
     - Follow your child over, and pat the trunk in triumph.
     - Point to a mark just above their head and give them time to try stretching.
     - Choose one much higher. When they turn to you or raise their arms, lift them under the arms to pat it.
-    - With your backs to the sun, finish by trying for a cloud. "No. Too high even for us."
+    - With your backs to the sun, finish by trying for a cloud. “No. Too high even for us.”
   tip: Keep your hands behind your back until they ask. Thinking of using you is the clever part.
-  easier: Offer the answers. "Walk there, or up?"
+  easier: Offer the answers. “Walk there, or up?”
   harder: Ask whether they will need a lift before they have tried.
 - id: 40420
   title: The Cup That Leaks
@@ -390,7 +390,7 @@
   skills: [4044, 4046]
   why: When one tool keeps failing, your child gets to choose a better one.
   steps:
-    - Stay right beside the bath and hold out an empty bowl. "Some soup, please."
+    - Stay right beside the bath and hold out an empty bowl. “Some soup, please.”
     - Give your seated child the sieve to serve with, and leave a cup floating near.
     - Peer into the bowl after each scoop. Where has the soup gone?
     - Lift the sieve and watch underneath it together.
@@ -411,13 +411,13 @@
   why: The same puff sends one thing flying and leaves another where it was, so your child has to try something else.
   steps:
     - Sit together and hold an upturned tray level in front of your child, with a loosely crumpled tissue on it.
-    - Say "Off you go!" and blow it over the edge. Put it back for them to try.
+    - Say “Off you go!” and blow it over the edge. Put it back for them to try.
     - Next lay the tube there, and let them puff it into your lap.
     - Now the block. Blow one at a time, then both together. It will not budge.
-    - Ask, "How can we get it off?" and cheer the finger that does it.
-  tip: If they cannot blow yet, a big "Pah!" makes enough wind. Rest after every few puffs.
+    - Ask, “How can we get it off?” and cheer the finger that does it.
+  tip: If they cannot blow yet, a big “Pah!” makes enough wind. Rest after every few puffs.
   easier: Balance the tissue right on the edge.
-  harder: Hold up each thing first and ask, "Puff or push?"
+  harder: Hold up each thing first and ask, “Puff or push?”
 - id: 40422
   title: Big Leaf, Baby Leaf
   ages: [20, 32]
@@ -431,7 +431,7 @@
   why: Hunting for a small one to go with each big one makes size the thing to look at.
   steps:
     - Lay three large fallen leaves in a row on the ground.
-    - Make the first one boom "Where's my baby?"
+    - Make the first one boom “Where's my baby?”
     - Help your child find a little leaf and tuck it alongside. It squeaks hello.
     - Point along the row. Who is still waiting?
     - When every big leaf has a baby, whisper goodbye and tiptoe off.
@@ -451,10 +451,10 @@
   why: A box always has sides that are out of sight, so your child keeps turning it until they find the right one.
   steps:
     - Sit together with a small, closed box and draw a cat on one side. Put the crayon away and let your child stroke her.
-    - Tumble the box across the floor so that the cat ends up underneath or facing away. "Where has she gone?"
-    - Let your child go after it, look round it and turn it over. Say "No cat" for each empty side.
+    - Tumble the box across the floor so that the cat ends up underneath or facing away. “Where has she gone?”
+    - Let your child go after it, look round it and turn it over. Say “No cat” for each empty side.
     - Miaow the moment she appears, then let them give the box its next tumble.
-  tip: They may search the floor at first. Tap the box and say, "She's still on here somewhere."
+  tip: They may search the floor at first. Tap the box and say, “She's still on here somewhere.”
   easier: Turn the box just once, slowly, as they watch.
   harder: Draw a dog on another side, and ask for one animal at a time.
 - id: 40424
@@ -471,7 +471,7 @@
   steps:
     - On the way along a park path, stop at one particular post or tree and give it a special knock.
     - Point out something about it, such as a mossy patch or a hole.
-    - Walk on a little, then turn for home. "Where's our one?"
+    - Walk on a little, then turn for home. “Where's our one?”
     - Try a wrong one yourself and look doubtful. No hole!
     - When your child finds the right one, knock together and tell it where you have been.
   tip: Choose a mark at their eye level, which is about your knee.

@@ -12,7 +12,7 @@
   steps:
     - Dim the room a little, and let your child seat a toy in a shoebox boat.
     - Take the boat out to sea across the floor and give them the torch, switched off.
-    - Call "We can't see the way home!" and let them hunt for the switch.
+    - Call “We can't see the way home!” and let them hunt for the switch.
     - Sail closer whenever light shines on the floor, and drift in circles whenever it goes out.
     - Dock at their feet for a goodnight hug.
   tip: Point the torch downwards as you hand it over, as children tend to look into the end while pressing.
@@ -33,7 +33,7 @@
     - Zip one animal into an emptied backpack with no drawstrings, shut another in a tub and tuck a third behind the flap of a cereal box.
     - Let muffled moos and baas come from all three.
     - Leave your child to turn each one over and find its way in.
-    - Name the move that worked. "You slid it. You peeled it."
+    - Name the move that worked. “You slid it. You peeled it.”
     - Have the freed animals watch and cheer the next rescue.
   tip: When they thrust one at you, hold it steady for them and tap the place to start.
   easier: Leave each fastening a little open.
@@ -54,7 +54,7 @@
     - Stop only when it is flicked up again.
     - Offer your other fist as a knob. Twisting it one way speeds you up, and the other way slows you.
     - Let them fiddle freely, and obey like a well-made machine.
-    - At top speed, wail "How do I stop?" and trust them to remember.
+    - At top speed, wail “How do I stop?” and trust them to remember.
   tip: Never change what a control does. Being reliable is what makes you fun.
   easier: Be a machine with one switch.
   harder: Add a place on your knee that makes you hiccup when pressed.
@@ -71,9 +71,9 @@
   why: To please this eater, your child has to ignore what a thing is and look only at its colour.
   steps:
     - Spread out blocks and socks in a few colours, several of them red.
-    - Flap a shoebox lid like a mouth. "I only eat red!" Gobble one red thing to show how.
+    - Flap a shoebox lid like a mouth. “I only eat red!” Gobble one red thing to show how.
     - Let your child serve the next course.
-    - Munch anything red. Chew other colours thoughtfully, then spit them out. "Bleh! Blue!"
+    - Munch anything red. Chew other colours thoughtfully, then spit them out. “Bleh! Blue!”
     - When no red is left, open the tummy and admire the matching dinner.
   tip: Spitting is so funny that they may feed it wrongly on purpose. Give red an even better burp.
   easier: Use red and just one other colour.
@@ -91,11 +91,11 @@
   why: Your child compares two of a kind and decides who each one would suit.
   steps:
     - Sit down with a large soft toy and a small one, whose belongings have got mixed up.
-    - Hold out a big spoon and a little spoon. "Whose is whose?"
+    - Hold out a big spoon and a little spoon. “Whose is whose?”
     - Let your child hand them out, and have each toy try theirs.
     - Go on to two bowls, then one of your socks and one of theirs.
     - If the little one gets the huge sock, let it slide right inside and call for help.
-  tip: Give the toys a growl and a squeak, and say "big" and "little" in those voices.
+  tip: Give the toys a growl and a squeak, and say “big” and “little” in those voices.
   easier: Equip the big toy first, every time.
   harder: A middle-sized cousin comes to stay.
 - id: 40506
@@ -111,11 +111,11 @@
   why: The sock stays with you, so your child has to carry its colour across the room in their head.
   steps:
     - Split three pairs of very different colours. Keep one of each, and lay the others by the far wall.
-    - Let one of yours peep out of your sleeve. "I'm the green one. Please fetch my twin!" Then it darts back in.
+    - Let one of yours peep out of your sleeve. “I'm the green one. Please fetch my twin!” Then it darts back in.
     - Send your child off to choose.
     - When they return, draw the hidden sock out very slowly. Is it the same?
     - Roll twins into a ball to be thrown in triumph. Otherwise, allow another peep.
-  tip: Chanting "green, green, green" all the way there stops it falling out of their head.
+  tip: Chanting “green, green, green” all the way there stops it falling out of their head.
   easier: Leave the toe showing, so they can look back and check.
   harder: Send them on a lap round you before they set off.
 - id: 40507
@@ -131,7 +131,7 @@
   why: Keeping their eyes on one moving cup takes all of your child's attention.
   steps:
     - Turn over two matching cups that you cannot see through, and put a block under one.
-    - Say "Watch this one" and slide the cups slowly until they have changed places.
+    - Say “Watch this one” and slide the cups slowly until they have changed places.
     - Drum on the floor while your child picks.
     - Be thoroughly baffled when they are right, and try two swaps.
     - Give them a go at shuffling for you.
@@ -152,7 +152,7 @@
   steps:
     - Sitting together, draw round a spoon, a block and a spare crayon while your child holds each one still.
     - Lift them off and look at the empty parking spaces.
-    - Drive the spoon up to the edge of the paper. "Where do I park?"
+    - Drive the spoon up to the edge of the paper. “Where do I park?”
     - Let your child steer it in, and beep until no part is over the line.
     - Park the others, then send everyone out for a drive and turn the page round.
   tip: Draw the spaces at different angles, or there will be no steering to do.
@@ -172,7 +172,7 @@
   steps:
     - Take a page with one big animal or face from an old magazine, and admire it together.
     - Tear it across the middle and slide the halves apart.
-    - Speak up for the picture. "Excuse me, where are my legs?"
+    - Speak up for the picture. “Excuse me, where are my legs?”
     - Let your child push and turn the pieces, while the picture comments on each arrangement.
     - Once it is whole, ask if they would like it in three.
   tip: Choose a page with only print on the back, and mention that this is a tearing magazine, unlike books.
@@ -190,8 +190,8 @@
   skills: [4054]
   why: The second job has to stay in your child's head all the while they are doing the first.
   steps:
-    - Press an invisible job into one of your child's hands. "Knock on the door."
-    - Press another into the other hand. "Then roar at the wall."
+    - Press an invisible job into one of your child's hands. “Knock on the door.”
+    - Press another into the other hand. “Then roar at the wall.”
     - Close their fingers over both and send them off.
     - If they stall after the first, ask what is in the other hand.
     - Check that both hands are empty when they return, and load two more.
@@ -211,11 +211,11 @@
   why: Stopping at two when there is a whole heap to hand is harder than saying the numbers.
   steps:
     - Kneel beside a pile of blocks with your arm out as a barrier.
-    - Tell your child the fare. "Get one ticket, and put it in my hand."
+    - Tell your child the fare. “Get one ticket, and put it in my hand.”
     - Raise the barrier and let them run a lap of the room, clear of the blocks.
     - Next time round, the fare is two. Count what you are given out loud.
     - Hand back any extras as change, and wave them through.
-  tip: For many months "two" just means a handful. Showing two open palms, one for each ticket, helps.
+  tip: For many months “two” just means a handful. Showing two open palms, one for each ticket, helps.
   easier: Keep the fare at one.
   harder: Charge three at rush hour.
 - id: 40512
@@ -251,9 +251,9 @@
   why: A bridge must be both long enough and stiff enough, as your child finds by trying.
   steps:
     - Set two cushions a little apart, with a sock, a small book and a big book lying near.
-    - Drive a car to the brink and screech to a halt. "A river! How do I get over?"
+    - Drive a car to the brink and screech to a halt. “A river! How do I get over?”
     - Test whatever your child suggests, with a loud splash if it gives way.
-    - Say what went wrong in two words, such as "Too floppy."
+    - Say what went wrong in two words, such as “Too floppy.”
     - When a bridge holds, hand over the car for the first crossing.
   tip: Shoving the cushions together is a brilliant answer. Applaud it, then have the river flood.
   easier: Offer only the sock and the big book.
@@ -272,11 +272,11 @@
   steps:
     - Announce that you are a very good builder, and try to stand a block on a ball.
     - When it slides off, blame the block and try another.
-    - Scratch your head. "Why won't it stay?"
-    - Let your child take over, and put their repair into words. "Oh, a flat one at the bottom."
+    - Scratch your head. “Why won't it stay?”
+    - Let your child take over, and put their repair into words. “Oh, a flat one at the bottom.”
     - Start your next tower on a lumpy sock.
   tip: They will show you long before they can tell you, so leave room for them to barge in.
-  easier: Ask "Shall I start with the ball or the block?"
+  easier: Ask “Shall I start with the ball or the block?”
   harder: Bury the sock halfway up, where it is less obvious.
 - id: 40515
   title: Who Got More?
@@ -313,7 +313,7 @@
     - Line up a teddy, a car and a ball, and have your child pat each one hello.
     - Spread a towel over the party.
     - Lift it off, gripping one guest through the cloth so that it comes away too.
-    - Point to the space. "Somebody has gone home. Who?"
+    - Point to the space. “Somebody has gone home. Who?”
     - After their guess, shake the towel and let the missing guest drop back in.
   tip: An engine noise or a bouncing hand is as good an answer as a word.
   easier: Invite only two, and let the hidden one make its sound.
@@ -331,7 +331,7 @@
   why: Catching the one that does not belong shows that your child knows what the others share.
   steps:
     - While your child sits waiting for a meal, lay out three spoons and a sock, very straight, in a row.
-    - Go along the line. Each says "I'm a spoon", the sock in a muffled voice.
+    - Go along the line. Each says “I'm a spoon”, the sock in a muffled voice.
     - Ask if everyone is telling the truth.
     - Let the sock protest, until your child proves that it is no good for soup.
     - Sneak it back into a different place in the row.
@@ -352,7 +352,7 @@
   steps:
     - In the park, stand your child with their back against a post or bench.
     - Slide your flat hand from the top of their head across to it.
-    - Declare the winner like a boxing referee. "Taller than the bench!"
+    - Declare the winner like a boxing referee. “Taller than the bench!”
     - Let them pick the next challenger and run to it.
     - Be just as careful over measuring a daisy and the biggest tree in sight.
   tip: They cannot see the top of their own head, so keep your hand on the mark while they step away to look.
@@ -370,13 +370,13 @@
   skills: [4056, 4063]
   why: One shape turns up in all sorts of places once your child starts looking for it.
   steps:
-    - Draw a circle on your child's palm, chanting "Round and round and never stop."
+    - Draw a circle on your child's palm, chanting “Round and round and never stop.”
     - Say that their finger has caught the circles and needs round things to go round.
     - Tour the room together, tracing a clock face or a door knob from a distance, with the chant.
-    - Try a door. "Round and... bump!" That is no circle.
+    - Try a door. “Round and… bump!” That is no circle.
     - Follow wherever the finger drags them next.
   tip: Start in the kitchen, which usually has more circles than the rest of the home together.
-  easier: Stop in front of one and ask "Round, or bump?"
+  easier: Stop in front of one and ask “Round, or bump?”
   harder: Find a circle inside another circle.
 - id: 40520
   title: Two Birds, One Bird
@@ -390,12 +390,12 @@
   skills: [4057, 4059]
   why: If two went away and one came back, your child can tell that somebody is still missing.
   steps:
-    - Perch both your forefingers on your child's knee. "One bird, two birds."
+    - Perch both your forefingers on your child's knee. “One bird, two birds.”
     - Fly them behind your back, one after the other.
-    - Bring just one home and say contentedly "There. That's everybody."
+    - Bring just one home and say contentedly “There. That's everybody.”
     - Wait for the objection, then let your child call or fetch the straggler.
     - Mix it up, so that sometimes both return and it really is everybody.
-  tip: A long look behind you is an objection too. Answer it with "You're right, there were two."
+  tip: A long look behind you is an objection too. Answer it with “You're right, there were two.”
   easier: Let the missing bird cheep.
   harder: Send off three fingers and bring back two.
 - id: 40521
@@ -410,7 +410,7 @@
   skills: [4056, 4062]
   why: Here your child sorts things they can only imagine.
   steps:
-    - Cup your hands, peep inside and whisper "I've found a fish. Does it go in the sky or the sea?"
+    - Cup your hands, peep inside and whisper “I've found a fish. Does it go in the sky or the sea?”
     - Tip it carefully into your child's hands.
     - Sea creatures get slid to the floor with a splosh. Fliers get flung up high.
     - Find a bee, a crab, an owl and a whale so heavy that you stagger.
@@ -430,8 +430,8 @@
   skills: [4053]
   why: Doing the same thing again will never solve this one, so your child has to think of something new.
   steps:
-    - Sit on the floor with one hand flat in front of you and the other floating just above the ground. "I want them both down. Can you help?"
-    - As your child presses the high hand, let the low one rise like a seesaw. "Boing."
+    - Sit on the floor with one hand flat in front of you and the other floating just above the ground. “I want them both down. Can you help?”
+    - As your child presses the high hand, let the low one rise like a seesaw. “Boing.”
     - Keep to that rule while they go back and forth.
     - Wonder aloud how to make one stay.
     - When they hold both at once, or sit on one, let out a long hiss and give in.
@@ -450,9 +450,9 @@
   skills: [4053, 4052]
   why: Your child has to find something that will do the job of their own steadying hand.
   steps:
-    - Choose a floppy teddy who longs to watch your child dance. Sit him up, let go and let him fall over. "I can only see the ceiling!"
+    - Choose a floppy teddy who longs to watch your child dance. Sit him up, let go and let him fall over. “I can only see the ceiling!”
     - When they hold him up, point out that now there is nobody to do the dancing.
-    - Put a sock, a cushion and a pan nearby. "What could he lean on?"
+    - Put a sock, a cushion and a pan nearby. “What could he lean on?”
     - Test each idea by counting to three with all hands off.
     - Once he stays up, on with the show. He cheers so hard that he topples again.
   tip: Sitting him in the pan or carrying him to the wall is every bit as clever as what you had in mind.
@@ -471,10 +471,10 @@
   why: Your child picks out one colour on the move, and keeps track of where they have already been.
   steps:
     - On paving away from traffic, scribble six big flowers together, a few steps apart. Make three yellow and three blue.
-    - Tell your butterfly, "This morning only the yellow ones are open."
+    - Tell your butterfly, “This morning only the yellow ones are open.”
     - Let them flutter off and land on one. Supply a long slurp.
     - If they land on blue, snore. That flower is still asleep.
-    - When every yellow one has had a visit, call "Afternoon!" and wake up the blue.
+    - When every yellow one has had a visit, call “Afternoon!” and wake up the blue.
   tip: Colour the flowers in solidly, as a thin chalk outline hardly shows its colour.
   easier: Dab the colour on the back of their hand for them to check against.
   harder: Add pink flowers, and ask for a yellow one and then a pink.
@@ -492,7 +492,7 @@
   steps:
     - Ask to borrow your child's hand and lay it open on yours.
     - Give it one pat and one slow rub, naming them softly, over and over.
-    - Let your hand hang above theirs, as if it has dozed off. "Pat, rub, pat..."
+    - Let your hand hang above theirs, as if it has dozed off. “Pat, rub, pat…”
     - Do whichever they ask for, and drift on.
     - Offer your own palm for them to do.
   tip: Go through it at least five times before the first pause, so there is something to be sure of.
@@ -512,11 +512,11 @@
   steps:
     - Stop hand in hand at a shop window, well away from traffic, and talk about two or three things in it.
     - Both turn your backs.
-    - Say that you have already forgotten. "What was in there?"
-    - Whatever they tell you, doubt it a little. "A boot? Really?"
+    - Say that you have already forgotten. “What was in there?”
+    - Whatever they tell you, doubt it a little. “A boot? Really?”
     - Turn round together and let them prove it.
   tip: They will remember what they pointed at far better than what you did.
-  easier: Ask "Was it a boot or an elephant?"
+  easier: Ask “Was it a boot or an elephant?”
   harder: Wait until the next corner, then ask what colour it was.
 - id: 40527
   title: Long Snake, Short Snake
@@ -550,9 +550,9 @@
   skills: [4053, 4064]
   why: Some jobs work in only one order, and your child knows more of them than you might think.
   steps:
-    - Pick an imaginary banana and bite straight into it. Pull a face. "Rubbery! What did I forget?"
+    - Pick an imaginary banana and bite straight into it. Pull a face. “Rubbery! What did I forget?”
     - Let your child tell you or do it for you.
-    - Say it the right way round, "Peel it, then bite it", and have them show you how.
+    - Say it the right way round, “Peel it, then bite it”, and have them show you how.
     - Now try walking through a pretend door before opening it.
     - Follow that by drinking from a cup that you have not poured anything into.
   tip: Say what you are holding as you mime. The puzzle should be the order, never the acting.
@@ -573,7 +573,7 @@
     - Stand two cereal boxes or chunky board books on end, a hand's width apart.
     - Invite one finger to push the first. Both go down!
     - Stand them up again with a third, but put that one much too far away.
-    - When it is left standing, have it sing "You didn't get me."
+    - When it is left standing, have it sing “You didn't get me.”
     - Ask where it should go so that one push gets them all, and let your child move it.
   tip: Give them the job of holding their pushing finger with the other hand while you set up.
   easier: Slide the last box closer bit by bit over several goes.
@@ -592,7 +592,7 @@
   steps:
     - Take three blocks and an animal each.
     - Make your animal a seat, with two blocks stacked and one in front.
-    - Have your child's animal gaze at it. "I want one just like that."
+    - Have your child's animal gaze at it. “I want one just like that.”
     - When they have built it, slide the two seats together and let the animals check.
     - Ask them to build something next, for you to copy.
   tip: Sit side by side. From opposite you, everything is back to front.
@@ -611,10 +611,10 @@
   why: Mole is too quick to chase, but once your child spots his pattern they can get there first.
   steps:
     - Sit facing your child with both hands behind your back.
-    - Poke one out at your side as Mole's nose. "Hello!" Whip it away, and poke the other out on the other side.
+    - Poke one out at your side as Mole's nose. “Hello!” Whip it away, and poke the other out on the other side.
     - Keep up a steady this side, that side, always gone just before they can pat him.
-    - Pause and whisper, "Where will he be next? Get your hand ready."
-    - If they are waiting at the right side, Mole bumps into their palm. "How did you know?"
+    - Pause and whisper, “Where will he be next? Get your hand ready.”
+    - If they are waiting at the right side, Mole bumps into their palm. “How did you know?”
   tip: Never cheat to surprise them. The pleasure here is in being right.
   easier: Let Mole snuffle on that side before he comes out.
   harder: He comes up twice on one side, then once on the other.
@@ -633,9 +633,9 @@
     - While your child faces away, spread out three towels with a plump teddy under one.
     - Report that Teddy thinks nobody will ever find him.
     - Ask them to point to the place before they touch anything.
-    - Have Teddy come out flabbergasted. "How did you know?"
+    - Have Teddy come out flabbergasted. “How did you know?”
     - Ask them to help him hide better, and try whatever they suggest.
-  tip: Smooth the empty towels very flat, and supply the word "bump" if they can only pat it.
+  tip: Smooth the empty towels very flat, and supply the word “bump” if they can only pat it.
   easier: Use two towels and let the bump tremble.
   harder: Put a rolled sock under another, so they must choose the Teddy-sized bump.
 - id: 40533
@@ -651,8 +651,8 @@
   why: Pushing harder does nothing, so your child has to look for what is in the way.
   steps:
     - Say that Teddy is off on holiday. Pack a shoebox badly, with a small empty bottle standing up and a shoe with no laces across the rim.
-    - Hand over the lid. "All ready. Could you shut it?"
-    - When it rocks about on top, peer through the gap together. "Who's in the way?"
+    - Hand over the lid. “All ready. Could you shut it?”
+    - When it rocks about on top, peer through the gap together. “Who's in the way?”
     - Let them turn and shift things. Give a comfortable sigh for each one that lies down.
     - Once the lid is on, see Teddy off. He soon comes back and repacks just as badly.
   tip: Throwing the bottle out is a fair answer. Admire it, then have Teddy mention how thirsty he gets.
@@ -673,7 +673,7 @@
     - Pick up a fallen leaf near some trees or bushes that you know are harmless.
     - Hold it to your ear. It says it has lost its family.
     - Look at it with your child. Is it pointy, round or wiggly at the edge?
-    - Carry it from plant to plant, asking "Is this one yours?" and letting your child judge.
+    - Carry it from plant to plant, asking “Is this one yours?” and letting your child judge.
     - Lay it at the foot of the right one, and listen for another lost leaf.
   tip: Visit a wildly wrong plant first. Saying no is easier than saying yes, and warms them up.
   easier: Stand between just two plants.
@@ -690,7 +690,7 @@
   skills: [4057]
   why: Your child turns one into two, and back into one, with their own fingers.
   steps:
-    - With your child sitting to eat, lay one thin strip of banana on their plate. "Just one. I wish there were two."
+    - With your child sitting to eat, lay one thin strip of banana on their plate. “Just one. I wish there were two.”
     - Let them break it, and count the result with astonishment.
     - Push the ends together. One again!
     - Have them pull it apart and keep breaking until there are lots.
@@ -730,12 +730,12 @@
   skills: [4053]
   why: Your child finds out that going straight gets them there before someone with much longer legs.
   steps:
-    - On open grass away from traffic, point to a tree about ten steps off. "Let's go there. I know the way!"
-    - Lead your child to it in enormous wiggles and loops, and arrive puffing. "That was a long way."
-    - Choose another tree. Ask, "Is there a quicker way?" and start wiggling again, staying close by.
-    - When they go straight and get there first, be amazed. "How did you do that?"
+    - On open grass away from traffic, point to a tree about ten steps off. “Let's go there. I know the way!”
+    - Lead your child to it in enormous wiggles and loops, and arrive puffing. “That was a long way.”
+    - Choose another tree. Ask, “Is there a quicker way?” and start wiggling again, staying close by.
+    - When they go straight and get there first, be amazed. “How did you do that?”
     - Ask them to lead you to the next one, and let them steer you back whenever you wander.
-  tip: If they like the wiggles best, ask "Long way or quick way?" before each tree.
+  tip: If they like the wiggles best, ask “Long way or quick way?” before each tree.
   easier: Walk both ways hand in hand, and name each one.
   harder: Put a bench between you and the tree. Which way round it is quicker?
 - id: 40538
@@ -752,7 +752,7 @@
   steps:
     - Sit down and pat some dough flat, with a fork, a car and a cup lined up beside it.
     - Ask your child to look away, and press one of them in.
-    - Be indignant. "Who has been walking on my pancake?"
+    - Be indignant. “Who has been walking on my pancake?”
     - Let them pick a suspect and press it next to the mark to compare.
     - Once the culprit has said sorry, smooth the dough and look away yourself.
   tip: Let them make prints with all three first, if they have never tried.
@@ -771,7 +771,7 @@
   why: Covering a toy from chin to toe takes the right size, turned the right way.
   steps:
     - Lay down a long soft toy who is feeling chilly, and hand your child a washcloth.
-    - When the tummy is covered, whimper "My feet!" When the feet are, "My tummy!"
+    - When the tummy is covered, whimper “My feet!” When the feet are, “My tummy!”
     - Let them shuffle it up and down until they look for something better.
     - Have a tea towel lying near, and keep reporting cold parts while they turn it to fit.
     - Snore the moment that everything is tucked in.
@@ -792,9 +792,9 @@
   steps:
     - Stroke an invisible mouse on your palm, then run it up your body with your fingers.
     - Tuck it somewhere definite, such as behind your ear or under your arm, and show your empty hands.
-    - Give the mouse call. "Clap your hands, then pat your knees."
+    - Give the mouse call. “Clap your hands, then pat your knees.”
     - Now ask where Mouse went, and let your child knock there.
-    - Bring it out squeaking at the right door. At any other, say "Nobody home."
+    - Bring it out squeaking at the right door. At any other, say “Nobody home.”
   tip: Do keep track yourself. They will know if you produce it from the wrong ear.
   easier: Ask straight away, with no mouse call.
   harder: Hide a mouse and a frog in different places.

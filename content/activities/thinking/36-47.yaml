@@ -11,7 +11,7 @@
   why: Saying a guess out loud first turns a splash into an experiment.
   steps:
     - Sit within reach of your child in the bath and introduce the contestants, a metal spoon, a wooden spoon and a cup.
-    - Hold up the first. "Will it swim on top or dive to the bottom?"
+    - Hold up the first. “Will it swim on top or dive to the bottom?”
     - Let your child give a verdict, then launch it.
     - Commentate on each result, especially the big spoon swimming while the little one sinks.
     - Ask whether a swimmer could give the diver a ride.
@@ -51,7 +51,7 @@
   why: Catching your slips shows your child what the rules of counting really are.
   steps:
     - Offer to check that your child still has five fingers on one hand.
-    - Count them, skipping one. "Four! Oh dear, we've lost one."
+    - Count them, skipping one. “Four! Oh dear, we've lost one.”
     - Let them protest and show you how it is done.
     - Try again, touching the thumb twice. Now there are six, and no glove will ever fit.
     - Ask what you did wrong, and follow their advice to a triumphant five.
@@ -72,10 +72,10 @@
   steps:
     - Explain that today a soft toy is a little dragon, who warms up everything near it.
     - Hide it somewhere low in the room while your child looks away.
-    - As they head towards it, say "Warmer" and fan yourself.
-    - When they veer off, shiver and say "Colder" through chattering teeth.
+    - As they head towards it, say “Warmer” and fan yourself.
+    - When they veer off, shiver and say “Colder” through chattering teeth.
     - Melt to the floor as they find it, then swap jobs.
-  tip: New players plough on through "colder". Add "Try another way" until they get the idea.
+  tip: New players plough on through “colder”. Add “Try another way” until they get the idea.
   easier: Leave the tail showing.
   harder: Give a hint only when they stop and ask, five times at most.
 - id: 40605
@@ -93,7 +93,7 @@
     - Gather four single shoes of different lengths, and keep a middle-sized one behind you.
     - Be a fussy photographer who wants the family lined up from shortest to longest.
     - Let your child arrange them, then frame the shot with your fingers.
-    - Just before the click, rush the last shoe in. "Sorry I'm late! Where do I stand?"
+    - Just before the click, rush the last shoe in. “Sorry I'm late! Where do I stand?”
     - Once room has been made, let your child take the picture.
   tip: Put all the heels against a wall, so the toes tell the truth.
   easier: Make the latecomer the biggest of all.
@@ -115,7 +115,7 @@
     - Take turns to lift two. A matching pair comes out and is yours.
     - If they differ, say what they are and cover them up in the same places.
     - Play until every cup is empty.
-  tip: Think aloud on your turn. "I saw a peg somewhere..." They will love being the one who knows.
+  tip: Think aloud on your turn. “I saw a peg somewhere…” They will love being the one who knows.
   easier: Use four cups.
   harder: Take the emptied cups away and swap two of the rest while they watch.
 - id: 40607
@@ -133,7 +133,7 @@
     - Pick a shape in view, such as a tile or a sign, and drive a pointing finger round its edge.
     - Hum along the sides and beep at every corner.
     - Have your child drive it too, while you put up a finger for each beep.
-    - Give the result. "Three beeps. That's a triangle!"
+    - Give the result. “Three beeps. That's a triangle!”
     - Look for a four-beep shape, and for one that is all hum.
   tip: Start halfway along a side, or the first corner gets beeped twice.
   easier: Choose shapes close enough to touch.
@@ -151,7 +151,7 @@
   why: Your child works out what stops a square from rolling, and turns it bit by bit into a circle.
   steps:
     - Sit together and cut a hand-sized square of thin cardboard. Show it off as your new wheel.
-    - Trundle it along the floor, with your voice jolting. "What a love-ly smooth ride. Ow!"
+    - Trundle it along the floor, with your voice jolting. “What a love-ly smooth ride. Ow!”
     - Ask your child, the mechanic, which parts are making the bumps, and what could be done.
     - Hold it with your fingers well clear while they snip off the corners.
     - Go for another drive, with smaller bumps. Keep snipping and testing, then ask what shape it has become.
@@ -171,11 +171,11 @@
   why: Counting out means remembering the number that was asked for and stopping there.
   steps:
     - Fold a paper plate in half and draw an eye and a nose at one end. This hedgehog is bald.
-    - Bring it to your child's salon. "Four spikes today, please."
+    - Bring it to your child's salon. “Four spikes today, please.”
     - Let them clip on pegs from a big pile.
-    - Have the hedgehog ask for a count, and then "So how many have I got?"
+    - Have the hedgehog ask for a count, and then “So how many have I got?”
     - After any trimming, it admires itself, strolls off and comes back wanting a different number.
-  tip: If they count all over again when asked how many, finish for them. "One, two, three, four. Four spikes."
+  tip: If they count all over again when asked how many, finish for them. “One, two, three, four. Four spikes.”
   easier: Order two.
   harder: Arrive with three already on and ask to leave with five.
 - id: 40610
@@ -191,7 +191,7 @@
   why: Starting two things at the same moment lets your child see which takes more time.
   steps:
     - Snuggle up and ask which takes longer, a yawn or a blink.
-    - Find out. On "Go", your child blinks and you yawn. Whoever finishes first says, "Done!"
+    - Find out. On “Go”, your child blinks and you yawn. Whoever finishes first says, “Done!”
     - The slow one is the champion. Ask what might outlast it, perhaps a kiss, a stretch or a hum.
     - Have a guess before each contest, then try the two together.
     - End by wondering what could last right until morning.
@@ -210,7 +210,7 @@
   skills: [4062]
   why: Deciding where things live is sorting by what they are used for.
   steps:
-    - Stagger in from an imaginary removal van with your arms full. "Box of saucepans, boss. Where to?"
+    - Stagger in from an imaginary removal van with your arms full. “Box of saucepans, boss. Where to?”
     - Let your child lead you to the right room, and set it down with a grunt.
     - Go back for pillows, toothpaste, milk and a rubber duck.
     - Now and then suggest somewhere handier, such as the milk in the bed, and hear why not.
@@ -231,13 +231,13 @@
   why: Neither clue is enough by itself, so your child has to rule suspects out.
   steps:
     - Line up four soft toys, and sit one on a spoon while your child is not looking.
-    - Report the loss, and what you glimpsed. "Whoever it was had a tail."
+    - Report the loss, and what you glimpsed. “Whoever it was had a tail.”
     - Let your detective check each toy and say who it cannot be. Turn those to face the wall.
     - Remember a second clue that fits only one of the rest.
     - Have them name the culprit before lifting it, and listen to its feeble excuse.
-  tip: Children pounce on the first toy that fits. Ask "Has anyone else got a tail?"
+  tip: Children pounce on the first toy that fits. Ask “Has anyone else got a tail?”
   easier: Use three toys and one clue.
-  harder: Give clues with "not" in them.
+  harder: Give clues with “not” in them.
 - id: 40613
   title: The Statue Moved!
   ages: [36, 56]
@@ -272,7 +272,7 @@
   steps:
     - Sit back to back, with a pan and five blocks on your side.
     - Drop in a few, leaving a good gap after each.
-    - Ask "How many potatoes in the pot?"
+    - Ask “How many potatoes in the pot?”
     - Let your child scramble round, tip them out and see if their ears were right.
     - Hand over the pan and take your turn at listening.
   tip: Drop from low down. A block that bounces sounds like two.
@@ -313,7 +313,7 @@
     - Raise one end of a big book on a block, and let a car roll down with no push.
     - Lay a sock a little beyond where it stopped. That is the ice-cream shop.
     - Ask how the hill could be changed to get the car there.
-    - Try each idea, calling "Not yet" or "Gone past!"
+    - Try each idea, calling “Not yet” or “Gone past!”
     - Enjoy a pretend cone on arrival, then move the shop.
   tip: Hold the car behind a finger gate for them to lift, which removes the urge to shove.
   easier: Compare one block with three and just watch.
@@ -350,7 +350,7 @@
   skills: [4063, 4065]
   why: Covering a surface with squares is a first look at how much room it has.
   steps:
-    - Lay down a small book as Mouse's bedroom floor, and tiptoe two fingers over it. "Cold feet!"
+    - Lay down a small book as Mouse's bedroom floor, and tiptoe two fingers over it. “Cold feet!”
     - Give your child sticky notes to lay as carpet, edge to edge.
     - Halfway through, ask how many more they think they need, and hand over that many.
     - Send Mouse to inspect, squeaking at every chilly gap and tripping on every overlap.
@@ -371,11 +371,11 @@
   why: It is not obvious to a young child that moving things about leaves the number alone.
   steps:
     - Count three blocks together and complain that you wanted more.
-    - Stack them up. "Look how tall! That must be five now."
+    - Stack them up. “Look how tall! That must be five now.”
     - Let your child count and break the bad news.
     - Spread them right across the floor and claim ten.
     - Beg them to find some arrangement that makes more, until they explain that you will just have to fetch another.
-  tip: Recounting each time is not a failure. The day they say "Still three" without looking is the one to notice.
+  tip: Recounting each time is not a failure. The day they say “Still three” without looking is the one to notice.
   easier: Play with two.
   harder: Use six, and once slip an extra one in.
 - id: 40620
@@ -390,10 +390,10 @@
   skills: [4068, 4076]
   why: Your child reads a little model to learn something about the big room around them.
   steps:
-    - Set out three blocks to match three pieces of furniture, and visit each real one. "Big sofa, tiny sofa."
+    - Set out three blocks to match three pieces of furniture, and visit each real one. “Big sofa, tiny sofa.”
     - Introduce a piece of pasta as Tiny Teddy, who always does what Big Teddy does.
     - Hide the real teddy on the floor behind one of the three while your child covers their eyes.
-    - Tuck the pasta behind the matching block. "So where is Big Teddy?"
+    - Tuck the pasta behind the matching block. “So where is Big Teddy?”
     - Let them dash off and see.
   tip: Keep the model facing the same way as the room, and say you made it with a shrinking spell.
   easier: Put Tiny Teddy on a block and have them seat Big Teddy to match.
@@ -413,7 +413,7 @@
     - Before setting off, agree on three things to find, such as a dog, a bicycle and a hat.
     - Chant them together for the first few steps.
     - When one is spotted, stop and draw a big tick on your child's palm.
-    - Ask "What do we still need?" and pretend that you have forgotten.
+    - Ask “What do we still need?” and pretend that you have forgotten.
     - At the end, have them tell you what each of the three ticks was for.
   tip: Choose two certainties and one that takes a bit of luck.
   easier: Carry a list of two, with an action for each.
@@ -431,8 +431,8 @@
   why: Checking for two things at once is a big step up from checking for one.
   steps:
     - Scatter socks, blocks, cups and soft toys at one end of the room, and sit royally at the other.
-    - Proclaim "Bring me something soft and blue!"
-    - Examine the gift with one thumb for each wish. "Soft, yes. Blue, no. Take it away!"
+    - Proclaim “Bring me something soft and blue!”
+    - Examine the gift with one thumb for each wish. “Soft, yes. Blue, no. Take it away!”
     - When both thumbs go up, swoon with joy and demand something hard and yellow.
     - After three successes, give up the throne to your child.
   tip: Look at the heap before you order, and ask only for what is there.
@@ -453,7 +453,7 @@
     - Collect stones and leaves together, and quietly pocket a short twig.
     - Chalk two rings on a park path and put a stone in one and a leaf in the other.
     - Let your child house the rest of the haul.
-    - Produce the twig. "And where do I live?"
+    - Produce the twig. “And where do I live?”
     - Go with their ruling, whether it is a new ring or moving in with the leaves, and ask the reason.
   tip: On a breezy day, choose damp leaves, which stay put.
   easier: Hand things over one by one.
@@ -531,7 +531,7 @@
   why: Your child thinks about what a thing will become, and what it used to be.
   steps:
     - Ask your child to be a chick, and take hold of a big imaginary handle.
-    - Wind it forwards. "Time is passing! What are you turning into?"
+    - Wind it forwards. “Time is passing! What are you turning into?”
     - Admire the hen, then wind backwards, through the chick and beyond. What came before?
     - Start again from a puppy, a caterpillar or a small tree.
     - Finish with your child as themself, wound back into a baby in your arms.
@@ -550,12 +550,12 @@
   skills: [4068]
   why: Every mark on the ground had a cause, and your child can reason back to it.
   steps:
-    - On a walk, stop dead at a wet patch, a feather or a muddy print. "Something has happened here."
+    - On a walk, stop dead at a wet patch, a feather or a muddy print. “Something has happened here.”
     - Crouch together, hands behind backs like detectives.
     - Ask for your child's idea, then offer a poor one of your own, involving an elephant.
     - Look about for anything that settles it. Is everywhere wet, or only under that pipe?
     - Declare the case closed and let them find the next.
-  tip: A child who shrugs at "Why?" will often have plenty to say about why it was not an elephant.
+  tip: A child who shrugs at “Why?” will often have plenty to say about why it was not an elephant.
   easier: Pick a clue with its cause in sight, like petals under a bush.
   harder: Work out which way the print's owner was going.
 - id: 40629
@@ -591,7 +591,7 @@
   why: The order stays the same inside the tunnel, so your child can foretell what they cannot see.
   steps:
     - Lay a long cardboard tube flat and have your child push in three crayons, nose to tail, naming the colours.
-    - Move round to the far end. "Which will come out first?"
+    - Move round to the far end. “Which will come out first?”
     - Tilt very gently until a tip appears.
     - Stop there and ask who is next, and who is last.
     - Load the train in a different order and run it again.
@@ -652,7 +652,7 @@
   steps:
     - Cut out a circle, a square and a triangle while your child names them, and put them in an envelope.
     - Ease one up until just a point shows.
-    - Ask "Who could this be? Who can't it be?"
+    - Ask “Who could this be? Who can't it be?”
     - Let your child coax it out bit by bit with kind words, changing their guess whenever they like.
     - When they call it by the right name, it leaps out and takes a bow.
   tip: Cut the triangle from a corner of the sheet, so its point looks exactly like the square's.
@@ -671,7 +671,7 @@
   why: Your child gets a feel for the tipping point, then meets a box that seems to break the rule.
   steps:
     - Lay an empty cereal box flat on a chair seat, and kneel on either side.
-    - Take turns nudging it over the edge, asking "Will it fall this time?"
+    - Take turns nudging it over the edge, asking “Will it fall this time?”
     - After a few crashes, have your child show how far it can safely go.
     - Secretly tuck two blocks inside the back end, and push it well past that point. It hangs there!
     - Let them search the box and work out your trick.
@@ -692,8 +692,8 @@
   steps:
     - Walk into a park together, taking two or three turnings.
     - At each one, look back the way you came and let your child pick something to remember it by.
-    - Stop, turn round and appoint them guide. "I know the way back. I wonder if you do?"
-    - Follow close behind as they lead. At each junction ask "What do you recognise?"
+    - Stop, turn round and appoint them guide. “I know the way back. I wonder if you do?”
+    - Follow close behind as they lead. At each junction ask “What do you recognise?”
     - Take their hand before the gate and thank them for leading the expedition.
   tip: Allow a wrong turn to run a few steps. They often notice by themselves that nothing looks familiar.
   easier: Make only one turning.
@@ -710,9 +710,9 @@
   skills: [4066]
   why: The route grows by one stop each round, and your child carries it all in order.
   steps:
-    - Trot over to the door, tap it with a "Bip" and come back.
+    - Trot over to the door, tap it with a “Bip” and come back.
     - Send your child to do the same.
-    - Go again, tapping the door and then the floor. "Bip, bop."
+    - Go again, tapping the door and then the floor. “Bip, bop.”
     - Keep adding one stop and one noise after each of their turns.
     - When the chain falls apart, both fizzle to the ground, and your child starts a new one.
   tip: Three stops is good going at three years old. End a chain while it is still a success.
@@ -733,8 +733,8 @@
     - Have your child crouch on the launch pad, and hold up five fingers.
     - Fold one down. The rocket must call out how many are left before you fold the next.
     - Rumble louder as the number shrinks.
-    - At a closed fist and "Zero!" they leap up and orbit the room.
-    - On a later launch, call "Wait, a problem!" at two and put a finger back up.
+    - At a closed fist and “Zero!” they leap up and orbit the room.
+    - On a later launch, call “Wait, a problem!” at two and put a finger back up.
   tip: Let them count the standing fingers from one each time if they need to. The rocket can wait.
   easier: Launch from three.
   harder: They say the next number before the finger goes down.
@@ -751,7 +751,7 @@
   why: Some things belong together without looking a bit alike, because they share a job.
   steps:
     - Tell your child that they are a sock, looking for a best friend.
-    - Hold out two fists and introduce them. "This is a banana. This is a shoe."
+    - Hold out two fists and introduce them. “This is a banana. This is a shoe.”
     - Let them shake hands with the right one, and ask what the two of them do together.
     - Make them a toothbrush next, then a bucket, a letter and a bird.
     - Once they have the idea, offer no fists and let them think of the friend.
@@ -792,7 +792,7 @@
   steps:
     - Say that an elephant is coming to stay, and you thought it could sleep in your pocket.
     - When your child objects, ask for somewhere bigger.
-    - Picture each suggestion together. "In the bath? That's one foot in. What about the rest?"
+    - Picture each suggestion together. “In the bath? That's one foot in. What about the rest?”
     - Once it is housed, find beds for a dog, a mouse and an ant.
     - Have the small guests complain if their beds are too roomy.
   tip: Picture books make all animals about the same size, so show each with your arms or point to something as big.
@@ -811,7 +811,7 @@
   why: After a few tests, your child starts to tell from the look of a thing whether it will break.
   steps:
     - Gather some grass, fallen leaves both green and brown, and a few very thin twigs. Sit down with the heap.
-    - Hold one up. "If we fold it, will it snap or will it bend?"
+    - Hold one up. “If we fold it, will it snap or will it bend?”
     - Once they have guessed, your child tries it, low down and away from faces. Keep quiet to hear any crack.
     - Build up a pile of snappers and a pile of benders.
     - Ask what the snappers have in common, and whether they can pick out one more that is sure to go.
@@ -852,7 +852,7 @@
   steps:
     - Count four thin strips of toast onto your child's plate as they sit down.
     - When they pick one up, make a roof over the rest with your hand.
-    - Once they have swallowed, ask "How many are still at home?"
+    - Once they have swallowed, ask “How many are still at home?”
     - Raise the roof and check.
     - Carry on whenever they are ready for another. If the house empties, knock and call through the door to nobody.
   tip: The game ends when they have had enough toast, whatever number that leaves.
@@ -913,7 +913,7 @@
     - Find a row of posts or trees along a path away from traffic.
     - Crouch small at the first, stretch tall at the second, and carry on by turns.
     - After six or so, hang back and let your child show what each one needs.
-    - Point two posts ahead. "What will we be when we get there?"
+    - Point two posts ahead. “What will we be when we get there?”
     - Hurry along, doing the moves, to find out.
   tip: The posts need to be only a few steps apart, or the last move is forgotten on the way.
   easier: Chant the words without stopping, and skip the forecast.
@@ -932,7 +932,7 @@
   steps:
     - Sit a teddy on the floor facing your child, with a cereal box standing between them.
     - Hand over a block. It is Teddy's birthday cake, and he must not see it yet.
-    - Wherever they put it, have Teddy report honestly. "Ooh, is that a corner of something?"
+    - Wherever they put it, have Teddy report honestly. “Ooh, is that a corner of something?”
     - Invite them to put their head beside his and look from there.
     - Once it is hidden, move Teddy round to the side, so the cake has to move too.
   tip: Many children first hide it from themselves, right under Teddy's nose. Let him enjoy that.
@@ -951,9 +951,9 @@
   why: To catch someone coming round twice, your child has to keep track of who has been.
   steps:
     - Explain that the animals are coming for a goodnight pat, and it is strictly one each.
-    - Walk your hand up. "Good evening, I'm Pig." Collect the pat, trot off and return as Owl, then as Frog.
-    - Sidle up again. "Good evening, I'm Pig. We've never met."
-    - If your child remembers, Pig gives an embarrassed oink and goes. If not, he giggles, "That's two!"
+    - Walk your hand up. “Good evening, I'm Pig.” Collect the pat, trot off and return as Owl, then as Frog.
+    - Sidle up again. “Good evening, I'm Pig. We've never met.”
+    - If your child remembers, Pig gives an embarrassed oink and goes. If not, he giggles, “That's two!”
     - Carry on mixing new animals with old ones. At the end, see how many they can name.
   tip: Let the same rascal try several times. They will be waiting for him.
   easier: Have only two visitors before one comes back, and do their noises.

@@ -13,7 +13,7 @@
   steps:
     - Sit on the floor with your baby leaning back against you, and dance a favourite toy in front of them.
     - Lay it down and cover all but its feet with the tea towel.
-    - Give the feet a twitch. "Whose are those?"
+    - Give the feet a twitch. “Whose are those?”
     - Whether they grab the feet or the cloth, have the toy spring up, overjoyed to be found.
   tip: If the tea towel turns out to be the bigger treat, let them have it for a minute first.
   easier: Hide only the toy's head.
@@ -33,8 +33,8 @@
   steps:
     - After the meal, with your baby still strapped in, sit on the floor beside the high chair with a bowl.
     - Hand up a baby spoon and wait for them to drop it.
-    - Ask "Where did it go?" and keep your own eyes on your baby.
-    - When they look down, put the spoon in the bowl and raise it slowly, humming. "Ding! Is this yours?"
+    - Ask “Where did it go?” and keep your own eyes on your baby.
+    - When they look down, put the spoon in the bowl and raise it slowly, humming. “Ding! Is this yours?”
     - Try a dry washcloth, which lands without a sound to help them.
   tip: The bowl marks this out as a game. When it goes away, so does the fetching service.
   easier: Lower the spoon by hand while they follow it.
@@ -74,8 +74,8 @@
   why: Your baby finds out that things stay where they are, even after you have both turned away.
   steps:
     - Hold your baby upright in both arms and stop by something they like staring at, such as a tree or a bright poster.
-    - Admire it together, then shuffle slowly round until it slips out of their sight. "Where has it gone?"
-    - Carry on round until it comes back on the other side. "There it is!"
+    - Admire it together, then shuffle slowly round until it slips out of their sight. “Where has it gone?”
+    - Carry on round until it comes back on the other side. “There it is!”
     - After a rest, go round again and stop just short. Does their head swivel ahead to meet it?
   tip: Take a good ten seconds over each turn, so that they have time to think and nobody gets giddy.
   easier: Make just a quarter turn and let them look back for it.
@@ -94,9 +94,9 @@
   why: Two things move as if they were one, and your baby looks for a way to part them.
   steps:
     - Sit on the floor with your baby between your legs. Squash a teddy's bottom into a small, light tub, so that it only just stays on.
-    - Have teddy wave to be picked up. When your baby lifts him, gasp. "The tub came too!"
+    - Have teddy wave to be picked up. When your baby lifts him, gasp. “The tub came too!”
     - Give them time to shake, bump and tug, while you do teddy's little grunts.
-    - When it drops off, say "Pop!" and look into the empty tub together.
+    - When it drops off, say “Pop!” and look into the empty tub together.
     - Let teddy dance for joy, then sit down in it again by mistake.
   tip: Test the fit first. One good shake should be enough to set him free.
   easier: Hold the tub while they pull the teddy.
@@ -116,7 +116,7 @@
   steps:
     - Shut a block in one tub and put the lid on a second, empty one.
     - Support your baby between your legs, with a tub by each hand.
-    - Let them swipe. Meet the rattle with "Ooh!" and the silence with a shrug.
+    - Let them swipe. Meet the rattle with “Ooh!” and the silence with a shrug.
     - Notice which tub they go back to.
     - Finish by opening both, to show who was making all that noise.
   tip: Tubs skid away on a hard floor. Your feet make a good fence.
@@ -135,7 +135,7 @@
   why: Your baby begins to expect that a moving thing carries on moving, even out of sight.
   steps:
     - While your baby lies on the floor after a change, swim one hand slowly towards your ear like a fish.
-    - Let it glide behind your head, going "blub, blub" all the way.
+    - Let it glide behind your head, going “blub, blub” all the way.
     - Poke your fingers out past the other ear and dive down to nibble their tummy.
     - After three trips, linger behind your head. Are they already watching the exit?
   tip: Look straight at your baby throughout, so your eyes do not give the answer.
@@ -175,7 +175,7 @@
   why: The rattle can be glimpsed and heard but not grabbed, so your baby has to try something new.
   steps:
     - Shake a rattle, lay it on a towel and lower a light colander over it as your baby watches.
-    - Peer through the holes together. "I can see it!"
+    - Peer through the holes together. “I can see it!”
     - Leave them to bang, slide and scrabble. Each shove makes the rattle call out.
     - When an edge finally lifts, gasp, and let them enjoy the prize before it goes under again.
   tip: Ruck the towel up under the rim to leave a gap for fingers.
@@ -195,7 +195,7 @@
   why: Two hands and three good things make a real dilemma.
   steps:
     - Settle your baby on the floor, supported if they need it, and offer a block to each hand.
-    - When both are full, hold out a third. "And this one?"
+    - When both are full, hold out a third. “And this one?”
     - Keep it there while they think. They may drop one, scoop with both or lean in with an open mouth.
     - Pick up whichever gets left behind and offer it as if it were brand new.
   tip: Try again in a fortnight. The solution often changes completely.
@@ -216,7 +216,7 @@
   steps:
     - Sit on the floor with your legs out straight and together. Hold your baby on your lap, facing your feet.
     - Rest a ball in the dip between your knees and tap it until they are watching.
-    - Ease your knees apart so that it sinks between them. "Plop!"
+    - Ease your knees apart so that it sinks between them. “Plop!”
     - Keep your arm round their middle as they lean, peer or dig for it.
     - Bring it up for them to hold, then set the trapdoor again.
   tip: Let it sink in slow motion at first. A quick drop just looks like vanishing.
@@ -237,7 +237,7 @@
   steps:
     - Hold your baby on your lap and stand your free forearm upright in front of them, elbow on your knee.
     - At their lightest touch, let it topple sideways.
-    - Count two, then bring it wobbling back up with a "Boing."
+    - Count two, then bring it wobbling back up with a “Boing.”
     - Freeze there until they push again.
   tip: Come back up slowly and well clear of their face, since they often lean in after it.
   easier: Rest your hand against theirs, so that any twitch topples it.
@@ -276,9 +276,9 @@
   why: Things have a front and a back, and your baby can be the one who turns them round.
   steps:
     - Sit a small teddy on the floor in front of your baby and have it say a cheery hello.
-    - Turn it slowly until its back is to them. Teddy is puzzled. "Where has everybody gone?"
+    - Turn it slowly until its back is to them. Teddy is puzzled. “Where has everybody gone?”
     - Let go, and mutter on its behalf while your baby grabs and twists it.
-    - The moment its face comes round, cry, "Oh, there you are!"
+    - The moment its face comes round, cry, “Oh, there you are!”
     - When they put it down, let it get turned about again.
   tip: Choose a toy with big eyes and a plain back, so that the two sides look very different.
   easier: Leave teddy side-on, so that a small turn finds the face.

@@ -77,7 +77,7 @@ export function* checkVariety(
 
   const users = new Map<string, Set<WrittenActivity>>();
   for (const activity of activities) {
-    for (const sentence of activity.text.steps.flatMap((step) => step.split(/[.!?]["”]?\s/))) {
+    for (const sentence of activity.text.steps.flatMap((step) => step.split(/[.!?…]["”]?\s/))) {
       const words = wordsOf(sentence);
       if (words.length >= STOCK_SENTENCE.words)
         getOrMake(users, words.join(' '), () => new Set()).add(activity);

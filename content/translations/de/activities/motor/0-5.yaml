@@ -1,5 +1,5 @@
 - id: 20101
-  source: '76cf7e4a'
+  source: 'f9293f6b'
   title: Ausguck auf der Brust
   why: Dein Gesicht ist für ein kleines Baby der beste Grund, den schweren Kopf zu heben.
   steps:
@@ -12,7 +12,7 @@
   easier: Sitz fast aufrecht, dann gibt es weniger zu heben.
   harder: Leg dich flach auf den Boden, halte es mit beiden Händen und schieb ihm die Ellbogen unter die Schultern.
 - id: 20102
-  source: '1786b1b9'
+  source: '33fd57ff'
   title: Mit dem Rad zur Bäckerei
   why: Auf einer kurzen geführten Tour spürt dein Baby, wie sich jedes Bein beugt und streckt, bevor es selbst losstrampelt.
   steps:
@@ -25,7 +25,7 @@
   easier: Leg die Handflächen unter seine Füße und geh einfach mit.
   harder: Halte mitten am Berg an und warte, bis ein Strampeln das Rad wieder in Gang bringt.
 - id: 20103
-  source: '8cd2502d'
+  source: '633c6a2b'
   title: Fäustchen, öffne dich
   why: Kleine Hände sind fast den ganzen Tag geschlossen. Eine leichte Berührung lädt die Finger ein, sich zu strecken.
   steps:
@@ -38,7 +38,7 @@
   easier: Streich den ganzen Arm entlang und beobachte einfach die Hand.
   harder: Führ die offene Hand über deine Wange, bevor sie sich schließt.
 - id: 20104
-  source: 'd1220da0'
+  source: '3be2ac86'
   title: Sehrohr ausfahren
   why: Aufrecht an dich gelehnt übt dein Baby am sanftesten, den wackligen Kopf zu halten.
   steps:
@@ -51,7 +51,7 @@
   easier: Lehn dich etwas zurück und stütz den Kopf die ganze Zeit.
   harder: Sobald es den Kopf sicher hält, dreh langsam die Schultern, damit sich die Aussicht ändert.
 - id: 20106
-  source: 'a420cc5b'
+  source: 'f03ec726'
   title: Hand trifft Hand
   why: In Seitenlage finden beide Hände zusammen, und bis zum Mund ist es nicht mehr weit.
   steps:
@@ -64,7 +64,7 @@
   easier: Halte es mit runden Schultern im Arm, sodass sich die Hände auf der Brust treffen.
   harder: Beginn in Rückenlage und warte, bis sich die Hände dort finden.
 - id: 20107
-  source: 'a7bdb6ce'
+  source: '56608c11'
   title: Knisterstrampeln
   why: Knistert etwas gleich hinter den Zehen, wird aus Zappeln ein langes, kräftiges Strampeln.
   steps:
@@ -76,7 +76,7 @@
   easier: Streich zum Start mit dem Papier über die Fersen.
   harder: Halte das Blatt etwas höher, sodass sich die Beine heben müssen.
 - id: 20108
-  source: '7ccab9f7'
+  source: '03b5ca3b'
   title: Stups den Bären
   why: Vor dem gezielten Greifen kommt wildes Rudern, und bei diesem Bären zählt jeder Treffer.
   steps:
@@ -88,7 +88,7 @@
   easier: Senk es, bis sein Fuß die Fingerknöchel streift.
   harder: Lass den Bären näher bei der Hand schweben, die dein Baby seltener benutzt.
 - id: 20110
-  source: '6efdba96'
+  source: '5b09e4e0'
   title: Café Ellbogen
   needs: Hebt in Bauchlage den Kopf
   why: Auf die Unterarme gestützt sieht dein Baby mehr und bekommt mit der Zeit eine Hand frei.
@@ -102,7 +102,7 @@
   easier: Schieb ihm deinen Unterarm unter die Brust.
   harder: Serviere von der Seite, sodass es sich auf nur einen Ellbogen stützt.
 - id: 20111
-  source: '94d43ea5'
+  source: 'e16e6344'
   title: Hallo, Zehen
   needs: Hebt in Rückenlage die Beine
   why: Wer einen Fuß fangen will, muss sich gleichzeitig einrollen und greifen.
@@ -116,7 +116,7 @@
   easier: Lass ein Knie rufen. Knie werden zuerst gefangen.
   harder: Nimm die Hand weg und schau, ob es beide Füße auf einmal erwischt.
 - id: 20112
-  source: 'c2f2bd20'
+  source: 'f4b77c1c'
   title: Pfannkuchen in Zeitlupe
   needs: Stützt sich auf die Unterarme
   why: Das Drehen beginnt mit einem Blick über die Schulter, und der Körper folgt.

@@ -1,5 +1,5 @@
 - id: 20301
-  source: '139d1358'
+  source: '18240d74'
   title: Die Sofabahn
   needs: Steht mit Festhalten
   why: Fahrgäste knapp außer Reichweite geben den Seitwärtsschritten ein Ziel.
@@ -13,7 +13,7 @@
   easier: Der erste Halt ist so nah, dass Hinüberlehnen reicht.
   harder: Verlängere die Strecke um die Armlehne herum.
 - id: 20302
-  source: 'e3f374fe'
+  source: '0c9b9346'
   title: Die Fähre ist da
   needs: Geht an Möbeln entlang
   why: Beim Umgreifen von einem Halt zum nächsten gibt es einen mutigen Moment, in dem dein Kind fast frei steht.
@@ -27,7 +27,7 @@
   easier: Knie so nah, dass kein Schritt nötig ist.
   harder: Mach die Lücke knapp breiter als seine ausgestreckten Arme.
 - id: 20303
-  source: 'fb0eb6a8'
+  source: '70e62327'
   title: Drei Schritte in deine Arme
   needs: Steht einen Moment frei
   why: 'Hinten die Wand, vorne du: ein sehr kurzer Weg mit einem sehr guten Ende.'
@@ -41,7 +41,7 @@
   easier: Knie so nah, dass es direkt in deine Arme kippen kann.
   harder: Die nächste Runde beginnt fünf Schritte entfernt.
 - id: 20304
-  source: '23a5a844'
+  source: '92e3c72e'
   title: Guck mal, freihändig
   needs: Steht und hält sich mit einer Hand fest
   why: Kinder stehen oft zum ersten Mal frei, wenn die Hände zu beschäftigt zum Festhalten sind.
@@ -55,7 +55,7 @@
   easier: Sein Rücken darf an deinem Arm lehnen.
   harder: Lass den Ball ganz los und zähl, wie lange es steht.
 - id: 20305
-  source: '58476fe1'
+  source: '624636fe'
   title: Der Wäschekorb-Bus
   needs: Geht mit Festhalten
   why: Wer Bus fährt, muss auch anhalten können, und das ist der schwierige Teil.
@@ -69,7 +69,7 @@
   easier: Es darf auf den Knien fahren.
   harder: Eine Haltestelle liegt um die Ecke.
 - id: 20306
-  source: 'd725a5be'
+  source: '6a4d73e7'
   title: Der rülpsende Karton
   needs: Sitzt sicher
   why: Etwas Flaches passt nur durch einen Schlitz, wenn das Handgelenk es richtig dreht.
@@ -83,7 +83,7 @@
   easier: Öffne das Maul drei Finger breit.
   harder: Dreh den Schlitz nach jedem Happen in einen neuen Winkel.
 - id: 20308
-  source: 'e184941d'
+  source: '783c02bf'
   title: Stups die Wolke
   needs: Steht mit einer freien Hand
   why: Wenn dein Kind hochschaut und sich reckt, verlagert sich sein Gewicht zu den Zehen.
@@ -97,7 +97,7 @@
   easier: Lass sie auf Stirnhöhe schweben.
   harder: Heb sie so hoch, dass die Fersen abheben müssen.
 - id: 20309
-  source: '08c6c42e'
+  source: '1e5f7b19'
   title: Rückwärts wie ein Laster
   needs: Krabbelt auf niedrige Dinge
   why: Sich zum Absteigen umzudrehen ist eine gute Gewohnheit. Am besten übt man dort, wo man nicht fallen kann.
@@ -111,7 +111,7 @@
   easier: Es setzt von deinem Schoß zurück, und du lenkst die Hüfte.
   harder: Sag nur die Worte und schau, ob es sich umdreht.
 - id: 20310
-  source: '2d09bf9c'
+  source: '615836e0'
   title: Klatsch in der Wanne
   needs: Sitzt sicher
   why: Ein nasser Lappen ist leicht zu greifen und meldet laut, wenn dein Kind im richtigen Moment losgelassen hat.
@@ -125,7 +125,7 @@
   easier: Es lässt ihn von weit oben ins Wasser fallen. Das platscht auch schön.
   harder: Leg deine gespreizte Hand als Ziel an die Wanne.
 - id: 20312
-  source: '91691f82'
+  source: 'e57ebf00'
   title: Plopp, auseinander
   needs: Sitzt sicher
   why: Die Hände deines Kindes ziehen in entgegengesetzte Richtungen und schieben dann wieder zusammen.
@@ -153,7 +153,7 @@
   easier: Lass den Kopf herausschauen.
   harder: Gib dem Ei zwei Schichten.
 - id: 20315
-  source: 'af79875a'
+  source: '0ef58ea4'
   title: Rein in den Karton, raus aus dem Karton
   needs: Steht und geht mit Festhalten
   why: Wer über eine niedrige Wand will, muss auf einem Bein stehen und daran denken, das andere mitzunehmen.
@@ -167,7 +167,7 @@
   easier: Drück eine Seite als Tür flach.
   harder: Lass es ohne Geländer einsteigen, deinen Arm ganz in der Nähe.
 - id: 20316
-  source: 'cec98504'
+  source: '3944581e'
   title: Fische über Bord
   needs: Sitzt sicher
   why: Ausnahmsweise ist es genau richtig, alles hinauszuwerfen.
@@ -181,7 +181,7 @@
   easier: Halte die Hand gleich hinter den Rand, damit es die Fische hineinfallen lassen kann.
   harder: Lass dir die Fische an den Bauch werfen.
 - id: 20317
-  source: 'e53a5e01'
+  source: '6188879f'
   title: Teddys Schlitten
   needs: Geht ohne Hilfe
   why: Wer etwas zieht, geht in die eine Richtung, während ein Arm und die halbe Aufmerksamkeit in die andere zeigen.
@@ -195,7 +195,7 @@
   easier: Nehmt je einen Zipfel und zieht zusammen.
   harder: Setz Teddy aufrecht hin, sodass er nur bei sanfter Fahrt oben bleibt.
 - id: 20319
-  source: '66394f6b'
+  source: '36ed139c'
   title: Kuckuck durch die Beine
   needs: Steht ohne Hilfe
   why: Zusammenklappen und wieder hochkommen ist viel Arbeit fürs Gleichgewicht, mit sehr lustiger Aussicht.
@@ -223,7 +223,7 @@
   easier: Beug dein Knie, dann ist der Sitz höher.
   harder: Nimm das Geländer weg.
 - id: 20322
-  source: '9a4c1646'
+  source: '3486adba'
   title: Runter vom Sockel
   needs: Sitzt sicher
   why: Wer mit einer Papprolle schlägt, muss einen plötzlich längeren Arm einschätzen.
@@ -237,7 +237,7 @@
   easier: Es darf mit der Hand schlagen.
   harder: Stell ihn so, dass nur die Spitze der Rolle hinreicht, und lass dein Kind den Ball zurücklegen.
 - id: 20324
-  source: '802369af'
+  source: '143b7525'
   title: Der endlose Ärmel
   needs: Sitzt sicher
   why: Es beginnt mit spitzen Fingern und endet mit Ziehen, Hand über Hand.
@@ -251,7 +251,7 @@
   easier: Lass eine gute Handvoll herausschauen.
   harder: Richte das Bündchen zum Boden, sodass es nach unten ziehen muss.
 - id: 20325
-  source: '05b885d2'
+  source: '1a66a727'
   title: Aufstehen, Flasche!
   needs: Sitzt sicher
   why: Damit etwas Leichtes stehen bleibt, braucht es eine langsame Hand und Finger, die sich sanft öffnen.
@@ -265,7 +265,7 @@
   easier: Leg deine Hand als Halterung um den Flaschenboden.
   harder: Zeig, wie man sie mit Daumen und Finger am Hals hochhebt.
 - id: 20326
-  source: '511b1dfd'
+  source: '271ce88f'
   title: Immer dem Ball nach
   needs: Geht ein paar Schritte allein
   why: 'Werfen, tapsen, bücken, wieder werfen: So wird aus kurzen Wegen ein ganzer Spaziergang.'
@@ -279,7 +279,7 @@
   easier: Hinterherkrabbeln gilt auch.
   harder: Wirf auch mal selbst und schick ihn über holprigeren Boden.
 - id: 20327
-  source: 'd76b982e'
+  source: 'e6a8cf0c'
   title: Holterdiepolter über die Beine
   needs: Geht ein Stück ohne Hilfe
   why: Deine Beine sind weiche Hürden, an denen dein Kind lernt, jeden Fuß hoch anzuheben.
@@ -293,7 +293,7 @@
   easier: Es darf hinüberkrabbeln.
   harder: Nimm die Beine enger zusammen, sodass dazwischen nur ein Schritt Platz hat.
 - id: 20329
-  source: 'b32cef8f'
+  source: 'f750d573'
   title: Schubs mich um
   needs: Steht ohne Hilfe
   why: Zum Schieben braucht es einen festen Stand, und man muss sich schnell fangen, wenn etwas nachgibt.
@@ -307,7 +307,7 @@
   easier: Dein Kind kniet, und du fällst schon bei einem Tätscheln.
   harder: Halte durch, bis es richtig aus den Beinen schiebt.
 - id: 20330
-  source: 'fb7aa3c9'
+  source: '075602f2'
   title: Rundherum um den Stuhl
   needs: Krabbelt oder geht an Möbeln entlang
   why: Ecken und Kehrtwenden sind schwerer als Geraden, und diese Jagd besteht nur aus Ecken.
@@ -321,7 +321,7 @@
   easier: Geh nur bis zur nächsten Seite.
   harder: Wechsle in einer Runde zweimal die Richtung.
 - id: 20332
-  source: 'e7d6ff50'
+  source: 'fb252df1'
   title: Gewitter im Topf
   needs: Sitzt sicher
   why: Immer im Kreis ist ein neuer Weg für einen Arm, der sonst meistens haut.
@@ -335,7 +335,7 @@
   easier: Hin und her schrubben donnert auch schön.
   harder: Wünsch dir ein Gewitter, das sich andersherum dreht.
 - id: 20333
-  source: 'd9d0c805'
+  source: 'cbc2fd3c'
   title: Wachse, kleine Blume
   needs: Steht einen Moment frei
   why: Wer ohne Hochziehen aufstehen kann, läuft nach jeder Landung einfach weiter.
@@ -349,7 +349,7 @@
   easier: Leg dein Bein zum Abstützen vor dein Kind.
   harder: Die Blume kommt zum Beschnuppern zu dir gelaufen.
 - id: 20334
-  source: '3ec6822b'
+  source: '216313e6'
   title: Das Fingerklavier
   why: Kleine Ziele verlangen erst einen Zeigefinger, dann Finger und Daumen.
   steps:

@@ -1,5 +1,5 @@
 - id: 20401
-  source: '9719f35c'
+  source: '818b3708'
   title: Befrei die Tiere
   why: Zum Abziehen braucht es Finger, die fest zupacken und bis zum Schluss nicht loslassen.
   steps:
@@ -12,7 +12,7 @@
   easier: Kleb nur eine Seite fest.
   harder: Kleb zwei Streifen über Kreuz, sodass der obere zuerst abmuss.
 - id: 20402
-  source: '598ae82f'
+  source: '4a07f833'
   title: Seifenblasen-Alarm
   why: Seifenblasen schlagen Haken, steigen und sinken, und dein Kind muss es ihnen nachtun.
   steps:
@@ -25,7 +25,7 @@
   easier: Fang eine mit dem Stab und halte sie hin.
   harder: Jetzt sollen Ellbogen oder Knie sie platzen lassen.
 - id: 20403
-  source: '287a7b36'
+  source: '68ea5119'
   title: Ritsch, ratsch, Schnee
   why: Papier reißt nur, wenn sich zwei Hände einig sind, in verschiedene Richtungen zu gehen.
   steps:
@@ -38,7 +38,7 @@
   easier: Du hältst eine Seite, dein Kind zieht an der anderen.
   harder: Gib ihm ein ganzes Blatt ohne Anriss.
 - id: 20404
-  source: '9754ae38'
+  source: 'a60b7af3'
   title: Da kommen die Schlurffüße
   why: Wenn jemand so hoffnungslos schlecht fängt, wird aus schnellem Gehen Rennen.
   steps:
@@ -51,7 +51,7 @@
   easier: Jag es auf Knien.
   harder: Komm von vorn, sodass es abdrehen muss.
 - id: 20405
-  source: '7f9844a4'
+  source: 'a3144b9f'
   title: Hoppla, ein Ball
   why: Der erste Schuss ist meist nur ein Schritt, dem ein Ball im Weg liegt.
   steps:
@@ -64,7 +64,7 @@
   easier: Geh nebenher und gib ihm einen Finger zum Festhalten.
   harder: Es bleibt hinter dem Ball stehen und schwingt dann ein Bein.
 - id: 20406
-  source: '54a66d6a'
+  source: 'af3dad0e'
   title: Auf den Thron
   why: 'Hochklettern, umdrehen, hinsetzen: Das sind drei Bewegungen, und die Reihenfolge zählt.'
   steps:
@@ -77,7 +77,7 @@
   easier: Nimm ein dünneres Kissen.
   harder: Stapel zwei und halte sie gut zusammen.
 - id: 20407
-  source: 'c01a47ef'
+  source: '7d4d568a'
   title: Über den schlafenden Wal
   why: Dein Kind übt, hinauf- und drüben wieder hinunterzukommen, und du darfst liegen.
   steps:
@@ -103,7 +103,7 @@
   easier: Fang mit dem Korb alles auf, was es wirft.
   harder: Stell ihn zwei Schritte entfernt aufrecht hin.
 - id: 20410
-  source: '8d9fc1f1'
+  source: '34762804'
   title: Maulwurfshügel plattmachen
   why: Bei jedem gezielten Stampfen steht man einen Moment auf einem Bein.
   steps:
@@ -116,7 +116,7 @@
   easier: Es darf sich beim Stampfen an deinem Bein festhalten.
   harder: Leg zwei nebeneinander, für jeden Fuß einen.
 - id: 20411
-  source: '905e845f'
+  source: '1c5685e9'
   title: Rückwärts einkuscheln
   why: Wer rückwärtsgeht, vertraut darauf, dass die Füße den Boden auch ungesehen finden.
   steps:
@@ -129,7 +129,7 @@
   easier: Lass die Hände an seiner Hüfte.
   harder: Beginnt mit fünf Schritten Abstand.
 - id: 20412
-  source: '0e5ad3bc'
+  source: '7a3644b0'
   title: Unter der Schranke durch
   why: Wer gleichzeitig geht und sich duckt, muss gut wissen, wo der eigene Kopf aufhört.
   steps:
@@ -142,7 +142,7 @@
   easier: Halte sie so, dass sie nur die Haare streift.
   harder: Geh so tief, dass Drübersteigen der bessere Plan ist.
 - id: 20416
-  source: '408a5e98'
+  source: 'd71e52a9'
   title: Der Vogel im Schneebesen
   why: Zwischen die Drähte passen nur Fingerspitzen. Hier hat das Zupfen also einen Zweck.
   steps:
@@ -155,7 +155,7 @@
   easier: Lass den Schwanz herausschauen und halte den Schneebesen selbst.
   harder: Steck zwei Vögel zusammen hinein.
 - id: 20418
-  source: '73c2b27f'
+  source: '219bfa04'
   title: Schnell unters Dach!
   why: Ein gespielter Schauer macht aus dem Bummeln ein Wenden, Flitzen und Stoppen.
   steps:
@@ -168,7 +168,7 @@
   easier: Bau das Dach zwei Schritte entfernt direkt vor ihm.
   harder: Der Wind weht das Dach langsam zur Seite, und wer trocken bleiben will, muss mit.
 - id: 20419
-  source: '0f2ce715'
+  source: '5e75a124'
   title: Zum Baum und zurück
   why: Wer hin- und zurückflitzt, muss starten, stoppen und wenden, und am Ende wartest immer du.
   steps:
@@ -181,7 +181,7 @@
   easier: Geht zusammen hin, und du läufst knapp vor ihm zurück.
   harder: Belade beide Hände, für zwei Bäume auf einer Tour.
 - id: 20421
-  source: '317aee4a'
+  source: '867ecc99'
   title: Springteufelchen
   why: Tief hocken und schnell strecken sind die Zutaten eines Sprungs, lange bevor die Füße abheben.
   steps:
@@ -194,7 +194,7 @@
   easier: Geht nur halb in die Knie, seine Hände auf deinen Knien.
   harder: Schnellt bis auf die Zehenspitzen und bleibt kurz oben.
 - id: 20422
-  source: 'b8e75e91'
+  source: '014543ea'
   title: Hau ruck!
   why: Einen Ball über den Kopf zu stemmen und danach stehen zu bleiben fordert den ganzen Körper.
   steps:
@@ -207,7 +207,7 @@
   easier: Leg die Beine flach hin.
   harder: Halte einen Arm über die Knie, dann ist die Mauer höher.
 - id: 20423
-  source: '9333cfb4'
+  source: '83f06c50'
   title: Ritt auf dem Wackelstamm
   why: Sich weit hinauszulehnen und zurück zur Mitte zu ziehen ist Arbeit für Bauch und Flanken.
   steps:
@@ -220,7 +220,7 @@
   easier: Der Fluss bleibt ruhig und der Fisch auf Kniehöhe.
   harder: Lass den Fisch etwas hinter ihm auftauchen.
 - id: 20425
-  source: 'af8c0090'
+  source: 'bec9dee7'
   title: Ziehen und schnalzen
   why: Beide Hände müssen kräftig festhalten und sich dann im selben Moment öffnen.
   steps:
@@ -233,7 +233,7 @@
   easier: Es hält nur fest, und du lehnst dich zurück, bis sie ihm aus den Fingern rutscht.
   harder: Wünsch dir erst ein winziges Ziehen und Schnalzen, dann ein riesiges.
 - id: 20426
-  source: '60903512'
+  source: 'ecf67788'
   title: Abklatschen mit dem Fuß
   why: Den Fuß zu einem Ziel zu heben braucht dasselbe Gleichgewicht wie der Einstieg in die Hose.
   steps:
@@ -246,7 +246,7 @@
   easier: Dein Kind sitzt dabei auf dem Boden.
   harder: Versucht ein schnelles Antippen ohne Festhalten.
 - id: 20428
-  source: '33e501d8'
+  source: '91e83d9c'
   title: Die enge Schlucht
   why: Wird eine Lücke zu schmal zum Durchgehen, entdeckt dein Kind das Seitwärtsgehen.
   steps:
@@ -259,7 +259,7 @@
   easier: Hör bei Schulterbreite auf.
   harder: Setz dich mit den Beinen längs zur Wand, dann wird die Schlucht viel länger.
 - id: 20429
-  source: 'aeb6cf4e'
+  source: '1dd07484'
   title: Die lange Straße
   why: Um die Räder auf der Linie zu halten, kommt dein Kind in einem Zug vom Krabbeln ins Hocken und Strecken.
   steps:
@@ -272,7 +272,7 @@
   easier: Die ganze Straße bleibt am Boden.
   harder: Bau eine scharfe Kurve und eine Nebenstraße an der Wand entlang.
 - id: 20430
-  source: 'd4546515'
+  source: '85a3b7f1'
   title: Schaum schlagen
   why: Langsames Rühren bringt nichts. So merkt dein Kind, wie schnell ein Handgelenk wackeln kann.
   steps:
@@ -311,7 +311,7 @@
   easier: Die Hände dürfen als Ruder am Boden mitschieben.
   harder: Verleg den Hafen zur Seite, sodass das Boot wenden muss.
 - id: 20434
-  source: '96785fba'
+  source: 'c8b6855c'
   title: Ein Tuch fällt vom Himmel
   why: Ein Papiertaschentuch fällt so langsam, dass kleine Hände rechtzeitig da sind.
   steps:

@@ -1,5 +1,5 @@
 - id: 20501
-  source: 'a76852b7'
+  source: '43cf05bc'
   title: Das traurige Tor
   why: Ein Tor, das sprechen kann, gibt dem Schießen eine Richtung.
   steps:
@@ -12,7 +12,7 @@
   easier: Watschle in die Schussbahn.
   harder: Stell dich weiter weg und wünsch dir einen Schuss mit dem anderen Fuß.
 - id: 20502
-  source: '5e84d283'
+  source: '3f1c5719'
   title: Flaschenkegeln
   why: Kegeln braucht viel Schwung, das Aufstellen danach viel Fingerspitzengefühl.
   steps:
@@ -25,7 +25,7 @@
   easier: Nehmt euren größten Ball, mit einem Schritt Abstand.
   harder: Stell die Flaschen weiter auseinander und frag, welche es treffen will.
 - id: 20503
-  source: 'dce0f74f'
+  source: '48cd179a'
   title: Fütterung im Zoo
   why: Jedes Tier trägt sein Gewicht anders, und dein Kind probiert alle aus.
   steps:
@@ -38,7 +38,7 @@
   easier: Bleibt bei einem Tier und geht zusammen.
   harder: Wechselt auf halbem Weg das Tier.
 - id: 20504
-  source: '738cc17e'
+  source: '85efb6da'
   title: Seiltanz auf Kreppband
   why: Auf einer Linie werden breite Kleinkindschritte zu einer schmaleren Spur.
   steps:
@@ -51,7 +51,7 @@
   easier: Kleb zwei Linien, und es geht dazwischen.
   harder: In der Mitte anhalten, den Boden berühren und weitergehen.
 - id: 20505
-  source: '830fd716'
+  source: '4420c591'
   title: Drüber, drunter, rum und heim
   why: Du bist der ganze Hindernislauf, und dein Kind wechselt zwischen Steigen, Krabbeln und Rennen.
   steps:
@@ -64,7 +64,7 @@
   easier: Nehmt pro Runde nur ein Hindernis.
   harder: Bau wortlos ein Hindernis und lass es entscheiden, wie es vorbeikommt.
 - id: 20506
-  source: 'f77bfed9'
+  source: 'a2d91238'
   title: Der Toast ist fertig
   why: Mit beiden Füßen zugleich abzuspringen geht leichter, wenn man sich festhalten kann.
   steps:
@@ -77,7 +77,7 @@
   easier: Halte es um den Brustkorb und heb ein klein wenig mit.
   harder: Es springt, ohne den Toaster anzufassen.
 - id: 20507
-  source: '83864fb0'
+  source: 'a34f8779'
   title: Mäuse unter den Fersen
   why: Auf den Zehenspitzen zu bleiben ist schwerer, als hinaufzukommen. Die Mäuse liefern den Grund dafür.
   steps:
@@ -103,7 +103,7 @@
   easier: Öffne schon nach einer Drehung.
   harder: Es braucht zwei Drehungen hin und zwei zurück.
 - id: 20509
-  source: 'e82819c3'
+  source: 'ef24a82d'
   title: Wring die Regenwolke aus
   why: Beim Wringen kommt Wasser heraus, das beim Drücken noch drinbleibt.
   steps:
@@ -129,7 +129,7 @@
   easier: Nehmt ein Pappbilderbuch.
   harder: Nimm ein Buch mit dünnen Seiten, das es selbst auf den Knien hält.
 - id: 20511
-  source: '9c83d211'
+  source: '46c2f30e'
   title: Eine Seite, eine Bewegung
   why: Dein Kind wechselt zwischen großen Bewegungen und vorsichtigen Fingern hin und her.
   steps:
@@ -142,7 +142,7 @@
   easier: Bewegt euch auf der Stelle, und du hebst jede Seite schon etwas an.
   harder: Dein Kind sucht die Figur aus und überlegt, wie sie sich bewegt.
 - id: 20512
-  source: '0bc60c7c'
+  source: '75244f85'
   title: Zwei Stufen größer
   why: Bei jeder Stufe hebt ein Bein das ganze Gewicht, und zur Belohnung ist dein Kind größer als du.
   steps:
@@ -181,7 +181,7 @@
   easier: Die Nester liegen vier Schritte auseinander.
   harder: Hol dir ab und zu heimlich eins zurück, sodass es schneller werden muss.
 - id: 20516
-  source: 'a53011d4'
+  source: '4de779c4'
   title: Ein Körbchen aus Armen
   why: Das erste Fangen ist eigentlich eine Umarmung im richtigen Moment.
   steps:
@@ -194,7 +194,7 @@
   easier: Spielt im Sitzen, dann fängt der Schoß, was den Armen entgeht.
   harder: Wirf es aus einem großen Schritt Abstand in flachem Bogen.
 - id: 20518
-  source: '2fd04a78'
+  source: '105a49ee'
   title: Brutzeln und wenden
   why: Beim Rollen mit lang gestrecktem Körper bewegen sich Schultern und Hüfte gemeinsam.
   steps:
@@ -207,7 +207,7 @@
   easier: Hilf der Hüfte mit der Hand hinüber.
   harder: Es soll auf der Seite liegen bleiben, damit auch der Rand gar wird.
 - id: 20519
-  source: 'bbe9a85c'
+  source: 'fad71c51'
   title: Schneebälle über die Mauer
   why: Ein Ziel, das auf- und abtaucht, verlockt zu schnellen Würfen von oben.
   steps:
@@ -220,7 +220,7 @@
   easier: Bleib oben und komm näher.
   harder: Zähl langsam bis drei und duck dich dann.
 - id: 20522
-  source: '2021594c'
+  source: '28d06994'
   title: Tritt auf meinen Schatten
   why: Wer eine Form am Boden jagt, mischt Rennen mit plötzlichen Sprüngen.
   steps:
@@ -233,7 +233,7 @@
   easier: Steh still und lass es überall auf deinem Schatten herumhüpfen.
   harder: Geh im letzten Moment in die Hocke, sodass der Schatten wegschrumpft.
 - id: 20523
-  source: '4ce6571a'
+  source: '5f64cf20'
   title: Ein Sprung, und die Erde bebt
   needs: Fängt an zu springen
   why: Dein Kind probiert kleine und große Sprünge und schaut, was sie mit dir machen.
@@ -247,7 +247,7 @@
   easier: Ein Stampfen oder Kniewippen schüttelt dich genauso.
   harder: Die Erde bebt nur, wenn beide Füße gleichzeitig landen.
 - id: 20525
-  source: '4b0cfcb6'
+  source: '9bad2eac'
   title: Das Flugzeug muss tanken
   why: Dein Kind legt sich in die Kurven und übt, vor dem Ankommen zu bremsen.
   steps:
@@ -260,7 +260,7 @@
   easier: Es fliegt geradeaus, hin und zurück.
   harder: In den Kurven soll ein Flügel tief nach unten gehen.
 - id: 20527
-  source: '6f128157'
+  source: '783b536a'
   title: Brücke hoch, ein Schiff!
   why: Die Hüfte zu heben und oben zu halten ist gleichmäßige Arbeit für Beine und Rücken.
   steps:
@@ -286,7 +286,7 @@
   easier: Seine Füße wandern deine Handflächen hinauf.
   harder: Die Schritte sollen so leise sein, dass du sie nicht hörst.
 - id: 20532
-  source: 'e84dcfdc'
+  source: 'ede47474'
   title: Regen für die Blumen
   why: Dein Kind zieht eine Linie, die an einer Stelle beginnt und an einer anderen aufhört.
   steps:
@@ -312,7 +312,7 @@
   easier: Ab und zu ist eine Pfote erlaubt.
   harder: Der Ball muss erst einmal ganz um dich herum.
 - id: 20536
-  source: '00694570'
+  source: 'd58dee50'
   title: Baum im Wind
   why: Dein Kind findet heraus, wie weit es sich neigen kann, ohne die Füße zu bewegen.
   steps:
@@ -325,7 +325,7 @@
   easier: Wieg dich mit, die Hände an seiner Taille.
   harder: Pflanz die Füße so, dass sie sich berühren.
 - id: 20537
-  source: '0923a886'
+  source: 'b621c10c'
   title: Schildkröte mit Panzer
   why: Mit einer Last, die rutschen kann, lohnt sich langsames, gleichmäßiges Krabbeln.
   steps:
@@ -338,7 +338,7 @@
   easier: Lass einen Finger auf dem Panzer.
   harder: Der nächste Salat wächst hinter ihm, sodass es wenden muss.
 - id: 20539
-  source: 'e8e1e467'
+  source: '69cd20b5'
   title: Krokodilsprünge
   needs: Springt mit beiden Füßen
   why: Die Füße müssen in der kurzen Zeit in der Luft ihren Platz wechseln.
@@ -352,7 +352,7 @@
   easier: Es darf sich an einer Wand abstützen.
   harder: Dreimal ohne Pause zuschnappen.
 - id: 20540
-  source: 'cbd02e59'
+  source: '73330894'
   title: Schieß ihn den Hügel hoch
   why: Ein Hang gibt jeden Schuss zurück, langsam genug, um es mit einem rollenden Ball zu versuchen.
   steps:
@@ -365,7 +365,7 @@
   easier: Stopp ihn vor jedem Schuss mit dem Fuß.
   harder: Stell dich oben an den Hang und schau, ob es bis zu dir schießen kann.
 - id: 20542
-  source: 'e2d410b1'
+  source: '73aca38c'
   title: Der Daumen sagt Hallo
   why: Wenn der Daumen jede Fingerspitze besucht, bewegen sich die Finger einzeln.
   steps:
@@ -378,7 +378,7 @@
   easier: Besucht nur die ersten beiden Finger.
   harder: Geht die ganze Reihe hin und zurück.
 - id: 20543
-  source: 'ff8d60a7'
+  source: '5e57ab1b'
   title: Vorsicht, Kussball!
   why: Wer ausweichen will, muss erkennen, wohin ein Ball rollt.
   steps:
@@ -391,7 +391,7 @@
   easier: Zeig auf die Seite, zu der es ausweichen soll.
   harder: Roll aus kürzerem Abstand und mit weniger Vorwarnung.
 - id: 20544
-  source: '5a39a62f'
+  source: '667d8ba2'
   title: Der Fußaufzug
   why: Zwei Füße müssen zusammendrücken, während der Bauch das Heben übernimmt.
   steps:
@@ -430,7 +430,7 @@
   easier: Es darf den Wurm senken, bis sein Schwanz schon drin ist.
   harder: Vor jedem Füttern fliegt es eine Runde durchs Zimmer und hält über dem Schnabel.
 - id: 20547
-  source: '01e218bd'
+  source: '81798499'
   title: Zieh sie an Land
   why: Ziehen geht am besten, wenn eine Hand festhält und die andere nach vorn greift.
   steps:
@@ -443,7 +443,7 @@
   easier: Falte das Laken auf die halbe Länge.
   harder: Drück leicht aufs hintere Ende, das ist die starke Strömung.
 - id: 20548
-  source: '1ae2d692'
+  source: 'c61c25cd'
   title: Papier im Fahrtwind
   needs: Rennt sicher
   why: Der Trick klappt nur mit Tempo. So hat dein Kind einen Grund weiterzurennen.

@@ -12,7 +12,7 @@
   easier: Halte die Schnur senkrecht, und dein Kind steckt die Nudeln darauf.
   harder: Nehmt dünnere Nudeln.
 - id: 20602
-  source: 'ffece287'
+  source: '677a3b0a'
   title: Blätterspieß
   why: Wer ein Blatt aufspießt, ohne es zu zerreißen, muss rechtzeitig aufhören zu drücken.
   steps:
@@ -38,7 +38,7 @@
   easier: Alle Krebse sitzen vorn.
   harder: Erlaubt sind nur der Daumen und ein Finger.
 - id: 20605
-  source: '3a954b16'
+  source: 'dde1d21e'
   title: Der Papiersalon
   why: Schmale Streifen sind mit einem Schnitt ab, und so fängt das Schneiden an.
   steps:
@@ -51,7 +51,7 @@
   easier: Zieh jede Strähne straff, deine Finger weit weg von der Schere.
   harder: Es hält die Kundschaft selbst und schneidet alles gleich lang.
 - id: 20606
-  source: '4e2a6cc7'
+  source: 'ec4b1daa'
   title: Der Boden ist Lava
   why: Große Schritte zwischen weichen Inseln brauchen einen Plan und eine sichere Landung.
   steps:
@@ -64,7 +64,7 @@
   easier: Die Inseln berühren sich.
   harder: Auf der mittleren Insel bleibt es kurz auf einem Bein stehen.
 - id: 20607
-  source: 'ffadb117'
+  source: '7e22978f'
   title: Bei Rot stehen, bei Grün gehen
   why: Wer aus dem Lauf stoppen will, braucht gebeugte Knie und einen Moment Vorwarnung.
   steps:
@@ -116,7 +116,7 @@
   easier: Ein Flügel darf sich an die Wand stützen.
   harder: Der Fisch zaudert, bis du bis sechs gezählt hast.
 - id: 20611
-  source: '03ef3a83'
+  source: '623e2371'
   title: Der Fluss wird breiter
   why: An einer wachsenden Lücke merkt dein Kind, was Arme und Knie zum Sprung beitragen.
   steps:
@@ -129,7 +129,7 @@
   easier: Verbreitere den Fluss immer nur um zwei Finger.
   harder: Bei der Landung berühren die Hände nicht den Boden.
 - id: 20613
-  source: 'e21feb1e'
+  source: 'ee150e5a'
   title: Tischlein, lauf weg
   why: Mit dem Bauch nach oben auf Händen und Füßen zu laufen stellt das Krabbeln auf den Kopf.
   steps:
@@ -142,7 +142,7 @@
   easier: Der Tisch darf hoppeln und sich zwischen den Schritten absetzen.
   harder: Er krabbelt seitwärts, und der Teller bleibt oben.
 - id: 20614
-  source: '349b396a'
+  source: 'cb074817'
   title: Ein Ei sieht die Welt
   why: Der Löffel muss gerade bleiben, während dein Kind sich streckt, hinhockt und dreht.
   steps:
@@ -155,7 +155,7 @@
   easier: Es hält den Löffel mit beiden Händen nah am Ei.
   harder: Der Löffel wechselt samt Ei in die andere Hand.
 - id: 20615
-  source: '77f3cefb'
+  source: '6cf25bdf'
   title: Im Galopp zum Stall
   why: Beim Galopp ist immer derselbe Fuß vorn. Das gibt dem Laufen einen neuen, schiefen Rhythmus.
   steps:
@@ -194,7 +194,7 @@
   easier: Beginnt mit einer Hand, die am Bauch klebt.
   harder: Kleb eine Hand an einen Fuß.
 - id: 20618
-  source: '77965e8e'
+  source: '2f252432'
   title: Ab in die Suppe
   why: Weil dein Kind nicht zugreifen muss, kann es sich ganz darauf konzentrieren, richtig zu stehen.
   steps:
@@ -246,7 +246,7 @@
   easier: Mal die Straße breit, mit nur einer sanften Kurve.
   harder: Bau eine schmale Brücke und eine Schleife ein.
 - id: 20627
-  source: '0a7066cf'
+  source: '844b4b5f'
   title: Die lebende Slalomstange
   why: Dein Kind wechselt mitten im Lauf die Richtung, auf ein Zeichen, auf das es achten muss.
   steps:
@@ -259,7 +259,7 @@
   easier: Zeig die Seite schon vor dem Start.
   harder: Gib das Zeichen später und lass es ganz um dich herumlaufen.
 - id: 20629
-  source: '30da467d'
+  source: 'bb9252c3'
   title: Eidechse und Habicht
   why: Beim Robben arbeitet jeder Ellbogen mit dem Knie der anderen Seite zusammen.
   steps:
@@ -272,7 +272,7 @@
   easier: Der Felsen ist nur zwei Körperlängen entfernt.
   harder: Heimwärts wird mit dem Schwanz voran gerobbt.
 - id: 20630
-  source: '85abb757'
+  source: 'ec566f28'
   title: Spring zur Glocke
   why: Um am höchsten Punkt des Sprungs zuzulangen, müssen Arm und Beine gut abgestimmt sein.
   steps:
@@ -285,7 +285,7 @@
   easier: Häng sie so, dass Zehenspitzen fast reichen.
   harder: Es läutet mit beiden Händen zugleich.
 - id: 20631
-  source: '53c458ad'
+  source: '28926496'
   title: Das Kängurubaby
   why: Ein Fahrgast zwischen den Knien sorgt dafür, dass beide Beine zusammen springen.
   steps:
@@ -298,7 +298,7 @@
   easier: Watscheln ist erlaubt.
   harder: Es versucht es mit weniger, dafür weiteren Sprüngen.
 - id: 20634
-  source: '4ccffc50'
+  source: '3a00642c'
   title: Fuß drauf!
   why: Einen Ball mit der Sohle zu stoppen heißt, genau im richtigen Moment auf einem Bein zu stehen.
   steps:
@@ -311,7 +311,7 @@
   easier: Die Ferse bleibt am Boden, und der Ball wird unter den angehobenen Zehen gestoppt.
   harder: Hantier umständlich mit der Kamera, sodass die Pose länger halten muss.
 - id: 20635
-  source: 'efcef92f'
+  source: '6f3640bf'
   title: Berge und Brunnen
   why: Flitzen, hocken und einen Becher sauber umdrehen ist in Eile gar nicht leicht.
   steps:
@@ -324,7 +324,7 @@
   easier: Hör bei zehn mit dem Umdrehen auf.
   harder: Nehmt nur eine Hand und stellt die Becher weiter auseinander.
 - id: 20636
-  source: '922bba0d'
+  source: '9631c63a'
   title: Durch den Summreifen
   why: Wer ohne Berührung durchwill, muss alle Arme und Beine im Blick haben, auch die hinteren.
   steps:
@@ -350,7 +350,7 @@
   easier: Ein halber Becher, mit beiden Händen.
   harder: In jeder Hand ein Becher.
 - id: 20639
-  source: '724deb08'
+  source: '30a0f314'
   title: Raupenpost
   why: Ein Ende des Körpers muss warten, während sich das andere bewegt.
   steps:
@@ -376,7 +376,7 @@
   easier: Mach lange Nickerchen mit dem Rücken zu ihm.
   harder: Es versucht, alle drei Inseln ohne Pause zu besuchen.
 - id: 20642
-  source: '5dccde31'
+  source: 'f4e62466'
   title: Der Riesenhopser
   why: 'Dein Kind entdeckt: Je fester es den Ball nach unten wirft, desto höher springt er.'
   steps:
@@ -402,7 +402,7 @@
   easier: Mach Pausen zwischen dem Tippen.
   harder: Dribble ihn rückwärts und um eine Ecke.
 - id: 20645
-  source: '57b36467'
+  source: '637a40b3'
   title: Die Wurfbude
   why: Ein Ziel auf Brusthöhe lädt zu einem richtigen Wurf von oben ein, mit Schritt.
   steps:
@@ -415,7 +415,7 @@
   easier: Baut mit sechs Bechern, dann ist das Ziel breiter.
   harder: Beim Werfen macht es mit diesem Fuß einen Schritt nach vorn.
 - id: 20647
-  source: 'f460180b'
+  source: '4937f886'
   title: Oben Ast, unten Welle
   why: Dein Kind hat eine Sekunde, um zwischen hoch und runter zu wählen.
   steps:
@@ -441,7 +441,7 @@
   easier: Alle Finger dürfen laufen, als Zirkusspinne.
   harder: Die Übung geht rückwärts oder mit der anderen Hand.
 - id: 20650
-  source: '8a51c0ec'
+  source: 'ef6f57a4'
   title: Radeln, Sohle an Sohle
   why: Ein Bein drückt, das andere gibt nach, genau wie auf echten Pedalen.
   steps:
@@ -467,7 +467,7 @@
   easier: Nur die Arme fliegen.
   harder: Es neigt sich zur Seite, um einen Turm zu umfliegen.
 - id: 20653
-  source: 'c7c8b881'
+  source: '0e119a21'
   title: Umlaufbahn um den Bauch
   why: Die Hände müssen sich dort finden, wo die Augen nicht helfen können.
   steps:
@@ -506,7 +506,7 @@
   easier: Falte das Tuch zu einem flachen Brett.
   harder: In der Mitte dreht es um und bringt die Tiere zum Start zurück.
 - id: 20656
-  source: 'f10a434b'
+  source: '03b6d588'
   title: Rückwärtskegeln
   why: Zwischen den eigenen Knien hindurch zu zielen macht einfaches Rollen wieder neu.
   steps:

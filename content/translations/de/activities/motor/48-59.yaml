@@ -1,5 +1,5 @@
 - id: 20701
-  source: '0f08159a'
+  source: '36b7d930'
   title: Das Stehaufmännchen
   why: Zurück ins Sitzen schaukelt nur, wer rund wie eine Kugel bleibt.
   steps:
@@ -12,7 +12,7 @@
   easier: Es fasst hinter die Oberschenkel und schwingt zum Hochkommen die Füße nach vorn.
   harder: Es balanciert oben und winkt dir mit beiden Händen.
 - id: 20702
-  source: '8b5bdaab'
+  source: '331f6758'
   title: Heiße Kartoffel
   why: Fangen und Werfen werden allmählich zu einer Bewegung.
   steps:
@@ -51,7 +51,7 @@
   easier: Das Paket darf unterwegs zweimal aufkommen.
   harder: Mal für Eilpost eine kleinere Marke hinein.
 - id: 20705
-  source: 'ea8544c9'
+  source: 'e1e3bd83'
   title: Rettung an der Tischkante
   why: Dein Kind erkennt die Bahn einer rollenden Kugel und ist mit dem Becher vor ihr da.
   steps:
@@ -103,7 +103,7 @@
   easier: Beginnt mit fünf Brocken weit auseinander.
   harder: Auf jedem Flug wird ein Brocken ganz umkreist.
 - id: 20711
-  source: '22184e1d'
+  source: '7dc906fb'
   title: Socken-Boccia
   why: Wer am nächsten liegt, gewinnt. Dein Kind muss also abschätzen, wie fest es wirft.
   steps:
@@ -116,7 +116,7 @@
   easier: Dein Kind darf zwei Schritte näher heran als du.
   harder: Legt den Deckel eine Runde ganz nah und die nächste ganz weit weg.
 - id: 20714
-  source: '4c699087'
+  source: '5bc69540'
   title: Kompasssprünge
   why: Eine Drehung in der Luft braucht Schwung, das Anhalten eine feste Landung.
   steps:
@@ -169,7 +169,7 @@
   easier: Es darf sich den ganzen Weg auf deinen Unterarm stützen.
   harder: Die Flut treibt den Schuh ein Stück weiter weg.
 - id: 20718
-  source: '2616b4d3'
+  source: '36ed9bb2'
   title: Drei am Boden
   why: Dein Kind erfindet zu einer Zahl eigene Balancefiguren.
   steps:
@@ -195,7 +195,7 @@
   easier: Die Schwanzfeder darf mit einem Zeh am Boden bleiben.
   harder: Drei Schlucke, ohne den Fuß abzusetzen.
 - id: 20720
-  source: '6e21d28c'
+  source: '229a5854'
   title: Der Laden für unsichtbare Stühle
   why: Auf nichts zu sitzen ist ein guter Trick und braucht sehr standfeste Beine.
   steps:
@@ -221,7 +221,7 @@
   easier: Einer deiner Füße bleibt fest am Platz.
   harder: Nur deine Kniekehle zählt.
 - id: 20722
-  source: 'c814e45d'
+  source: 'd923e9af'
   title: Seitwärts im Tor
   why: Mit Seitschritten kommt dein Kind hin und her und behält den Ball im Blick.
   steps:
@@ -338,7 +338,7 @@
   easier: Die Robbe bietet ihren Kopf zum Abstützen an.
   harder: Beim Balancieren muss er einen Fantasiefisch fangen und schlucken.
 - id: 20737
-  source: '76473e60'
+  source: 'b948b12d'
   title: Endspurt in Zeitlupe
   why: Einen sehr langsamen Schritt verbringt man fast ganz auf einem Bein.
   steps:
@@ -377,7 +377,7 @@
   easier: Zieh den Haufen auseinander und übersieh kleine Wackler.
   harder: Hebt sie mit einem anderen Halm ab.
 - id: 20740
-  source: 'b2d72607'
+  source: '2103f8e3'
   title: Die Spinne frisst das Tuch
   why: Die Finger raffen alles zusammen, während das Handgelenk liegen bleibt.
   steps:
@@ -403,7 +403,7 @@
   easier: Die Knie bleiben am Boden.
   harder: Jede Hand spielt die Taste auf der anderen Seite.
 - id: 20744
-  source: '6dd98792'
+  source: '2f1577d9'
   title: Füße im Karamell
   why: Verlagert dein Kind das Gewicht zwischen Fersen und Zehen, kommt es ohne einen Schritt voran.
   steps:

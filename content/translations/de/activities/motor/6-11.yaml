@@ -1,5 +1,5 @@
 - id: 20201
-  source: '9d14e337'
+  source: '3f7b4bdc'
   title: Die Bauchuhr
   needs: Stemmt sich in Bauchlage hoch
   why: Sich auf der Stelle zu drehen ist für Babys oft die erste Art, irgendwohin zu kommen.
@@ -13,7 +13,7 @@
   easier: Rück sie nur eine Handbreit weiter.
   harder: Der Gong kommt erst nach einer halben Drehung.
 - id: 20202
-  source: 'c28d2a1e'
+  source: '2be6908d'
   title: Bei den Seelöwen
   needs: Stützt sich in Bauchlage auf die Unterarme
   why: Folgt dein Baby deinem Gesicht nach oben, kommt es von den Ellbogen auf die gestreckten Arme.
@@ -27,7 +27,7 @@
   easier: Reibt die Nasen auf Ellbogenhöhe.
   harder: Halte oben eine Flosse hin, auf die es mit einer Hand patschen kann.
 - id: 20203
-  source: 'e8a6a175'
+  source: 'd2e0b69b'
   title: Kuller zu mir
   needs: Fängt an, sich zu drehen
   why: Wenn du das Ziel bist, wird aus dem Drehen eine Art zu reisen.
@@ -55,7 +55,7 @@
   easier: Lass es sich auf dein Schienbein stützen, das ist höher als der Boden.
   harder: Bring den Star so nah, dass es ihn mit einer Hand tätscheln kann.
 - id: 20205
-  source: '32addfe9'
+  source: 'c71109dd'
   title: Froschstart
   needs: Hält in Bauchlage die Brust oben
   why: 'Dein Baby entdeckt: Drücken die Füße nach hinten, geht es für den Rest nach vorn.'
@@ -69,7 +69,7 @@
   easier: Lass es nur drücken und deine Hände spüren, ohne vom Fleck zu kommen.
   harder: Biete die Wand erst dem einen Fuß an, dann dem anderen.
 - id: 20206
-  source: '20a25184'
+  source: 'd5e6846e'
   title: Keine Rasseln im Tunnel
   needs: Hält ein Spielzeug und führt beide Hände zusammen
   why: Eine volle Faust passt durch keinen Ärmel. So hat dein Baby einen echten Grund, die Hand zu wechseln.
@@ -83,7 +83,7 @@
   easier: Schieb die Ellbogen sanft nach innen, bis beide Hände an der Rassel sind.
   harder: Fang mit der vollen Hand an, dann muss die Rassel zweimal wechseln.
 - id: 20207
-  source: '2b964626'
+  source: 'c473b0cb'
   title: Tauziehen mit Waschlappen
   why: Hält dein Baby gegen leichten Widerstand fest, spürt es, wie stark sein Griff ist.
   steps:
@@ -96,7 +96,7 @@
   easier: Dreh den Lappen zu einer Rolle, die die Faust ausfüllt.
   harder: Wackle an deinem Ende, sodass es beide Hände braucht.
 - id: 20208
-  source: 'ea00902a'
+  source: '0ef2e12f'
   title: Ernte am Sockenbaum
   needs: Sitzt mit Hilfe
   why: Jede Socke hängt woanders, also muss bei jedem Griff neu gezielt werden.
@@ -110,7 +110,7 @@
   easier: Es darf sich an dich lehnen und beide Hände nehmen.
   harder: Lass die Socken seitlich auf Schulterhöhe wachsen.
 - id: 20210
-  source: 'f70e9f2e'
+  source: 'ff9242f9'
   title: Glitschiger Fang
   needs: Sitzt mit Hilfe
   why: Ein schwimmender Ball entwischt einer Hand, also muss dein Baby mit beiden zupacken.
@@ -123,7 +123,7 @@
   easier: Halte den Ball von unten fest.
   harder: Lass ihn langsam von der Seite vorbeitreiben.
 - id: 20211
-  source: '126f4c5e'
+  source: '36f79bd6'
   title: Mütze ab!
   needs: Sitzt mit Hilfe
   why: Wenn dein Baby über Schulterhöhe greift, richtet es sich im Sitzen auf.
@@ -137,7 +137,7 @@
   easier: Verbeug dich bis zu seinen Händen.
   harder: Verbeug dich jedes Mal weniger tief.
 - id: 20212
-  source: '56086f34'
+  source: '43266b29'
   title: Riesenkind auf dem Schoß
   needs: Hält den Kopf sicher und stemmt sich mit den Füßen ab
   why: Streckt dein Baby selbst die Beine, ist es ausnahmsweise mal größer als du.
@@ -164,7 +164,7 @@
   easier: Der Stamm liegt still, und es schaut dem Käfer nur zu.
   harder: Lass den Käfer weiter weg krabbeln und hilf deinem Baby ganz hinüber.
 - id: 20215
-  source: '8eb739f9'
+  source: '6539ac9a'
   title: Fang das Fingermännchen
   needs: Sitzt mit Hilfe
   why: Wer etwas Bewegtes greifen will, muss zielen und den richtigen Moment erwischen.
@@ -178,7 +178,7 @@
   easier: Das Männchen bleibt stehen und tippt mit dem Fuß.
   harder: Trab vorbei, ohne anzuhalten.
 - id: 20217
-  source: '8f66276a'
+  source: 'b66ecca6'
   title: Paket an der Hintertür
   needs: Sitzt sicher
   why: Sich umzudrehen, ohne zu kippen, ist nach dem Stillsitzen das nächste Abenteuer.
@@ -191,7 +191,7 @@
   easier: Klopf neben seinem Knie.
   harder: Liefere etwas weiter hinten oder auf Schulterhöhe.
 - id: 20218
-  source: '29e930d6'
+  source: '4c64dae6'
   title: Seitwärts nach oben
   needs: Sitzt einen Moment und stemmt sich auf die Hände
   why: Babys setzen sich über die Seite auf, und nach jedem Wickeln lässt sich dieser Weg probieren.
@@ -205,7 +205,7 @@
   easier: Beginn auf halbem Weg, wenn es seitlich an deinem Oberschenkel lehnt.
   harder: Halte nur die Hüfte und überlass ihm den Rest.
 - id: 20219
-  source: '7718eeda'
+  source: 'daf4f77d'
   title: Maus im Keller, Maus unterm Dach
   needs: Sitzt sicher und stützt sich nach vorn auf die Hände
   why: Folgt dein Baby einem Spielzeug von unten nach oben, kommt es aus dem Sitzen heraus und wieder hinein.
@@ -219,7 +219,7 @@
   easier: Führ beim Hochstemmen seine Hüfte zurück Richtung Boden.
   harder: Dein Baby beginnt im Liegen, und die Maus ist schon oben.
 - id: 20220
-  source: 'e56e14cc'
+  source: '74fe6e70'
   title: Flucht im Schneckentempo
   needs: Krabbelt oder rutscht
   why: Bei einer Jagd, die es sicher gewinnt, krabbelt dein Baby gleich ein Stück weiter.
@@ -261,7 +261,7 @@
   easier: Beginn mit einem flachen Kissen.
   harder: Leg ein Gebirge aus drei Kissen, mit einem Tal dazwischen.
 - id: 20223
-  source: '35bc747f'
+  source: 'a5fcbaf2'
   title: Klong!
   needs: Sitzt sicher
   why: Loslassen ist schwerer als Greifen, und für ein schönes Geräusch lohnt sich die Mühe.
@@ -275,7 +275,7 @@
   easier: Heb den Topf an, bis der Klotz den Topfboden berührt.
   harder: Rück ihn zur Seite, sodass es mit gestrecktem Arm loslässt.
 - id: 20224
-  source: 'f5abdb89'
+  source: 'c9216060'
   title: Finger im Mauseloch
   why: Ein Loch, das für die ganze Hand zu klein ist, lockt einen einzelnen Finger hervor.
   steps:
@@ -288,7 +288,7 @@
   easier: Mach das Loch groß genug für mehrere Finger.
   harder: Dreh die Öffnung zur Seite.
 - id: 20228
-  source: '4b738955'
+  source: '7fc5e0da'
   title: Du bist der Kletterbaum
   needs: Fängt an, sich hochzuziehen
   why: An dir findet dein Baby besseren Halt als an jedem Möbelstück, und du kannst es auffangen.
@@ -302,7 +302,7 @@
   easier: Es beginnt auf deinem Oberschenkel sitzend, die Füße flach am Boden.
   harder: Knie dich aufrecht hin, dann hilft kein Schoß mehr.
 - id: 20229
-  source: 'c9b72ff6'
+  source: '562fdc08'
   title: Torschuss im Sitzen
   needs: Sitzt mit Hilfe
   why: Im Sitzen sieht dein Baby endlich, was die strampelnden Füße da treiben.
@@ -316,7 +316,7 @@
   easier: Halte den Ball so, dass er leicht gegen die Sohlen drückt.
   harder: Lass eine kleine Lücke zwischen Zehen und Ball.
 - id: 20232
-  source: 'e1885676'
+  source: '0b0c11cc'
   title: Brötchenklau
   needs: Sitzt mit wenig Hilfe
   why: Um etwas aus einer engen Mulde zu holen, müssen sich die Finger krümmen und graben.

@@ -38,7 +38,7 @@
   easier: Halte jedem Knie eine Hand hin, an die es beim Hochkommen stupst.
   harder: Hopst eine Acht.
 - id: 20804
-  source: 'fa2d663c'
+  source: '28ea6aa3'
   title: Tipp, Topp
   why: Mit einem Fuß genau vor dem anderen zu warten ist schon ein Balanceakt.
   steps:
@@ -77,7 +77,7 @@
   easier: Der Ball darf auf jeder Stufe aufspringen.
   harder: Das Ganze noch einmal, einen Schritt weiter hinten.
 - id: 20807
-  source: '1200dd0e'
+  source: '6135aea9'
   title: Halt den Ball wach
   why: Prellen heißt, den steigenden Ball abzuholen und wieder hinunterzudrücken.
   steps:
@@ -129,7 +129,7 @@
   easier: Der Ball springt einmal auf und wird im Fallen geschossen.
   harder: Es lupft dir einen sanft in die Arme.
 - id: 20814
-  source: '57a057a0'
+  source: '69025ff4'
   title: Jonglieren für den Anfang
   why: Papiertaschentücher machen echtes Jonglieren so langsam, dass dein Kind mitdenken kann.
   steps:
@@ -207,7 +207,7 @@
   easier: Das hintere Ende liegt auf deinem Finger.
   harder: Oben wird der Stift wie ein Windmühlenflügel umgedreht.
 - id: 20825
-  source: 'ad936526'
+  source: 'e912b654'
   title: Klopfen und reiben
   why: Jede Hand will die andere nachmachen, und sie daran zu hindern ist ein lustiger Kampf.
   steps:
@@ -233,7 +233,7 @@
   easier: Es steht breitbeinig, und du hältst nur dagegen.
   harder: Es steht Ferse an Spitze.
 - id: 20827
-  source: '5486743f'
+  source: 'cb498f0d'
   title: Dreisprung
   why: Drei verschiedene Absprünge müssen ineinanderfließen.
   steps:
@@ -272,7 +272,7 @@
   easier: Beim Pflücken dürfen beide Füße stehen.
   harder: Der letzte Pilz wächst in der hintersten Ecke.
 - id: 20830
-  source: '1f2b8088'
+  source: '4d3cea5a'
   title: Klatschen, springen, Fuß vor
   why: In dieser einfachen Form von Ampe, einem Schulhofspiel aus Ghana, wählt dein Kind noch in der Luft, wie es landet.
   steps:
@@ -285,7 +285,7 @@
   easier: Landet erst auf beiden Füßen und streckt dann einen vor.
   harder: Verfall in ein Muster, etwa links, links, rechts, und schau, ob seine Füße das ausnutzen.
 - id: 20831
-  source: 'e480bb5e'
+  source: 'c7ad03e4'
   title: In geheimer Mission
   why: Die Füße zu kreuzen, ohne sich zu verheddern, verlangt etwas Planung aus der Hüfte.
   steps:
@@ -311,7 +311,7 @@
   easier: Dreh dich einmal im Kreis, bevor du losjagst.
   harder: Ihr habt es beide gleich weit nach Hause.
 - id: 20834
-  source: 'c64962ff'
+  source: '43eabe9f'
   title: Alle an Deck!
   why: Dein Kind kommt so schnell es kann vom Liegen ins Strecken und wieder zurück.
   steps:
@@ -324,7 +324,7 @@
   easier: Segelt mit nur zwei Kommandos.
   harder: Dazu kommt ein Spurt zu der Schiffsseite, auf die du zeigst.
 - id: 20836
-  source: '9d4692bf'
+  source: 'e60affc8'
   title: Der Korkenzieher
   why: Mit diesem Tanztrick dreht sich dein Kind ganz um, ohne einen einzigen Schritt.
   steps:
@@ -350,7 +350,7 @@
   easier: Es liegt dabei auf dem Rücken.
   harder: Es bleibt auf halbem Weg auf einem Bein stehen und zählt bis drei.
 - id: 20838
-  source: '60efdb0a'
+  source: 'b998b8f5'
   title: Zwei Bälle auf einmal
   why: Die Hände müssen sofort vom Werfen aufs Fangen umschalten.
   steps:
@@ -363,7 +363,7 @@
   easier: Ein Ball wird gerollt, der andere geworfen.
   harder: Lasst das Zählen weg und bleibt im Rhythmus.
 - id: 20842
-  source: 'c1f12357'
+  source: '3e5c7d81'
   title: Fliegender Wechsel
   why: Beim Staffellauf muss man starten, sich dem Tempo anpassen und dann davonziehen.
   steps:
@@ -467,7 +467,7 @@
   easier: Es darf selbst wählen, welche Hand oder welcher Fuß wandert.
   harder: Finde einen Zug, der seinen Bauch nach oben dreht.
 - id: 20853
-  source: '86de5d9f'
+  source: '6144b21f'
   title: Die Stuntschule
   why: Dein Kind zeigt in der Luft ein Kunststück und bekommt trotzdem die Füße wieder unter sich.
   steps:

@@ -11,7 +11,7 @@
   easier: Halte die Socke ganz still vor eine einfarbige Wand.
   harder: Halte deine bloße Hand daneben und schau, was es länger betrachtet.
 - id: 10102
-  source: '68de0980'
+  source: '075c3ab9'
   title: Langes Streicheln, kurze Beine
   why: Bei ruhigem, wiederholtem Streichen spürt dein Baby, wie weit seine Beine reichen.
   steps:
@@ -49,7 +49,7 @@
   easier: Bleib bei Kratzen und Stille.
   harder: Mach das neue Geräusch auf seiner anderen Seite.
 - id: 10105
-  source: 'e8ffcc4f'
+  source: '86ec2744'
   title: Unterm Blätterdach
   why: Dunkle Äste vor hellem Himmel sind ein riesiges Bild, das sich langsam verändert.
   steps:
@@ -61,7 +61,7 @@
   easier: Stell dich neben eine Hecke, dort blendet es weniger.
   harder: Schlendere zu einer anderen Baumart und schau, welche es länger betrachtet.
 - id: 10106
-  source: 'f9090fc1'
+  source: '00fb1a96'
   title: Hab ich auch gehört
   why: Das alltägliche Poltern und Gluckern zu Hause ist ganz neu, und auf deinem Arm lässt es sich gut kennenlernen.
   steps:
@@ -73,7 +73,7 @@
   easier: Bleib sitzen und lass die Geräusche zu euch kommen.
   harder: Warte, ob seine Augen suchen, bevor du dich drehst.
 - id: 10107
-  source: '5e77c1d7'
+  source: '25b9a5c0'
   title: Warmer Regen auf die Zehen
   why: Ein Rinnsal lässt dein Baby immer ein kleines Stück Haut auf einmal spüren.
   steps:
@@ -85,7 +85,7 @@
   easier: Lass es nur auf die Füße regnen.
   harder: Warte mit voller Hand und schau, ob es danach strampelt.
 - id: 10108
-  source: 'd39c2a5e'
+  source: '8f7e0ed9'
   title: Die Kauprobe
   needs: Bringt die Hände zum Mund
   why: Lippen und Zahnfleisch verraten einem Baby vorerst mehr über eine Oberfläche als die Finger.
@@ -99,7 +99,7 @@
   easier: Halte jedes Ding mit fest.
   harder: Halte ihm Lappen und Rassel zusammen zum Aussuchen hin.
 - id: 10109
-  source: '7acd598e'
+  source: '4094ef93'
   title: Erst Muschel, dann Seestern
   why: Gehalten und losgelassen zu werden zeigt deinem Baby den Unterschied zwischen eingerollt und ausgestreckt.
   steps:
@@ -111,7 +111,7 @@
   easier: Halte nur die Füße.
   harder: Lass deine Hand knapp hinter den Zehen, sodass es sie beim Strecken findet.
 - id: 10111
-  source: '0067d36b'
+  source: 'f3af2e85'
   title: Ein ganz kleines Lüftchen
   why: Bewegte Luft ist eine Berührung, die man nicht sieht, und darum sehr spannend.
   steps:

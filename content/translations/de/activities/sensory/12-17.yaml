@@ -1,5 +1,5 @@
 - id: 10301
-  source: '340cff76'
+  source: 'bb5158ef'
   title: Der Barfußpfad
   needs: Geht mit Unterstützung
   why: Nackte Sohlen erleben alle paar Schritte eine Überraschung.
@@ -12,7 +12,7 @@
   easier: Es krabbelt den Pfad entlang und fühlt mit Händen und Knien.
   harder: Ändere die Reihenfolge, während es wegschaut.
 - id: 10302
-  source: '7e091d34'
+  source: '8dde5670'
   title: Der Klebefinger-Kran
   needs: Sitzt aufrecht und isst schon Haferbrei
   why: Klebrigkeit ist eine seltsame Entdeckung, denn die eigenen Finger halten ungefragt fest.
@@ -26,7 +26,7 @@
   easier: Klebt die ganzen Handflächen zusammen.
   harder: Wisch nur eine Hand ab und lass es herausfinden, welche noch klebt.
 - id: 10303
-  source: '3a4b8f88'
+  source: '879e5c4a'
   title: Wolkenbruch aus dem Sieb
   needs: Sitzt sicher
   why: Ein dicker Strahl und hundert dünne fühlen sich ganz verschieden an, obwohl es dasselbe Wasser ist.
@@ -90,7 +90,7 @@
   easier: Zieh nur eine Handlänge hin und her.
   harder: Fahr eine weite, langsame Kurve.
 - id: 10308
-  source: '80a4b203'
+  source: '1328f351'
   title: Gibt das nach?
   needs: Pikst mit einem Finger
   why: Ein Finger genügt, um die Welt in Dinge zu teilen, die nachgeben, und solche, die es nicht tun.
@@ -116,7 +116,7 @@
   easier: Lass eine ganze Handvoll laufen, dann gibt es viel zu wischen.
   harder: Schlag vor, unten mit dem Finger zu warten.
 - id: 10310
-  source: '974c9b72'
+  source: '2f37c283'
   title: Rundherum und zurück
   why: Dein Kind spürt, wie eine Drehung beginnt und endet, und entscheidet, ob es noch eine gibt.
   steps:
@@ -129,7 +129,7 @@
   easier: Dreh nur den Oberkörper, die Füße bleiben stehen.
   harder: Geh dabei in die Knie, sodass der Kreis sinkt und steigt.
 - id: 10312
-  source: '08b87df4'
+  source: 'df33b613'
   title: Da brummt doch was
   why: Jedes Brummen im Hintergrund kommt irgendwoher, und manches kann man auch fühlen.
   steps:
@@ -142,7 +142,7 @@
   easier: Besucht nur ein Brummen und bleibt dort.
   harder: Lass dich von seinem Zeigefinger zum Geräusch führen.
 - id: 10313
-  source: 'cde51fd3'
+  source: '250c5f84'
   title: Flutschfinger
   needs: Sitzt sicher
   why: Dein Kind spürt, wie der Halt verschwindet und nach einmal Abspülen wieder da ist.
@@ -155,7 +155,7 @@
   easier: Lass es deine seifigen Finger einfach nur streicheln.
   harder: Seif einen Finger ein und lass den Daumen sauber. Dein Kind probiert beide aus.
 - id: 10314
-  source: '01081e8d'
+  source: '35cbf582'
   title: Kreise im Wasser
   needs: Sitzt sicher
   why: Die kleinste Berührung schickt Ringe bis zum Rand, wenn das Wasser vorher still war.
@@ -169,7 +169,7 @@
   easier: Lass Tropfen von deinem Finger fallen, und es schaut zu.
   harder: Taucht an beiden Enden ein und seht, wie sich die Ringe treffen.
 - id: 10315
-  source: '5fd1c499'
+  source: '9af8720d'
   title: Die Schienbein-Rutsche
   needs: Sitzt sicher
   why: Dieselbe kurze Rutsche fühlt sich ganz anders an, wenn es glatt, holprig oder sehr langsam geht.
@@ -183,7 +183,7 @@
   easier: Senk die Knie, bis kaum noch Gefälle da ist.
   harder: Halte auf halbem Weg an, bis es zappelt, damit es weitergeht.
 - id: 10316
-  source: '3f9d2ef0'
+  source: '9136070d'
   title: Der Brummelberg
   why: Wenn dein Kind auf dir liegt, spürt es Atem und Stimme als Bewegung.
   steps:
@@ -196,7 +196,7 @@
   easier: Sitz zurückgelehnt und halte es aufrecht an dir.
   harder: Neig den Berg beim Brummen etwas zu beiden Seiten.
 - id: 10317
-  source: 'e43af867'
+  source: '377f9a3c'
   title: Die Wange wählt
   why: Wangen spüren feine Unterschiede, über die eifrige Hände hinweghuschen.
   steps:
@@ -208,7 +208,7 @@
   easier: Nehmt seinen Handrücken und nur zwei Dinge.
   harder: Vergleicht Innen- und Außenseite desselben Ärmels.
 - id: 10318
-  source: '63b302a7'
+  source: '0a189162'
   title: Himmelsgucker
   why: Vor leerem Himmel fällt selbst ein fernes, bewegtes Pünktchen auf.
   steps:
@@ -220,7 +220,7 @@
   easier: Schaut Tauben zu, die in der Nähe auffliegen.
   harder: Hört ihr einen Motor, sucht zusammen das Flugzeug.
 - id: 10319
-  source: '613b9ba0'
+  source: '846e281b'
   title: Knusper und Pst
   needs: Kaut schon Fingerfood
   why: Essen schmeckt nicht nur, es klingt auch, und dein Kind hört es von innen.
@@ -233,7 +233,7 @@
   easier: Brich beides mit den Fingern durch und hört dabei hin.
   harder: 'Frag: „Wo ist das Laute?“'
 - id: 10320
-  source: '93912f19'
+  source: '7b0f63a8'
   title: Mit einer Socke
   needs: Sitzt sicher
   why: Mitten im Anziehen lässt sich prima herausfinden, wie viel eine Socke vor dem Fuß verbirgt.
@@ -246,7 +246,7 @@
   easier: Bleib beim Pusten.
   harder: Frag, welcher Fuß dran sein möchte, und warte, bis sich einer vorstreckt.
 - id: 10321
-  source: '4897488f'
+  source: '369fac51'
   title: Die Flasche macht gluck
   needs: Sitzt sicher
   why: Jedes Gluck kann man im selben Moment hören, sehen und fühlen.
@@ -259,7 +259,7 @@
   easier: Du versenkst die Flasche, und es fängt die Blasen.
   harder: Zeig, wie eine Hand auf der Öffnung das Geräusch stoppt.
 - id: 10322
-  source: '44171316'
+  source: 'db2811f5'
   title: Beinbrot
   why: Breiten, gleichmäßigen Druck suchen viele Kleinkinder von sich aus.
   steps:
@@ -284,7 +284,7 @@
   easier: Zieh die Vorhänge nur halb zu.
   harder: Beweg den Stoff, sodass der Streifen wandert, und schau, ob es das bemerkt.
 - id: 10324
-  source: '1639a2bc'
+  source: 'c3b79009'
   title: Kräuterklatschen
   needs: Klatscht oder patscht
   why: Ein Duft kann vom Blatt auf die Hand wandern und bleiben, wenn das Blatt längst weg ist.

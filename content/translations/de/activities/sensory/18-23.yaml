@@ -1,5 +1,5 @@
 - id: 10401
-  source: 'b6f6720a'
+  source: '5e960a81'
   title: Einer Seifenblase nach
   why: Bis zum Ende bei etwas fast Unsichtbarem zu bleiben ist eine echte Leistung für die Augen.
   steps:
@@ -24,7 +24,7 @@
   easier: Es drückt ihn mit der flachen Hand aus.
   harder: Biete zwei Schwämme an und frag, welcher getrunken hat.
 - id: 10403
-  source: 'cc74e6ce'
+  source: '7513b066'
   title: Uff oder Hui
   why: Die Augen sehen nicht, welche Schachtel schwer ist. Das müssen die Arme herausfinden.
   steps:
@@ -37,7 +37,7 @@
   easier: Schiebt die Schachteln stattdessen über den Boden.
   harder: Bleib still und lass dir sagen, welches Geräusch passt.
 - id: 10405
-  source: '7326bdc9'
+  source: 'e751dba2'
   title: Welche Socke ist nass?
   why: Feuchtigkeit sieht man schlecht und fühlt man gut. Hier sind also die Hände die Profis.
   steps:
@@ -49,7 +49,7 @@
   easier: Nehmt eine tropfnasse und eine trockene Socke.
   harder: Mach nur die Spitze nass, sodass es die ganze Socke abtasten muss.
 - id: 10406
-  source: 'c3c511f0'
+  source: '7a26296a'
   title: Das Pappfernrohr
   why: Eine Rolle blendet das übrige Zimmer aus und lässt nur eins zum Anschauen übrig.
   steps:
@@ -62,7 +62,7 @@
   easier: Schaut euch von beiden Enden aus an.
   harder: Schleich zur Seite, sodass das Fernrohr folgen muss.
 - id: 10407
-  source: '83266fd3'
+  source: '2de74c0c'
   title: Sonnenfleck, Schattenfleck
   why: Der Rand eines Schattens ist eine Linie, die dein Kind sehen und fühlen kann.
   steps:
@@ -74,7 +74,7 @@
   easier: Setzt euch auf die Linie, auf jeder Seite eine Hand.
   harder: Sucht eine Bank oder einen Baum mit einer warmen und einer kühlen Seite.
 - id: 10408
-  source: '3a3903cf'
+  source: '0d74905b'
   title: Die Ohren gehen spazieren
   why: Wenn die Schritte verstummen, kommen alle Geräusche hervor, die sie übertönt haben.
   steps:
@@ -87,7 +87,7 @@
   easier: Wählt Geräusche, deren Quelle gut zu sehen ist.
   harder: Verfolgt einen versteckten Vogel bis zu seinem Baum.
 - id: 10409
-  source: 'c59ce108'
+  source: '3bec090b'
   title: Gemütlich eingerollt
   why: Dein Kind wird rundherum gedrückt und kullert dann langsam wieder heraus.
   steps:
@@ -99,7 +99,7 @@
   easier: Schlag sie nur über seine Beine, ohne zu rollen.
   harder: Halte das lose Ende fest und lass es sich selbst ausrollen.
 - id: 10410
-  source: 'c0d500f4'
+  source: 'a0e7abdc'
   title: Unsichtbare Farbe
   why: Langsames Streichen lenkt die Aufmerksamkeit deines Kindes auf einen Körperteil nach dem anderen.
   steps:
@@ -111,7 +111,7 @@
   easier: Bemal erst deine eigene Hand, dann eine von ihm.
   harder: Sag „Jetzt die Knie“ und warte, bis es dir zeigt, wo sie sind.
 - id: 10411
-  source: 'e65caa9d'
+  source: '6dc5e66e'
   title: Welches Blatt knistert?
   why: Manche Blätter sind laut, andere stumm, und dein Kind erkennt das allmählich mit Augen und Händen.
   steps:
@@ -124,7 +124,7 @@
   easier: Zerknüllt zusammen eine ganze trockene Handvoll.
   harder: Lass dir ein Knisterblatt zeigen, bevor es eins anfasst.
 - id: 10413
-  source: '17911494'
+  source: '2f4a0635'
   title: Das Zitronengesicht
   why: Dein Kind darf zu Gerüchen eine Meinung haben, und die muss nicht deine sein.
   steps:
@@ -137,7 +137,7 @@
   easier: Nimm nur die Zitrone, erst nah, dann fern.
   harder: Mach eins seiner Gesichter und frag, zu welchem Geruch es gehörte.
 - id: 10415
-  source: 'b9ed4055'
+  source: '767c4783'
   title: Die Winzlingswache
   why: Ein Boden, der leer aussieht, kommt in Bewegung, wenn man eine Weile hinschaut.
   steps:
@@ -149,7 +149,7 @@
   easier: Beginnt mit einer Schnecke. Die ist größer und wartet.
   harder: Sucht einen Baumstamm ab, wo alles gleich braun ist.
 - id: 10416
-  source: '0e080d92'
+  source: '8560a668'
   title: Der Klick-Liegestuhl
   why: Nach hinten zu kippen fühlt sich seltsam an, und hier bestimmt dein Kind, wie viel es davon will.
   steps:
@@ -162,7 +162,7 @@
   easier: Sei ein Stuhl mit nur zwei Stufen.
   harder: Der Stuhl neigt sich auch etwas zur Seite, je nachdem, wohin es sich lehnt.
 - id: 10417
-  source: 'b2929321'
+  source: 'e542ba70'
   title: Wer wohnt in der Türklinke?
   why: Dein Kind lernt, wie eine Fläche aussieht, die zurückschaut.
   steps:
@@ -174,7 +174,7 @@
   easier: Wackle neben der Klinke mit den Fingern, denn Bewegung fällt zuerst auf.
   harder: Frag „Ist da jemand drin?“, bevor es nah genug ist, um es zu sehen.
 - id: 10418
-  source: '97968883'
+  source: '06dea463'
   title: Tunken, tunken, schlecken
   why: Dein Kind macht aus zwei Geschmäckern einen dritten und mischt ihn, wie es ihn mag.
   steps:
@@ -186,7 +186,7 @@
   easier: Gib auf jeden Zeigefinger einen Geschmack.
   harder: Frag, ob es süßer oder saurer werden soll, und gib dazu, worauf es zeigt.
 - id: 10419
-  source: '368c45a7'
+  source: '67fa922e'
   title: Gras zwischen den Zehen
   why: Dasselbe Gras kitzelt, wenn man es streift, und wird kühl und flach, wenn man daraufdrückt.
   steps:
@@ -199,7 +199,7 @@
   easier: Lass deine Füße verschwinden, und dein Kind streut.
   harder: Greift mit den Zehen ein paar Halme und zieht.
 - id: 10421
-  source: 'bad2d87d'
+  source: '34194bd6'
   title: Wackelpudding
   why: Klingt ein Wackeln langsam aus, spürt dein Kind dem allerletzten Rest nach.
   steps:
@@ -212,7 +212,7 @@
   easier: Drück es an dich und wackelt zusammen.
   harder: 'Pass das Wackeln dem Stups an: winzig bei einem winzigen.'
 - id: 10422
-  source: '93dbcef8'
+  source: 'd9b5dab9'
   title: Kalte Nase, warmer Bauch
   why: Gleich nach dem Spaziergang gibt es an einem kleinen Körper mehrere Temperaturen zu entdecken.
   steps:
@@ -225,7 +225,7 @@
   easier: Vergleicht nur seine Finger und deinen Hals.
   harder: Findet heraus, wer von euch die kälteren Ohren hat.
 - id: 10423
-  source: '25140e3e'
+  source: 'e48a6dca'
   title: Was scheppert im Topf?
   why: Dein Kind ahnt allmählich, wie etwas klingen wird, wenn es das Ding in der Hand fühlt.
   steps:
@@ -237,7 +237,7 @@
   easier: Nehmt nur Klotz und Socke, eins nach dem anderen.
   harder: Steckt den Klotz in die Socke und hört, was er jetzt sagt.
 - id: 10424
-  source: '0f0f8858'
+  source: 'e6d995a9'
   title: Der unsichtbare Fisch
   why: Bewegtes Wasser kann ein Bein anstupsen, obwohl nichts es berührt hat.
   steps:
@@ -250,7 +250,7 @@
   easier: Wedle ganz nah, wo es deine Hand sehen kann.
   harder: Schick ihn vom anderen Ende los und wartet, bis er ankommt.
 - id: 10425
-  source: 'cce81b9b'
+  source: '11576d0d'
   title: Ebbe in der Wanne
   why: Wenn das Wasser sinkt, spürt dein Kind die Grenze zwischen warm und kühl über seine Haut wandern.
   steps:
@@ -263,7 +263,7 @@
   easier: Lass den Stöpsel drin und heb und senk ein Knie.
   harder: Es bleibt mit der Fingerspitze am sinkenden Wasserrand.
 - id: 10428
-  source: '672539cb'
+  source: '6fc5a9f6'
   title: Der anhängliche Waschlappen
   why: Einmal eingetaucht wird ein leichter, lockerer Lappen schwer, warm und anhänglich.
   steps:

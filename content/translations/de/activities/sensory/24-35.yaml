@@ -1,5 +1,5 @@
 - id: 10501
-  source: '3c62bdb7'
+  source: '2eb975f0'
   title: Der Fühlbeutel
   why: Finger erkennen alte Bekannte auch ohne Hilfe der Augen.
   steps:
@@ -24,7 +24,7 @@
   easier: Er bleibt sitzen, bis die Hand deines Kindes da ist.
   harder: Lande an zwei Stellen, bevor du fragst.
 - id: 10503
-  source: '267a5bbf'
+  source: 'c2d82f79'
   title: Socke sucht Freunde
   why: Hält dein Kind zwei Farben nebeneinander, erkennt es gleiche, lange bevor es sie benennen kann.
   steps:
@@ -37,7 +37,7 @@
   easier: Bleib vor zwei Dingen stehen, von denen eins passt.
   harder: Die Socke bleibt am Boden sitzen, und ihr sucht aus dem Gedächtnis.
 - id: 10504
-  source: 'bba1bb9f'
+  source: '9c07be98'
   title: Was war das für ein Geräusch?
   why: Schon ein Geräusch allein ruft das Ding in Erinnerung, das es gemacht hat.
   steps:
@@ -50,7 +50,7 @@
   easier: Nehmt nur Papier und Becher.
   harder: Mach zwei Geräusche nacheinander.
 - id: 10505
-  source: 'bff7daf5'
+  source: '2adc6626'
   title: Die Spürnase
   why: Hier verrät die Nase, was die Augen nicht sehen können.
   steps:
@@ -76,7 +76,7 @@
   easier: Back eine kleine auf seiner Hand, wo es zuschauen kann.
   harder: Leg wortlos einen Belag auf und frag, was es war.
 - id: 10508
-  source: '7235270d'
+  source: '1127794f'
   title: Kamel, Schwan oder Krebs?
   why: Drei Arten, getragen zu werden, geben deinem Kind drei Gefühle zur Auswahl.
   steps:
@@ -89,7 +89,7 @@
   easier: Biete nur „holprig“ oder „sanft“ an.
   harder: Es versteckt das Gesicht an deiner Schulter und errät das Tier.
 - id: 10510
-  source: '841938da'
+  source: '4640fbef'
   title: Mein Schatten klebt an mir
   why: Wer seinen Schatten loswerden will, merkt am schnellsten, was der so macht.
   steps:
@@ -102,7 +102,7 @@
   easier: Bleibt stehen, flattert und schaut, wie er zurückflattert.
   harder: Es soll seinen ganzen Schatten in deinem verstecken.
 - id: 10511
-  source: '17a4cb0f'
+  source: '3c4bbe6c'
   title: Was fühlt sich genauso an?
   why: Dein Kind behält eine Oberfläche im Kopf, während seine Hand anderswo danach sucht.
   steps:
@@ -114,7 +114,7 @@
   easier: Trag es zu zwei sehr verschiedenen Flächen zur Auswahl.
   harder: Beginnt mit etwas Gerilltem oder Hubbeligem, dazu findet man schwerer ein Gegenstück.
 - id: 10512
-  source: '99b538d9'
+  source: 'a80e6605'
   title: Schmetterling oder Bär?
   why: Wer leicht und fest nacheinander spürt, kann sich beides wünschen.
   steps:
@@ -126,7 +126,7 @@
   easier: Du machst alle Besuche, und es wählt aus.
   harder: Nehmt eine Katze dazu, die irgendwo dazwischenliegt.
 - id: 10513
-  source: 'bf3938d6'
+  source: 'a155b3b8'
   title: Klopf, klopf, überall
   why: Türen, Wände und Böden antworten auf ein Klopfen mit ihrer eigenen Stimme.
   steps:
@@ -139,7 +139,7 @@
   easier: Patscht mit der flachen Hand.
   harder: Klopf irgendwo, während es wegschaut, und lass es suchen, wo das war.
 - id: 10514
-  source: 'c8298a5b'
+  source: '7b11ccc0'
   title: Drei kleine Kostproben
   why: Mit Mäuseportionen wird aus dem Essen ein Erforschen.
   steps:
@@ -152,7 +152,7 @@
   easier: Kostet und benennt alles, ohne zu suchen.
   harder: Nehmt zwei Obstsorten und entscheidet, welche süßer ist.
 - id: 10517
-  source: 'd0d7a17a'
+  source: 'f7c3911b'
   title: Warme Schüssel, kühle Schüssel
   why: Zwei Schüsseln Wasser sehen gleich aus. Nur ein eingetauchter Finger kann sie unterscheiden.
   steps:
@@ -164,7 +164,7 @@
   easier: Tauch in jede Schüssel gleichzeitig eine seiner Hände.
   harder: Fühlt nur außen an den Schüsseln.
 - id: 10518
-  source: 'd90f74f7'
+  source: '22c73e62'
   title: Morgen hinter geschlossenen Augen
   why: Für die meisten Kinder ist es neu, dass auch geschlossene Augen hell und dunkel unterscheiden.
   steps:
@@ -176,7 +176,7 @@
   easier: Bleibt dabei, dass es die eigenen Hände auflegt und wegnimmt.
   harder: Frag, welche Farbe der Morgen da drinnen hat.
 - id: 10519
-  source: 'c9212358'
+  source: '85e63ab7'
   title: Gute Nacht, ihr Geräusche
   why: Nachtgeräusche sind freundlichere Gesellschaft, wenn dein Kind weiß, woher sie kommen.
   steps:
@@ -189,7 +189,7 @@
   easier: Du nennst die Geräusche, und dein Kind sagt „Nacht“.
   harder: Entscheidet bei jedem, ob es von drinnen oder draußen kommt.
 - id: 10520
-  source: '28e26f69'
+  source: '70086604'
   title: Gleich fällt ein Tropfen
   why: Beim Warten auf einen Tropfen ist dein Kind ganz bei einem Fleckchen Haut.
   steps:
@@ -215,7 +215,7 @@
   easier: Steuert einen unverkennbaren Duft an, etwa frisches Brot oder gemähtes Gras.
   harder: Schnappt einen Geruch aus der Luft auf und findet heraus, woher er kommt.
 - id: 10523
-  source: '6f9fdef4'
+  source: '16672f43'
   title: Der Schubberbaum
   why: Auch ein Rücken kann Flächen vergleichen, und dein Kind bestimmt, wie fest es sich anlehnt.
   steps:
@@ -240,7 +240,7 @@
   easier: Beginnt mit deiner Stimme, die sendet immer.
   harder: Es soll im Takt des Pochens auf deinen Arm klopfen.
 - id: 10525
-  source: '10b36af4'
+  source: 'c16d217a'
   title: Schieb die Wand weg
   why: Bei einer Riesenanstrengung und der Ruhe danach spürt dein Kind, wie seine Muskeln an- und ausgehen.
   steps:
@@ -266,7 +266,7 @@
   easier: Nimm dein Kind auf den Arm und dreh dich selbst.
   harder: Es soll ein Versteck aussuchen, in das der Wind nicht kommt.
 - id: 10528
-  source: '666128d9'
+  source: 'ead538c7'
   title: Ein Knubbel im Bett
   why: Dein Kind tastet mit dem ganzen Rücken den Boden nach einem kleinen Hubbel ab.
   steps:
@@ -279,7 +279,7 @@
   easier: Nimm ein dickes Bündel, genau unterm Po.
   harder: Versteck zwei Knubbel oder eine dünne Socke.
 - id: 10530
-  source: '0e6d7ba5'
+  source: '8dae7794'
   title: Die Finger-Straßenbahn
   why: Eine gleitende Hand merkt genau, wo eine Oberfläche in die nächste übergeht.
   steps:
@@ -304,7 +304,7 @@
   easier: Nimm ein dickes Knäuel, auf das der Fuß früh stößt.
   harder: Steck manchmal in beide Schuhe eine Socke oder in keinen.
 - id: 10534
-  source: 'b88b49e1'
+  source: 'f09570dd'
   title: Die Delle, die bleibt
   why: Weich ist nicht gleich weich. Manches kommt zurück, anderes bleibt eingedrückt.
   steps:
@@ -317,7 +317,7 @@
   easier: Nehmt die ganze Faust und nur Schwamm und Knete.
   harder: Es drückt mit geschlossenen Augen und sagt, ob die Delle wieder weggeht.
 - id: 10535
-  source: 'bab9f1d5'
+  source: '81b04f58'
   title: Schnee auf dem schlafenden Fuchs
   why: Um zu merken, dass ein kleines Gewicht fehlt, muss der Körper sehr still sein.
   steps:
@@ -330,7 +330,7 @@
   easier: Zieh den Schnee herunter, sodass er etwas schleift.
   harder: Lass zwei gleichzeitig schmelzen.
 - id: 10536
-  source: 'daa276d0'
+  source: 'aea88420'
   title: Biene nah, Biene fern
   why: Was lauter wird, kommt näher, und das kann dein Kind ohne Hinsehen einschätzen.
   steps:
@@ -343,7 +343,7 @@
   easier: Flieg ohne Umwege heran.
   harder: Summ immer nur kurz und beweg dich in den Pausen.
 - id: 10537
-  source: '53899f3d'
+  source: '74e29a01'
   title: Hände, Zehen, schweben
   why: Als Brett einer ganz niedrigen Wippe spürt dein Kind sein Gewicht von einem Ende zum anderen wandern.
   steps:
@@ -356,7 +356,7 @@
   easier: Es bleibt ganz schlaff, und du wippst sachte und gleichmäßig.
   harder: Beweg dich sehr langsam, und es ruft, sobald es sich waagerecht fühlt.
 - id: 10539
-  source: '5efd5532'
+  source: '460c8bd8'
   title: Das Pfützenbild
   why: Die Augen müssen umschalten, um statt der Pfütze zu sehen, was sich darin spiegelt.
   steps:
@@ -369,7 +369,7 @@
   easier: Wink, damit es die Hand findet, die zurückwinkt.
   harder: Entdeckt etwas im Wasser und zeigt dann auf das echte.
 - id: 10540
-  source: '00ecfc9e'
+  source: '276bac34'
   title: Der Fäustling hat keine Ahnung
   why: Ist eine Hand eingepackt, zeigt sich, wie viel die andere die ganze Zeit spürt.
   steps:
@@ -382,7 +382,7 @@
   easier: Biete die Wörter an. „Ist das glatt oder piksig?“
   harder: Kann es mit geschlossenen Augen durch den Fäustling Kamm und Löffel unterscheiden?
 - id: 10541
-  source: '2757a61d'
+  source: 'aa68c770'
   title: Ohren auf, Ohren zu
   why: Dein Kind entdeckt, dass es einen eigenen Lautstärkeregler hat.
   steps:

@@ -1,5 +1,5 @@
 - id: 10601
-  source: 'b5ae4920'
+  source: 'acf952c5'
   title: Die Zehen raten
   why: Füße sind langsamer als Finger. So bemerkt dein Kind jeden Hinweis einzeln.
   steps:
@@ -38,7 +38,7 @@
   easier: Zirp weiter, bis der Finger dich findet.
   harder: Zirp im Gehen, und der Finger folgt dir.
 - id: 10604
-  source: 'd5f69b1e'
+  source: '16b5502e'
   title: Der Rätselhappen
   why: Ohne einen Blick vorab muss der Mund vertrautes Essen allein erkennen.
   steps:
@@ -51,7 +51,7 @@
   easier: 'Spielt mit zweierlei und frag: „Banane oder Joghurt?“'
   harder: Wenn es einverstanden ist, kommen zwei auf denselben Löffel.
 - id: 10605
-  source: 'd6807df1'
+  source: '01c3d7d3'
   title: Regen, Schlange oder Sonne?
   why: Dein Kind macht aus einem Gefühl am Rücken ein Bild im Kopf.
   steps:
@@ -76,7 +76,7 @@
   easier: Wählt Herausforderer, die eindeutig glatt oder eindeutig rau sind.
   harder: Sucht das Glatteste, da sind die Unterschiede feiner.
 - id: 10607
-  source: 'd49b3aba'
+  source: 'df6c1563'
   title: Die lebende Waage
   why: Wer sich zur schwereren Hand neigt, macht ein feines Gefühl groß und sichtbar.
   steps:
@@ -89,7 +89,7 @@
   easier: Sei zuerst selbst die Waage, mit riesigem Ausschlag.
   harder: Die Waage sitzt am Boden und schließt die Augen, während du sie belädst.
 - id: 10608
-  source: '1383b4f6'
+  source: 'c966e448'
   title: Finde deine Trommel
   why: Den Herzschlag bemerkt man kaum, bis dein Kind ihn absichtlich laut macht.
   steps:
@@ -102,7 +102,7 @@
   easier: Such den Herzschlag selbst und leg seine Hand unter deine.
   harder: Es fühlt bei euch beiden zugleich und sagt, welches Herz schneller ist.
 - id: 10609
-  source: '79458a4e'
+  source: '5e660ad5'
   title: Bilder durchs Guckloch
   why: Dein Kind setzt aus vielen kleinen Ausschnitten ein ganzes Bild zusammen.
   steps:
@@ -127,7 +127,7 @@
   easier: Lass die Tür halb offen und halte dein Kind im Arm.
   harder: Halte im Dämmerlicht ein paar Finger hoch, die es nachmacht.
 - id: 10612
-  source: '0f7391bc'
+  source: '5feb8052'
   title: Mitfahren mit geschlossenen Augen
   why: Der Körper weiß auch ohne Blick nach draußen, wann ein Fahrzeug bremst oder abbiegt.
   steps:
@@ -189,7 +189,7 @@
   easier: Schlurf mit den Füßen und atme laut.
   harder: Schleich auf Zehenspitzen und komm jedes Mal von einer anderen Seite.
 - id: 10622
-  source: 'e60fdd4a'
+  source: 'cc6951d3'
   title: Mit dem Zweig am Zaun entlang
   why: Jeder Hubbel wandert den Zweig hinauf und kommt als Kribbeln in der Hand an.
   steps:
@@ -201,7 +201,7 @@
   easier: Haltet ihn zusammen und macht langsam.
   harder: Es schließt die Augen, du führst die Spitze auf eine Fläche, und es rät.
 - id: 10623
-  source: '4566195e'
+  source: '5d54d122'
   title: Das Löffelgesicht
   why: Ein gewölbtes Spiegelbild ist vertraut und falsch zugleich. Da schaut man genauer hin.
   steps:
@@ -214,7 +214,7 @@
   easier: Streckt die Zunge heraus, dann sieht man leicht, wo oben und unten ist.
   harder: Winkt mit einer Hand und findet heraus, welche Seite zurückwinkt.
 - id: 10624
-  source: '9b58e683'
+  source: '2f465f63'
   title: Die zarteste Berührung der Welt
   why: Dein Kind merkt, wie wenig die Haut braucht, um etwas zu spüren.
   steps:
@@ -227,7 +227,7 @@
   easier: Streich, statt zu tupfen.
   harder: Streif nur die Härchen, ohne die Haut zu berühren.
 - id: 10625
-  source: 'c4ba66fb'
+  source: '5ed1f9d5'
   title: Rollt es, rutscht es, schweigt es?
   why: Wie sich etwas in einem Karton bewegt, verrät viel über seine Form.
   steps:
@@ -240,7 +240,7 @@
   easier: Lasst den Löffel weg.
   harder: Setz zwei Fahrgäste zusammen hinein.
 - id: 10626
-  source: '6b0e9664'
+  source: '8883b4df'
   title: Das Zimmer dreht sich weiter
   why: Nach dem Drehen spürt dein Kind ein paar Sekunden lang eine Bewegung, die längst vorbei ist.
   steps:
@@ -253,7 +253,7 @@
   easier: Es dreht sich im Sitzen auf dem Boden.
   harder: Findet heraus, ob das Zimmer früher anhält, wenn es auf seinen Daumen starrt.
 - id: 10628
-  source: '64953eb1'
+  source: '1950a2a5'
   title: Wer schleicht sich an die Nase?
   why: Dein Kind merkt, dass die Nase manches früher kommen riecht als anderes.
   steps:
@@ -279,7 +279,7 @@
   easier: Sucht etwas Hartes und etwas Weiches.
   harder: Berühr seine Wange, und die Zunge trifft deinen Finger von innen.
 - id: 10631
-  source: 'f95edfae'
+  source: '91a757fd'
   title: Seegras, Rücken an Rücken
   why: Wenn dein Kind dich nicht sieht, muss es Richtung und Tempo mit dem Rücken erspüren.
   steps:
@@ -292,7 +292,7 @@
   easier: Bleibt bei einem gleichmäßigen Hin und Her.
   harder: Wiegt euch so wenig, dass es von außen niemand sähe.
 - id: 10632
-  source: '717aebe5'
+  source: 'fa2140a8'
   title: Der lauteste Bissen
   why: Mit zugehaltenen Ohren wird fast alles leiser, aber eins wird viel lauter.
   steps:
@@ -305,7 +305,7 @@
   easier: Lasst das Essen weg und klappert sanft mit den Zähnen.
   harder: Vergleicht die Rinde mit der Mitte.
 - id: 10633
-  source: 'f95fc53c'
+  source: '9e8e2e90'
   title: Pass ich da durch?
   why: Kinder im Wachstum kennen ihre Größe nur ungefähr, und das Nachprüfen ist lustig.
   steps:
@@ -344,7 +344,7 @@
   easier: Lass die Spitze über eine andere Farbe hängen.
   harder: Lass drei Chamäleons auf einmal frei.
 - id: 10637
-  source: '3b4c35d2'
+  source: 'e85d6615'
   title: Auf Echojagd
   why: Dieselbe Stimme kommt an einem Ort groß zurück und an einem anderen klein.
   steps:
@@ -357,7 +357,7 @@
   easier: Vergleicht nur das Bad und die Jacken.
   harder: Es rät vor jedem Ruf, ob das Echo hier zu Hause ist.
 - id: 10639
-  source: '87268a04'
+  source: '49f44e25'
   title: Da knabbert was an der Angel
   why: Kleine Rucke am Tuch erzählen der Hand deines Kindes, was am anderen Ende passiert.
   steps:
@@ -369,7 +369,7 @@
   easier: Lass das Knabbern weg, dann ist jeder Ruck ein Fang.
   harder: Frag, wie oft der Fisch vor dem Anbeißen geknabbert hat.
 - id: 10641
-  source: 'c1098c2c'
+  source: '6cb03e0d'
   title: Was von mir ist das?
   why: Jemand, den dein Kind in- und auswendig kennt, wird unter einer einzigen Fingerspitze zum Rätsel.
   steps:
@@ -381,7 +381,7 @@
   easier: Die ganze Hand ist erlaubt.
   harder: Zur Antwort sucht es dieselbe Stelle bei sich, noch mit geschlossenen Augen.
 - id: 10642
-  source: '1e421abe'
+  source: '80c47d61'
   title: Was ist unter meinen Schuhen?
   why: Selbst durch die Sohlen meldet der Boden, ob er weich, locker oder schräg ist.
   steps:
@@ -394,7 +394,7 @@
   easier: 'Frag nur: „Hart oder weich?“'
   harder: Such ein leichtes Gefälle und frag, ob es bergauf oder bergab geht.
 - id: 10644
-  source: '3fa12751'
+  source: 'a7b87b1a'
   title: Streifen von den Socken
   why: Die Haut behält das Muster von allem, was auf sie gedrückt hat, gerade lange genug zum Fühlen.
   steps:

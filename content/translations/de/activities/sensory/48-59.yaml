@@ -12,7 +12,7 @@
   easier: Es schiebt ihn in der Schüssel herum, ohne ihn aufzuheben.
   harder: Es schmilzt nur mit dem Daumen eine Delle hinein, immer ein paar Sekunden lang.
 - id: 10703
-  source: '700558d1'
+  source: '3ca05453'
   title: Schnupper-Schnapp
   why: Dein Kind vergleicht jeden Geruch mit der Erinnerung an den vorigen, ohne einen benennen zu müssen.
   steps:
@@ -49,7 +49,7 @@
   easier: Schick einzelne Zeichen, etwa ein Kreuz oder drei Punkte.
   harder: Es soll das Bild erraten, bevor die letzte Linie ankommt.
 - id: 10707
-  source: '9d96afb5'
+  source: '202fa6f9'
   title: Arm, merk dir das!
   why: Muskeln können sich eine Haltung merken, die die Augen nie gesehen haben.
   steps:
@@ -61,7 +61,7 @@
   easier: Führ den Arm gerade nach oben oder zur Seite und lass das Schütteln weg.
   harder: Jetzt soll der andere Arm die Pose machen.
 - id: 10708
-  source: 'dab8ea10'
+  source: '65744922'
   title: Der innere Kompass
   why: Dein Kind findet sich im Zimmer zurecht, weil es spürt, wie weit es sich gedreht hat.
   steps:
@@ -74,7 +74,7 @@
   easier: Macht nur Vierteldrehungen.
   harder: Dreh es in eine Richtung und dann ein Stück zurück.
 - id: 10709
-  source: 'ec585035'
+  source: '53f6ab76'
   title: Nase aus, Nase an
   why: Geschmack ist zum großen Teil Geruch, und dein Kind erwischt den Moment, in dem er ankommt.
   steps:
@@ -100,7 +100,7 @@
   easier: Du deckst abwechselnd die Augen ab, und es kümmert sich um den Daumen.
   harder: Es lässt ihn genau von einem fernen Fenster zum nächsten hüpfen.
 - id: 10712
-  source: 'b565f3ae'
+  source: 'f82fb815'
   title: Welcher Stein ist meiner?
   why: Steine wirken alle ähnlich, bis die Finger einen richtig kennengelernt haben.
   steps:
@@ -113,7 +113,7 @@
   easier: Nehmt zwei ganz verschieden geformte Steine.
   harder: Lass seinen Stein in einer Runde weg.
 - id: 10713
-  source: '25fd4be9'
+  source: '2fa2e5db'
   title: Stopp, bevor sie voll ist
   why: Eine Flasche singt beim Füllen immer höher. So hören die Ohren, wo das Wasser steht.
   steps:
@@ -126,7 +126,7 @@
   easier: Die Augen bleiben offen, und deine Hand verdeckt das obere Stück der Flasche.
   harder: Wünsch dir genau halb voll.
 - id: 10714
-  source: 'ed11c8ec'
+  source: '7c404548'
   title: Wie viele Vögel sind gelandet?
   why: Manche Hautstellen können zählen, andere raten nur. Das findet dein Kind gleich heraus.
   steps:
@@ -139,7 +139,7 @@
   easier: Nimm einen Vogel oder zwei weit auseinander.
   harder: Probiert Arm, Schienbein und Fußsohle. Wer zählt am besten?
 - id: 10716
-  source: '614c9b4d'
+  source: 'da725a0a'
   title: Aus dem Augenwinkel
   why: Dein Kind sieht viel weiter zur Seite als nur dorthin, wohin es schaut.
   steps:
@@ -152,7 +152,7 @@
   easier: Nimm die ganze, wedelnde Hand.
   harder: Komm so weit vor, bis es sagen kann, wie viele Ohren oben sind.
 - id: 10717
-  source: '6528ae14'
+  source: '72ea6c06'
   title: Schwebende Arme
   why: Nach langem Drücken machen die Muskeln von allein weiter. Von innen fühlt sich das wie Zauberei an.
   steps:
@@ -165,7 +165,7 @@
   easier: Es drückt nur bis fünfzehn und spürt einfach, wie leicht die Arme sind.
   harder: Es drückt nur mit einem Arm und vergleicht dann beide.
 - id: 10718
-  source: 'ba8461ad'
+  source: '292f5f64'
   title: Rehohren
   why: Mit hohlen Händen kann dein Kind sein Gehör ausrichten wie seinen Blick.
   steps:
@@ -177,7 +177,7 @@
   easier: Leih ihm deine Hände, das gibt größere Ohren.
   harder: Findet ein Geräusch, das nur Rehohren hören können.
 - id: 10719
-  source: '8582f9ec'
+  source: '22c10150'
   title: Die lebende Kamera
   why: Was man nur drei Sekunden sieht, schaut man sich meist sehr genau an.
   steps:
@@ -216,7 +216,7 @@
   easier: Es darf nach unten schauen und sehen, wie die Zehen krallen.
   harder: Es hebt einen Fuß und spürt, wie der ganze Trupp in Aufruhr gerät.
 - id: 10723
-  source: '85c2cd68'
+  source: 'f9caa154'
   title: Der Drückregler
   why: Zwischen sanft und kräftig liegen mehrere Stufen, und dein Kind lernt, wie sich jede anfühlt.
   steps:
@@ -229,7 +229,7 @@
   easier: 'Nehmt nur drei Stufen: klein, mittel und groß.'
   harder: Es soll genau eine Stufe stärker zurückdrücken.
 - id: 10725
-  source: '1ebf900d'
+  source: '644b938f'
   title: Das Tischtelefon
   why: Ein Geräusch, das für die Luft zu leise ist, kann durchs Holz dröhnen.
   steps:
@@ -255,7 +255,7 @@
   easier: Bleibt bei Gefälle, das man sieht.
   harder: Sucht eine so ebene Stelle, dass sich das Wasser nicht entscheiden kann.
 - id: 10728
-  source: '0bf0b613'
+  source: 'fdc9485a'
   title: Den Schritten auf der Spur
   why: Aus etwas Knarren und Schlurfen erschließt dein Kind einen ganzen Weg.
   steps:
@@ -268,7 +268,7 @@
   easier: Bleib am Ziel stehen, bis es auf dich gezeigt hat.
   harder: Besuch drei Stellen, bevor du zurückkommst.
 - id: 10730
-  source: '5ab87d84'
+  source: 'c739ec49'
   title: Fingerwirrwarr
   why: Bei gekreuzten Händen verwechseln die Augen die Finger, der Tastsinn aber nicht.
   steps:
@@ -294,7 +294,7 @@
   easier: Es verdeckt Dinge mit der ganzen Hand.
   harder: Es hält die flache Hand so, dass jemand in der Ferne darauf zu spazieren scheint.
 - id: 10733
-  source: '61e29a6c'
+  source: '0edafa78'
   title: Zwei ungleiche Hände
   why: Dein Kind lässt seine Handfläche den Farbton wechseln und schaut genau zu, wie die Farbe zurückkommt.
   steps:
@@ -307,7 +307,7 @@
   easier: Es drückt auf deinen Fingernagel, lässt los und sieht die Farbe zurückschießen.
   harder: Schaut stattdessen auf die Handrücken. Wo sind die Adern flach geworden?
 - id: 10735
-  source: '60ebb0c5'
+  source: '98f8b3fd'
   title: Das Meer im Becher
   why: Hohle Dinge sammeln wie eine Muschel das leise Rauschen im Raum, und jedes klingt etwas anders.
   steps:
@@ -320,7 +320,7 @@
   easier: Nimm nur den Becher und halte ihn selbst.
   harder: Gib ihm den Becher fürs eine Ohr und die Dose fürs andere und frag, welche Seite höher klingt.
 - id: 10737
-  source: '314ae2eb'
+  source: '92a227b2'
   title: Die Geistermütze
   why: Die Haut spürt eine Mütze noch, wenn sie weg ist, und vergisst eine, die bleibt.
   steps:
@@ -333,7 +333,7 @@
   easier: Heb sie einfach ab, ohne zu klopfen.
   harder: Frag, ob sie nach vorn, hinten oder zur Seite gerutscht ist.
 - id: 10739
-  source: '227566be'
+  source: 'c81427eb'
   title: Nachtflug
   why: Dein Kind spürt den Weg einer Bewegung allein in Schulter und Ellbogen.
   steps:
@@ -346,7 +346,7 @@
   easier: Flieg nur auf und ab oder hin und her.
   harder: Nimm beide Hände mit, auf zwei verschiedenen Routen.
 - id: 10740
-  source: '23d4b99d'
+  source: '650067f6'
   title: Wo brummt es?
   why: Die Stimme lässt verschiedene Körperstellen zittern, und die Fingerspitzen können ihr folgen.
   steps:
@@ -359,7 +359,7 @@
   easier: Du machst die Töne, und es fühlt.
   harder: Gleitet von tief nach hoch und folgt dem Brummen mit der Hand.
 - id: 10741
-  source: '6a545791'
+  source: '9cc0ce55'
   title: Die Schatten berühren sich zuerst
   why: Schatten haben weiche Ränder, und dein Kind kann zwei dabei ertappen, wie sie sich einander entgegenstrecken.
   steps:
@@ -372,7 +372,7 @@
   easier: Seine Faust bleibt still, und deine schleicht sich an.
   harder: Sucht im Schatten eines Baums die schärfste und die pelzigste Stelle und findet heraus, woher sie kommen.
 - id: 10742
-  source: '713d72af'
+  source: '349edd09'
   title: Erdbeine, Mondbeine
   why: Der Körper gewöhnt sich schnell an eine Last und fühlt sich ohne sie seltsam leicht.
   steps:

@@ -38,7 +38,7 @@
   easier: Trommle gerade am Rand seines Blickfelds.
   harder: Klopf zweimal hintereinander auf derselben Seite, etwas weiter hinten.
 - id: 10204
-  source: 'c95d62a8'
+  source: '7d5affb2'
   title: Pfütze am Hochstuhl
   needs: Sitzt aufrecht im Hochstuhl
   why: Eine vertraute Fläche fühlt sich plötzlich ganz anders an und klingt auch so.
@@ -51,7 +51,7 @@
   easier: Leite ein kleines Rinnsal zu seinen ruhenden Fingern.
   harder: Mach die Pfütze in eine hintere Ecke, sodass es zielen muss.
 - id: 10205
-  source: 'b2e833ec'
+  source: 'efc522b3'
   title: Das Schoßschiff
   needs: Hält den Kopf sicher
   why: Beim langsamen Neigen spürt dein Baby den Moment, in dem aus aufrecht schräg wird.
@@ -65,7 +65,7 @@
   easier: Halte es an deiner Brust und neigt euch zusammen.
   harder: Heb zwischendurch beide Knie für eine Welle von vorn.
 - id: 10206
-  source: 'c92ec33d'
+  source: '4c96697b'
   title: Süßer Löffel, saurer Löffel
   needs: Sitzt aufrecht und isst schon beides
   why: Zwei Geschmäcker lassen sich direkt nacheinander leichter unterscheiden als mit einem Tag dazwischen.
@@ -78,7 +78,7 @@
   easier: Tupf ihm etwas zum Ablutschen auf die Finger.
   harder: Gib beides auf einen Löffel und schau ihm beim Rätseln zu.
 - id: 10207
-  source: 'e564fb95'
+  source: '057ff46d'
   title: Der Flickenboden
   needs: Stützt sich in Bauchlage auf die Unterarme
   why: Liegt unter jeder Hand etwas anderes, fühlt dein Baby zweierlei zugleich.
@@ -91,7 +91,7 @@
   easier: Setz es auf deinen Schoß, über jedem Knie einen Stoff.
   harder: Dreh es andersherum, sodass die Hände die Seiten tauschen.
 - id: 10208
-  source: '5ad5ab59'
+  source: '4d9262b2'
   title: Wetterbericht von der Haustür
   why: Ein Schritt über die Schwelle verändert Luft, Licht und Klang in einer Sekunde.
   steps:
@@ -103,7 +103,7 @@
   easier: Bleibt drinnen und öffne die Tür einen Spalt.
   harder: Geh um eine Ecke, wo der Wind von einer anderen Seite kommt.
 - id: 10209
-  source: '6a8ee36e'
+  source: '5a02c24b'
   title: Kinn, Haare, Ärmel
   why: An dir gibt es mehr zu fühlen als an jedem Spielzeug, und du bist immer zur Hand.
   steps:
@@ -115,7 +115,7 @@
   easier: Schieb deine Wange unter seine ruhende Hand.
   harder: Biete einen nackten Arm und einen mit Ärmel zugleich an.
 - id: 10210
-  source: '286bb398'
+  source: '50b259fe'
   title: Die Tropfwolke
   needs: Sitzt mit Stütze
   why: Ein Wasserstrahl sieht aus, als könnte man ihn festhalten. Dein Baby merkt, dass das nicht geht.
@@ -128,7 +128,7 @@
   easier: Lass es auf seinen Handrücken tropfen.
   harder: Lass die Wolke beim Regnen zur Seite ziehen.
 - id: 10211
-  source: '6a23e97b'
+  source: 'bec3a266'
   title: Abwärts, Erdgeschoss
   needs: Hält den Kopf sicher
   why: Dein Baby spürt, wie das Sinken beginnt und endet, und hat jedes Mal eine neue Aussicht.
@@ -141,7 +141,7 @@
   easier: Beginn im Knien und sink nur auf die Fersen.
   harder: Fahr halb hinunter und überleg es dir dann anders.
 - id: 10212
-  source: 'ce0779c6'
+  source: '23ba59e2'
   title: Kühler Löffel, warmer Löffel
   needs: Sitzt mit Stütze
   why: Zwei Löffel, die gleich aussehen, können die Haut trotzdem überraschen.
@@ -154,7 +154,7 @@
   easier: Nimm nur den warmen Löffel, an Händen und Füßen.
   harder: Berühr einen Fuß, wenn es woandershin schaut, und sieh, ob es die Stelle findet.
 - id: 10214
-  source: '187d2def'
+  source: '35400ab1'
   title: Die Handtuch-Maultasche
   why: Drückst du gleichmäßig durchs Handtuch, spürt dein Baby jeden Arm und jedes Bein einzeln.
   steps:
@@ -167,7 +167,7 @@
   easier: Spiel es auf deinem Schoß, nur mit den Beinen.
   harder: Drück einen versteckten Fuß und warte, bis es ihn freistrampelt.
 - id: 10215
-  source: '7b704cc0'
+  source: '421dc520'
   title: Da liegt was auf meinem Knie
   needs: Sitzt sicher
   why: Eine Berührung zu spüren ist das eine. Herauszufinden, wo sie ist, etwas anderes.
@@ -180,7 +180,7 @@
   easier: Lass es zusehen, wie die Socke landet.
   harder: Leg sie oben auf die Haare, wo nur eine Hand sie finden kann.
 - id: 10217
-  source: 'be7730c5'
+  source: '26b2b131'
   title: Das Schwebetuch
   needs: Sitzt mit Stütze
   why: Das meiste fällt für Babyaugen zu schnell, aber ein dünnes Tuch lässt sich Zeit.
@@ -193,7 +193,7 @@
   easier: Halte einen Zipfel fest und senk es langsam.
   harder: Lass es etwas seitlich fallen, sodass sich der Kopf drehen muss.
 - id: 10218
-  source: 'bfa1343e'
+  source: 'ee825c69'
   title: Zehenlandung
   needs: Hält den Kopf sicher
   why: Füße, die noch nirgends gelaufen sind, finden heraus, wie sich der Boden anfühlt.
@@ -219,7 +219,7 @@
   easier: Schaut nur zu, der Deckel genau vor euch.
   harder: Lass ihn seitlich außer Sicht kreiseln, sodass die Ohren ihn zuerst finden.
 - id: 10220
-  source: '7b19d946'
+  source: '1f2292f1'
   title: Die Nase zuerst
   needs: Sitzt aufrecht und bekommt schon Beikost
   why: Ein Duft kurz vor dem Geschmack verrät, was gleich kommt.
@@ -232,7 +232,7 @@
   easier: Halte jeden vollen Löffel kurz unter seine Nase.
   harder: Verdeck die Schüssel mit der Hand, sodass nur der Duft etwas verrät.
 - id: 10221
-  source: 'daf98334'
+  source: 'd1e3f559'
   title: Rinde, Mauer, Geländer
   needs: Greift vom Arm aus nach Dingen
   why: Die großen Dinge, an denen dein Baby sonst vorbeigetragen wird, fühlen sich alle anders an.
@@ -245,7 +245,7 @@
   easier: Lass seine Hand auf deiner mitfahren.
   harder: Stell dich zwischen zwei Flächen und geh zu der, nach der es greift.
 - id: 10224
-  source: '1d68af24'
+  source: '75c8c551'
   title: Da kommt was, weg ist es
   needs: Sitzt mit Stütze
   why: Etwas im Blick zu behalten, das näher kommt, vorbeizieht und kleiner wird, fordert Augen und Kopf gemeinsam.

@@ -12,7 +12,7 @@
   easier: Halte du die Röhre und nimm deine eigene Hand.
   harder: Es schiebt das Loch von der Handfläche in einen Finger und fängt dein Gesicht darin ein.
 - id: 10802
-  source: 'e0f60791'
+  source: 'f6f96517'
   title: Das unentschlossene Wasser
   why: Die Haut meldet eher Veränderungen als Temperaturen. Darum können zwei Hände ehrlich uneins sein.
   steps:
@@ -25,7 +25,7 @@
   easier: Eine Hand wandert von kalt in die Mitte, dann von warm in die Mitte.
   harder: Bade deine eigenen Hände und lass es vorhersagen, was jede meldet.
 - id: 10803
-  source: '06276947'
+  source: '3084e737'
   title: Endstation Armbeuge
   why: Eine langsame Berührung scheint sich selbst vorauszueilen, und fast alle fallen darauf herein.
   steps:
@@ -38,7 +38,7 @@
   easier: Tipp kurz vor der Abfahrt auf den Bahnhof.
   harder: Komm von der Schulter oder fahr schnell und schaut, was leichter einzuschätzen ist.
 - id: 10804
-  source: 'fee2cc38'
+  source: '9ccb9293'
   title: Die Geräuschekarte
   why: Bekommt jedes Geräusch einen Platz auf der Pappe, hört dein Kind auf Richtung und Entfernung.
   steps:
@@ -77,7 +77,7 @@
   easier: Halte ihm die Finger gekreuzt.
   harder: Berühr die gekreuzten Spitzen mit einem oder zwei Fingern und lass es raten.
 - id: 10808
-  source: '056eef5b'
+  source: '84c1a485'
   title: Der Schrumpfarm
   why: Eine Schulter kann sich unbemerkt verschieben, und dein Kind kommt dieser Bewegung auf die Spur.
   steps:
@@ -168,7 +168,7 @@
   easier: Ein Finger dockt an der anderen Handfläche an.
   harder: Du parkst ein Schiff an einer seltsamen Stelle und sagst, an welchem Finger angedockt wird.
 - id: 10821
-  source: 'ff828e8a'
+  source: 'd7a77d25'
   title: Der verschwundene Duft
   why: Einen Geruch, der bleibt, meldet die Nase irgendwann nicht mehr. Dein Kind kann merken, wie er verblasst.
   steps:
@@ -181,7 +181,7 @@
   easier: 'Frag nur: „Stärker oder schwächer als vorher?“'
   harder: Findet die kürzeste Pause, nach der der ganze Duft wieder da ist.
 - id: 10822
-  source: '5f087f4f'
+  source: '8d1ed397'
   title: Die Tiefseesonde
   why: Mit etwas Übung scheint das Gefühl aus der Hand in die Spitze des Werkzeugs zu wandern.
   steps:
@@ -233,7 +233,7 @@
   easier: Vergleicht eine Laterne mit einer Wolke.
   harder: Entscheidet am Gleiten, welches von zwei fernen Häusern näher ist.
 - id: 10827
-  source: '9211a6ab'
+  source: '62ea0ae5'
   title: Ruhige Augen, wacklige Welt
   why: Die Augen bleiben am Ziel, wenn sich der Kopf dreht, denn der Körper spürt die Drehung und gleicht sie aus.
   steps:
@@ -245,7 +245,7 @@
   easier: Schaut euch nur bei einem langsamen Nein in die Augen.
   harder: Ratet, ob es mit Nicken auch klappt, und probiert es.
 - id: 10828
-  source: '9b2d409e'
+  source: '0be6afe8'
   title: Die Restaurantkritik
   why: Ein Bissen hat Anfang, Mitte und Nachgeschmack, wenn sich dein Kind genug Zeit dafür nimmt.
   steps:
@@ -258,7 +258,7 @@
   easier: Biete Paare zur Wahl an, etwa sauer oder süß.
   harder: Es schlägt eine Änderung am Rezept vor und bewertet dann auch die.
 - id: 10829
-  source: '973b32fc'
+  source: '108f0f7c'
   title: Im Boden versinken
   why: Sinken die Beine langsam genug, scheint der Boden nicht mehr da zu sein, wo dein Kind ihn verlassen hat.
   steps:
@@ -271,7 +271,7 @@
   easier: Probiert es mit einem Unterarm, der Ellbogen liegt am Boden.
   harder: Halte unterwegs an und lass es mit den Händen zeigen, wie viel noch fehlt.
 - id: 10831
-  source: '1880a4cc'
+  source: '61353bfa'
   title: Nichts ist einfach weiß
   why: Durch ein kleines Fenster betrachtet ist Weißes oft cremefarben, grau oder blau.
   steps:
@@ -284,7 +284,7 @@
   easier: 'Legt das Blatt direkt an jedes Ding. Frag: „Gleich oder anders?“'
   harder: Untersucht Dinge, die behaupten, schwarz zu sein.
 - id: 10833
-  source: 'eca56d6b'
+  source: 'b3fdb85a'
   title: Wo hören deine Socken auf?
   why: Den Körper berührt ständig etwas, das er nicht mehr meldet, und dein Kind kann wieder hinspüren.
   steps:
@@ -310,7 +310,7 @@
   easier: Stellt euch vor, sein Lieblingsessen kommt auf den Tisch.
   harder: Findet ein Fantasieessen, von dem der Mund trocken oder kalt wird.
 - id: 10836
-  source: '83978ad4'
+  source: 'abf8b56a'
   title: Wenn Streifen schmelzen
   why: Dein Kind findet genau den Abstand, bei dem seine Augen die Einzelheiten aufgeben und zu mischen beginnen.
   steps:
@@ -323,7 +323,7 @@
   easier: Mal du die Streifen und geh auch selbst.
   harder: Malt ein orangefarbenes Quadrat dazu und schaut, aus welcher Entfernung es beide unterscheiden kann.
 - id: 10837
-  source: '068d3018'
+  source: 'e65ab3be'
   title: Der blinde Fleck
   why: Jedes Auge hat eine kleine Stelle, an der es nichts sieht. Darin kann dein Kind eine Fliege verstecken.
   steps:
@@ -336,7 +336,7 @@
   easier: Mal die Fliege kleiner und mach langsamer.
   harder: Dreht das Blatt auf den Kopf und probiert das andere Auge.
 - id: 10838
-  source: '9ecc406d'
+  source: '32230824'
   title: Duftpostkarten
   why: Selbst schwache Alltagsgerüche können einen bestimmten Ort zurückholen.
   steps:
@@ -362,7 +362,7 @@
   easier: Leg deine Hände unter seine, damit sie auf gleicher Höhe bleiben.
   harder: Es macht die Augen zu und sagt, welcher Finger sich gerade bewegt.
 - id: 10840
-  source: '2e1dcc1e'
+  source: '17e18031'
   title: Hören wie eine Fledermaus
   why: Ein Buch ist stumm, und doch kann dein Kind es daran hören, wie seine Stimme zurückkommt.
   steps:

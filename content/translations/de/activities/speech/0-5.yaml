@@ -1,5 +1,5 @@
 - id: 30101
-  source: '8c8f9479'
+  source: 'fde1190b'
   title: Was du nicht sagst!
   why: Wenn jedes Glucksen eine Antwort bekommt, erlebt dein Baby zum ersten Mal, dass ihm jemand zuhört.
   steps:
@@ -11,7 +11,7 @@
   easier: Nimm ein Blinzeln oder Räkeln als Neuigkeit.
   harder: Antworte auf einen kurzen Laut kurz und auf einen langen lang.
 - id: 30102
-  source: 'bf836834'
+  source: 'fc42ce6c'
   title: Das langsamste Uuh
   why: Bei einem ganz langsamen Laut hat dein Baby Zeit zu sehen, woher Stimmen kommen.
   steps:
@@ -23,7 +23,7 @@
   easier: Mach nur die Form, ohne Ton.
   harder: Lass das „Uuh“ in ein weites „Aah“ übergehen und schau, ob auch seine Augen weit werden.
 - id: 30103
-  source: '5f254e37'
+  source: '8a3f3af7'
   title: Der Ehrengast
   why: Der Blick deines Babys wählt das Thema. So passen die Wörter zu dem, was es sieht.
   steps:
@@ -36,7 +36,7 @@
   easier: Bleib sitzen und stell deine beiden Hände vor.
   harder: Geh zu einem Liebling zurück und sag seinen Namen, kurz bevor er in Sicht kommt.
 - id: 30104
-  source: '3a2e3a32'
+  source: 'dbd40f63'
   title: Achtung, es geht hoch
   why: Dieselben paar Worte vor jedem Hochnehmen sagen deinem Baby, was gleich passiert.
   steps:
@@ -49,7 +49,7 @@
   easier: Lass die Pause weg und sag die Worte einfach beim Heben.
   harder: Sag die Worte mit den Händen hinter dem Rücken.
 - id: 30105
-  source: '94f062d5'
+  source: '1372108f'
   title: Strampeln und schnalzen
   needs: Strampelt in Rückenlage
   why: Aus einem Strampeln, das Antwort bekommt, wird nach und nach eine Bitte.
@@ -62,7 +62,7 @@
   easier: Schnalz auch bei rudernden Armen.
   harder: Das linke Bein bekommt ein Schnalzen, das rechte ein Plopp.
 - id: 30106
-  source: 'a920813e'
+  source: 'dd311935'
   title: Gurren mit Schnörkel
   needs: Hat angefangen zu gurren
   why: Dein Baby hört seinen eigenen Laut zurückkommen, mit einer kleinen Überraschung am Ende.
@@ -75,7 +75,7 @@
   easier: Antworte ohne Schnörkel.
   harder: Erwartet es, dass der Schnörkel steigt, lass ihn stattdessen sinken.
 - id: 30107
-  source: 'd3831468'
+  source: '452eb9fa'
   title: Der Räkelbericht am Morgen
   why: Wörter, die genau so lange dauern wie eine Bewegung, fallen einem kleinen Baby leicht auf.
   steps:
@@ -88,7 +88,7 @@
   easier: Berichte nur vom Strecken.
   harder: Streck dich danach selbst, mit genau demselben Wort.
 - id: 30108
-  source: '76eb6b94'
+  source: 'c584c5d9'
   title: In die Finger gesprochen
   needs: Öffnet die Hände
   why: Sprache pustet und brummt, und eine kleine Hand kann das auffangen.
@@ -101,7 +101,7 @@
   easier: Sprich gegen den Rücken der geschlossenen Faust.
   harder: Bleib knapp außer Reichweite, sodass es sich nach dem nächsten Laut streckt.
 - id: 30110
-  source: '04e07ada'
+  source: 'e61cf65e'
   title: Die Kuh kommt zu Besuch
   why: Der lange, offene Ruf einer Kuh ähnelt den Lauten, die dein Baby gerade entdeckt.
   steps:
@@ -114,7 +114,7 @@
   easier: Die Kuh kommt allein.
   harder: Bleib beim „Mmm“, bis dein Baby einen Laut macht.
 - id: 30111
-  source: '498bcb60'
+  source: '99e671e8'
   title: Seufzer in der Dämmerung
   why: Selbst das Schnaufen eines müden Babys kann die Hälfte eines Gesprächs sein.
   steps:

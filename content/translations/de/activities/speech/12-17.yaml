@@ -1,5 +1,5 @@
 - id: 30301
-  source: '825cb4de'
+  source: '77a4d84c'
   title: Achtung, fertig …
   needs: Sitzt sicher
   why: Der Anlauf ist so vertraut, dass sich das letzte Wort fast von selbst sagt.
@@ -12,7 +12,7 @@
   easier: Ein Blick in dein Gesicht genügt als Startsignal.
   harder: Sag nur „Achtung …“ und überlass ihm den Rest.
 - id: 30302
-  source: 'f1cb7538'
+  source: '434b374f'
   title: Es ist für dich
   needs: Hält Dinge fest und brabbelt
   why: Ein gespielter Anruf hat die ganze Form eines Gesprächs und braucht keine echten Wörter.
@@ -26,7 +26,7 @@
   easier: Halte du den Klotz, und ihr sagt nur Hallo.
   harder: Es geht selbst ran und entscheidet, wann es dir den Hörer gibt.
 - id: 30303
-  source: '46e6774c'
+  source: 'd83fb746'
   title: Wer wohnt im Karton?
   needs: Ahmt einige Laute nach
   why: Tierlaute sind oft leichter als Tiernamen, und zum Rufen taugen sie genauso.
@@ -40,7 +40,7 @@
   easier: Nimm ein Tier, das immer wieder hineinläuft.
   harder: Dein Kind ruft zuerst, und du schickst das passende Tier heraus.
 - id: 30304
-  source: '8c2045cb'
+  source: '87641aef'
   title: Das Zeigetaxi
   needs: Greift oder zeigt nach Dingen
   why: Ein kleiner Finger darf einen ganzen großen Menschen lenken.
@@ -54,7 +54,7 @@
   easier: Fahr dorthin, wohin es schaut.
   harder: 'Halte zwischen zwei Dingen und frag: „Uhr oder Jacken?“'
 - id: 30305
-  source: '9eaaf07f'
+  source: 'f5476e62'
   title: Ahoi, Badeflotte
   needs: Sitzt sicher
   why: Jedes Spielzeug abzugeben und ihm nachzuwinken macht das Ende des Bads feierlich.
@@ -68,7 +68,7 @@
   easier: Sammle die Sachen selbst ein und überlass ihm nur das Winken.
   harder: Warte, bis zum Winken ein „Tschüss“ kommt.
 - id: 30306
-  source: '58332b4a'
+  source: 'c0576223'
   title: Ruf mich, dann bin ich da
   needs: Brabbelt Silben wie „mama“ oder „papa“
   why: Dein Name erweist sich als Wort mit gewaltiger Wirkung.
@@ -82,7 +82,7 @@
   easier: Komm bei jedem Laut hoch.
   harder: Sink am anderen Ende des Zimmers zusammen, sodass es richtig rufen muss.
 - id: 30307
-  source: '468ebbc8'
+  source: 'a0613ab2'
   title: Nein, nein, Teddy!
   why: Das Wort „Nein“ lernt man leichter kennen, wenn es jemand anderem gilt.
   steps:
@@ -95,7 +95,7 @@
   easier: Du stoppst Teddy, und es schaut zu.
   harder: Teddy hat auch gute Ideen, etwa eine Umarmung, und bekommt dafür ein „Ja“.
 - id: 30308
-  source: 'd9549813'
+  source: 'e35db462'
   title: Der Deckel klemmt
   needs: Reicht dir Dinge
   why: Um Hilfe zu bitten wirkt hier schnell und ist auch noch lustig.
@@ -109,7 +109,7 @@
   easier: 'Halte die Hand hin und frag: „Helfen?“'
   harder: Nimm die Dose und warte, bis es dir zeigt oder sagt, was du tun sollst.
 - id: 30309
-  source: 'e1003e69'
+  source: '604860de'
   title: Schuh, wo bist du?
   why: Dein Kind zeigt schon mit einer Kopfdrehung, welche Wörter es kennt.
   steps:
@@ -122,7 +122,7 @@
   easier: Leg nur ein Ding hin und lass es zucken.
   harder: Leg die Mütze hinter dein Kind, sodass es sich ganz umdrehen muss.
 - id: 30310
-  source: '7c9c35a0'
+  source: 'b6f4bd87'
   title: Komm her und stopp
   needs: Krabbelt oder läuft durchs Zimmer
   why: Mit zwei klaren Handzeichen kann dein Kind Anweisungen folgen und selbst welche geben.
@@ -135,7 +135,7 @@
   easier: Nehmt nur das Heranwinken.
   harder: Dazu kommt ein Klopfen auf den Boden, das „hinsetzen“ heißt.
 - id: 30311
-  source: 'ad2e53ee'
+  source: '7eab8318'
   title: Pst … aufwachen!
   needs: Macht einfache Bewegungen nach
   why: Eine Geste sorgt für Ruhe, ein Ruf macht sie zunichte, und über beides bestimmt dein Kind.
@@ -149,7 +149,7 @@
   easier: Ein Patscher weckt das Tier genauso.
   harder: Das Tier bleibt wach, bis jemand „heia“ sagt.
 - id: 30312
-  source: 'fcf9adbe'
+  source: '627c4972'
   title: Wie groß bist du?
   needs: Sitzt sicher und hat beide Hände frei
   why: Diese Frage kann dein Kind vollständig mit den Armen beantworten.
@@ -163,7 +163,7 @@
   easier: Halte deine Hände als Ziel über seinen Kopf.
   harder: Frag nach einem Bus, einem Krümel und einem Elefanten und lass es zuerst antworten.
 - id: 30313
-  source: 'e0bfe31e'
+  source: 'a699a1b7'
   title: Die Tischrede
   needs: Brabbelt in langen Ketten
   why: Mit langem Geplapper proben Kleinkinder das Auf und Ab echter Sprache.
@@ -177,7 +177,7 @@
   easier: Eröffne selbst mit einem Satz Geplapper.
   harder: Stell eine Frage aus dem Publikum und warte auf die Antwort.
 - id: 30314
-  source: '7d59fb49'
+  source: '75e5edef'
   title: Klopf, klopf, auf!
   why: Dein Kind probiert „auf“ aus, ein Wort, das es den ganzen Tag brauchen kann.
   steps:
@@ -190,7 +190,7 @@
   easier: Öffne schon beim Klopfen.
   harder: Warte heute kurz vor echten Türen und Deckeln, falls das Wort auftaucht.
 - id: 30316
-  source: '6e7ba1c9'
+  source: 'b3135f3b'
   title: Wirf mir ein Küsschen zu
   needs: Macht einfache Bewegungen nach
   why: Eine Kusshand ist eine ganze Botschaft, verschickt mit einer Hand und einem „Mmma“.
@@ -204,7 +204,7 @@
   easier: Hol dir das Küsschen selbst von seiner Hand ab.
   harder: Sag, wer oder was im Zimmer noch eins bekommen soll.
 - id: 30318
-  source: 'fc85ddea'
+  source: 'c8cfb076'
   title: Staunen am Fenster
   needs: Greift oder zeigt nach Dingen
   why: Zeigen heißt oft „Erzähl mir davon“, und hier gibt es immer eine Antwort.
@@ -218,7 +218,7 @@
   easier: Benenn, was seine Augen verfolgen.
   harder: Sag „Ich sehe einen Hund“ und lass es ihn finden.
 - id: 30319
-  source: '08c40ddb'
+  source: '182bcd78'
   title: Das große Schulterzucken
   needs: Zeigt oder greift nach Dingen
   why: Schulterzucken fragt, Zeigen antwortet. So führt ihr ein ganzes Gespräch ohne Worte.
@@ -232,7 +232,7 @@
   easier: Lass sie über eine Augenbraue baumeln und nimm ein Lachen als Hinweis.
   harder: Versteck sie ganz und schau, ob es dich mit Schulterzucken fragt.
 - id: 30320
-  source: '33c4e979'
+  source: 'fe5517d0'
   title: Hoch, runter, platsch
   needs: Sitzt sicher
   why: Mit zwei kurzen Wörtern kann dein Kind einen tropfenden Lappen heben und fallen lassen.
@@ -246,7 +246,7 @@
   easier: Übernimm das „hoch“ selbst und warte nur oben.
   harder: Geh für jedes „hoch“ eine Stufe höher. So bestimmt es, wie groß der Platsch wird.
 - id: 30321
-  source: '7d28f5e3'
+  source: 'fcd7ddf7'
   title: Hallo, Baum
   why: Bäume und Bänke drängeln beim Grüßen nie und starren auch niemanden an.
   steps:
@@ -259,7 +259,7 @@
   easier: Du redest, und es winkt.
   harder: Bleib stehen und sag nichts. Der Baum spricht nur, wenn man ihn anspricht.
 - id: 30322
-  source: 'e1e31cd0'
+  source: '4fc8f2ff'
   title: Die Bauchklingel
   needs: Pikst mit einem Finger
   why: Wer den genannten Körperteil findet, wird mit einem albernen Geräusch belohnt.
@@ -273,7 +273,7 @@
   easier: Es klingelt bei dir, da sieht man alles besser.
   harder: Frag, ohne zu zeigen, und schließ auch Knie und Ohren an.
 - id: 30326
-  source: '4f0c0c83'
+  source: '8ca90cb0'
   title: Dieselbe winzige Geschichte
   why: Drei Sätze über etwas, das wirklich passiert ist, sind eine Geschichte, die dein Kind miterzählen kann.
   steps:

@@ -1,5 +1,5 @@
 - id: 30401
-  source: '79cb07a9'
+  source: '7d660998'
   title: Ist das eine Banane?
   why: Kaum etwas lockt ein Wort schneller hervor, als wenn die Großen es falsch sagen.
   steps:
@@ -12,7 +12,7 @@
   easier: Ein Kopfschütteln genügt, und du findest den richtigen Namen selbst.
   harder: Lieg nur knapp daneben und nenn den Schuh etwa Socke.
 - id: 30402
-  source: 'da36fb80'
+  source: '3b00d830'
   title: Sag’s meinen Beinen
   why: Tunwörter lohnen sich, wenn zwei lange Beine ihnen sofort gehorchen.
   steps:
@@ -24,7 +24,7 @@
   easier: Nimm ein Kniewippen als Befehl zum Hüpfen.
   harder: Warte, bis es sagt, wer es tun soll, etwa „Mama hüpfen“ oder „Papa hüpfen“.
 - id: 30403
-  source: '532499ae'
+  source: '81ea77f9'
   title: Der Packesel
   why: Ein Esel hat keine Finger zum Zeigen. Dein Kind muss sich also ganz auf die Wörter verlassen.
   steps:
@@ -36,7 +36,7 @@
   easier: Leg nur zwei Dinge ganz in die Nähe.
   harder: Bestell zwei auf einmal oder etwas vom anderen Ende des Zimmers.
 - id: 30404
-  source: 'eac94699'
+  source: '7ea347c7'
   title: Der verirrte Waschlappen
   why: Wenn dein Kind einem Waschlappen den Weg zeigt, geht es die Namen seiner Körperteile durch.
   steps:
@@ -49,7 +49,7 @@
   easier: Schweb beim Fragen schon nah an der richtigen Stelle.
   harder: Der Lappen fragt „Wohin jetzt?“ und geht nur dorthin, wohin man ihn schickt.
 - id: 30405
-  source: '66c37a63'
+  source: '6c358169'
   title: Noch ein Wagen dran
   why: Zwei Fäuste, die zusammenstoßen, zeigen deinem Kind, wie sich ein Wort ans andere hängt.
   steps:
@@ -62,7 +62,7 @@
   easier: Nimm in beide Fäuste dasselbe Wort.
   harder: Halte die zweite Faust leer hoch und lass es wählen, was hineinkommt.
 - id: 30406
-  source: '3643b030'
+  source: '45f7881c'
   title: Hops macht das Wort
   why: Jedes Ding springt, wenn es seinen Namen hört. So fühlt sich Benennen wie Zauberkraft an.
   steps:
@@ -75,7 +75,7 @@
   easier: Zeigen genügt, und du sagst den Namen.
   harder: Nimm eine zweite Socke dazu, sodass es „große Socke“ oder „meine Socke“ braucht.
 - id: 30407
-  source: '36f365e5'
+  source: '5849fea6'
   title: Mütze auf, Mütze ab
   why: Ein kleines Wort ändert, was du tust, so oft dein Kind will.
   steps:
@@ -88,7 +88,7 @@
   easier: Es patscht sich für „auf“ auf den Kopf und zeigt für „ab“ weg.
   harder: Es sagt, wohin sie soll, etwa „auf Fuß“ oder „auf mich“.
 - id: 30408
-  source: 'f9d9d43a'
+  source: 'd1f9d155'
   title: Die Fingermaus hat sich verlaufen
   why: Auf ein Bild zu zeigen ist eine gute Tat, wenn jemand Kleines dorthin muss.
   steps:
@@ -101,7 +101,7 @@
   easier: Frag nach dem Größten auf der Seite.
   harder: Frag nach etwas Winzigem im Hintergrund oder nach einem Ort, „wo es nass ist“.
 - id: 30409
-  source: '94c6c24e'
+  source: '375fbfa9'
   title: Der Papagei auf meinem Knie
   why: Plappert zuerst jemand deinem Kind nach, gehört das Nachsprechen bald einfach zum Spaß.
   steps:
@@ -114,7 +114,7 @@
   easier: Tauscht Geräusche wie „hui“ und „plopp“.
   harder: Biete zwei Wörter zusammen an, etwa „Hallo, Zehen“.
 - id: 30411
-  source: '0620bf6d'
+  source: 'f5f14576'
   title: Küssen, streicheln, plattmachen
   why: Das Kissen bleibt gleich. Dein Kind muss also nur auf das Tunwort hören.
   steps:
@@ -127,7 +127,7 @@
   easier: Nimm nur „streicheln“ und „plattmachen“.
   harder: Nimm das Kissen selbst und frag, was du damit tun sollst.
 - id: 30412
-  source: '545e56ef'
+  source: 'f9ac2730'
   title: Gute Nacht, Knie
   why: Ein Gruß, den dein Kind schon kann, lässt sich mit immer neuen Wörtern verbinden, und jedes schickt ein Stück von dir schlafen.
   steps:
@@ -140,7 +140,7 @@
   easier: Es tätschelt den Körperteil, und du sagst die Worte.
   harder: Nehmt Ellbogen, Daumen und Augenbrauen dazu.
 - id: 30413
-  source: 'e6765dfa'
+  source: '2e4a41b4'
   title: Wer ist unter meiner Hand?
   why: Kleinkinder werden den ganzen Tag etwas gefragt. Hier dürfen sie selbst fragen.
   steps:
@@ -153,7 +153,7 @@
   easier: Deck auf, wenn es auf deine Hand tippt.
   harder: Das Tier huscht hinter deinen Rücken, sodass es ein „Wo?“ braucht.
 - id: 30415
-  source: 'e3d5979c'
+  source: '5cd1a32e'
   title: Der Plumpsbericht
   why: Dir zu berichten, was du verpasst hast, ist der allererste Anfang des Erzählens.
   steps:
@@ -166,7 +166,7 @@
   easier: 'Frag: „Ist Teddy runtergefallen?“'
   harder: 'Frag weiter: „Wer war das?“ und „Wo ist er gelandet?“'
 - id: 30416
-  source: 'cdf003d7'
+  source: 'a650c368'
   title: Keine Flügel!
   why: Nein sagt dein Kind schon gern. Mit „keine“ und einem Wort dazu kann es sagen, was fehlt.
   steps:
@@ -179,7 +179,7 @@
   easier: Es schüttelt den Kopf, und du sagst die Worte.
   harder: Frag, wer keine hat. Dann kommen Antworten wie „Ball keine Flügel“.
 - id: 30417
-  source: '85a0f0c3'
+  source: '0f498edf'
   title: Ab in den Einkaufswagen
   why: Ein Einkauf ist eine Parade von Dingen mit Namen, und jemand muss sie ankündigen.
   steps:
@@ -192,7 +192,7 @@
   easier: Kündigt nur drei, vier Dinge an, die es gut kennt.
   harder: Halte etwas hoch, das ihr oft kauft, ohne vorzusagen.
 - id: 30419
-  source: '00de3103'
+  source: '09b64b92'
   title: Joghurt ohne Löffel
   why: Eine kleine Lücke im vertrauten Ablauf gibt deinem Kind etwas, das wirklich gesagt werden muss.
   steps:
@@ -205,7 +205,7 @@
   easier: Lass den Löffel gut sichtbar liegen, damit es darauf zeigen kann.
   harder: Bring den Löffel, aber gib ihn dir selbst.
 - id: 30420
-  source: '323da649'
+  source: 'c4946622'
   title: Nein, so was!
   why: Gut zuzuhören ist das halbe Gespräch, und dein Kind schafft das mit einem geliehenen Wort.
   steps:
@@ -218,7 +218,7 @@
   easier: Ein Japsen mit den Händen an den Wangen ist eine vollständige Antwort.
   harder: Setz zwei Wörter zum Staunen ans Ende, etwa „nasse Socken“.
 - id: 30421
-  source: '16ea0fc1'
+  source: '8b81f7cc'
   title: Langsam kommt das Bild
   why: Vor Spannung platzt ein Name heraus, ohne dass jemand danach fragen muss.
   steps:
@@ -230,7 +230,7 @@
   easier: Deck fast alles auf und sag den ersten Laut des Worts.
   harder: Fang bei den Füßen an.
 - id: 30423
-  source: '782614fe'
+  source: 'f93a4439'
   title: Zuständig für Geräusche
   why: Um das richtige Geräusch einzusetzen, muss dein Kind der Geschichte folgen.
   steps:
@@ -243,7 +243,7 @@
   easier: Mach jedes Geräusch vor und lass es einstimmen.
   harder: Mach selbst ein Geräusch und frag, wer da gekommen ist.
 - id: 30424
-  source: 'cef32d50'
+  source: 'b302900d'
   title: Mehr wovon?
   why: Wenn es zwei schöne Dinge gibt, braucht „mehr“ ein zweites Wort.
   steps:
@@ -256,7 +256,7 @@
   easier: Nimm „mehr“ und ein Wippen oder Pusten als ganzen Satz.
   harder: Biete etwas Drittes an, etwa Drücken.
 - id: 30426
-  source: 'b120a628'
+  source: 'bab32371'
   title: Meine Socke!
   why: Kleinkindern ist sehr wichtig, was ihnen gehört, und hier wirkt es jedes Mal, das zu sagen.
   steps:

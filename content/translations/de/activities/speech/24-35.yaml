@@ -1,5 +1,5 @@
 - id: 30501
-  source: 'a945c3ff'
+  source: '17ae33f1'
   title: Teddy trifft den Stuhl nicht
   why: Ein Bär, der sich nicht richtig hinsetzen kann, muss sehr oft „auf“ und „unter“ hören.
   steps:
@@ -12,7 +12,7 @@
   easier: Bleibt bei „auf“ und „unter“, und es darf es ihm zeigen.
   harder: Teddy sieht nicht, wohin man zeigt, und bewegt sich nur auf Worte hin.
 - id: 30502
-  source: '77d6af58'
+  source: '4b31645d'
   title: Wer ist auf dem Foto?
   why: Zu einem Bild aus dem eigenen Leben hat dein Kind etwas zu erzählen, womit es sich auskennt.
   steps:
@@ -25,7 +25,7 @@
   easier: Es zeigt auf jede Person, die du nennst.
   harder: Stellt das Bild nach und frag, was alle gerade gesagt haben.
 - id: 30503
-  source: '9bca84fc'
+  source: '483c13bf'
   title: Ich! Ich! Ich!
   why: Dein Kind muss jedes Angebot zu Ende hören, bevor es sich meldet.
   steps:
@@ -38,7 +38,7 @@
   easier: Lass dir ansehen, welche Angebote eklig sind.
   harder: Antwortet länger, etwa „Das will ich“ und „Das kriegst du“.
 - id: 30504
-  source: '8fdb0d5d'
+  source: 'edd44dc3'
   title: Lass das Pferd tanzen
   why: Wenn zwei auf ihren Auftritt warten, muss dein Kind sagen, wer was tun soll.
   steps:
@@ -51,7 +51,7 @@
   easier: Beginnt mit einem Tier und zwei Kunststücken zur Wahl.
   harder: Dazu kommt das Wo, etwa „Schwein auf Knie hüpfen“.
 - id: 30505
-  source: '9c3aeb69'
+  source: '06442ea6'
   title: Ich kann nicht mehr lesen
   why: Die Geschichte heute Abend besteht aus dem, was dein Kind zu den Bildern erzählt.
   steps:
@@ -64,7 +64,7 @@
   easier: Vergiss auf jeder Seite nur eine Sache.
   harder: Frag, was der Bär macht und was er sagt.
 - id: 30506
-  source: '14536b5f'
+  source: '2e7f41e9'
   title: Wettlauf im Bilderbuch
   why: Ein Wort hören und sein Bild finden wird zum Sport, und dein Kind hat die besten Chancen.
   steps:
@@ -77,7 +77,7 @@
   easier: Nimm eine Seite mit drei, vier Dingen.
   harder: Rennt zu „etwas zum Essen“ oder „jemandem, der schläft“.
 - id: 30507
-  source: '4550d2b7'
+  source: '1e31d629'
   title: Frühstück ohne Stimme
   why: Ein paar Minuten lang müssen Nicken, Daumen und Bauchreiben alles sagen.
   steps:
@@ -90,7 +90,7 @@
   easier: Behalte dein Brummen, damit „mmm“ und „m-m“ helfen können.
   harder: Es steckt seine Stimme auch ein und bittet dich um etwas.
 - id: 30508
-  source: '441ac9d3'
+  source: '7c8357fb'
   title: Trägt ein Fisch Stiefel?
   why: Dein Kind stellt sich etwas nur nach Worten vor und erklärt dir dann, wie es wirklich ist.
   steps:
@@ -102,7 +102,7 @@
   easier: Frag nach Geräuschen, etwa ob eine Katze Muh macht.
   harder: Beginn mit „Kann eine Kuh …“ und lass es die Frage beenden.
 - id: 30509
-  source: 'a4460c24'
+  source: '089c0980'
   title: Riesenhallo, Minihallo
   why: Wiewörter sind leicht zu verstehen, wenn jedes dasselbe Winken verändert.
   steps:
@@ -115,7 +115,7 @@
   easier: Biete nur riesig oder winzig an.
   harder: Wink, ohne die Sorte zu nennen, und lass sie dir sagen.
 - id: 30512
-  source: 'f548119c'
+  source: 'f219eaac'
   title: Es warst einmal du
   why: Langsam dämmert deinem Kind, von wem die Geschichte handelt, und dann kann es miterzählen.
   steps:
@@ -128,7 +128,7 @@
   easier: Nenn von Anfang an seinen Namen und lass eine Lücke.
   harder: Wünsch dir eine Geschichte über einen sehr großen Menschen, der aussieht wie du.
 - id: 30513
-  source: '535aa59b'
+  source: '61519196'
   title: Ich sehe, du siehst
   why: Wenn ihr in verschiedene Richtungen schaut, habt ihr euch beide etwas Neues zu berichten.
   steps:
@@ -141,7 +141,7 @@
   easier: Nimm es auf den Schoß, mit Blick über deine Schulter.
   harder: Frag vor dem Umdrehen, welche Farbe es hat oder was es macht.
 - id: 30514
-  source: '892898fa'
+  source: 'fe065341'
   title: Was mache ich da?
   why: Die ersten Wörter sind meist Namen von Dingen. Hier sind die Tunwörter gefragt.
   steps:
@@ -154,7 +154,7 @@
   easier: Mach die Geräusche dazu und biete zwei Antworten an.
   harder: Es muss auch sagen, was du isst oder wäschst.
 - id: 30516
-  source: '3a238a75'
+  source: 'ea9c209c'
   title: Sehr erfreut, Herr Knöchel
   why: Sich vorzustellen übt man gern, wenn nur eine Faust fragt.
   steps:
@@ -167,7 +167,7 @@
   easier: Er errät den Namen, sodass ein Nicken genügt.
   harder: Schick einen schüchternen Cousin, der erst spricht, wenn dein Kind anfängt.
 - id: 30517
-  source: 'ec974c28'
+  source: '47318c4a'
   title: Noch mal von vorn
   why: Was passiert ist, erzählt sich leichter, wenn der Körper es dabei noch einmal tut.
   steps:
@@ -180,7 +180,7 @@
   easier: Du erzählst beim Spielen, und es steuert das beste Wort bei.
   harder: Frag, was kurz davor war, und verbindet beide Szenen.
 - id: 30518
-  source: '29dbc9bb'
+  source: 'd82666ba'
   title: Sag’s der Taube
   why: Ein Vogel tut gut erkennbar eins nach dem anderen, und alles lässt sich mit zwei Wörtern sagen.
   steps:
@@ -193,7 +193,7 @@
   easier: Ruft zusammen nur das Tunwort.
   harder: Sagt ihr, wohin sie soll, etwa unter die Bank oder auf den Baum.
 - id: 30519
-  source: 'eaca0b7d'
+  source: 'ad1eb1cd'
   title: Ich kann das, du auch?
   why: Zum Angeben gibt es einen fertigen Satz, in den jedes Mal ein neues Ende passt.
   steps:
@@ -206,7 +206,7 @@
   easier: Es antwortet jedes Mal nur „Ich auch!“.
   harder: Dazu kommt wie oder wohin, etwa „Ich kann zum Baum rennen“.
 - id: 30521
-  source: '517d03b8'
+  source: 'fdb0ff6d'
   title: Eine Hand, andere Hand, keine Hand
   why: Kleine Wörter wie „andere“ und „beide“ sagen deinem Kind, wie es den nächsten Wasserfall fängt.
   steps:
@@ -219,7 +219,7 @@
   easier: Nimm nur „eine“ und „beide“ und zeig es dazu.
   harder: 'Probier: „Eine von dir und eine von mir.“'
 - id: 30522
-  source: 'c47e829a'
+  source: '0d72861b'
   title: Mal, was ich sage
   why: Jedes Wort deines Kindes steht eine Sekunde später als Bild auf dem Papier.
   steps:
@@ -232,7 +232,7 @@
   easier: Fass dir als Hinweis an Nase oder Ohr.
   harder: Frag, was die Katze noch braucht, etwa ein Bett, Futter oder einen Freund.
 - id: 30523
-  source: 'c1d874b6'
+  source: 'd21ac56f'
   title: Erzähl’s deinen Schuhen
   why: Zwei Wörter wie „Park gehen“ sind aufregende Neuigkeiten für einen Schuh, der die ganze Nacht drinnen war.
   steps:
@@ -245,7 +245,7 @@
   easier: Biete zwei zur Wahl an, etwa „Einkaufen gehen oder spielen gehen?“.
   harder: Beim Ausziehen erinnert dein Kind die Schuhe daran, was sie erlebt haben.
 - id: 30524
-  source: '378cf80f'
+  source: 'ae701aa3'
   title: Die Wörtertasche
   why: Einen Bagger kann man vom Spaziergang nicht mitbringen, seinen Namen aber schon.
   steps:
@@ -258,7 +258,7 @@
   easier: Tragt nur ein Wort und schaut unterwegs oft danach.
   harder: Sammelt Paare, etwa „nasser Hund“.
 - id: 30525
-  source: '2eba4992'
+  source: 'df69600a'
   title: Sag meinen Satz zu Ende
   why: Dein Kind erschließt aus dem Anfang eines Satzes, wie er endet.
   steps:
@@ -270,7 +270,7 @@
   easier: Zeig beim Erstarren auf die Antwort.
   harder: Stopp früher, bei „Im Park wollen wir …“, sodass es mehrere Wörter zum Neustart braucht.
 - id: 30528
-  source: 'bf54827d'
+  source: 'b0340884'
   title: Es macht Muh und frisst Gras
   why: Dein Kind baut sich aus deinen Worten ein Bild und findet den passenden Namen.
   steps:
@@ -282,7 +282,7 @@
   easier: Die Tiere bleiben sichtbar, und es darf zeigen.
   harder: Es versteckt eins und verrät dir eine Sache darüber.
 - id: 30529
-  source: '114c24a2'
+  source: '3714ac6d'
   title: Das Und-Monster
   why: Mit einem gefräßigen kleinen Wort baut dein Kind den längsten Satz seines Lebens.
   steps:
@@ -295,7 +295,7 @@
   easier: Das Monster ist nach zwei Dingen satt.
   harder: Das Maul geht nur weiter auf, wenn dein Kind selbst „und“ sagt.
 - id: 30531
-  source: '89daf463'
+  source: '3e118ac2'
   title: Wer steht am Hoftor?
   why: Der Besuch ist nicht zu sehen. Nur wer fragt, erfährt also etwas.
   steps:
@@ -308,7 +308,7 @@
   easier: Ein „Wer?“ genügt zum Einlass.
   harder: Tauscht die Seiten, sodass es für die Tiere spricht.
 - id: 30532
-  source: 'd97fca5d'
+  source: '1b4fd7cb'
   title: Wo will der Laster hin?
   why: Wer über Vorbeifahrende rätselt, spricht schon über mehr als das, was zu sehen ist.
   steps:
@@ -321,7 +321,7 @@
   easier: Entscheidet nur, ob etwas schnell oder langsam fährt.
   harder: Frag, was passiert, wenn er ankommt.
 - id: 30533
-  source: '89747517'
+  source: '4b4341a6'
   title: Und dann? Und dann?
   why: 'Dein Kind lernt, was man beim Zuhören tut: dafür sorgen, dass die Geschichte weitergeht.'
   steps:
@@ -334,7 +334,7 @@
   easier: Ein Patscher auf dein Knie bringt den nächsten Satz.
   harder: Lass Lücken, die nach „Wer?“, „Was?“ oder „Wo?“ verlangen.
 - id: 30534
-  source: '1fd500df'
+  source: '94cba117'
   title: Eine Nachricht für die Tür
   why: Dein Kind trägt ein paar Wörter im Kopf durchs Zimmer und richtet sie laut aus.
   steps:
@@ -347,7 +347,7 @@
   easier: Schick nur ein Wort und sprich selbst für die Tür.
   harder: Schick eine Frage, etwa was der Boden zum Abendessen möchte.
 - id: 30535
-  source: '63c9da8c'
+  source: '80c807b3'
   title: Frag das Buch
   why: Das Bild, das dein Kind benennt, wird zur Antwort, und die ist meist herrlich albern.
   steps:
@@ -360,7 +360,7 @@
   easier: Nimm ein Buch mit einem vertrauten Ding pro Seite.
   harder: Frag, was für einer es ist, sodass du einen großen oder einen dreckigen Traktor bekommst.
 - id: 30537
-  source: '75563101'
+  source: 'f4248415'
   title: Eine Socke, alle Socken
   why: Wörter wie „eine“, „noch eine“ und „alle“ bestimmen, wie viel Wäsche auf dir landet.
   steps:
@@ -373,7 +373,7 @@
   easier: Heb für „eine“ einen Finger und breite für „alle“ die Arme aus.
   harder: Misch „zwei“, „ein paar“ und „den Rest“ darunter.
 - id: 30538
-  source: 'a60eb2b3'
+  source: '0266ea54'
   title: Was hat Teddy gemacht?
   why: Dein Kind sieht etwas, das du nicht siehst, und muss Worte finden, um dich zu überzeugen.
   steps:
@@ -386,7 +386,7 @@
   easier: Es macht es dir vor, und du benennst es.
   harder: Teddy macht zwei Dinge hintereinander.
 - id: 30539
-  source: '2fa6e92f'
+  source: '92feb23f'
   title: Nicht irgendeine Socke
   why: Wenn es nur Socken gibt, braucht man ein Wort mehr, um die richtige zu bekommen.
   steps:
@@ -399,7 +399,7 @@
   easier: Biete eine von dir und eine von ihm an, für groß oder klein.
   harder: Nimm zwei geringelte dazu.
 - id: 30541
-  source: 'f24e103a'
+  source: '90fe818e'
   title: Ich weiß, was du magst
   why: Bei diesem Thema kennt sich nur dein Kind aus. Es muss dich also aufklären.
   steps:

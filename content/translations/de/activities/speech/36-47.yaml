@@ -1,5 +1,5 @@
 - id: 30601
-  source: 'a3524a19'
+  source: '2f83d5d5'
   title: Ich sehe was, und das kann …
   why: Bei diesem „Ich sehe was“ geht es nicht um Farben. Dein Kind hört darauf, was ein Ding tut und wie es aussieht.
   steps:
@@ -11,7 +11,7 @@
   easier: Wählt unter drei Dingen direkt vor euch.
   harder: Nimm etwas hinter ihm, das es ohne Umdrehen erraten soll.
 - id: 30602
-  source: '7fb0576b'
+  source: 'e65bb2a9'
   title: Durcheinander am Einlass
   why: Dein Kind nennt seinen Namen und ein paar Dinge über sich, um auf ein sehr feines Fest zu kommen.
   steps:
@@ -24,7 +24,7 @@
   easier: Biete zwei Namen von der Liste an, darunter den richtigen.
   harder: Frag nach seinem Nachnamen und auch nach deinem Vornamen.
 - id: 30604
-  source: '675b5a7b'
+  source: 'f0cab4fd'
   title: Der Gegenteil-Papagei
   why: Hier darf dein Kind dir bei allem widersprechen, solange es das Gegenteil findet.
   steps:
@@ -37,7 +37,7 @@
   easier: Spiel jedes Wort vor, damit es das Gegenteil erst machen und dann sagen kann.
   harder: Gib ihm ganze Sätze, etwa „Der große Mann ist fröhlich“.
 - id: 30605
-  source: 'ff0735d4'
+  source: '57566458'
   title: Ich seh das Bild nicht
   why: Du kannst die Seite wirklich nicht sehen und hast nur die Worte deines Kindes.
   steps:
@@ -50,7 +50,7 @@
   easier: 'Frag: „Rennt die Figur oder schläft sie?“'
   harder: Frag auch nach dem Gesicht und den Händen.
 - id: 30606
-  source: '5e5efd7f'
+  source: '461bf3aa'
   title: Lotse mich zu meiner Mütze
   why: Ohne Zeigefinger muss aus „da drüben“ ein „hinter der Tür“ werden.
   steps:
@@ -63,7 +63,7 @@
   easier: Stell Fragen, die zwei Orte anbieten.
   harder: Es muss dich hinlotsen, ohne das nächste Möbelstück zu nennen.
 - id: 30607
-  source: '0dcc3022'
+  source: '767c85b1'
   title: Frag den Nachbarshund
   why: Kinder hätten viele Fragen an ein Tier, wenn es nur antworten würde.
   steps:
@@ -76,7 +76,7 @@
   easier: Biete einen Anfang an, etwa „Wo hast du …“.
   harder: Versucht ein Wer, ein Wo und ein Warum, bevor das Tier geht.
 - id: 30608
-  source: 'c2f4534f'
+  source: '5527e18e'
   title: Die Warum-Kette
   why: Die Frage, die du den ganzen Tag hörst, wird zum Wettkampf, und dein Kind darf auch mal antworten.
   steps:
@@ -89,7 +89,7 @@
   easier: Frag nur einmal warum und fall vor Bewunderung über die Antwort um.
   harder: Ein bloßes „Warum“ wirkt nicht. Es muss die ganze Frage sein.
 - id: 30609
-  source: 'de397b3a'
+  source: '5376a58c'
   title: Der sprechende Knubbel
   why: Gucken und Tasten sind verboten. Bleibt nur Fragen.
   steps:
@@ -102,7 +102,7 @@
   easier: Zeig erst drei Dinge und versteck dann eins davon.
   harder: Es versteckt etwas und antwortet als Knubbel.
 - id: 30610
-  source: '404521c1'
+  source: 'bfb465ee'
   title: Der Flüsterauftrag
   why: Beim Flüstern hören Kinder besser hin als bei jeder lauten Stimme.
   steps:
@@ -115,7 +115,7 @@
   easier: Bleib bei gewöhnlichen Aufträgen, etwa die Tür zu berühren.
   harder: Flüstere jedes Mal aus einem Schritt mehr Abstand.
 - id: 30613
-  source: '89c50aa0'
+  source: '6a201715'
   title: Spähtrupp, bitte melden!
   why: Dein Kind sieht etwas an einem Ort und erzählt an einem anderen davon.
   steps:
@@ -128,7 +128,7 @@
   easier: Schick es mit einer Ja-Nein-Frage los, etwa ob dort Blätter liegen.
   harder: Lass dir nach einem einzigen Erkundungsgang drei Dinge melden.
 - id: 30614
-  source: 'ab614085'
+  source: 'c4966633'
   title: Im Fundbüro
   why: Am Schalter kennt niemand die Tiere deines Kindes. Ein Name nützt also nichts ohne Beschreibung.
   steps:
@@ -141,7 +141,7 @@
   easier: Stell Entweder-oder-Fragen, etwa lange oder runde Ohren.
   harder: Sei selbst die Kundschaft und antworte so vage, dass es nachfragen muss.
 - id: 30615
-  source: '7c831eb8'
+  source: '6068f543'
   title: Tierpantomime
   why: Jede Lösung hat zwei Hälften, wer es ist und was er tut. So wird in Sätzen geraten.
   steps:
@@ -154,7 +154,7 @@
   easier: Geräusche sind erlaubt, und nur das Tier wird geraten.
   harder: Dazu kommt etwas Drittes, etwa dass der Elefant dabei sauer ist.
 - id: 30616
-  source: '05de7103'
+  source: 'aa4f35fe'
   title: Schnapp mit zwei Büchern
   why: Ein Bär und ein Baby können ein Paar sein, wenn dein Kind sagen kann, was beide tun.
   steps:
@@ -167,7 +167,7 @@
   easier: Schlag in seinem Buch eine Seite auf, auf der das Passende zu sehen ist.
   harder: Nach jedem Schnapp nennt es einen Unterschied zwischen den Bildern.
 - id: 30618
-  source: '29fb3f19'
+  source: '533d2c5c'
   title: Stell die Statue auf
   why: Dein Kind muss sagen, welcher Teil wohin soll, denn Anfassen ist im Museum verboten.
   steps:
@@ -180,7 +180,7 @@
   easier: Stell zuerst dein Kind auf, damit es ein paar Anweisungen hört.
   harder: Es stellt sich hinter deinem Rücken in Pose und beschreibt sie, bis du genauso aussiehst.
 - id: 30619
-  source: 'af301974'
+  source: 'b48c72c2'
   title: Drei gegen den Käfer
   why: Dein Kind durchstöbert seine Wörter nach solchen, die zusammengehören.
   steps:
@@ -193,7 +193,7 @@
   easier: Frag nach zwei Dingen, die es sehen kann.
   harder: An Hund und Katze hat sich der Käfer gewöhnt. Es braucht Tiere, von denen er nie gehört hat.
 - id: 30620
-  source: '5e308015'
+  source: '72eb6510'
   title: Ich auch, ich nicht
   why: 'Etwas von sich erzählen und die andere Seite hören: Daraus bestehen Gespräche.'
   steps:
@@ -206,7 +206,7 @@
   easier: Bleibt beim Thema Essen.
   harder: Beginnt jedes Mal mit „Ich habe schon mal …“ und erzählt etwas Erlebtes.
 - id: 30621
-  source: '5e7a2358'
+  source: '34c7de71'
   title: Teddy allein zu Haus
   why: Ein Kind, das nichts von seinem Tag erzählen mag, tauscht vielleicht gern mit einem Bären Neuigkeiten aus.
   steps:
@@ -219,7 +219,7 @@
   easier: Flüstere ihm Fragen zum Weitergeben zu.
   harder: Morgen spricht es für Teddy, und du ermittelst.
 - id: 30622
-  source: 'ea88eabd'
+  source: '40a094e3'
   title: Das Dingsda
   why: Dein Kind schließt vom Zweck eines Dings auf seinen Namen.
   steps:
@@ -232,7 +232,7 @@
   easier: Spiel beim Reden vor, wie man es benutzt.
   harder: Verlier auch Tunwörter. „Wir müssen mit dem Bus dingsen.“
 - id: 30624
-  source: 'a9d7f7ee'
+  source: '411c7c94'
   title: O nein, ich hab geblinzelt
   why: Ist ein Kunststück vorbei, lässt es sich nur in der Vergangenheit erzählen.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Frag: „Bist du gehüpft oder gerollt?“'
   harder: Verpass eine Folge aus drei Kunststücken und frag, was zuerst kam.
 - id: 30625
-  source: '39fa4241'
+  source: '3cfbaae5'
   title: Wusste ich’s doch
   why: Um dich hereinzulegen, muss dein Kind einen Satz planen und das Ende zurückhalten.
   steps:
@@ -258,7 +258,7 @@
   easier: Bleibt immer beim selben kurzen Anfang, etwa „Ich mag …“.
   harder: Es denkt sich den ganzen Satz aus, mit einer Überraschung in der Mitte und einer am Ende.
 - id: 30627
-  source: 'e96b7386'
+  source: '1e611bc9'
   title: Nur wer Socken anhat
   why: Dein Kind prüft die erste Satzhälfte, bevor es die zweite ausführt.
   steps:
@@ -271,7 +271,7 @@
   easier: Stell erst die Frage und nenn dann die Bewegung.
   harder: Nimm „Wer keine …“ oder lass dein Kind ansagen.
 - id: 30629
-  source: '6301a988'
+  source: '4e92a069'
   title: Jeder Fleck hat eine Geschichte
   why: Die Spuren auf der Kleidung eines Tages erinnern an Erzählenswertes.
   steps:
@@ -284,7 +284,7 @@
   easier: Nimm einen Fleck, bei dem du dabei warst, und erzählt zusammen.
   harder: Bringt drei Flecken in die Reihenfolge, in der sie entstanden sind.
 - id: 30630
-  source: 'c35ab8bf'
+  source: 'c9f6ede8'
   title: Der Plauderturm
   why: Bei einem Thema zu bleiben fällt leichter, wenn man sieht, wie sich die Beiträge stapeln.
   steps:
@@ -297,7 +297,7 @@
   easier: Versucht vier Fäuste.
   harder: Wählt abwechselnd, sodass es auch über dein Thema reden muss.
 - id: 30631
-  source: '1046b2d3'
+  source: '760e4f72'
   title: Die große Reise der Ameise
   why: Auf einem gedeckten Tisch geht es überall drüber, drumherum und dazwischen hindurch.
   steps:
@@ -310,7 +310,7 @@
   easier: Sein Finger geht voraus, und du sagst die Wörter.
   harder: Nehmt zwischen, entlang und ganz herum dazu.
 - id: 30632
-  source: '1a5fd16c'
+  source: '5dd389bd'
   title: Wer hat das gesagt?
   why: Dein Kind erkennt allein an dem, was gesagt wird, wer da spricht.
   steps:
@@ -323,7 +323,7 @@
   easier: Mach die Stimme dazu und biete zwei Personen an.
   harder: Frag, zu wem das gesagt wurde und was die Antwort war.
 - id: 30633
-  source: '15364fba'
+  source: '5d32567c'
   title: Majestät, darf ich?
   why: Wer über die Wiese will, braucht jedes Mal eine ganze Frage und etwas Verhandlungsgeschick.
   steps:
@@ -336,7 +336,7 @@
   easier: „Darf ich hüpfen?“ genügt bei Hofe.
   harder: Die Majestät will auch wissen, warum.
 - id: 30635
-  source: 'efa50b89'
+  source: 'b5927b35'
   title: Halt, Bär, weil …
   why: Ein Nein beachtet dieser Bär nicht, aber auf einen Grund hört er immer.
   steps:
@@ -349,7 +349,7 @@
   easier: 'Er fragt: „Werden die dann nass?“'
   harder: Für den ersten Grund findet er eine Lösung, sodass es einen zweiten braucht.
 - id: 30637
-  source: 'b29f74f5'
+  source: 'f62dd038'
   title: Unsere eigenen Handzeichen
   why: Dein Kind merkt, dass jede Bewegung etwas bedeuten kann, wenn sich zwei darauf einigen.
   steps:
@@ -362,7 +362,7 @@
   easier: Nehmt ein Zeichen, das ihr hin- und herschickt.
   harder: Verbindet zwei Zeichen zu einer längeren Nachricht.
 - id: 30639
-  source: '18f38865'
+  source: '9502e24e'
   title: Wir treffen uns im Traum
   why: Eine Verabredung braucht echtes Hin und Her, auch wenn sie mitten in der Nacht ist.
   steps:
@@ -375,7 +375,7 @@
   easier: Biete zwei Orte an, die es gut kennt.
   harder: Es wiederholt die Verabredung, damit du dich nicht verläufst.
 - id: 30640
-  source: '07de4b01'
+  source: 'b6d184e8'
   title: Bitte zum Diktat
   why: Hört dein Kind seine Worte genau so vorgelesen, merkt es, was es gesagt und was es ausgelassen hat.
   steps:
@@ -388,7 +388,7 @@
   easier: Gib Anfänge vor, etwa „Heute habe ich …“.
   harder: Schreibt eine Frage dazu und stellt den Brief zu, damit Antwort kommt.
 - id: 30641
-  source: '8a7c7750'
+  source: '533a5c92'
   title: Wer von uns bin ich?
   why: Um deine Verwirrung zu klären, muss dein Kind Unterschiede in Worte fassen.
   steps:
@@ -401,7 +401,7 @@
   easier: Haltet die Hände nebeneinander und frag, wessen Hand größer ist.
   harder: Frag nach Unterschieden, die kein Spiegel zeigt.
 - id: 30642
-  source: '6773b77d'
+  source: 'c0d6155f'
   title: Quatsch oder richtig?
   why: Dein Kind prüft einen ganzen Satz und baut ihn so um, dass er stimmt.
   steps:
@@ -414,7 +414,7 @@
   easier: Stell das Quatschwort ans Ende.
   harder: Lass denselben Satz auf zwei Arten reparieren.
 - id: 30643
-  source: '0275512d'
+  source: '92e795b9'
   title: Die Ente kennt die Geschichte nicht
   why: Dein Kind erzählt eine vertraute Geschichte für eine Theatertruppe, die sie nie gehört hat.
   steps:

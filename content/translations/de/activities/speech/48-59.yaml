@@ -1,5 +1,5 @@
 - id: 30701
-  source: 'f348de19'
+  source: '077a282c'
   title: Kommando Schummel
   why: Sagt dein Körper etwas anderes als deine Stimme, muss dein Kind den Worten trauen.
   steps:
@@ -12,7 +12,7 @@
   easier: Beginn jeden Befehl mit „Kommando“ und schummle nur bei den Bewegungen.
   harder: Nenn in jedem Befehl zwei Bewegungen und mach nur eine davon falsch.
 - id: 30702
-  source: '237b7b6c'
+  source: 'd2b7ba84'
   title: Was wäre dir lieber?
   why: Es gibt keine richtige Antwort. Spannend ist also nur der Grund.
   steps:
@@ -25,7 +25,7 @@
   easier: Wählt zwischen echten Dingen, etwa Rutsche und Sandkasten.
   harder: Es sagt voraus, was jemand anderes aus der Familie wählen würde und warum.
 - id: 30703
-  source: 'f99a55e2'
+  source: 'c2b9b674'
   title: Besuch vom Mond
   why: In jeder Erklärung steckt ein neues Wort, das der Besuch noch nie gehört hat.
   steps:
@@ -38,7 +38,7 @@
   easier: Es darf beim Erklären auch vormachen.
   harder: Frag nach Dingen, auf die man nicht zeigen kann, etwa Geburtstag oder Dienstag.
 - id: 30704
-  source: '571a0345'
+  source: 'dae78426'
   title: Der Und-dann-Löffel
   why: Niemand kann vorausplanen. Ihr müsst also beide hören, was gerade dazugekommen ist.
   steps:
@@ -64,7 +64,7 @@
   easier: Spielt mit einem wahren und einem erfundenen.
   harder: Das Erfundene muss etwas sein, das hätte passieren können.
 - id: 30706
-  source: 'a30c4e07'
+  source: 'c33f2914'
   title: Bauen hinter dem Buch
   why: Geht die Wand hoch, sieht man sofort, wie gut die Beschreibung war.
   steps:
@@ -77,7 +77,7 @@
   easier: Nehmt nur den Becher und einen Klotz.
   harder: Wer zuhört, darf nicht nachfragen.
 - id: 30707
-  source: '33cc4ebd'
+  source: '02e0a4dd'
   title: Drei-Finger-Rätsel
   why: Drei Finger geben deinem Kind ein Rezept für eigene Rätsel.
   steps:
@@ -89,7 +89,7 @@
   easier: Stell die drei Fragen laut, und es antwortet.
   harder: Versucht Hinweise, die bis zum letzten auf vieles passen.
 - id: 30708
-  source: '25d85f68'
+  source: '53299337'
   title: Kam in deinem Tag eine Tür vor?
   why: Ein ganzer Tag ist zu groß zum Erzählen, aber ein einzelnes Wort holt ein Stück davon zurück.
   steps:
@@ -102,7 +102,7 @@
   easier: Nenn Dinge, die sicher vorkamen, etwa eine Jacke oder ein Lied.
   harder: Probiert, was man nicht anfassen kann, etwa eine Überraschung, einen Fehler oder langes Warten.
 - id: 30709
-  source: 'de543b82'
+  source: '2aa2f6b9'
   title: Der Gummisatz
   why: Dein Kind kann einen Satz in Schritten messen und ihn wachsen sehen.
   steps:
@@ -115,7 +115,7 @@
   easier: Sprich mit, und macht große Schritte.
   harder: Geht Ferse an Spitze.
 - id: 30710
-  source: '320619a6'
+  source: '4189f764'
   title: Lauter Ausreden
   why: Wer Unmögliches erklären will, braucht ein „weil“ und viel Fantasie.
   steps:
@@ -141,7 +141,7 @@
   easier: Nehmt marschieren, schleichen und stampfen.
   harder: Frag nach dem Unterschied zwischen zwei ähnlichen, etwa schleichen und pirschen.
 - id: 30713
-  source: 'ba967434'
+  source: 'c455269d'
   title: Als du vier warst
   why: Dein Kind moderiert eine Talkshow, und zu Gast bist du in seinem Alter.
   steps:
@@ -154,7 +154,7 @@
   easier: Wechselt euch ab, damit es deine Frage gleich zurückgeben kann.
   harder: Am Ende der Sendung erzählt es dem Publikum drei Dinge über den Gast.
 - id: 30715
-  source: '4fdc04c0'
+  source: 'ca4177fb'
   title: Monster entlaufen
   why: Das Monster gibt es nur im Kopf deines Kindes, und nur Wörter können es herausholen.
   steps:
@@ -167,7 +167,7 @@
   easier: Es darf beim Malen zuschauen.
   harder: Frag nichts außer „Sonst noch was?“.
 - id: 30716
-  source: 'e21d047b'
+  source: '1c3e2bfa'
   title: Auftrag in drei Teilen
   why: Dein Kind übt, Anweisungen zu wiederholen und nachzufragen, wenn ein Stück fehlt.
   steps:
@@ -180,7 +180,7 @@
   easier: Funk zwei Teile, bei gutem Empfang.
   harder: Funk auf halbem Weg eine Planänderung.
 - id: 30718
-  source: '7cdd0f32'
+  source: '49964338'
   title: So langsam wie was?
   why: Aus dem Meckern wird die Suche nach dem treffendsten Vergleich.
   steps:
@@ -193,7 +193,7 @@
   easier: Frag „Was ist richtig langsam?“ und bilde den Satz selbst.
   harder: Nennt nur den Vergleich und lasst das fehlende Wort erraten.
 - id: 30719
-  source: '37bdad79'
+  source: 'ca06c1cc'
   title: Ja ist verboten
   why: Ist die leichteste Antwort verboten, muss dein Kind längere Wege zum Zustimmen finden.
   steps:
@@ -205,7 +205,7 @@
   easier: Frag langsam und hör nach fünf Fragen auf, damit es gewinnt.
   harder: Auch „Nein“ und Nicken sind verboten.
 - id: 30721
-  source: '64c3c14f'
+  source: 'e196f40e'
   title: Überrede den Fuß
   why: Dein Kind übernimmt deine übliche Rolle im Streit und muss jeden Einwand beantworten.
   steps:
@@ -218,7 +218,7 @@
   easier: Der Fuß gibt beim ersten Grund nach.
   harder: Der andere Fuß kennt das alles schon und braucht neue Argumente.
 - id: 30722
-  source: '7cfd0700'
+  source: 'ef2f78eb'
   title: Wo bin ich gelandet?
   why: Dein Kind setzt aus Bruchstücken einen Ort zusammen und beschreibt dir dann selbst einen.
   steps:
@@ -244,7 +244,7 @@
   easier: Spiel einfache Wünsche vor, etwa trinken oder schlafen.
   harder: Halte die Hände still, sodass nur die Stimme etwas verrät.
 - id: 30724
-  source: 'e9744b4d'
+  source: '4da125b7'
   title: Den Tag zurückspulen
   why: Wer vom Jetzt aus fragt „Was war davor?“, holt entfallene Stücke des Tages zurück.
   steps:
@@ -257,7 +257,7 @@
   easier: Spult nur bis zur letzten Mahlzeit zurück.
   harder: Spielt ein Stück im Schnelldurchlauf wieder vorwärts ab, in der richtigen Reihenfolge.
 - id: 30725
-  source: 'ec9b1729'
+  source: '8ed8ed39'
   title: Die Geschichten-Kissen
   why: Drei Plätze geben einer Geschichte ihre drei Teile, und dein Kind spürt, bei welchem es gerade ist.
   steps:
@@ -269,7 +269,7 @@
   easier: Nehmt etwas, das es wirklich erlebt hat.
   harder: Legt ein zweites Oje dazu, bei dem der erste Plan scheitert.
 - id: 30727
-  source: '98794507'
+  source: '7239ddf4'
   title: Heute Abend bist du ich
   why: Um dich richtig zu spielen, muss dein Kind erst herausfinden, was du den ganzen Tag gemacht hast.
   steps:
@@ -282,7 +282,7 @@
   easier: Lernt nur je eine Neuigkeit.
   harder: Frag etwas, das es vergessen hat zu fragen. Vor der Antwort muss es flüsternd bei dir nachfragen.
 - id: 30729
-  source: 'f15f22c5'
+  source: '58ef46b3'
   title: Welche Zunge spricht nie?
   why: Dein Kind entdeckt, dass sich Alltagsdinge die Wörter für Körperteile geliehen haben.
   steps:
@@ -295,7 +295,7 @@
   easier: 'Halte ein Ding hoch und frag: „Wo sind seine Zähne?“'
   harder: Es benennt selbst einen Teil, etwa die Nase der Tür, und du musst ihn finden.
 - id: 30731
-  source: 'dc1de7fe'
+  source: '97ff6347'
   title: Armes altes Papier
   why: Dein Kind darf mit diesem Blatt fast alles machen, solange es das Wort dafür findet.
   steps:
@@ -308,7 +308,7 @@
   easier: Du sagst das Wort, und es macht es.
   harder: Es zeigt den Unterschied zwischen zwei ähnlichen Wörtern, etwa knicken und knüllen.
 - id: 30732
-  source: '8ed3115a'
+  source: 'b92fbe71'
   title: Wer prahlt am besten?
   why: Gutes Prahlen braucht einen langen Satz, und wer es übertrumpfen will, einen längeren.
   steps:
@@ -321,7 +321,7 @@
   easier: Sag jedes Mal die erste Hälfte vor.
   harder: Prahlt damit, winzig, leise oder langsam zu sein. Da muss man mehr überlegen.
 - id: 30733
-  source: '87d88a47'
+  source: 'fd100d0c'
   title: Mach es mürrisch
   why: In diesem alten Gesellschaftsspiel geht es um Wörter, die sagen, wie man etwas tut.
   steps:
@@ -334,7 +334,7 @@
   easier: Wählt zwischen langsam, schnell und müde.
   harder: Verbindet zwei, etwa höflich und wütend.
 - id: 30734
-  source: 'b8751fa0'
+  source: 'b3681cf8'
   title: Die Kochshow in der Wanne
   why: Wer im Fernsehen kocht, muss für die Leute zu Hause jeden Schritt der Reihe nach ansagen.
   steps:
@@ -347,7 +347,7 @@
   easier: 'Moderier mit und frag immer wieder: „Was kommt jetzt hinein?“'
   harder: Koch es danach selbst nach seinem gesprochenen Rezept.
 - id: 30736
-  source: '929db5c6'
+  source: '685f9504'
   title: Beim Vorlesen eingenickt
   why: Dich auf den neuesten Stand zu bringen ist ein echter Grund, eine Geschichte nachzuerzählen.
   steps:
@@ -360,7 +360,7 @@
   easier: Blättert beim Erklären durch die Bilder zurück.
   harder: Versucht es mit einem Buch, das es noch nicht kennt.
 - id: 30738
-  source: 'be5ab957'
+  source: '1bac4b6e'
   title: Das Piepwort
   why: Ein Wort aus seinen Nachbarn zu erschließen, das tun Kinder bei jedem neuen Wort.
   steps:
@@ -373,7 +373,7 @@
   easier: Beginn mit dem Satz, der am meisten verrät.
   harder: Lass ein Tunwort kaputtgehen, sodass du piepst und gepiept hast.
 - id: 30739
-  source: '7e10f2bf'
+  source: '3adc16cc'
   title: Das Ding auf das Ding
   why: Dein Kind merkt, was in einer Bitte fehlt, und fragt genau danach.
   steps:
@@ -399,7 +399,7 @@
   easier: Lasst den Vortrag weg und beginnt mit den Fragen.
   harder: Komm noch einmal als ganz kleines Kind, dem man es anders erklären muss.
 - id: 30741
-  source: '11f3aeea'
+  source: 'f2a7aa6a'
   title: Leihst du mir deine Ellbogen?
   why: Um Ohren und Knie zu behalten, muss dein Kind sagen, wozu sie da sind.
   steps:

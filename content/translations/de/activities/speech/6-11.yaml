@@ -1,5 +1,5 @@
 - id: 30201
-  source: 'bdd4ae55'
+  source: '40afaa68'
   title: Ein Ba für ein Ba
   why: Nachgeahmt zu werden ist herrlich und gibt deinem Baby einen Grund, es noch einmal zu sagen.
   steps:
@@ -12,7 +12,7 @@
   easier: Mach Quietscher und einfache Vokale nach.
   harder: Biete zweimal einen anderen Laut an und schau, ob es ihn übernimmt.
 - id: 30202
-  source: 'd92c7547'
+  source: '1fb7ff1f'
   title: Prustgespräch
   why: Für ein richtig unanständiges Geräusch müssen Lippen, Zunge und Atem zusammenarbeiten.
   steps:
@@ -24,7 +24,7 @@
   easier: Nimm eine herausgestreckte Zunge oder eine Spuckeblase als volle Antwort.
   harder: Pruste zweimal kurz und hör, wie oft es zurückkommt.
 - id: 30203
-  source: 'c302c4b2'
+  source: '2f863108'
   title: Der Wind wartet
   why: Etwas Schönes hört auf, und dein Baby merkt, dass es darum bitten kann.
   steps:
@@ -37,7 +37,7 @@
   easier: Mach weiter, sobald es zur Pappe schaut.
   harder: Halte sie zur Seite, sodass es von ihr zu dir schauen muss.
 - id: 30204
-  source: 'd6cc703f'
+  source: '476d8e0a'
   title: Dies oder das?
   needs: Greift nach Spielzeug
   why: Ein Blick oder ein ausgestreckter Arm wird zur Botschaft, wenn jemand darauf eingeht.
@@ -51,7 +51,7 @@
   easier: Biete ein Spielzeug und eine leere Hand an.
   harder: Rück weiter weg, sodass das Greifen schon wie Zeigen aussieht.
 - id: 30205
-  source: 'aab8fe04'
+  source: 'dd7dc391'
   title: Arme hoch zum Abflug
   needs: Sitzt sicher
   why: Erhobene Arme sind eins der ersten Zeichen eines Babys, und hier bucht es damit einen Flug.
@@ -65,7 +65,7 @@
   easier: Berühr leicht seine Seiten, dann gehen die Arme oft von selbst hoch.
   harder: Lass beim Fragen die Hände auf den Knien.
 - id: 30206
-  source: 'f5bf2673'
+  source: '061df048'
   title: Die Dröhnschüssel
   needs: Sitzt mit Stütze
   why: Gebrabbel, das größer zurückkommt, probiert man gern immer wieder.
@@ -79,7 +79,7 @@
   easier: Dröhn nur selbst und lass es auf die Schüssel patschen.
   harder: Führ die Schüssel bei einem langen Brabbeln heran und weg, damit es den Unterschied hört.
 - id: 30207
-  source: '7ab18ac7'
+  source: '91db65d2'
   title: Die Wabbelstimme
   why: Für diesen Trick braucht es zwei, und dein Baby muss dabei den Ton halten.
   steps:
@@ -91,7 +91,7 @@
   easier: Wackle beim Singen mit seiner Hand an deinem Mund.
   harder: Führ seinen eigenen Handrücken zum Wabbeln.
 - id: 30208
-  source: '8cd66f8e'
+  source: '7df99b17'
   title: Der Badebootmotor
   needs: Sitzt mit Stütze
   why: Nasse Lippen prusten leicht, und hier bringt ein Prusten etwas in Fahrt.
@@ -104,7 +104,7 @@
   easier: Der Motor springt bei jedem Laut oder Platscher an.
   harder: Beweg das Spielzeug nur so lange, wie sein Laut dauert.
 - id: 30209
-  source: '82159dd5'
+  source: '45a24512'
   title: Alle-alle!
   needs: Sitzt sicher und isst weiches Fingerfood
   why: Ein leeres Tischchen ist eine große Neuigkeit, und zwei offene Hände können sie erzählen.
@@ -118,7 +118,7 @@
   easier: Lass es auf deine leeren Hände patschen.
   harder: Frag „Wo ist die Banane?“ und lass deine Hände unten.
 - id: 30210
-  source: 'c52a721e'
+  source: '6599d6b3'
   title: Tschüss, Fuß
   needs: Sitzt mit Stütze
   why: Echte Abschiede sind zum Mitmachen zu schnell vorbei, aber ein Fuß kann zwanzigmal gehen.
@@ -132,7 +132,7 @@
   easier: Der Fuß geht bei jedem Armwedeln.
   harder: Sag die Worte, ohne zu winken, und schau, wer zuerst winkt.
 - id: 30211
-  source: 'ff7b228e'
+  source: 'f140a3ac'
   title: Wo ist das Licht?
   why: Diese Frage kann dein Baby mit den Augen beantworten, lange bevor es das Wort sagen kann.
   steps:
@@ -145,7 +145,7 @@
   easier: Dreh dich beim Fragen ganz zum Licht.
   harder: Frag in einem anderen Zimmer, mit einer anderen Lampe.
 - id: 30212
-  source: '17578adf'
+  source: 'c4bf522e'
   title: Die Hatschi-Mütze
   why: Ein stecken gebliebener Nieser lässt eine Lücke, in die genau eine Babystimme passt.
   steps:
@@ -158,7 +158,7 @@
   easier: Auch ein aufgeregtes Zappeln löst ihn aus.
   harder: Sagt abwechselnd „Ha“, bevor die Mütze endlich fällt.
 - id: 30213
-  source: '8c34e931'
+  source: '2465b43c'
   title: Oh-oh, abgestürzt
   needs: Sitzt sicher
   why: Mit zwei leichten Tönen und klarer Bedeutung ist „oh-oh“ ein sehr gutes frühes Wort.
@@ -172,7 +172,7 @@
   easier: Genieß einfach euren Blick nach jedem Sturz.
   harder: Lass das Tier später nebenbei fallen und schau, ob ein Kommentar kommt.
 - id: 30214
-  source: '7bdf478e'
+  source: 'c1a389b0'
   title: Ein Geräusch für jeden Ärmel
   why: Wenn zu jeder Bewegung immer derselbe Laut gehört, kann dein Baby dem Anziehen folgen.
   steps:
@@ -184,7 +184,7 @@
   easier: Beginn mit den Ärmeln und nimm den Rest in einer anderen Woche dazu.
   harder: Zieh einen Ärmel stumm an und schau, ob es ergänzt, was fehlt.
 - id: 30215
-  source: '8873ac06'
+  source: '0411eec4'
   title: Ruf mich heran
   why: Dein Baby holt dich allein mit seiner Stimme zu sich.
   steps:
@@ -197,7 +197,7 @@
   easier: Komm schon beim ersten Laut ganz heran.
   harder: Komm sofort angesaust, wenn etwas wie dein Name klingt.
 - id: 30216
-  source: '147796b4'
+  source: '0d4b9f6b'
   title: Wau, macht der Hund
   why: Du machst aus den Geräuschen im Park solche, die ein kleiner Mund probieren kann.
   steps:
@@ -210,7 +210,7 @@
   easier: Parkt bei einem verlässlichen Geräusch und bleibt dabei.
   harder: Geh kurz vor zu Hause alle Geräusche durch und schau, bei welchem es grinst.
 - id: 30217
-  source: 'e58f993a'
+  source: '45fcfe94'
   title: Ein Wort, fünfmal anders
   why: Der Text dieses kleinen Stücks hat nur ein Wort. Das ist kaum zu überhören.
   steps:
@@ -223,7 +223,7 @@
   easier: Der Ball bleibt die ganze Zeit zu sehen.
   harder: Leg ihn zur Seite, warte etwas, sag dann das Wort und folge seinem Blick.
 - id: 30218
-  source: '8c1f4787'
+  source: '9d001da3'
   title: Ein Zeichen bringt das Frühstück
   needs: Sitzt aufrecht und bekommt schon Beikost
   why: Dein Baby sieht, dass eine kleine Handbewegung etwas bedeuten kann und sogar ein Löffel sie versteht.
@@ -237,7 +237,7 @@
   easier: Lass den Löffel beim Zeichen in Sicht.
   harder: Frag „Essen?“ und lass jede Hand, die Richtung Mund geht, den Löffel rufen.
 - id: 30219
-  source: 'a0b9278e'
+  source: '418ba32f'
   title: Folge meinem Finger
   needs: Sitzt sicher
   why: Anfangs schauen Babys auf den zeigenden Finger selbst. Hier merken sie, dass es um etwas dahinter geht.
@@ -251,7 +251,7 @@
   easier: Lande jedes Mal.
   harder: Zeig auf etwas am anderen Ende des Zimmers.
 - id: 30223
-  source: '2c3f217b'
+  source: 'e4cefa0f'
   title: Hab einen!
   needs: Sitzt auf deinem Schoß
   why: Wenn sich seine Laute aus der Luft pflücken lassen, schickt dein Baby gern noch mehr los.
@@ -265,7 +265,7 @@
   easier: Lass den Laut gleich wieder frei.
   harder: Fang zwei verschiedene Laute und lass sie gemischt heraus.
 - id: 30226
-  source: '4f00ee7b'
+  source: '422a6d1a'
   title: Dreimal Gute Nacht
   why: Drei Namen, jeden Abend in derselben Reihenfolge, werden zu Wörtern, die dein Baby kommen hört.
   steps:

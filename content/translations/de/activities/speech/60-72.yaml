@@ -1,5 +1,5 @@
 - id: 30801
-  source: 'ca06d77c'
+  source: 'ee35d74e'
   title: Zehn Finger, zehn Fragen
   why: Bei nur zehn Fragen muss jede auf dem aufbauen, was schon bekannt ist.
   steps:
@@ -12,7 +12,7 @@
   easier: Wählt unter Dingen, die ihr beide seht.
   harder: Es darf alles auf der Welt sein.
 - id: 30802
-  source: '5939ab28'
+  source: '318edc05'
   title: Leider, zum Glück
   why: Jeder Satz muss auf den vorigen antworten. So bekommt die Geschichte ganz von selbst eine Handlung.
   steps:
@@ -38,7 +38,7 @@
   easier: Hände sind erlaubt.
   harder: Verbietet auch Farben oder erlaubt nur fünf Wörter pro Bild.
 - id: 30804
-  source: '6add3405'
+  source: '20fc97e7'
   title: Jetzt spricht der Wolf
   why: Die Ereignisse bleiben gleich, aber dein Kind erzählt sie so, wie jemand anderes sie erlebt hat.
   steps:
@@ -51,7 +51,7 @@
   easier: Sei selbst der Wolf, und es sagt dir, was du verschweigst.
   harder: Befragt als Nächstes eine Randfigur, etwa den Mann, der die Ziegel verkauft hat.
 - id: 30805
-  source: '236fa380'
+  source: '45f55c9e'
   title: Teekesselchen
   why: Dass ein Wort zweierlei bedeuten kann, ist der Schlüssel zur Hälfte aller Witze, die dein Kind hören wird.
   steps:
@@ -64,7 +64,7 @@
   easier: Spiel beide Bedeutungen selbst vor und lass es das Wort finden.
   harder: Es hält den ganzen Tag die Ohren nach einem neuen offen, an dem du zu knabbern hast.
 - id: 30806
-  source: 'bb0fdef5'
+  source: '97aef3dc'
   title: Die große Löffeldebatte
   why: Dein Kind übt, höflich zu widersprechen, bei etwas völlig Unwichtigem.
   steps:
@@ -77,7 +77,7 @@
   easier: Sammelt zusammen Gründe für beide Seiten.
   harder: Macht weiter mit Baden gegen Duschen oder Sommer gegen Winter.
 - id: 30807
-  source: '0971e922'
+  source: '5da725a5'
   title: Hier ist die Antwort
   why: Bei einem umgekehrten Quiz baut dein Kind die passenden Fragen.
   steps:
@@ -90,7 +90,7 @@
   easier: Nimm Namen von Menschen und Tieren, die es kennt.
   harder: Findet zu einer Antwort drei ganz verschiedene Fragen.
 - id: 30808
-  source: 'dd5fd4a5'
+  source: '70cf8757'
   title: Leiharme
   why: Die Stimme kommt von vorn, die Hände von hinten. Worte und Gesten müssen also zueinanderfinden.
   steps:
@@ -103,7 +103,7 @@
   easier: Beginnt mit einzelnen Sätzen wie „Hallo“, „Stopp!“ und „Keine Ahnung“.
   harder: Die Hände führen die ganze Zeit, und wer spricht, muss jede Bewegung erklären.
 - id: 30810
-  source: 'd4be212a'
+  source: 'd1c84108'
   title: Quiz für die Großen
   why: Wer die Fragen stellt, muss genauer zuhören, als wer antwortet, und hat viel mehr Spaß.
   steps:
@@ -116,7 +116,7 @@
   easier: Haltet nach jeder Seite für eine Frage an.
   harder: Gefragt wird nur, was die Bilder nicht zeigen.
 - id: 30812
-  source: 'b3012d46'
+  source: 'd7c7526f'
   title: Zwei Köpfe, eine Stimme
   why: Wenn dein Kind jedes zweite Wort sagt, spürt es, was für ein Wort als Nächstes kommen muss.
   steps:
@@ -129,7 +129,7 @@
   easier: Sag mehrere Wörter, und es ergänzt eins.
   harder: Sprecht so ein ganzes Rezept oder eine Wegbeschreibung.
 - id: 30813
-  source: '47b2d9ff'
+  source: '0b248562'
   title: Der Fall mit dem Kissen
   why: Wer ermittelt, hört auf jede Antwort und findet darin die nächste Frage.
   steps:
@@ -142,7 +142,7 @@
   easier: Es gibt zwei Verdächtige, und einer lügt miserabel.
   harder: Dein Kind macht die Stimmen und hält für dich drei Geschichten auseinander.
 - id: 30815
-  source: '479b2ef3'
+  source: '625f88e7'
   title: Wo ist der Unterschied?
   why: Um ein Wort vor dem Müll zu retten, muss dein Kind sagen, was dieses Wort kann und das andere nicht.
   steps:
@@ -168,7 +168,7 @@
   easier: Es gibt nur eine Insel.
   harder: Holt unterwegs von jeder Insel einen Fahrgast ab.
 - id: 30817
-  source: '3bb2d968'
+  source: '363c58d0'
   title: Wenn, dann, dann
   why: Jeder Satz greift das Ende des vorigen auf, und ein kleines Ereignis rollt sehr weit.
   steps:
@@ -194,7 +194,7 @@
   easier: Sag vorher, was man nebenan gern hört.
   harder: Verrate nicht, wer du bist. Es muss das an deinem Hallo erkennen.
 - id: 30820
-  source: '93619bbe'
+  source: '3502cb2e'
   title: Plaudertennis
   why: Antworten und dann zurückfragen ist der Schlag, der ein Gespräch im Spiel hält.
   steps:
@@ -207,7 +207,7 @@
   easier: Es ist jedes Mal erlaubt.
   harder: Jede Frage muss ein Wort aus der letzten Antwort enthalten.
 - id: 30821
-  source: '962dc074'
+  source: 'b1b13d04'
   title: Verkauf mir diese Socke
   why: Wer zweifelnde Kundschaft gewinnen will, muss herausfinden, was ihr wichtig ist.
   steps:
@@ -220,7 +220,7 @@
   easier: Lass dir drei Vorzüge nennen und kauf sofort.
   harder: Komm als Fisch vorbei, der gar keine Füße hat.
 - id: 30824
-  source: '1baa9677'
+  source: '0e1814b7'
   title: Durch dicke Scheiben
   why: Eine ganze Nachricht muss in Stücke zerlegt werden, die Hände zeigen können.
   steps:
@@ -233,7 +233,7 @@
   easier: Schickt Nachrichten aus zwei Teilen, etwa „Ich friere“.
   harder: Spiel eine Frage vor und lass dir die Antwort vorspielen, bevor die Züge abfahren.
 - id: 30825
-  source: 'd80669c0'
+  source: 'f914f3f1'
   title: Das Sorgentelefon
   why: Guter Rat beginnt damit, so lange zu fragen, bis das eigentliche Problem klar ist.
   steps:
@@ -246,7 +246,7 @@
   easier: Schildere das ganze Problem und frag nur, was du tun sollst.
   harder: Vor dem Rat muss es dein Problem zu deiner Zufriedenheit zusammenfassen.
 - id: 30826
-  source: '1f7c3020'
+  source: 'fe3139c1'
   title: Das abgenutzte Wort
   why: Dein Kind hört eine öde Geschichte lebendig werden, wenn es ein müdes Wort gegen bessere tauscht.
   steps:
@@ -259,7 +259,7 @@
   easier: Biete an jeder Lücke zwei Wörter an.
   harder: Gönnt dem Wort eine ganze Mahlzeit lang Ruhe und ertappt euch gegenseitig damit.
 - id: 30827
-  source: '49782182'
+  source: '8988168d'
   title: Da stimmt doch was nicht
   why: Jeder Satz klingt für sich richtig. Um dich zu ertappen, muss dein Kind die früheren im Kopf behalten.
   steps:
@@ -272,7 +272,7 @@
   easier: Bring die beiden Teile, die sich widersprechen, direkt nacheinander.
   harder: Bring den ersten ganz am Anfang und den zweiten kurz vor Schluss.
 - id: 30828
-  source: 'dc2efd0d'
+  source: '50913dec'
   title: Rätsel in zwei Sätzen
   why: Das Spannendste an diesen Geschichten ist das, was niemand sagt.
   steps:
@@ -285,7 +285,7 @@
   easier: Gib einen dritten Satz dazu, der es fast verrät.
   harder: Findet eine zweite Erklärung, in der der Hund unschuldig ist.
 - id: 30830
-  source: '4b467f8a'
+  source: 'cd8d4503'
   title: Der listige Flaschengeist
   why: Wer jedes Schlupfloch stopfen will, bildet mit fünf Jahren erstaunlich lange Sätze.
   steps:
@@ -311,7 +311,7 @@
   easier: Moderier daneben mit und frag, wie es weiterging.
   harder: Flüstere ihm eine Eilmeldung zu, die es in eigene Worte fasst.
 - id: 30832
-  source: 'e4be646b'
+  source: '6023644b'
   title: Ist Suppe ein Getränk?
   why: Alltagswörter haben unscharfe Ränder, und dein Kind darf entscheiden, wo sie verlaufen.
   steps:
@@ -324,7 +324,7 @@
   easier: Beginnt mit klaren Fällen, etwa ob eine Katze ein Mensch ist.
   harder: Stell selbst eine Regel auf und lass es den Fall finden, der sie sprengt.
 - id: 30833
-  source: 'e737d559'
+  source: '9d97149b'
   title: Die Witzewerkstatt
   why: Ein Witz braucht genaue Worte, eine Pause und einen Blick fürs Publikum.
   steps:
@@ -337,7 +337,7 @@
   easier: Du stellst die Frage, und es liefert die Pointe.
   harder: Nehmt einen anderen Tierlaut und sucht Wörter, in denen er steckt, wie das „Mäh“ im Märchen.
 - id: 30835
-  source: 'a5aa6aad'
+  source: '1aecb84c'
   title: Ein Gewackel Puddinge
   why: Um eine ganze Gruppe zu benennen, sucht dein Kind das eine Wort, das alles über sie sagt.
   steps:
@@ -350,7 +350,7 @@
   easier: Macht jeden Namen aus einem Geräusch, etwa ein Geschnatter Enten.
   harder: Nenn nur das neue Wort, etwa „ein Gesabber“, und lass es die Gruppe erraten.
 - id: 30836
-  source: 'f230deb2'
+  source: 'c0738f10'
   title: Ist hier noch frei?
   why: Als jemand anderes kann dein Kind ausprobieren, ein Gespräch zu beginnen, zu führen und zu beenden.
   steps:
@@ -363,7 +363,7 @@
   easier: Es bleibt es selbst, und nur du bist jemand Neues.
   harder: Erzählt euch danach als ihr selbst von der seltsamen Person, die ihr gerade getroffen habt.
 - id: 30838
-  source: 'cccf78a5'
+  source: 'e8c1034c'
   title: Im Kopf durch die Wohnung
   why: Dein Kind folgt einem Weg und beschreibt dann selbst einen, durch einen Ort, der nur in euren Köpfen ist.
   steps:

@@ -1,5 +1,5 @@
 - id: 20101
-  source: '76cf7e4a'
+  source: 'f9293f6b'
   title: El mirador de tu pecho
   why: Tu cara es el mejor motivo que tiene tu bebé para levantar esa cabeza que tanto le pesa.
   steps:
@@ -12,7 +12,7 @@
   easier: Siéntate con la espalda casi recta, para que le cueste menos.
   harder: Túmbate del todo en el suelo, sujeta a tu bebé con las dos manos y colócale los codos bajo los hombros.
 - id: 20102
-  source: '1786b1b9'
+  source: '33fd57ff'
   title: En bici a por el pan
   why: Con un paseíto guiado, tu bebé nota cómo se dobla y se estira cada pierna antes de probar a su manera.
   steps:
@@ -25,7 +25,7 @@
   easier: Pon las palmas bajo sus pies y sigue sus movimientos.
   harder: Frena a media cuesta y espera a que una patada vuelva a poner la bici en marcha.
 - id: 20103
-  source: '8cd2502d'
+  source: '633c6a2b'
   title: El puño que se abre
   why: Al principio las manos pasan casi todo el día cerradas, y un roce suave invita a los dedos a abrirse.
   steps:
@@ -38,7 +38,7 @@
   easier: Acaríciale todo el brazo y limítate a mirar la mano.
   harder: Pásate su mano abierta por la mejilla antes de que se cierre.
 - id: 20104
-  source: 'd1220da0'
+  source: '3be2ac86'
   title: ¡Arriba el periscopio!
   why: En vertical contra tu cuerpo es donde con más suavidad se aprende a sostener una cabeza que aún se bambolea.
   steps:
@@ -51,7 +51,7 @@
   easier: Recuéstate un poco y sujétale bien la cabeza todo el rato.
   harder: Cuando ya sostenga la cabeza, gira despacio los hombros para cambiar las vistas.
 - id: 20106
-  source: 'a420cc5b'
+  source: 'f03ec726'
   title: Dos manos se conocen
   why: De costado, las dos manos se juntan, y a un pasito de la boca.
   steps:
@@ -64,7 +64,7 @@
   easier: Acuna a tu bebé con los hombros recogidos, para que las manos se encuentren sobre el pecho.
   harder: Empieza boca arriba y espera a que las manos se encuentren así.
 - id: 20107
-  source: 'a7bdb6ce'
+  source: '56608c11'
   title: Pataditas crujientes
   why: Algo que suena justo delante de los pies convierte el meneo en patadas largas y fuertes.
   steps:
@@ -76,7 +76,7 @@
   easier: Rózale los talones con el papel para arrancar.
   harder: Sube un poco la hoja, para que tenga que levantar las piernas.
 - id: 20108
-  source: '7ccab9f7'
+  source: '03b5ca3b'
   title: Manotazos al oso
   why: Antes de alcanzar con tino vienen los manotazos, y con este oso todos cuentan.
   steps:
@@ -88,7 +88,7 @@
   easier: Bájalo hasta que le roce los nudillos con una pata.
   harder: Deja al oso flotando cerca de la mano que menos usa.
 - id: 20110
-  source: '6efdba96'
+  source: '5b09e4e0'
   title: Cafetería Los Codos
   needs: Levanta la cabeza cuando está boca abajo
   why: Al apoyarse en los antebrazos, tu bebé ve desde más arriba y, con el tiempo, le queda una mano libre.
@@ -102,7 +102,7 @@
   easier: Pasa tu antebrazo por debajo de su pecho.
   harder: Sirve por un lado, para que se apoye en un solo codo.
 - id: 20111
-  source: '94d43ea5'
+  source: 'e16e6344'
   title: ¡Hola, pies!
   needs: Levanta las piernas cuando está boca arriba
   why: Para atrapar un pie hay que encogerse y estirar los brazos a la vez.
@@ -116,7 +116,7 @@
   easier: Que llame una rodilla, porque las rodillas se atrapan antes.
   harder: Quita la mano, a ver si atrapa los dos pies a la vez.
 - id: 20112
-  source: 'c2f2bd20'
+  source: 'f4b77c1c'
   title: Vuelta a la tortilla
   needs: Se alza sobre los antebrazos
   why: La vuelta empieza con una mirada por encima del hombro, y el resto del cuerpo va detrás.

@@ -1,5 +1,5 @@
 - id: 20301
-  source: '139d1358'
+  source: '18240d74'
   title: El tren del sofá
   needs: Se tiene en pie agarrándose
   why: Con pasajeros que esperan un poco más allá, esos pasitos de lado tienen adónde ir.
@@ -13,7 +13,7 @@
   easier: Pon la primera parada donde llegue con solo inclinarse.
   harder: Alarga la línea rodeando el brazo del sofá.
 - id: 20302
-  source: 'e3f374fe'
+  source: '0c9b9346'
   title: Del muelle al barco
   needs: Camina agarrándose a los muebles
   why: Entre soltar un apoyo y agarrar otro hay un momento valiente casi sin ninguno.
@@ -27,7 +27,7 @@
   easier: Ponte tan cerca que no tenga que dar ningún paso.
   harder: Deja un hueco algo más ancho que sus brazos abiertos.
 - id: 20303
-  source: 'fb0eb6a8'
+  source: '70e62327'
   title: A tres pasos del abrazo
   needs: Se tiene en pie un momento sin agarrarse
   why: Con una pared detrás y tú delante, el paseo es muy corto y acaba muy bien.
@@ -41,7 +41,7 @@
   easier: Ponte tan cerca que pueda dejarse caer en tus brazos.
   harder: La próxima vez, empieza a cinco pasos.
 - id: 20304
-  source: '23a5a844'
+  source: '92e3c72e'
   title: ¡Mira, sin manos!
   needs: Se tiene en pie agarrándose con una mano
   why: A menudo, el primer momento de pie sin apoyo llega cuando las manos están demasiado ocupadas para agarrarse.
@@ -55,7 +55,7 @@
   easier: Deja que apoye la espalda en tu brazo.
   harder: Suelta del todo la pelota y cuenta cuánto aguanta.
 - id: 20305
-  source: '58476fe1'
+  source: '624636fe'
   title: El cesto autobús
   needs: Camina agarrándose
   why: Quien conduce un autobús tiene que arrancar y frenar, y lo difícil es frenar.
@@ -69,7 +69,7 @@
   easier: Puede conducir de rodillas.
   harder: Pon una parada a la vuelta de una esquina.
 - id: 20306
-  source: 'd725a5be'
+  source: '6a4d73e7'
   title: La caja que eructa
   needs: Se sienta sin perder el equilibrio
   why: Algo plano solo entra por una ranura si la muñeca lo gira como es debido.
@@ -83,7 +83,7 @@
   easier: Abre la boca tres dedos.
   harder: Cambia el ángulo de la ranura entre bocado y bocado.
 - id: 20308
-  source: 'e184941d'
+  source: '783c02bf'
   title: Toca la nube
   needs: Se tiene en pie con una mano libre
   why: Al mirar hacia arriba y estirarse, tu peque lleva el peso hacia la punta de los pies.
@@ -97,7 +97,7 @@
   easier: Hazla flotar a la altura de su frente.
   harder: Súbela hasta que tenga que levantar los talones.
 - id: 20309
-  source: '08c6c42e'
+  source: '1e5f7b19'
   title: Marcha atrás, como un camión
   needs: Se sube gateando a cosas bajas
   why: Darse la vuelta para bajar es una costumbre muy útil, y conviene ensayarla donde no hay altura.
@@ -111,7 +111,7 @@
   easier: Que baje marcha atrás de tu regazo mientras le guías las caderas.
   harder: Di solo las palabras, a ver si se gira.
 - id: 20310
-  source: '2d09bf9c'
+  source: '615836e0'
   title: ¡Chof en la bañera!
   needs: Se sienta sin perder el equilibrio
   why: Una tela mojada se agarra bien y avisa con un buen ruido de que se ha soltado a tiempo.
@@ -125,7 +125,7 @@
   easier: Dejarla caer al agua desde arriba ya hace un buen «plof».
   harder: Pon tu mano abierta en la bañera como diana.
 - id: 20312
-  source: '91691f82'
+  source: 'e57ebf00'
   title: Puños pegados
   needs: Se sienta sin perder el equilibrio
   why: Las manos de tu peque tiran cada una hacia un lado y luego empujan para juntarse.
@@ -153,7 +153,7 @@
   easier: Deja la cabeza asomando.
   harder: Ponle dos capas al huevo.
 - id: 20315
-  source: 'af79875a'
+  source: '0ef58ea4'
   title: De visita en la caja
   needs: Se tiene en pie y da pasos agarrándose
   why: Para pasar un muro bajo hay que quedarse sobre una pierna y acordarse de traer la otra.
@@ -167,7 +167,7 @@
   easier: Aplana un lado para hacer una puerta.
   harder: Invítale a entrar sin barandilla, con tu brazo cerca.
 - id: 20316
-  source: 'cec98504'
+  source: '3944581e'
   title: ¡Peces al agua!
   needs: Se sienta sin perder el equilibrio
   why: Por una vez, tirarlo todo por la borda es justo lo que hay que hacer.
@@ -181,7 +181,7 @@
   easier: Pon la mano justo fuera del borde para que deje caer ahí los peces.
   harder: Pídele que te lance los peces a la barriga.
 - id: 20317
-  source: 'e53a5e01'
+  source: '6188879f'
   title: El trineo del osito
   needs: Camina sin ayuda
   why: Remolcar es andar hacia un lado mientras un brazo y media atención van hacia el otro.
@@ -195,7 +195,7 @@
   easier: Agarrad una esquina cada cual y tirad a la vez.
   harder: 'Sienta al osito bien derecho: solo aguantará si el viaje es suave.'
 - id: 20319
-  source: '66394f6b'
+  source: '36ed139c'
   title: Hola entre las rodillas
   needs: Se tiene en pie sin ayuda
   why: Doblarse por la mitad y volver a subir exige mucho equilibrio, y las vistas son muy graciosas.
@@ -223,7 +223,7 @@
   easier: Dobla la rodilla para subir el asiento.
   harder: Quita la barandilla.
 - id: 20322
-  source: '9a4c1646'
+  source: '3486adba'
   title: La pelota presumida
   needs: Se sienta sin perder el equilibrio
   why: Para golpear con un tubo hay que calcular hasta dónde llega un brazo que ha crecido de repente.
@@ -237,7 +237,7 @@
   easier: Deja que le dé con la mano.
   harder: Ponla donde solo llegue la punta del tubo y deja que la recoloque tu peque.
 - id: 20324
-  source: '802369af'
+  source: '143b7525'
   title: La manga sin fin
   needs: Se sienta sin perder el equilibrio
   why: Empieza con un pellizquito y acaba tirando con una mano tras otra.
@@ -251,7 +251,7 @@
   easier: Deja fuera un buen puñado.
   harder: Apunta con la manga al suelo, para que tenga que tirar hacia abajo.
 - id: 20325
-  source: '05b885d2'
+  source: '1a66a727'
   title: ¡Arriba, botella!
   needs: Se sienta sin perder el equilibrio
   why: Para dejar de pie algo ligero hacen falta una mano lenta y unos dedos que se abran con suavidad.
@@ -265,7 +265,7 @@
   easier: Rodea la base con tu mano, a modo de soporte.
   harder: Enséñale a levantarla por el cuello con el índice y el pulgar.
 - id: 20326
-  source: '511b1dfd'
+  source: '271ce88f'
   title: ¡Sigue a esa pelota!
   needs: Da unos pasos sin ayuda
   why: 'Lanzar, caminar, agacharse y volver a lanzar: con trechos cortos sale todo un paseo.'
@@ -279,7 +279,7 @@
   easier: Ir gateando también vale.
   harder: Lanza tú una vez y mándala a un terreno más irregular.
 - id: 20327
-  source: 'd76b982e'
+  source: 'e6a8cf0c'
   title: Traca-trá sobre mis piernas
   needs: Camina un poco sin ayuda
   why: Tus piernas son vallas blanditas para aprender a levantar bien cada pie.
@@ -293,7 +293,7 @@
   easier: Deja que cruce a gatas.
   harder: Junta más las piernas, para que solo quepa un paso entre ellas.
 - id: 20329
-  source: 'b32cef8f'
+  source: 'f750d573'
   title: A ver si me tumbas
   needs: Se tiene en pie sin ayuda
   why: Un buen empujón pide pies bien plantados y reaccionar rápido cuando aquello cede.
@@ -307,7 +307,7 @@
   easier: Cae con una palmadita, con tu peque de rodillas.
   harder: Resiste hasta que empuje de verdad con las piernas.
 - id: 20330
-  source: 'fb7aa3c9'
+  source: '075602f2'
   title: Vueltas a la silla
   needs: Gatea o camina agarrándose a los muebles
   why: Las esquinas y las medias vueltas cuestan más que las rectas, y esta persecución es toda esquinas.
@@ -321,7 +321,7 @@
   easier: Ve solo hasta el lado siguiente.
   harder: Cambia de sentido dos veces en una vuelta.
 - id: 20332
-  source: 'e7d6ff50'
+  source: 'fb252df1'
   title: Tormenta en la cacerola
   needs: Se sienta sin perder el equilibrio
   why: Dar vueltas y vueltas es un camino nuevo para un brazo que casi siempre aporrea.
@@ -335,7 +335,7 @@
   easier: Rascar de un lado a otro también da buenos truenos.
   harder: Pide una tormenta que gire al revés.
 - id: 20333
-  source: 'd9d0c805'
+  source: 'cbc2fd3c'
   title: Crece, plantita
   needs: Se tiene en pie un momento sin agarrarse
   why: Saber levantarse sin apoyos le permite volver a andar caiga donde caiga.
@@ -349,7 +349,7 @@
   easier: Ponle tu pierna delante para que se impulse.
   harder: Deja que la flor venga andando a que la huelas.
 - id: 20334
-  source: '3ec6822b'
+  source: '216313e6'
   title: Un piano de cinco teclas
   why: Los blancos pequeños piden primero un solo dedo, y luego índice y pulgar.
   steps:

@@ -1,5 +1,5 @@
 - id: 20401
-  source: '9719f35c'
+  source: '818b3708'
   title: Libera a los animales
   why: Para despegar hace falta una pinza firme que aguante hasta el final de un tirón largo.
   steps:
@@ -12,7 +12,7 @@
   easier: Pega solo un lado.
   harder: Cruza dos tiras, para que tenga que quitar primero la de arriba.
 - id: 20402
-  source: '598ae82f'
+  source: '4a07f833'
   title: Patrulla antiburbujas
   why: Las burbujas giran, suben y bajan, y tu peque tiene que hacer lo mismo.
   steps:
@@ -25,7 +25,7 @@
   easier: Atrapa una con el aro y ofrécesela.
   harder: Pídele que las explote con el codo o la rodilla.
 - id: 20403
-  source: '287a7b36'
+  source: '68ea5119'
   title: Ris, ras, ¡nieva!
   why: El papel solo se rasga si las dos manos acuerdan ir cada una por su lado.
   steps:
@@ -38,7 +38,7 @@
   easier: Sujeta tú un lado mientras tira del otro.
   harder: Dale una hoja entera, sin cortecito.
 - id: 20404
-  source: '9754ae38'
+  source: 'a60b7af3'
   title: Que te atrapo… despacito
   why: Si quien persigue es un desastre, andar deprisa acaba convirtiéndose en correr.
   steps:
@@ -51,7 +51,7 @@
   easier: Persigue de rodillas.
   harder: Aparece por delante, para que tenga que dar la vuelta.
 - id: 20405
-  source: '7f9844a4'
+  source: 'a3144b9f'
   title: Perdona, pelota
   why: La primera patada suele ser un simple paso con una pelota en medio.
   steps:
@@ -64,7 +64,7 @@
   easier: Camina a su lado y dale un dedo.
   harder: Que se detenga detrás de la pelota y luego balancee una pierna.
 - id: 20406
-  source: '54a66d6a'
+  source: 'af3dad0e'
   title: El trono real
   why: Subir, darse la vuelta y sentarse son tres movimientos, y el orden importa.
   steps:
@@ -77,7 +77,7 @@
   easier: Usa un cojín más fino.
   harder: Apila dos y sujétalos con firmeza.
 - id: 20407
-  source: 'c01a47ef'
+  source: '7d4d568a'
   title: La ballena dormida
   why: Tu peque practica cómo subirse a algo y bajar por el otro lado, y tú te tumbas un rato.
   steps:
@@ -103,7 +103,7 @@
   easier: Lleva el cesto adonde caiga lo que lance.
   harder: Ponlo derecho, a dos pasos.
 - id: 20410
-  source: '8d9fc1f1'
+  source: '34762804'
   title: ¡Hay topos en el jardín!
   why: En cada pisotón con puntería hay un momento sobre una sola pierna.
   steps:
@@ -116,7 +116,7 @@
   easier: Deja que se agarre a tu pierna mientras pisa.
   harder: Pon dos juntos, uno para cada pie.
 - id: 20411
-  source: '905e845f'
+  source: '1c5685e9'
   title: Marcha atrás hasta el abrazo
   why: Andar hacia atrás es confiar en que los pies encontrarán un suelo que no se ve.
   steps:
@@ -129,7 +129,7 @@
   easier: Mantén las manos en sus caderas.
   harder: Empezad a cinco pasos.
 - id: 20412
-  source: '0e5ad3bc'
+  source: '7a3644b0'
   title: Por debajo de la barrera
   why: Para andar y agacharse a la vez hay que saber muy bien dónde acaba la cabeza.
   steps:
@@ -142,7 +142,7 @@
   easier: Ponla donde apenas le roce el pelo.
   harder: Bájala tanto que le compense pasar por encima.
 - id: 20416
-  source: '408a5e98'
+  source: 'd71e52a9'
   title: El pájaro enjaulado
   why: 'Entre las varillas solo caben las puntas de los dedos: aquí hacer la pinza sirve para algo.'
   steps:
@@ -155,7 +155,7 @@
   easier: Deja una punta fuera y sujeta tú el batidor.
   harder: Mete dos pájaros a la vez.
 - id: 20418
-  source: '73c2b27f'
+  source: '219bfa04'
   title: ¡Corre, que llueve!
   why: Un chaparrón de mentira convierte el paseo en girar, correr y frenar.
   steps:
@@ -168,7 +168,7 @@
   easier: Haz el tejado a dos pasos, justo enfrente.
   harder: Deja que el viento se lleve el tejado despacio hacia un lado, y que tenga que seguirlo para no mojarse.
 - id: 20419
-  source: '0f2ce715'
+  source: '5e75a124'
   title: Un beso para el árbol
   why: Una carrera de ida y vuelta tiene salida, frenazo y giro, y siempre acaba en ti.
   steps:
@@ -181,7 +181,7 @@
   easier: Id a la vez y vuelve corriendo justo por delante.
   harder: Cárgale las dos manos, para dos árboles en un viaje.
 - id: 20421
-  source: '317aee4a'
+  source: '867ecc99'
   title: La caja sorpresa
   why: Agacharse mucho y estirarse deprisa es la base del salto, mucho antes de que los pies despeguen.
   steps:
@@ -194,7 +194,7 @@
   easier: Bajad solo hasta la mitad, con sus manos en tus rodillas.
   harder: Subid hasta quedar de puntillas y aguantad un momento.
 - id: 20422
-  source: 'b8e75e91'
+  source: '014543ea'
   title: ¡Arriba… y va!
   why: Levantar una pelota sobre la cabeza y seguir en pie después pone a trabajar todo el cuerpo.
   steps:
@@ -207,7 +207,7 @@
   easier: Estira las piernas en el suelo.
   harder: Pon un brazo por encima de las rodillas para subir el muro.
 - id: 20423
-  source: '9333cfb4'
+  source: '83f06c50'
   title: Río abajo en un tronco
   why: Inclinarse mucho y volver al centro hace trabajar la barriga y los costados.
   steps:
@@ -220,7 +220,7 @@
   easier: Deja el río en calma y el pez a la altura de sus rodillas.
   harder: Haz que el pez asome un poco por detrás.
 - id: 20425
-  source: 'af8c0090'
+  source: 'bec9dee7'
   title: Estira y… ¡zas!
   why: Las dos manos tienen que agarrar fuerte y luego abrirse en el mismo instante.
   steps:
@@ -233,7 +233,7 @@
   easier: Solo tiene que agarrar mientras tú te echas atrás, hasta que se le escurra.
   harder: Pide un estirón y un «zas» chiquititos, y luego unos enormes.
 - id: 20426
-  source: '60903512'
+  source: 'ecf67788'
   title: ¡Choca ese pie!
   why: Levantar un pie hacia un blanco pide el mismo equilibrio que ponerse el pantalón.
   steps:
@@ -246,7 +246,7 @@
   easier: Que se siente en el suelo para jugar.
   harder: Que pruebe un toque rápido sin agarrarse.
 - id: 20428
-  source: '33e501d8'
+  source: '91e83d9c'
   title: El desfiladero
   why: Cuando un hueco es demasiado estrecho para pasar de frente, tu peque descubre cómo ir de lado.
   steps:
@@ -259,7 +259,7 @@
   easier: Quédate en el ancho de sus hombros.
   harder: Siéntate con las piernas a lo largo de la pared para que el paso sea mucho más largo.
 - id: 20429
-  source: 'aeb6cf4e'
+  source: '1dd07484'
   title: La carretera larga
   why: Por no salirse de la línea, tu peque pasa de gatear a estar en cuclillas y a estirarse, todo seguido.
   steps:
@@ -272,7 +272,7 @@
   easier: Deja toda la carretera en el suelo.
   harder: Añade una curva cerrada y un desvío por la pared.
 - id: 20430
-  source: 'd4546515'
+  source: '85a3b7f1'
   title: Bate que bate
   why: Remover despacio no hace nada, así que tu peque descubre lo deprisa que puede mover la muñeca.
   steps:
@@ -311,7 +311,7 @@
   easier: Las manos pueden empujar en el suelo, como remos.
   harder: Lleva el puerto a un lado, para que el barco tenga que virar.
 - id: 20434
-  source: '96785fba'
+  source: 'c8b6855c'
   title: Un pañuelo caído del cielo
   why: Un pañuelo de papel cae tan despacio que sus manos llegan a tiempo.
   steps:

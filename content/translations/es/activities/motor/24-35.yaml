@@ -1,5 +1,5 @@
 - id: 20501
-  source: 'a76852b7'
+  source: '43cf05bc'
   title: Gol entre las piernas
   why: Una portería que habla da rumbo a las patadas.
   steps:
@@ -12,7 +12,7 @@
   easier: Muévete como un pato hacia donde vaya el tiro.
   harder: Ponte más lejos y pide un gol con el otro pie.
 - id: 20502
-  source: '5e84d283'
+  source: '3f1c5719'
   title: Bolos de botellas
   why: Para derribarlas hace falta un buen empujón, y para levantarlas, mucha delicadeza.
   steps:
@@ -25,7 +25,7 @@
   easier: Usa la pelota más grande que tengas, a un paso.
   harder: Separa las botellas y pregúntale a cuál apunta.
 - id: 20503
-  source: 'dce0f74f'
+  source: '48cd179a'
   title: El zoo en marcha
   why: Cada animal mueve su peso de una manera, y tu peque las prueba todas.
   steps:
@@ -38,7 +38,7 @@
   easier: Quedaos con un solo animal e id a la vez.
   harder: Cambia de animal a medio camino.
 - id: 20504
-  source: '738cc17e'
+  source: '85efb6da'
   title: La cuerda floja de cinta
   why: Seguir una línea va estrechando esos pasos tan abiertos.
   steps:
@@ -51,7 +51,7 @@
   easier: Pon dos líneas para que camine entre ellas.
   harder: Que se detenga en medio, toque el suelo y siga.
 - id: 20505
-  source: '830fd716'
+  source: '4420c591'
   title: Por encima, por debajo y a casa
   why: Tú eres todo el circuito, y tu peque va alternando zancadas, gateo y carreras.
   steps:
@@ -64,7 +64,7 @@
   easier: Un solo obstáculo por viaje.
   harder: Haz una forma sin decir nada y deja que decida cómo pasar.
 - id: 20506
-  source: 'f77bfed9'
+  source: 'a2d91238'
   title: ¡Salta la tostada!
   why: Impulsarse con los dos pies a la vez es más fácil con algo a lo que agarrarse.
   steps:
@@ -77,7 +77,7 @@
   easier: Sujeta a tu peque por las costillas y dale un pequeño impulso.
   harder: Que salte sin tocar la tostadora.
 - id: 20507
-  source: '83864fb0'
+  source: 'a34f8779'
   title: Ratones bajo los talones
   why: Aguantar de puntillas cuesta más que subir, y los ratones son un buen motivo para aguantar.
   steps:
@@ -103,7 +103,7 @@
   easier: Ábrela con un solo giro.
   harder: Hacen falta dos giros hacia un lado y dos hacia el otro.
 - id: 20509
-  source: 'e82819c3'
+  source: 'ef24a82d'
   title: Escurre la nube
   why: Al retorcer sale el agua que se queda dentro si solo se aprieta.
   steps:
@@ -129,7 +129,7 @@
   easier: Usa un libro de cartón.
   harder: Elige un libro de páginas finas y que lo sostenga en sus rodillas.
 - id: 20511
-  source: '9c83d211'
+  source: '46c2f30e'
   title: Una página, un movimiento
   why: Tu peque va alternando grandes movimientos y dedos cuidadosos.
   steps:
@@ -142,7 +142,7 @@
   easier: Moveos sin salir del sitio y levántale tú un poco cada página.
   harder: Deja que elija el personaje y piense cómo se mueve.
 - id: 20512
-  source: '0bc60c7c'
+  source: '75244f85'
   title: Dos escalones más arriba
   why: En cada escalón una sola pierna hace todo el trabajo, y el premio es mirarte desde arriba.
   steps:
@@ -181,7 +181,7 @@
   easier: Pon los nidos a cuatro pasos.
   harder: Recupera uno a escondidas de vez en cuando, para que tenga que darse prisa.
 - id: 20516
-  source: 'a53011d4'
+  source: '4de779c4'
   title: Brazos de cesta
   why: Atrapar algo por primera vez es, en realidad, dar un abrazo a tiempo.
   steps:
@@ -194,7 +194,7 @@
   easier: 'Que se siente: el regazo atrapará lo que se escape de los brazos.'
   harder: Lánzalo con una curva baja desde una zancada de distancia.
 - id: 20518
-  source: '2fd04a78'
+  source: '105a49ee'
   title: Mazorca a la parrilla
   why: Al rodar con el cuerpo bien estirado, hombros y caderas se mueven a la vez.
   steps:
@@ -207,7 +207,7 @@
   easier: Ayuda a la cadera con tu mano.
   harder: Pídele que se quede en equilibrio de costado, para dorar el borde.
 - id: 20519
-  source: 'bbe9a85c'
+  source: 'fad71c51'
   title: Bolas de nieve sobre el muro
   why: Un blanco que asoma y se esconde invita a lanzar rápido y por encima del hombro.
   steps:
@@ -220,7 +220,7 @@
   easier: No te escondas y acércate más.
   harder: Escóndete después de contar despacio hasta tres.
 - id: 20522
-  source: '2021594c'
+  source: '28d06994'
   title: Pisa mi sombra
   why: Perseguir una silueta por el suelo mezcla carreras y saltos repentinos.
   steps:
@@ -233,7 +233,7 @@
   easier: No te muevas y deja que salte por toda tu sombra.
   harder: Agáchate en el último momento, para que la sombra encoja.
 - id: 20523
-  source: '4ce6571a'
+  source: '5f64cf20'
   title: El salto terremoto
   needs: Empieza a saltar
   why: Tu peque prueba saltos pequeños y grandes para ver qué efecto te hace cada uno.
@@ -247,7 +247,7 @@
   easier: Un pisotón o doblar las rodillas te hace temblar igual.
   harder: El suelo solo tiembla si cae con los dos pies a la vez.
 - id: 20525
-  source: '4b0cfcb6'
+  source: '9bad2eac'
   title: Avión sin combustible
   why: Tu peque se inclina en las curvas y practica cómo frenar antes de llegar.
   steps:
@@ -260,7 +260,7 @@
   easier: Que vuele en línea recta, ida y vuelta.
   harder: Pídele que baje bien un ala en las curvas.
 - id: 20527
-  source: '6f128157'
+  source: '783b536a'
   title: ¡Arriba el puente!
   why: Levantar las caderas y aguantar es un buen trabajo para piernas y espalda.
   steps:
@@ -286,7 +286,7 @@
   easier: Que suba con los pies por tus palmas.
   harder: Pide pasos tan suaves que no se oigan.
 - id: 20532
-  source: 'e84dcfdc'
+  source: 'ede47474'
   title: Lluvia para las flores
   why: Tu peque traza una línea que empieza en un sitio y termina en otro.
   steps:
@@ -312,7 +312,7 @@
   easier: Vale usar una pata de vez en cuando.
   harder: Que antes le dé una vuelta entera a tu alrededor.
 - id: 20536
-  source: '00694570'
+  source: 'd58dee50'
   title: Un árbol al viento
   why: Tu peque descubre cuánto puede inclinarse sin mover los pies.
   steps:
@@ -325,7 +325,7 @@
   easier: Balancéate a la vez, con las manos en su cintura.
   harder: Planta los dos pies pegados.
 - id: 20537
-  source: '0923a886'
+  source: 'b621c10c'
   title: La tortuga y su caparazón
   why: Con una carga que se puede caer, vale la pena gatear despacio y sin ladearse.
   steps:
@@ -338,7 +338,7 @@
   easier: Sujeta el caparazón con un dedo.
   harder: Haz crecer la siguiente lechuga a su espalda, para que tenga que dar la vuelta.
 - id: 20539
-  source: 'e8e1e467'
+  source: '69cd20b5'
   title: Saltos de cocodrilo
   needs: Salta con los dos pies
   why: Los pies tienen que cambiar de sitio en el poco tiempo que pasan en el aire.
@@ -352,7 +352,7 @@
   easier: Deja que se apoye en una pared.
   harder: Tres mordiscos seguidos, sin pausa.
 - id: 20540
-  source: 'cbd02e59'
+  source: '73330894'
   title: Pelota cuesta arriba
   why: Una cuesta devuelve todos los tiros, tan despacio que da tiempo a darle a la pelota en movimiento.
   steps:
@@ -365,7 +365,7 @@
   easier: Frénala con el pie antes de cada tiro.
   harder: Ponte cuesta arriba, a ver si llega hasta ti.
 - id: 20542
-  source: 'e2d410b1'
+  source: '73aca38c'
   title: El pulgar va de visita
   why: Al tocar cada yema con el pulgar, los dedos aprenden a moverse de uno en uno.
   steps:
@@ -378,7 +378,7 @@
   easier: Visitad solo los dos primeros dedos.
   harder: Recorred toda la fila, ida y vuelta.
 - id: 20543
-  source: 'ff8d60a7'
+  source: '5e57ab1b'
   title: La pelota besucona
   why: Para apartarse hay que adivinar hacia dónde va la pelota.
   steps:
@@ -391,7 +391,7 @@
   easier: Señálale hacia qué lado apartarse.
   harder: Tira desde más cerca y avisando menos.
 - id: 20544
-  source: '5a39a62f'
+  source: '667d8ba2'
   title: El ascensor de pies
   why: Los dos pies tienen que apretar a la vez mientras la barriga hace la fuerza.
   steps:
@@ -430,7 +430,7 @@
   easier: Deja que baje el gusano hasta meter la punta.
   harder: Que dé una vuelta volando por la habitación y frene sobre el pollito antes de soltar.
 - id: 20547
-  source: '01e218bd'
+  source: '81798499'
   title: ¡A la orilla!
   why: Se tira mejor cuando una mano sujeta mientras la otra se adelanta.
   steps:
@@ -443,7 +443,7 @@
   easier: Dobla la sábana para que mida la mitad.
   harder: Sujeta un poco el otro extremo, como si hubiera mucha marea.
 - id: 20548
-  source: '1ae2d692'
+  source: 'c61c25cd'
   title: El papel que se pega si corres
   needs: Corre con soltura
   why: El truco solo funciona con velocidad, así que tu peque tiene un motivo para seguir corriendo.

@@ -12,7 +12,7 @@
   easier: Sujeta el cordel en vertical mientras deja caer los macarrones.
   harder: Usa pasta más estrecha.
 - id: 20602
-  source: 'ffece287'
+  source: '677a3b0a'
   title: Brocheta de hojas
   why: Para pinchar una hoja sin romperla hay que saber cuándo dejar de empujar.
   steps:
@@ -38,7 +38,7 @@
   easier: Pon todos los cangrejos por delante.
   harder: Solo vale usar el pulgar y otro dedo.
 - id: 20605
-  source: '3a954b16'
+  source: 'dde1d21e'
   title: Peluquería de papel
   why: Las tiras estrechas caen de un solo tijeretazo, y así se empieza a recortar.
   steps:
@@ -51,7 +51,7 @@
   easier: Tensa cada mechón, con tus dedos bien lejos del corte.
   harder: Que sujete al cliente sin ayuda y lo deje todo igualado.
 - id: 20606
-  source: '4e2a6cc7'
+  source: 'ec4b1daa'
   title: El suelo es lava
   why: Las zancadas entre islas blanditas piden un plan y un aterrizaje firme.
   steps:
@@ -64,7 +64,7 @@
   easier: Pon las islas pegadas.
   harder: Que se detenga en la isla del centro y aguante un momento sobre una pierna.
 - id: 20607
-  source: 'ffadb117'
+  source: '7e22978f'
   title: El semáforo
   why: Para frenar en plena carrera hacen falta rodillas dobladas y un instante de aviso.
   steps:
@@ -116,7 +116,7 @@
   easier: Puede apoyar un ala en la pared.
   harder: Que el pez dude mientras cuentas hasta seis.
 - id: 20611
-  source: '03ef3a83'
+  source: '623e2371'
   title: El río crece
   why: Un hueco cada vez mayor le enseña a tu peque cuánto ayudan brazos y rodillas en un salto.
   steps:
@@ -129,7 +129,7 @@
   easier: Ensánchalo solo dos dedos cada vez.
   harder: Que aterrice sin tocar el suelo con las manos.
 - id: 20613
-  source: 'e21feb1e'
+  source: 'ee150e5a'
   title: La mesa cangrejo
   why: Andar sobre manos y pies con la barriga hacia arriba es gatear del revés.
   steps:
@@ -142,7 +142,7 @@
   easier: La mesa puede avanzar a saltitos, sentándose entre paso y paso.
   harder: Que vaya de lado sin perder el plato.
 - id: 20614
-  source: '349b396a'
+  source: 'cb074817'
   title: El huevo turista
   why: La cuchara tiene que seguir horizontal mientras tu peque se estira, se agacha y se gira.
   steps:
@@ -155,7 +155,7 @@
   easier: Que sujete la cuchara cerca del huevo, con las dos manos.
   harder: Que se pase la cuchara a la otra mano con el huevo encima.
 - id: 20615
-  source: '77f3cefb'
+  source: '6cf25bdf'
   title: Al galope hasta el establo
   why: Al galopar siempre va delante el mismo pie, y eso le da a la carrera un ritmo nuevo y desigual.
   steps:
@@ -194,7 +194,7 @@
   easier: Empieza con una mano pegada a la barriga.
   harder: Pega una mano a un pie.
 - id: 20618
-  source: '77965e8e'
+  source: '2f252432'
   title: Sopa al vuelo
   why: Como no hay nada que agarrar, tu peque solo tiene que pensar en ponerse debajo.
   steps:
@@ -246,7 +246,7 @@
   easier: Haz la carretera ancha, con una sola curva suave.
   harder: Incluye un puente estrecho y un bucle.
 - id: 20627
-  source: '0a7066cf'
+  source: '844b4b5f'
   title: Eslalon sorpresa
   why: Tu peque cambia de rumbo en plena carrera, pendiente de una señal.
   steps:
@@ -259,7 +259,7 @@
   easier: Señala antes de que salga.
   harder: Avisa más tarde, y que te dé una vuelta entera.
 - id: 20629
-  source: '30da467d'
+  source: 'bb9252c3'
   title: La lagartija y el halcón
   why: Al reptar, cada codo trabaja con la rodilla contraria.
   steps:
@@ -272,7 +272,7 @@
   easier: Pon la roca a dos cuerpos de distancia.
   harder: Que vuelva reptando hacia atrás.
 - id: 20630
-  source: '85abb757'
+  source: 'ec566f28'
   title: Salta y toca la campana
   why: Para tocar algo en lo más alto del salto hay que coordinar brazo y piernas.
   steps:
@@ -285,7 +285,7 @@
   easier: Cuélgala donde casi llegue de puntillas.
   harder: Que la toque con las dos manos a la vez.
 - id: 20631
-  source: '53c458ad'
+  source: '28926496'
   title: La bolsa del canguro
   why: Con un pasajero entre las rodillas, las dos piernas saltan como una sola.
   steps:
@@ -298,7 +298,7 @@
   easier: Vale andar como un pato.
   harder: Que intente llegar con menos saltos y más largos.
 - id: 20634
-  source: '4ccffc50'
+  source: '3a00642c'
   title: El pie sobre la pelota
   why: Frenar una pelota con la planta es hacer equilibrio sobre una pierna, y a tiempo.
   steps:
@@ -311,7 +311,7 @@
   easier: Que deje el talón en el suelo y la atrape bajo la punta levantada.
   harder: Hazte un lío con la cámara, para que tenga que aguantar la pose.
 - id: 20635
-  source: 'efcef92f'
+  source: '6f3640bf'
   title: Pozos y montañas
   why: Correr, agacharse y darle bien la vuelta a un vaso no es fácil con prisas.
   steps:
@@ -324,7 +324,7 @@
   easier: Deja de girar vasos al llegar a diez.
   harder: Con una sola mano y los vasos más separados.
 - id: 20636
-  source: '922bba0d'
+  source: '9631c63a'
   title: Pasa por el aro
   why: Para pasar sin tocar hay que estar pendiente de brazos y piernas, también de lo que queda atrás.
   steps:
@@ -350,7 +350,7 @@
   easier: Medio vaso, con las dos manos.
   harder: Un vaso en cada mano.
 - id: 20639
-  source: '724deb08'
+  source: '30a0f314'
   title: La oruga cartera
   why: Un extremo del cuerpo tiene que esperar mientras el otro avanza.
   steps:
@@ -376,7 +376,7 @@
   easier: Échate largas siestas de espaldas.
   harder: Que intente visitar los tres refugios sin descansar.
 - id: 20642
-  source: '5dccde31'
+  source: 'f4e62466'
   title: El superrebote
   why: Tu peque descubre que, cuanto más fuerte lanza hacia abajo, más sube la pelota.
   steps:
@@ -402,7 +402,7 @@
   easier: Haz una pausa entre palmaditas.
   harder: Lleva tu pelota hacia atrás y dobla una esquina.
 - id: 20645
-  source: '57b36467'
+  source: '637a40b3'
   title: Solo el vaso de arriba
   why: Un blanco a la altura del pecho invita a lanzar de verdad, por encima del hombro y dando un paso.
   steps:
@@ -415,7 +415,7 @@
   easier: Con seis vasos, el blanco es más ancho.
   harder: Que dé un paso con ese pie al lanzar el calcetín.
 - id: 20647
-  source: 'f460180b'
+  source: '4937f886'
   title: ¡Rama! ¡Ola!
   why: Tu peque tiene un segundo para decidir si sube o baja.
   steps:
@@ -441,7 +441,7 @@
   easier: Que anden todos los dedos, como una araña de circo.
   harder: Que haga el ejercicio hacia atrás o con la otra mano.
 - id: 20650
-  source: '8a51c0ec'
+  source: 'ef6f57a4'
   title: En bici, pie con pie
   why: Una pierna empuja mientras la otra cede, igual que con pedales de verdad.
   steps:
@@ -467,7 +467,7 @@
   easier: Que vuele solo con los brazos.
   harder: Que se ladee para rodear una torre.
 - id: 20653
-  source: 'c7c8b881'
+  source: '0e119a21'
   title: En órbita por la barriga
   why: Las manos tienen que encontrarse donde los ojos no pueden ayudar.
   steps:
@@ -506,7 +506,7 @@
   easier: Dobla la toalla como una tabla plana.
   harder: Que dé la vuelta en el centro y los lleve a la salida.
 - id: 20656
-  source: 'f10a434b'
+  source: '03b6d588'
   title: Bolos de espaldas
   why: Apuntar por entre las rodillas hace que rodar una pelota vuelva a ser algo nuevo.
   steps:

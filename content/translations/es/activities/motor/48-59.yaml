@@ -1,5 +1,5 @@
 - id: 20701
-  source: '0f08159a'
+  source: '36b7d930'
   title: El tentetieso
   why: Solo se vuelve a subir con el balanceo si el cuerpo sigue hecho una bola.
   steps:
@@ -12,7 +12,7 @@
   easier: Que se agarre por detrás de los muslos y lance los pies hacia delante para subir.
   harder: Que se quede arriba en equilibrio y te salude con las dos manos.
 - id: 20702
-  source: '8b5bdaab'
+  source: '331f6758'
   title: La patata caliente
   why: Atrapar y lanzar empiezan a unirse en un solo movimiento.
   steps:
@@ -51,7 +51,7 @@
   easier: Valen dos rebotes por el camino.
   harder: Dibuja dentro un sello más pequeño para envíos urgentes.
 - id: 20705
-  source: 'ea8544c9'
+  source: 'e1e3bd83'
   title: Al borde de la mesa
   why: Tu peque adivina por dónde rueda una bola y llega antes con el vaso.
   steps:
@@ -103,7 +103,7 @@
   easier: Empieza con cinco rocas muy separadas.
   harder: Que rodee por completo una roca en cada viaje.
 - id: 20711
-  source: '22184e1d'
+  source: '7dc906fb'
   title: Petanca de calcetines
   why: Gana quien más se acerca, así que tu peque tiene que calcular la fuerza.
   steps:
@@ -116,7 +116,7 @@
   easier: Que tire desde dos pasos más cerca que tú.
   harder: Pon la tapa muy cerca en una ronda y muy lejos en la siguiente.
 - id: 20714
-  source: '4c699087'
+  source: '5bc69540'
   title: Saltos de brújula
   why: Para girar en el aire hay que tomar impulso, y para frenar, aterrizar con firmeza.
   steps:
@@ -169,7 +169,7 @@
   easier: Puede apoyarse en tu antebrazo todo el camino.
   harder: La marea se lleva el zapato un poco más lejos.
 - id: 20718
-  source: '2616b4d3'
+  source: '36ed9bb2'
   title: Tres apoyos en el suelo
   why: Tu peque inventa sus propios equilibrios para cumplir con un número.
   steps:
@@ -195,7 +195,7 @@
   easier: Puede dejar la punta del pie de atrás en el suelo.
   harder: Tres sorbos sin bajar el pie.
 - id: 20720
-  source: '6e21d28c'
+  source: '229a5854'
   title: La tienda de sillas invisibles
   why: Sentarse en el aire es un buen truco, y pide piernas muy firmes.
   steps:
@@ -221,7 +221,7 @@
   easier: Deja uno de tus pies clavado en el sitio.
   harder: Solo cuenta la parte de atrás de tu rodilla.
 - id: 20722
-  source: 'c814e45d'
+  source: 'd923e9af'
   title: De lado en la portería
   why: Con pasos laterales, tu peque se desplaza sin dejar de mirar la pelota.
   steps:
@@ -338,7 +338,7 @@
   easier: La foca ofrece su cabeza como apoyo.
   harder: Tiene que atrapar y tragarse un pez de mentira sin perder el equilibrio.
 - id: 20737
-  source: '76473e60'
+  source: 'b948b12d'
   title: Llegada a cámara lenta
   why: Una zancada muy lenta se pasa casi entera sobre una pierna.
   steps:
@@ -377,7 +377,7 @@
   easier: Extiende el montón y perdona los temblores pequeños.
   harder: Que las levante con otra cañita.
 - id: 20740
-  source: 'b2d72607'
+  source: '2103f8e3'
   title: La araña se come el papel
   why: Los dedos lo recogen todo mientras la muñeca se queda en su sitio.
   steps:
@@ -403,7 +403,7 @@
   easier: Con las rodillas en el suelo.
   harder: Cada mano toca la tecla del lado contrario.
 - id: 20744
-  source: '6dd98792'
+  source: '2f1577d9'
   title: Pies pegados con caramelo
   why: Pasando el peso de los talones a las puntas, tu peque avanza sin dar un paso.
   steps:

@@ -1,5 +1,5 @@
 - id: 20201
-  source: '9d14e337'
+  source: '3f7b4bdc'
   title: El reloj de barriga
   needs: Se alza sobre los brazos cuando está boca abajo
   why: Girar sobre la barriga suele ser la primera forma de llegar a algún sitio.
@@ -13,7 +13,7 @@
   easier: Muévelo solo el ancho de una mano.
   harder: Llega a la media vuelta antes de la campanada.
 - id: 20202
-  source: 'c28d2a1e'
+  source: '2be6908d'
   title: El número de las focas
   needs: Se apoya en los antebrazos cuando está boca abajo
   why: Al seguir tu cara hacia arriba, tu bebé pasa de los codos a los brazos estirados.
@@ -27,7 +27,7 @@
   easier: Frotaos las narices sin levantar los codos del suelo.
   harder: Arriba, ofrécele una aleta para que la toque con una mano.
 - id: 20203
-  source: 'e8a6a175'
+  source: 'd2e0b69b'
   title: Rodando por la alfombra
   needs: Empieza a darse la vuelta
   why: Si el destino eres tú, rodar se convierte en una forma de viajar.
@@ -55,7 +55,7 @@
   easier: Deja que se apoye en tu espinilla, que está más alta que el suelo.
   harder: Acerca a la estrella para que la toque con una mano.
 - id: 20205
-  source: '32addfe9'
+  source: 'c71109dd'
   title: El salto de la rana
   needs: Mantiene el pecho levantado cuando está boca abajo
   why: Tu bebé descubre que, si empuja hacia atrás con los pies, el resto del cuerpo va hacia delante.
@@ -69,7 +69,7 @@
   easier: Deja que empuje y note tus manos, sin ir a ninguna parte.
   harder: Ofrece la pared primero a un pie y luego al otro.
 - id: 20206
-  source: '20a25184'
+  source: 'd5e6846e'
   title: Túnel sin sonajeros
   needs: Sujeta un juguete y junta las dos manos
   why: Un puño lleno no cabe por la manga, y eso le da a tu bebé un buen motivo para cambiar de mano.
@@ -83,7 +83,7 @@
   easier: Júntale un poco los codos hasta que tenga las dos manos en el sonajero.
   harder: Empieza por la mano llena, para que el sonajero cruce dos veces.
 - id: 20207
-  source: '2b964626'
+  source: 'c473b0cb'
   title: Tira y afloja con toallita
   why: Al aguantar un poco de resistencia, tu bebé nota con cuánta fuerza puede agarrar.
   steps:
@@ -96,7 +96,7 @@
   easier: Enrolla la toallita para que le llene el puño.
   harder: Menea tu extremo, para que necesite las dos manos.
 - id: 20208
-  source: 'ea00902a'
+  source: '0ef2e12f'
   title: El árbol de los calcetines
   needs: Se sienta con ayuda
   why: Cada calcetín cuelga en un sitio distinto, así que hay que apuntar de nuevo cada vez.
@@ -110,7 +110,7 @@
   easier: Deja que se recueste en ti y use las dos manos.
   harder: Haz que los calcetines crezcan a un lado, a la altura de su hombro.
 - id: 20210
-  source: 'f70e9f2e'
+  source: 'ff9242f9'
   title: Pesca resbaladiza
   needs: Se sienta con ayuda
   why: Una pelota que flota se escapa de una mano, así que tu bebé tiene que acorralarla con las dos.
@@ -123,7 +123,7 @@
   easier: Sujeta la pelota por debajo.
   harder: Haz que llegue flotando despacio desde un lado.
 - id: 20211
-  source: '126f4c5e'
+  source: '36f79bd6'
   title: ¡Fuera gorro!
   needs: Se sienta con ayuda
   why: Para llegar por encima de los hombros, tu bebé tiene que enderezar la espalda.
@@ -137,7 +137,7 @@
   easier: Inclínate hasta sus manos.
   harder: Inclínate un poco menos cada vez.
 - id: 20212
-  source: '56086f34'
+  source: '43266b29'
   title: Gigante en el regazo
   needs: Sostiene la cabeza y empuja con los pies
   why: Al estirar las piernas, tu bebé puede mirarte desde arriba por una vez.
@@ -164,7 +164,7 @@
   easier: No muevas el tronco y deja que solo mire al escarabajo.
   harder: Aleja el escarabajo y ayúdale a pasar al otro lado.
 - id: 20215
-  source: '8eb739f9'
+  source: '6539ac9a'
   title: Dedos de paseo
   needs: Se sienta con ayuda
   why: Para agarrar algo que se mueve hace falta puntería y acertar con el momento.
@@ -178,7 +178,7 @@
   easier: Haz que el paseante se detenga y dé golpecitos con un pie.
   harder: Pasa al trote, sin detenerte.
 - id: 20217
-  source: '8f66276a'
+  source: 'b66ecca6'
   title: Paquete por la puerta de atrás
   needs: Se sienta sin perder el equilibrio
   why: Después de aprender a sentarse, la siguiente aventura es girarse sin caerse.
@@ -191,7 +191,7 @@
   easier: Llama junto a su rodilla.
   harder: Haz la entrega un poco más atrás, o a la altura del hombro.
 - id: 20218
-  source: '29e930d6'
+  source: '4c64dae6'
   title: Arriba, de ladito
   needs: Aguanta un momento al sentarse y se alza sobre las manos
   why: Los bebés se incorporan pasando por el costado, y cada cambio de pañal sirve para ensayar el camino.
@@ -205,7 +205,7 @@
   easier: Empieza a medio camino, con su costado apoyado en tu muslo.
   harder: Sujeta solo la cadera y deja que haga lo demás.
 - id: 20219
-  source: '7718eeda'
+  source: 'daf4f77d'
   title: Ratón arriba, ratón abajo
   needs: Se sienta sin perder el equilibrio y se inclina sobre las manos
   why: Al seguir un juguete de abajo arriba, tu bebé se echa al suelo y vuelve a sentarse.
@@ -219,7 +219,7 @@
   easier: Guíale la cadera hacia el suelo mientras se incorpora.
   harder: Empieza tumbando a tu bebé, con el ratón ya arriba.
 - id: 20220
-  source: 'e56e14cc'
+  source: '74fe6e70'
   title: La fuga más lenta
   needs: Gatea o se arrastra
   why: Una persecución que seguro va a ganar anima a gatear un poquito más.
@@ -261,7 +261,7 @@
   easier: Empieza con un solo cojín plano.
   harder: Monta una cordillera de tres, con un valle en medio.
 - id: 20223
-  source: '35bc747f'
+  source: 'a5fcbaf2'
   title: ¡Clonc!
   needs: Se sienta sin perder el equilibrio
   why: Soltar cuesta más que agarrar, y un buen ruido compensa el esfuerzo.
@@ -275,7 +275,7 @@
   easier: Sube la cacerola hasta que el bloque toque el fondo.
   harder: Llévala a un lado, para que suelte con el brazo estirado.
 - id: 20224
-  source: 'f5abdb89'
+  source: 'c9216060'
   title: Un dedo en la madriguera
   why: Un agujero donde no cabe la mano entera anima a un dedo a trabajar por su cuenta.
   steps:
@@ -288,7 +288,7 @@
   easier: Agranda el agujero para que quepan varios dedos.
   harder: Pon la entrada mirando hacia un lado.
 - id: 20228
-  source: '4b738955'
+  source: '7fc5e0da'
   title: Trepa por mí
   needs: Empieza a agarrarse para ponerse de pie
   why: Tienes mejores agarres que cualquier mueble, y además puedes frenar una caída.
@@ -302,7 +302,7 @@
   easier: Empieza sentando a tu bebé en tu muslo, con los pies bien apoyados en el suelo.
   harder: Ponte de rodillas, para que no haya regazo que ayude.
 - id: 20229
-  source: 'c9b72ff6'
+  source: '562fdc08'
   title: Gol desde el banquillo
   needs: Se sienta con ayuda
   why: Al sentarse, tu bebé ve por fin qué hacen esos pies que tanto patalean.
@@ -316,7 +316,7 @@
   easier: Sujeta la pelota de modo que le presione un poco las plantas.
   harder: Deja un huequito entre sus pies y la pelota.
 - id: 20232
-  source: 'e1885676'
+  source: '0b0c11cc'
   title: Magdalenas de calcetín
   needs: Se sienta con poca ayuda
   why: Para sacar algo de un hueco ajustado hay que curvar los dedos y escarbar.

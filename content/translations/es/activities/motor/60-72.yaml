@@ -38,7 +38,7 @@
   easier: Pon la mano para que cada rodilla la toque al subir.
   harder: Brincad dibujando un ocho.
 - id: 20804
-  source: 'fa2d663c'
+  source: '28ea6aa3'
   title: Oro, plata
   why: Esperar el turno con un pie justo delante del otro ya es todo un equilibrio.
   steps:
@@ -77,7 +77,7 @@
   easier: Vale un rebote en todas las fases.
   harder: Que lo repita todo un paso más atrás.
 - id: 20807
-  source: '1200dd0e'
+  source: '6135aea9'
   title: Que no se duerma la pelota
   why: Para que la pelota siga rebotando hay que recibirla cuando sube y empujarla otra vez abajo.
   steps:
@@ -129,7 +129,7 @@
   easier: Que la deje rebotar y le pegue cuando baje.
   harder: Que mande una suavemente a tus brazos.
 - id: 20814
-  source: '57a057a0'
+  source: '69025ff4'
   title: Primeros malabares
   why: Con pañuelos de papel, los malabares van tan despacio que a tu peque le da tiempo a pensar.
   steps:
@@ -207,7 +207,7 @@
   easier: Apoya el otro extremo en tu dedo.
   harder: Al llegar arriba, que le dé la vuelta al lápiz como un molinillo.
 - id: 20825
-  source: 'ad936526'
+  source: 'e912b654'
   title: Palmaditas y círculos
   why: Cada mano se empeña en copiar a la otra, y evitarlo es una lucha muy cómica.
   steps:
@@ -233,7 +233,7 @@
   easier: Tu peque separa bien los pies y tú solo resistes.
   harder: Tu peque pone un pie justo delante del otro.
 - id: 20827
-  source: '5486743f'
+  source: 'cb498f0d'
   title: Triple salto
   why: Tres impulsos distintos tienen que encadenarse.
   steps:
@@ -272,7 +272,7 @@
   easier: Vale apoyar los dos pies para recoger.
   harder: Planta la última seta en el rincón más lejano.
 - id: 20830
-  source: '1f2b8088'
+  source: '4d3cea5a'
   title: Palmada, salto y pie
   why: En esta versión sencilla del ampe, un juego de patio de Ghana, tu peque decide en el aire cómo caer.
   steps:
@@ -285,7 +285,7 @@
   easier: Caed con los dos pies y sacad uno después.
   harder: Repite una serie, como izquierda, izquierda, derecha, a ver si sus pies lo aprovechan.
 - id: 20831
-  source: 'e480bb5e'
+  source: 'c7ad03e4'
   title: Paso de espía
   why: Cruzar un pie sobre otro sin enredarse exige planearlo desde las caderas.
   steps:
@@ -311,7 +311,7 @@
   easier: Da una vuelta sobre ti antes de perseguir.
   harder: Pon las dos casas a la misma distancia.
 - id: 20834
-  source: 'c64962ff'
+  source: '43eabe9f'
   title: ¡Tripulación a cubierta!
   why: Tu peque pasa del suelo a estirarse del todo, y otra vez abajo, tan rápido como puede.
   steps:
@@ -324,7 +324,7 @@
   easier: Navegad solo con dos órdenes.
   harder: Añade una carrera al lado del barco que señales.
 - id: 20836
-  source: '9d4692bf'
+  source: 'e60affc8'
   title: El giro sacacorchos
   why: Con este truco de baile, tu peque se da la vuelta sin dar un solo paso.
   steps:
@@ -350,7 +350,7 @@
   easier: Que lo haga en el suelo, boca arriba.
   harder: Que se quede a medias, sobre una pierna, hasta contar tres.
 - id: 20838
-  source: '60efdb0a'
+  source: 'b998b8f5'
   title: Dos pelotas a la vez
   why: Las manos tienen que pasar al instante de lanzar a atrapar.
   steps:
@@ -363,7 +363,7 @@
   easier: Una va rodando por el suelo y la otra por el aire.
   harder: Dejad de contar y mantened el ritmo.
 - id: 20842
-  source: 'c1f12357'
+  source: '3e5c7d81'
   title: Relevo en marcha
   why: En los relevos hay que arrancar, igualar la velocidad de otra persona y salir a tope.
   steps:
@@ -467,7 +467,7 @@
   easier: Deja que elija qué mover.
   harder: Busca un movimiento que le haga quedar con la barriga hacia arriba.
 - id: 20853
-  source: '86de5d9f'
+  source: '6144b21f'
   title: Escuela de especialistas
   why: Tu peque hace un truco en el aire y aun así coloca los pies a tiempo.
   steps:

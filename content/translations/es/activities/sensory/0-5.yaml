@@ -11,7 +11,7 @@
   easier: Deja el calcetín quieto delante de una pared lisa.
   harder: Pon al lado tu otra mano, sin nada, y fíjate en cuál mira más.
 - id: 10102
-  source: '68de0980'
+  source: '075c3ab9'
   title: Caricias largas, piernas cortas
   why: Con una caricia lenta y repetida, tu bebé nota hasta dónde llegan sus piernas.
   steps:
@@ -49,7 +49,7 @@
   easier: Alterna solo rascar y silencio.
   harder: Haz el sonido nuevo por el otro lado.
 - id: 10105
-  source: 'e8ffcc4f'
+  source: '86ec2744'
   title: Un techo de hojas
   why: Las ramas oscuras sobre el cielo claro forman un cuadro enorme que cambia despacio.
   steps:
@@ -61,7 +61,7 @@
   easier: Ponte junto a un seto, donde la luz deslumbra menos.
   harder: Ve a un árbol distinto y fíjate en cuál mira más.
 - id: 10106
-  source: 'f9090fc1'
+  source: '00fb1a96'
   title: Yo también lo he oído
   why: Los golpes y borboteos de la casa son todos nuevos, y tus brazos son un buen sitio para conocerlos.
   steps:
@@ -73,7 +73,7 @@
   easier: Siéntate y deja que los sonidos lleguen solos.
   harder: Antes de girarte, espera a ver si lo busca con los ojos.
 - id: 10107
-  source: '5e77c1d7'
+  source: '25b9a5c0'
   title: Lluvia tibia en los pies
   why: Un hilito de agua le descubre a tu bebé un trocito de piel cada vez.
   steps:
@@ -85,7 +85,7 @@
   easier: Que llueva solo en los pies.
   harder: Espera con la mano llena, a ver si patalea para pedirla.
 - id: 10108
-  source: 'd39c2a5e'
+  source: '8f7e0ed9'
   title: Cata de texturas
   needs: Se lleva las manos a la boca
   why: Los labios y las encías le cuentan más de una textura que los dedos, por ahora.
@@ -99,7 +99,7 @@
   easier: Sostén tú también cada cosa mientras la agarra.
   harder: Ofrécele a la vez la toallita y el sonajero para que elija.
 - id: 10109
-  source: '7acd598e'
+  source: '4094ef93'
   title: Ovillo y estrella de mar
   why: Al recogerse y soltarse, tu bebé nota la diferencia entre encoger el cuerpo y estirarlo.
   steps:
@@ -111,7 +111,7 @@
   easier: Recoge solo los pies.
   harder: Deja la palma un poco más allá de sus pies, para que la encuentre al estirarse.
 - id: 10111
-  source: '0067d36b'
+  source: 'f3af2e85'
   title: Una brisa chiquitita
   why: El aire que se mueve es una caricia que no se ve, y eso lo hace muy interesante.
   steps:

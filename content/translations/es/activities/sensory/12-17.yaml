@@ -1,5 +1,5 @@
 - id: 10301
-  source: '340cff76'
+  source: 'bb5158ef'
   title: El camino de los pies descalzos
   needs: Da pasos con apoyo
   why: Las plantas descalzas se llevan una sorpresa cada dos pasos.
@@ -12,7 +12,7 @@
   easier: Que lo recorra a gatas, notándolo con manos y rodillas.
   harder: Cambia el orden mientras mira hacia otro lado.
 - id: 10302
-  source: '7e091d34'
+  source: '8dde5670'
   title: La grúa pegajosa
   needs: Se sienta con la espalda recta y ya come papilla de avena
   why: 'Lo pegajoso es un hallazgo extraño: los dedos se agarran sin que nadie se lo pida.'
@@ -26,7 +26,7 @@
   easier: Pegad las palmas enteras.
   harder: Límpiale solo una mano y deja que descubra cuál sigue pegando.
 - id: 10303
-  source: '3a4b8f88'
+  source: '879e5c4a'
   title: Chaparrón de escurridor
   needs: Se sienta sin perder el equilibrio
   why: Un chorro gordo y cien finitos no se parecen en nada, aunque el agua sea la misma.
@@ -90,7 +90,7 @@
   easier: Desliza solo un palmo, adelante y atrás.
   harder: Toma una curva amplia y lenta.
 - id: 10308
-  source: '80a4b203'
+  source: '1328f351'
   title: ¿Blandito o duro?
   needs: Toca las cosas con un dedo
   why: Basta un dedo para dividir el mundo en cosas que se hunden y cosas que no.
@@ -116,7 +116,7 @@
   easier: Suelta un puñado entero, para que haya muchas que tocar.
   harder: Proponle esperar abajo con el dedo preparado.
 - id: 10310
-  source: '974c9b72'
+  source: '2f37c283'
   title: Una vuelta y otra al revés
   why: Tu peque nota cómo empieza y acaba un giro, y decide si habrá otro.
   steps:
@@ -129,7 +129,7 @@
   easier: Gira la cintura sin mover los pies.
   harder: Dobla las rodillas al girar, para que la vuelta baje y suba.
 - id: 10312
-  source: '08b87df4'
+  source: 'df33b613'
   title: La casa zumba
   why: Los zumbidos de fondo salen de algún sitio, y algunos se notan además de oírse.
   steps:
@@ -142,7 +142,7 @@
   easier: Visitad un solo zumbido y quedaos ahí.
   harder: Deja que te lleve hasta el sonido señalando.
 - id: 10313
-  source: 'cde51fd3'
+  source: '250c5f84'
   title: Fuga con jabón
   needs: Se sienta sin perder el equilibrio
   why: Tu peque nota cómo el agarre se va y vuelve en lo que dura un enjuague.
@@ -155,7 +155,7 @@
   easier: Deja que solo te acaricie los dedos enjabonados.
   harder: Enjabónate un dedo, deja limpio el pulgar y que pruebe con los dos.
 - id: 10314
-  source: '01081e8d'
+  source: '35cbf582'
   title: Ondas con un dedo
   needs: Se sienta sin perder el equilibrio
   why: Si el agua está quieta, el toque más leve manda anillos hasta el borde.
@@ -169,7 +169,7 @@
   easier: Deja caer gotas de tu dedo mientras mira.
   harder: Tocad en extremos opuestos y mirad cómo se encuentran los anillos.
 - id: 10315
-  source: '5fd1c499'
+  source: '9af8720d'
   title: Tobogán de piernas
   needs: Se sienta sin perder el equilibrio
   why: La misma cuestecita cambia mucho si se baja de un tirón, con baches o muy despacio.
@@ -183,7 +183,7 @@
   easier: Baja las rodillas hasta que apenas haya cuesta.
   harder: Frena a medio camino y deja que se menee para seguir.
 - id: 10316
-  source: '3f9d2ef0'
+  source: '9136070d'
   title: La colina que retumba
   why: Encima de ti, tu peque nota la respiración y la voz como movimiento.
   steps:
@@ -196,7 +196,7 @@
   easier: Siéntate y recuéstate, con tu peque en vertical contra ti.
   harder: Ladea un poco la colina a cada lado mientras retumba.
 - id: 10317
-  source: 'e43af867'
+  source: '377f9a3c'
   title: La mejilla elige
   why: Las mejillas notan matices de suavidad que las manos, con sus prisas, pasan por alto.
   steps:
@@ -208,7 +208,7 @@
   easier: Usa el dorso de su mano y solo dos cosas.
   harder: Comparad el derecho y el revés de una misma manga.
 - id: 10318
-  source: '63b302a7'
+  source: '0a189162'
   title: Vigías del cielo
   why: En un cielo vacío destaca hasta un puntito lejano que se mueve.
   steps:
@@ -220,7 +220,7 @@
   easier: Mirad cómo despegan del suelo las palomas que haya cerca.
   harder: Cuando oigáis un motor, buscad el avión.
 - id: 10319
-  source: '613b9ba0'
+  source: '846e281b'
   title: Cruje y calla
   needs: Mastica alimentos que come con la mano
   why: La comida tiene sonido además de sabor, y tu peque lo oye desde dentro.
@@ -233,7 +233,7 @@
   easier: Parte cada alimento con los dedos y escuchad cómo suena.
   harder: 'Pregunta: «¿Dónde está el que hace ruido?».'
 - id: 10320
-  source: '93912f19'
+  source: '7b0f63a8'
   title: Con un solo calcetín
   needs: Se sienta sin perder el equilibrio
   why: A medio vestir es el momento ideal para descubrir cuánto le esconde un calcetín al pie.
@@ -246,7 +246,7 @@
   easier: Limítate a soplar.
   harder: Pregunta a qué pie le toca y espera a que saque uno.
 - id: 10321
-  source: '4897488f'
+  source: '369fac51'
   title: La botella hace glu, glu
   needs: Se sienta sin perder el equilibrio
   why: Cada «glu» se oye, se ve y se nota en el mismo instante.
@@ -259,7 +259,7 @@
   easier: Tú hundes la botella y tu peque atrapa burbujas.
   harder: Enséñale que, al taparla con la palma, deja de sonar.
 - id: 10322
-  source: '44171316'
+  source: 'db2811f5'
   title: Sándwich de piernas
   why: Una presión amplia y uniforme es una sensación muy buscada a esta edad.
   steps:
@@ -284,7 +284,7 @@
   easier: Cierra las cortinas solo a medias.
   harder: Mueve la tela para que la raya se desplace, a ver si lo nota.
 - id: 10324
-  source: '1639a2bc'
+  source: 'c3b79009'
   title: Palmas con aroma
   needs: Aplaude o da palmaditas
   why: Un olor puede pasar de una hoja a una mano y quedarse cuando la hoja ya no está.

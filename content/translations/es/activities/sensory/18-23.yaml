@@ -1,5 +1,5 @@
 - id: 10401
-  source: 'b6f6720a'
+  source: '5e960a81'
   title: Sigue una burbuja
   why: Acompañar hasta el final algo casi invisible es toda una hazaña de la mirada.
   steps:
@@ -24,7 +24,7 @@
   easier: Que la aplaste con la palma para sacar el agua.
   harder: Ofrécele dos esponjas y pregunta cuál ha bebido.
 - id: 10403
-  source: 'cc74e6ce'
+  source: '7513b066'
   title: ¿Uf o yupi?
   why: Los ojos no saben qué caja pesa, así que lo averiguan los brazos.
   steps:
@@ -37,7 +37,7 @@
   easier: Que empuje las cajas por el suelo.
   harder: Calla y deja que te diga qué ruido toca.
 - id: 10405
-  source: '7326bdc9'
+  source: 'e751dba2'
   title: ¿Qué calcetín se ha mojado?
   why: La humedad se ve mal y se nota bien, así que las expertas son las manos.
   steps:
@@ -49,7 +49,7 @@
   easier: Usa uno chorreando y otro seco.
   harder: Moja solo la punta, para que tenga que palparlo entero.
 - id: 10406
-  source: 'c3c511f0'
+  source: '7a26296a'
   title: El catalejo de cartón
   why: Un tubo borra el resto de la habitación y deja una sola cosa que mirar.
   steps:
@@ -62,7 +62,7 @@
   easier: Miraos cada cual por un extremo.
   harder: Muévete despacio de lado, para que el catalejo te siga.
 - id: 10407
-  source: '83266fd3'
+  source: '2de74c0c'
   title: Al sol y a la sombra
   why: El borde de una sombra es una línea que tu peque puede notar además de ver.
   steps:
@@ -74,7 +74,7 @@
   easier: Sentaos en la línea, con una mano a cada lado.
   harder: Buscad un banco o un árbol con un lado tibio y otro fresco.
 - id: 10408
-  source: '3a3903cf'
+  source: '0d74905b'
   title: Orejas de paseo
   why: Cuando callan los pasos, aparecen todos los sonidos que tapaban.
   steps:
@@ -87,7 +87,7 @@
   easier: Elige ruidos de cosas que estén a la vista.
   harder: Seguid a un pájaro escondido hasta su árbol.
 - id: 10409
-  source: 'c59ce108'
+  source: '3bec090b'
   title: Rollito de manta
   why: Tu peque recibe un apretón por todos lados y luego sale rodando despacio.
   steps:
@@ -99,7 +99,7 @@
   easier: Dóblala sobre sus piernas, sin rodar.
   harder: Sujeta el extremo suelto y deja que se desenrolle sin ayuda.
 - id: 10410
-  source: 'c0d500f4'
+  source: 'a0e7abdc'
   title: Pintura invisible
   why: Las pasadas lentas llevan la atención de tu peque a una parte del cuerpo cada vez.
   steps:
@@ -111,7 +111,7 @@
   easier: Píntate primero una mano y luego pinta una suya.
   harder: Di «Ahora, las rodillas» y espera a que te enseñe dónde están.
 - id: 10411
-  source: 'e65caa9d'
+  source: '6dc5e66e'
   title: Busca la que cruje
   why: Unas hojas gritan y otras callan, y tu peque empieza a distinguirlas por el aspecto y el tacto.
   steps:
@@ -124,7 +124,7 @@
   easier: Estrujad un buen puñado de hojas secas.
   harder: Pídele que señale una crujiente antes de tocarla.
 - id: 10413
-  source: '17911494'
+  source: '2f4a0635'
   title: Cara de limón
   why: Tu peque puede opinar sobre los olores, y no tiene por qué coincidir contigo.
   steps:
@@ -137,7 +137,7 @@
   easier: Usa solo el limón, de cerca y de lejos.
   harder: Pon una de sus caras y pregunta de qué olor era.
 - id: 10415
-  source: 'b9ed4055'
+  source: '767c4783'
   title: Patrulla de lo diminuto
   why: Un suelo que parece vacío empieza a moverse cuando lo miras un rato.
   steps:
@@ -149,7 +149,7 @@
   easier: Empezad con un caracol, que es más grande y espera.
   harder: Buscad en un tronco, donde todo es del mismo marrón.
 - id: 10416
-  source: '0e080d92'
+  source: '8560a668'
   title: La tumbona que hace clic
   why: Echarse hacia atrás es una sensación rara, y aquí tu peque decide hasta dónde.
   steps:
@@ -162,7 +162,7 @@
   easier: Sé una tumbona de solo dos posiciones.
   harder: Deja que la tumbona también se ladee un poco hacia donde se incline.
 - id: 10417
-  source: 'b2929321'
+  source: 'e542ba70'
   title: Hay alguien en el picaporte
   why: Tu peque aprende qué aspecto tienen las superficies que devuelven la mirada.
   steps:
@@ -174,7 +174,7 @@
   easier: 'Mueve los dedos junto al picaporte: el movimiento se ve antes.'
   harder: Pregunta «¿Habrá alguien ahí?» antes de que llegue a verlo.
 - id: 10418
-  source: '97968883'
+  source: '06dea463'
   title: Moja, moja y chupa
   why: Con dos sabores, tu peque crea un tercero y lo ajusta a su gusto.
   steps:
@@ -186,7 +186,7 @@
   easier: Ponle un sabor en cada índice.
   harder: Pregunta si le falta dulce o ácido y añade lo que señale.
 - id: 10419
-  source: '368c45a7'
+  source: '67fa922e'
   title: Hierba entre los dedos
   why: La misma hierba hace cosquillas si se roza y queda fresca y plana si se pisa.
   steps:
@@ -199,7 +199,7 @@
   easier: Que sea tu peque quien entierre tus pies.
   harder: Agarrad unas briznas con los dedos de los pies y tirad.
 - id: 10421
-  source: 'bad2d87d'
+  source: '34194bd6'
   title: Regazo de gelatina
   why: Un temblor que se apaga despacio invita a tu peque a notar hasta el último poquito.
   steps:
@@ -212,7 +212,7 @@
   easier: Abraza a tu peque y temblad a la vez.
   harder: 'Ajusta el temblor al toque: si apenas te roza, tiembla solo un poquito.'
 - id: 10422
-  source: '93dbcef8'
+  source: 'd9b5dab9'
   title: Nariz fría, barriga calentita
   why: Justo después de un paseo, un cuerpo pequeño tiene varias temperaturas que descubrir.
   steps:
@@ -225,7 +225,7 @@
   easier: Comparad solo sus dedos y tu cuello.
   harder: Averiguad quién tiene las orejas más frías.
 - id: 10423
-  source: '25140e3e'
+  source: 'e48a6dca'
   title: ¿Cuál hace clonc?
   why: Tu peque empieza a imaginar cómo sonará algo por lo que nota en la mano.
   steps:
@@ -237,7 +237,7 @@
   easier: Usa solo el bloque y el calcetín, uno detrás de otro.
   harder: Mete el bloque en el calcetín y escuchad qué dice ahora.
 - id: 10424
-  source: '0f0f8858'
+  source: 'e6d995a9'
   title: El pez invisible
   why: El agua que se mueve puede empujar una pierna sin que nada la toque.
   steps:
@@ -250,7 +250,7 @@
   easier: Hazlo cerca, donde pueda verte la mano.
   harder: Mándalo desde la otra punta y esperad a que llegue.
 - id: 10425
-  source: 'cce81b9b'
+  source: '11576d0d'
   title: Baja la marea
   why: Según baja el agua, tu peque nota cómo le recorre la piel la línea entre lo tibio y lo fresco.
   steps:
@@ -263,7 +263,7 @@
   easier: Deja el tapón puesto, y que suba y baje una rodilla.
   harder: Que siga con un dedo la línea del agua mientras baja.
 - id: 10428
-  source: '672539cb'
+  source: '6fc5a9f6'
   title: La toallita que abraza
   why: Una tela ligera y suelta se vuelve pesada y tibia, y se pega a la piel, con un solo chapuzón.
   steps:

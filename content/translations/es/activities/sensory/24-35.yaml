@@ -1,5 +1,5 @@
 - id: 10501
-  source: '3c62bdb7'
+  source: '2eb975f0'
   title: Búscalo a tientas
   why: Los dedos reconocen a un viejo amigo sin ayuda de los ojos.
   steps:
@@ -24,7 +24,7 @@
   easier: Que se quede posada hasta que llegue su mano.
   harder: Pósala en dos sitios antes de preguntar.
 - id: 10503
-  source: '267a5bbf'
+  source: 'c2d82f79'
   title: Calcetín busca amigos
   why: Al poner dos colores uno junto a otro, tu peque los empareja mucho antes de saber nombrarlos.
   steps:
@@ -37,7 +37,7 @@
   easier: Detente ante dos cosas, una de ellas del mismo color.
   harder: Dejad el calcetín en el suelo y buscad de memoria.
 - id: 10504
-  source: 'bba1bb9f'
+  source: '9c07be98'
   title: ¿Qué ha sido ese ruido?
   why: Un sonido basta para traer a la mente la cosa que lo hace.
   steps:
@@ -50,7 +50,7 @@
   easier: Usa solo el papel y el vaso.
   harder: Haz dos ruidos, uno detrás de otro.
 - id: 10505
-  source: 'bff7daf5'
+  source: '2adc6626'
   title: Nariz de detective
   why: Aquí el olfato responde a una pregunta que la vista no puede.
   steps:
@@ -76,7 +76,7 @@
   easier: Haz una pequeña en su palma, donde pueda verla.
   harder: Añade un ingrediente en silencio y pregunta cuál era.
 - id: 10508
-  source: '7235270d'
+  source: '1127794f'
   title: ¿Camello, cisne o cangrejo?
   why: Tres maneras de ir en brazos son tres sensaciones entre las que elegir.
   steps:
@@ -89,7 +89,7 @@
   easier: Ofrece solo «con baches» o «suave».
   harder: Que esconda la cara en tu hombro y adivine el animal.
 - id: 10510
-  source: '841938da'
+  source: '4640fbef'
   title: Mi sombra no se despega
   why: Intentar librarse de la sombra es la forma más rápida de ver lo que hace.
   steps:
@@ -102,7 +102,7 @@
   easier: Aletead sin moveros del sitio y mirad cómo responde.
   harder: Pídele que esconda toda su sombra dentro de la tuya.
 - id: 10511
-  source: '17a4cb0f'
+  source: '3c4bbe6c'
   title: Busca el tacto gemelo
   why: Tu peque retiene una textura mientras su mano la busca en otra parte.
   steps:
@@ -114,7 +114,7 @@
   easier: Acerca a tu peque a dos superficies muy distintas para que elija.
   harder: Empezad con algo de rayas o con bultitos, que es más difícil de emparejar.
 - id: 10512
-  source: '99b538d9'
+  source: 'a80e6605'
   title: ¿Mariposa u oso?
   why: Al notar seguidos un toque suave y uno firme, tu peque aprende a pedir cada uno.
   steps:
@@ -126,7 +126,7 @@
   easier: Haz tú todas las visitas mientras tu peque elige.
   harder: Añade un gato, que está a medio camino.
 - id: 10513
-  source: 'bf3938d6'
+  source: 'a155b3b8'
   title: Toc, toc, ¿quién es?
   why: Puertas, paredes y suelos responden a los nudillos cada cual con su voz.
   steps:
@@ -139,7 +139,7 @@
   easier: Que golpee con la mano abierta.
   harder: Llama a una cosa mientras no mira, y que averigüe cuál ha sido.
 - id: 10514
-  source: 'c8298a5b'
+  source: '7b11ccc0'
   title: Tres bocaditos de ratón
   why: Con raciones de ratón, comer se convierte en investigar.
   steps:
@@ -152,7 +152,7 @@
   easier: Probad y nombrad cada cosa, sin buscar nada.
   harder: Usa dos frutas distintas y decidid cuál es más dulce.
 - id: 10517
-  source: 'd0d7a17a'
+  source: 'f7c3911b'
   title: Bol tibio, bol fresco
   why: Dos boles de agua parecen iguales, así que solo un dedo puede distinguirlos.
   steps:
@@ -164,7 +164,7 @@
   easier: Que meta una mano en cada bol a la vez.
   harder: Que toque los boles solo por fuera.
 - id: 10518
-  source: 'd90f74f7'
+  source: '22c73e62'
   title: De día con los ojos cerrados
   why: Para casi cualquier peque es una novedad que los ojos cerrados distingan la luz de la oscuridad.
   steps:
@@ -176,7 +176,7 @@
   easier: Seguid solo con sus manos, tapando y destapando.
   harder: Pregunta de qué color es el día ahí dentro.
 - id: 10519
-  source: 'c9212358'
+  source: '85e63ab7'
   title: Buenas noches, ruidos
   why: Los sonidos de la noche hacen mejor compañía cuando tu peque sabe qué es cada uno.
   steps:
@@ -189,7 +189,7 @@
   easier: Tú nombras los sonidos y tu peque dice «A dormir».
   harder: Decidid si cada uno está dentro o fuera de casa.
 - id: 10520
-  source: '28e26f69'
+  source: '70086604'
   title: Que viene una gota
   why: Esperar una sola gota pone toda la atención de tu peque en un puntito de piel.
   steps:
@@ -215,7 +215,7 @@
   easier: Id hacia un olor inconfundible, como el del pan o la hierba cortada.
   harder: Cazad un olor en el aire y averiguad de dónde viene.
 - id: 10523
-  source: '6f9fdef4'
+  source: '16672f43'
   title: El rascador del oso
   why: La espalda también sabe comparar superficies, y tu peque decide cuánto se apoya.
   steps:
@@ -240,7 +240,7 @@
   easier: Empieza por tu voz, que siempre está en antena.
   harder: Pídele que te dé toquecitos en el brazo al ritmo de los latidos.
 - id: 10525
-  source: '10b36af4'
+  source: 'c16d217a'
   title: A mover la pared
   why: Con un gran esfuerzo y la calma que viene después, tu peque nota cómo se encienden y se apagan sus músculos.
   steps:
@@ -266,7 +266,7 @@
   easier: Toma a tu peque en brazos y gira tú.
   harder: Pídele que elija un escondite al que no llegue el viento.
 - id: 10528
-  source: '666128d9'
+  source: 'ead538c7'
   title: Un bulto bajo la manta
   why: Tu peque lee el suelo con toda la espalda para encontrar un bultito.
   steps:
@@ -279,7 +279,7 @@
   easier: Usa un bulto grande, bajo el trasero.
   harder: Esconde dos bultos, o un solo calcetín fino.
 - id: 10530
-  source: '0e6d7ba5'
+  source: '8dae7794'
   title: El tranvía de los dedos
   why: Una mano en movimiento nota el punto exacto en que una superficie pasa a ser otra.
   steps:
@@ -304,7 +304,7 @@
   easier: Usa un par enrollado y gordo, que su pie encuentre enseguida.
   harder: Alguna vez pon un calcetín en los dos zapatos, o en ninguno.
 - id: 10534
-  source: 'b88b49e1'
+  source: 'f09570dd'
   title: El hoyito que se queda
   why: 'No todo lo blando es igual: unas cosas vuelven a su sitio y otras se quedan hundidas.'
   steps:
@@ -317,7 +317,7 @@
   easier: Usad todo el puño, y solo con la esponja y la plastilina.
   harder: Con los ojos cerrados, que apriete y diga si volverá.
 - id: 10535
-  source: 'bab9f1d5'
+  source: '81b04f58'
   title: Nieve sobre el zorro dormido
   why: Para notar que un peso pequeño se ha ido, el cuerpo tiene que estar muy tranquilo.
   steps:
@@ -330,7 +330,7 @@
   easier: Quita la nieve deslizándola, para que roce un poco.
   harder: Derrite dos a la vez.
 - id: 10536
-  source: 'daa276d0'
+  source: 'aea88420'
   title: Abeja cerca, abeja lejos
   why: Un sonido que crece es un sonido que se acerca, y tu peque puede calcularlo sin mirar.
   steps:
@@ -343,7 +343,7 @@
   easier: Vuela en línea recta, sin rodeos.
   harder: Zumba a ratitos y muévete en los silencios.
 - id: 10537
-  source: '53899f3d'
+  source: '74e29a01'
   title: Manos, pies y a flotar
   why: Como tabla de un balancín muy bajito, tu peque nota cómo su peso viaja de un extremo al otro.
   steps:
@@ -356,7 +356,7 @@
   easier: Deja que se relaje mientras meces con un ritmo pequeño y regular.
   harder: Muévete muy despacio, y que avise justo cuando se note en horizontal.
 - id: 10539
-  source: '5efd5532'
+  source: '460c8bd8'
   title: El cuadro del charco
   why: Hay que mirar de otra manera para dejar de ver el charco y empezar a ver lo que refleja.
   steps:
@@ -369,7 +369,7 @@
   easier: Saluda, para que encuentre la mano que responde.
   harder: Descubrid algo en el agua y señalad luego el de verdad.
 - id: 10540
-  source: '00ecfc9e'
+  source: '276bac34'
   title: La manopla no se entera
   why: Al tapar una mano se descubre cuánto estaba notando la otra.
   steps:
@@ -382,7 +382,7 @@
   easier: 'Dale las palabras: «¿Es liso o pincha?».'
   harder: Con los ojos cerrados, ¿distingue el peine de la cuchara a través de la manopla?
 - id: 10541
-  source: '2757a61d'
+  source: 'aa68c770'
   title: Orejas abiertas, orejas cerradas
   why: Tu peque descubre que tiene su propio control de volumen.
   steps:

@@ -1,5 +1,5 @@
 - id: 10601
-  source: 'b5ae4920'
+  source: 'acf952c5'
   title: Adivinan los pies
   why: Los pies son más lentos que las manos, así que tu peque nota llegar cada pista.
   steps:
@@ -38,7 +38,7 @@
   easier: Sigue cantando hasta que el dedo te encuentre.
   harder: Canta mientras te mueves, y que el dedo te siga.
 - id: 10604
-  source: 'd5f69b1e'
+  source: '16b5502e'
   title: El bocado misterioso
   why: Sin verlo antes, la boca tiene que reconocer sola un alimento conocido.
   steps:
@@ -51,7 +51,7 @@
   easier: 'Jugad con dos alimentos y pregunta: «¿Plátano o yogur?».'
   harder: Con su permiso, pon dos en la misma cuchara.
 - id: 10605
-  source: 'd6807df1'
+  source: '01c3d7d3'
   title: ¿Lluvia, serpiente o sol?
   why: Tu peque convierte lo que nota en la espalda en un dibujo en su cabeza.
   steps:
@@ -76,7 +76,7 @@
   easier: Elige aspirantes claramente lisos o claramente ásperos.
   harder: Haced el concurso de lo más liso, donde las diferencias son más finas.
 - id: 10607
-  source: 'd49b3aba'
+  source: 'df6c1563'
   title: La balanza humana
   why: Inclinarse hacia la mano más cargada convierte una sensación leve en algo grande y visible.
   steps:
@@ -89,7 +89,7 @@
   easier: Haz tú primero de balanza, inclinándote muchísimo.
   harder: Sienta la balanza en el suelo y cárgala mientras tiene los ojos cerrados.
 - id: 10608
-  source: '1383b4f6'
+  source: 'c966e448'
   title: Encuentra tu tambor
   why: Los latidos pasan desapercibidos hasta que tu peque los hace sonar fuerte a propósito.
   steps:
@@ -102,7 +102,7 @@
   easier: Busca tú el latido y pon su mano bajo la tuya.
   harder: Que note tu corazón y el suyo a la vez y diga cuál va más rápido.
 - id: 10609
-  source: '79458a4e'
+  source: '5e660ad5'
   title: Dibujos por la mirilla
   why: Tu peque compone un dibujo entero a partir de un vistazo tras otro.
   steps:
@@ -127,7 +127,7 @@
   easier: Deja la puerta medio abierta y no soltéis el abrazo.
   harder: Levanta unos dedos para que te copie en la penumbra.
 - id: 10612
-  source: '0f7391bc'
+  source: '5feb8052'
   title: De viaje con los ojos cerrados
   why: El cuerpo sabe cuándo un vehículo frena o gira, sin necesidad de mirar fuera.
   steps:
@@ -189,7 +189,7 @@
   easier: Arrastra los pies y respira fuerte.
   harder: Ve de puntillas, y cada vez por un lado distinto.
 - id: 10622
-  source: 'e60fdd4a'
+  source: 'cc6951d3'
   title: La ramita en la verja
   why: Los baches suben por una ramita y llegan a la mano como un cosquilleo.
   steps:
@@ -201,7 +201,7 @@
   easier: Sujetadla a la vez e id despacio.
   harder: Que cierre los ojos mientras guías el extremo a una superficie para que la adivine.
 - id: 10623
-  source: '4566195e'
+  source: '5d54d122'
   title: Cara de cuchara
   why: Un reflejo curvo es conocido y raro a la vez, y eso invita a mirarlo mejor.
   steps:
@@ -214,7 +214,7 @@
   easier: Que saque la lengua, para ver fácilmente qué está arriba y qué abajo.
   harder: Que salude con una mano y averigüe qué lado responde.
 - id: 10624
-  source: '9b58e683'
+  source: '2f465f63'
   title: El roce más leve del mundo
   why: Tu peque descubre lo poquísimo que necesita la piel para enterarse.
   steps:
@@ -227,7 +227,7 @@
   easier: Acaricia en vez de dar un toque.
   harder: Roza solo el vello, sin llegar a la piel.
 - id: 10625
-  source: 'c4ba66fb'
+  source: '5ed1f9d5'
   title: ¿Rueda, resbala o calla?
   why: Cómo viaja una cosa dentro de una caja dice mucho de su forma.
   steps:
@@ -240,7 +240,7 @@
   easier: Quita la cuchara.
   harder: Mete dos pasajeros a la vez.
 - id: 10626
-  source: '6b0e9664'
+  source: '8883b4df'
   title: La habitación sigue girando
   why: Tras unas vueltas, tu peque nota durante unos segundos un movimiento que ya no existe.
   steps:
@@ -253,7 +253,7 @@
   easier: Que gire sin levantarse del suelo.
   harder: Averiguad si mirarse fijamente el pulgar frena antes la habitación.
 - id: 10628
-  source: '64953eb1'
+  source: '1950a2a5'
   title: ¿Quién sorprende a la nariz?
   why: Tu peque descubre que la nariz nota venir unas cosas mucho antes que otras.
   steps:
@@ -279,7 +279,7 @@
   easier: Buscad una cosa dura y una blanda.
   harder: Tócale la mejilla, y que la lengua encuentre tu dedo desde dentro.
 - id: 10631
-  source: 'f95edfae'
+  source: '91a757fd'
   title: Algas espalda con espalda
   why: Como no te ve, tu peque tiene que captar la dirección y la velocidad con la espalda.
   steps:
@@ -292,7 +292,7 @@
   easier: Sigue un ritmo regular de lado a lado.
   harder: Haz vaivenes tan pequeños que nadie los vería desde fuera.
 - id: 10632
-  source: '717aebe5'
+  source: 'fa2140a8'
   title: El mordisco más ruidoso
   why: Al taparse los oídos casi todo suena menos, pero hay algo que suena mucho más.
   steps:
@@ -305,7 +305,7 @@
   easier: 'Sin comida: chocad los dientes con suavidad.'
   harder: Comparad la corteza con la miga.
 - id: 10633
-  source: 'f95fc53c'
+  source: '9e8e2e90'
   title: ¿Quepo o no quepo?
   why: Quien está creciendo solo tiene una idea aproximada de su tamaño, y comprobarlo tiene su gracia.
   steps:
@@ -344,7 +344,7 @@
   easier: Deja la punta colgando sobre otro color.
   harder: Suelta tres camaleones a la vez.
 - id: 10637
-  source: '3b4c35d2'
+  source: 'e85d6615'
   title: A la caza del eco
   why: La misma voz vuelve grande en un sitio y pequeña en otro.
   steps:
@@ -357,7 +357,7 @@
   easier: Comparad solo el baño y los abrigos.
   harder: Antes de cada grito, que adivine si el eco estará en casa.
 - id: 10639
-  source: '87268a04'
+  source: '49f44e25'
   title: ¡Han picado!
   why: Los tironcitos en una tela le cuentan a la mano de tu peque qué pasa en el otro extremo.
   steps:
@@ -369,7 +369,7 @@
   easier: 'Quita los mordisquitos: cualquier tirón es una captura.'
   harder: Pregunta cuántos mordisquitos hubo antes de picar.
 - id: 10641
-  source: 'c1098c2c'
+  source: '6cb03e0d'
   title: ¿Qué parte de mí es esta?
   why: Alguien a quien tu peque se sabe de memoria se vuelve un enigma si solo puede usar una yema.
   steps:
@@ -381,7 +381,7 @@
   easier: Vale usar toda la mano.
   harder: Que responda buscando la misma parte en su cuerpo, sin abrir los ojos.
 - id: 10642
-  source: '1e421abe'
+  source: '80c47d61'
   title: ¿Qué estoy pisando?
   why: Incluso a través de las suelas, el terreno avisa si es blando, suelto o inclinado.
   steps:
@@ -394,7 +394,7 @@
   easier: 'Pregunta solo: «¿Duro o blando?».'
   harder: Busca una cuesta muy suave y pregunta si subís o bajáis.
 - id: 10644
-  source: '3fa12751'
+  source: 'a7b87b1a'
   title: Rayas de calcetín
   why: La piel guarda el dibujo de lo que la aprieta, el tiempo justo para poder tocarlo.
   steps:

@@ -12,7 +12,7 @@
   easier: Que lo empuje por el bol sin levantarlo.
   harder: Que le haga un hoyito en un lado solo con el pulgar, unos segundos cada vez.
 - id: 10703
-  source: '700558d1'
+  source: '3ca05453'
   title: ¡Olor repetido!
   why: Tu peque compara cada olor con el recuerdo del anterior, sin tener que nombrarlos.
   steps:
@@ -49,7 +49,7 @@
   easier: Envía signos sueltos, como una cruz o tres puntos.
   harder: Pídele que adivine el dibujo antes de que llegue la última línea.
 - id: 10707
-  source: '9d96afb5'
+  source: '202fa6f9'
   title: Brazo, vuelve a tu sitio
   why: Los músculos recuerdan una postura que los ojos no han visto.
   steps:
@@ -61,7 +61,7 @@
   easier: Elige recto hacia arriba o recto hacia fuera, y sin sacudirlo.
   harder: Pide al otro brazo que haga la postura.
 - id: 10708
-  source: 'dab8ea10'
+  source: '65744922'
   title: La brújula humana
   why: Tu peque se orienta en la habitación notando cuánto ha girado.
   steps:
@@ -74,7 +74,7 @@
   easier: Haced solo cuartos de vuelta.
   harder: Girad hacia un lado y deshaced parte del giro.
 - id: 10709
-  source: 'ec585035'
+  source: '53f6ab76'
   title: Nariz apagada, nariz encendida
   why: Buena parte del sabor es en realidad olor, y tu peque puede notar el momento en que llega.
   steps:
@@ -100,7 +100,7 @@
   easier: Tápale tú los ojos por turnos mientras se ocupa del pulgar.
   harder: Que lo haga saltar justo de una ventana lejana a la siguiente.
 - id: 10712
-  source: 'b565f3ae'
+  source: 'f82fb815'
   title: ¿Cuál es mi piedra?
   why: Todas las piedras se parecen hasta que los dedos conocen bien una.
   steps:
@@ -113,7 +113,7 @@
   easier: Usa dos piedras de formas muy distintas.
   harder: Haz una ronda sin su piedra.
 - id: 10713
-  source: '25fd4be9'
+  source: '2fa2e5db'
   title: ¡Basta, que se llena!
   why: Una botella que se llena canta cada vez más agudo, y el oído sabe por dónde va el agua.
   steps:
@@ -126,7 +126,7 @@
   easier: Con los ojos abiertos, y tu mano tapando la parte alta de la botella.
   harder: Pide justo la mitad.
 - id: 10714
-  source: 'ed11c8ec'
+  source: '7c404548'
   title: ¿Cuántos pájaros se han posado?
   why: Unas zonas de la piel saben contar y otras solo adivinan, como verá tu peque.
   steps:
@@ -139,7 +139,7 @@
   easier: Usa uno o dos pájaros, muy separados.
   harder: Probad en un brazo, una espinilla y la planta del pie, a ver cuál cuenta mejor.
 - id: 10716
-  source: '614c9b4d'
+  source: 'da725a0a'
   title: Por el rabillo del ojo
   why: Tu peque ve mucho más allá del sitio al que está mirando.
   steps:
@@ -152,7 +152,7 @@
   easier: Usa toda la mano, aleteando.
   harder: Sigue avanzando hasta que sepa cuántas orejas hay levantadas.
 - id: 10717
-  source: '6528ae14'
+  source: '72ea6c06'
   title: Brazos que flotan
   why: Tras empujar mucho rato, los músculos siguen solos, y por dentro parece magia.
   steps:
@@ -165,7 +165,7 @@
   easier: Que empuje hasta quince y solo note lo poco que pesan los brazos.
   harder: Que empuje con un solo brazo y compare los dos.
 - id: 10718
-  source: 'ba8461ad'
+  source: '292f5f64'
   title: Orejas de ciervo
   why: Con las manos ahuecadas, tu peque dirige el oído igual que dirige la mirada.
   steps:
@@ -177,7 +177,7 @@
   easier: Préstale tus manos, que hacen orejas más grandes.
   harder: Buscad un sonido tan flojo que solo lo capten unas orejas de ciervo.
 - id: 10719
-  source: '8582f9ec'
+  source: '22c10150'
   title: La cámara humana
   why: Lo que solo se ve tres segundos se mira con muchas ganas.
   steps:
@@ -216,7 +216,7 @@
   easier: Deja que mire abajo y vea cómo se agarran los dedos.
   harder: Que levante un pie y note el pánico de toda la cuadrilla.
 - id: 10723
-  source: '85c2cd68'
+  source: 'f9caa154'
   title: Apretones del uno al cinco
   why: Entre flojo y fuerte hay varios pasos, y tu peque puede aprender cómo se siente cada uno.
   steps:
@@ -229,7 +229,7 @@
   easier: 'Usad solo tres niveles: pequeño, mediano y grande.'
   harder: Pídele que te devuelva el apretón justo un número más fuerte.
 - id: 10725
-  source: '1ebf900d'
+  source: '644b938f'
   title: La mesa teléfono
   why: Un sonido tan flojo que no cruza el aire puede retumbar a través de la madera.
   steps:
@@ -255,7 +255,7 @@
   easier: Quedaos en cuestas que se vean.
   harder: Buscad un sitio tan llano que el agua no se decida.
 - id: 10728
-  source: '0bf0b613'
+  source: 'fdc9485a'
   title: Tras tus pasos
   why: Con unos pocos crujidos y roces, tu peque reconstruye todo un recorrido.
   steps:
@@ -268,7 +268,7 @@
   easier: Quédate donde llegaste hasta que te señale.
   harder: Pasa por tres sitios antes de volver.
 - id: 10730
-  source: '5ab87d84'
+  source: 'c739ec49'
   title: Dedos enredados
   why: Con las manos cruzadas, los ojos confunden los dedos, pero el tacto no.
   steps:
@@ -294,7 +294,7 @@
   easier: Que tape las cosas con toda la palma.
   harder: Que coloque la mano plana de modo que alguien lejano parezca caminar por encima.
 - id: 10733
-  source: '61e29a6c'
+  source: '0edafa78'
   title: Las manos desparejadas
   why: Tu peque hace que su palma cambie de tono y observa cómo vuelve el color.
   steps:
@@ -307,7 +307,7 @@
   easier: Deja que te apriete una uña, suelte y vea cómo vuelve el color.
   harder: Mirad el dorso de las manos y descubrid en cuál se han aplanado las venas.
 - id: 10735
-  source: '60ebb0c5'
+  source: '98f8b3fd'
   title: El mar en un vaso
   why: Igual que una caracola, las cosas huecas recogen el rumor de la habitación, y cada una suena algo distinta.
   steps:
@@ -320,7 +320,7 @@
   easier: Usa solo el vaso, y sujétalo tú.
   harder: Dale el vaso para una oreja y el táper para la otra, y pregunta qué lado suena más agudo.
 - id: 10737
-  source: '314ae2eb'
+  source: '92a227b2'
   title: El gorro fantasma
   why: La piel sigue notando un gorro que ya no está, y deja de notar el que se queda.
   steps:
@@ -333,7 +333,7 @@
   easier: Quítaselo sin más, sin palmaditas.
   harder: Pregunta si está caído hacia delante, hacia atrás o de lado.
 - id: 10739
-  source: '227566be'
+  source: 'c81427eb'
   title: Vuelo nocturno
   why: Tu peque percibe el recorrido de un movimiento solo con el hombro y el codo.
   steps:
@@ -346,7 +346,7 @@
   easier: Vuela solo de arriba abajo o de lado a lado.
   harder: Lleva sus dos manos, por dos rutas distintas.
 - id: 10740
-  source: '23d4b99d'
+  source: '650067f6'
   title: El mapa del zumbido
   why: La voz hace vibrar distintas partes del cuerpo, y las yemas pueden seguirla.
   steps:
@@ -359,7 +359,7 @@
   easier: Haz tú los sonidos mientras tu peque toca.
   harder: Subid de grave a agudo y seguid el zumbido con la mano.
 - id: 10741
-  source: '6a545791'
+  source: '9cc0ce55'
   title: Las sombras se tocan antes
   why: Las sombras tienen bordes difusos, y tu peque puede sorprender a dos estirándose la una hacia la otra.
   steps:
@@ -372,7 +372,7 @@
   easier: Su puño se queda quieto y solo se acerca el tuyo.
   harder: Buscad la parte más nítida y la más borrosa de la sombra de un árbol, y averiguad de dónde sale cada una.
 - id: 10742
-  source: '713d72af'
+  source: '349edd09'
   title: De la Tierra a la Luna
   why: El cuerpo se acostumbra enseguida a una carga, y al quitarla se siente extrañamente ligero.
   steps:

@@ -38,7 +38,7 @@
   easier: Tamborilea justo en el límite de lo que ve.
   harder: Hazlo dos veces seguidas en el mismo lado, un poco más atrás.
 - id: 10204
-  source: 'c95d62a8'
+  source: '7d5affb2'
   title: Un charco en la bandeja
   needs: Se sienta con la espalda recta en la trona
   why: Una superficie que tu bebé conoce bien tiene de pronto otro tacto y otro sonido.
@@ -51,7 +51,7 @@
   easier: Lleva un hilito de agua hasta sus dedos.
   harder: Pon el charco en una esquina alejada, para que tenga que apuntar.
 - id: 10205
-  source: 'b2e833ec'
+  source: 'efc522b3'
   title: La barca del regazo
   needs: Sostiene la cabeza
   why: Al ladearse despacio, tu bebé nota el momento en que deja de estar en vertical.
@@ -65,7 +65,7 @@
   easier: Abraza a tu bebé contra tu pecho e inclinaos a la vez.
   harder: Añade una ola de frente subiendo las dos rodillas.
 - id: 10206
-  source: 'c92ec33d'
+  source: '4c96697b'
   title: Cuchara dulce, cuchara ácida
   needs: Se sienta con la espalda recta y ya come los dos alimentos
   why: Dos sabores seguidos se distinguen mejor que con un día de por medio.
@@ -78,7 +78,7 @@
   easier: Ponle un poquito en los dedos para que los chupe.
   harder: Pon los dos sabores en una cuchara y mira cómo le da vueltas al asunto.
 - id: 10207
-  source: 'e564fb95'
+  source: '057ff46d'
   title: Un suelo de retales
   needs: Se apoya en los antebrazos cuando está boca abajo
   why: Con una superficie distinta bajo cada mano, tu bebé nota dos cosas a la vez.
@@ -91,7 +91,7 @@
   easier: Sienta a tu bebé en tu regazo, con una tela sobre cada rodilla.
   harder: Gira a tu bebé hacia el lado contrario, para que las manos cambien de superficie.
 - id: 10208
-  source: '5ad5ab59'
+  source: '4d9262b2'
   title: El tiempo, desde la puerta
   why: Al cruzar el umbral cambian en un segundo el aire, la luz y el sonido.
   steps:
@@ -103,7 +103,7 @@
   easier: Quedaos dentro y entreabre la puerta.
   harder: Dobla una esquina, donde el viento venga de otro lado.
 - id: 10209
-  source: '6a8ee36e'
+  source: '5a02c24b'
   title: Barbilla, pelo, manga
   why: Tienes más texturas que cualquier juguete, y siempre estás a mano.
   steps:
@@ -115,7 +115,7 @@
   easier: Desliza tu mejilla bajo su palma.
   harder: Ofrécele a la vez un brazo con manga y otro sin ella.
 - id: 10210
-  source: '286bb398'
+  source: '50b259fe'
   title: La nube que gotea
   needs: Se sienta con apoyo
   why: Un chorro de agua parece que se puede agarrar, y tu bebé descubre que no.
@@ -128,7 +128,7 @@
   easier: Deja caer las gotas en el dorso de su mano.
   harder: Mueve la nube hacia un lado mientras llueve.
 - id: 10211
-  source: '6a23e97b'
+  source: 'bec3a266'
   title: 'Bajando: planta baja'
   needs: Sostiene la cabeza
   why: Tu bebé nota cómo empieza y acaba una bajada, y cada vez tiene vistas nuevas.
@@ -141,7 +141,7 @@
   easier: Empieza de rodillas y baja solo hasta los talones.
   harder: Baja hasta la mitad y cambia de idea.
 - id: 10212
-  source: 'ce0779c6'
+  source: '23ba59e2'
   title: Cuchara fresca, cuchara tibia
   needs: Se sienta con apoyo
   why: Dos cucharas que parecen iguales pueden sorprender a la piel.
@@ -154,7 +154,7 @@
   easier: Usa solo la cuchara tibia, en manos y pies.
   harder: Tócale un pie mientras mira a otro lado, a ver si encuentra el sitio.
 - id: 10214
-  source: '187d2def'
+  source: '35400ab1'
   title: Empanadilla de toalla
   why: Unos apretones constantes a través de la toalla le van dibujando cada brazo y cada pierna.
   steps:
@@ -167,7 +167,7 @@
   easier: Hazlo en tu regazo, solo con las piernas.
   harder: Aprieta un pie escondido y espera a que lo saque de una patada.
 - id: 10215
-  source: '7b704cc0'
+  source: '421dc520'
   title: Tengo algo en la rodilla
   needs: Se sienta sin perder el equilibrio
   why: Una cosa es notar un roce, y otra averiguar dónde está.
@@ -180,7 +180,7 @@
   easier: Deja que vea aterrizar el calcetín.
   harder: Pónselo encima del pelo, donde solo puede encontrarlo con la mano.
 - id: 10217
-  source: 'be7730c5'
+  source: '26b2b131'
   title: La caída más lenta
   needs: Se sienta con apoyo
   why: Casi todo cae demasiado rápido para sus ojos, pero una tela fina se toma su tiempo.
@@ -193,7 +193,7 @@
   easier: Sujétala por una punta y bájala despacio.
   harder: Déjala caer un poco hacia un lado, para que gire la cabeza.
 - id: 10218
-  source: 'bfa1343e'
+  source: 'ee825c69'
   title: Pies a tierra
   needs: Sostiene la cabeza
   why: Unos pies que nunca han ido a ninguna parte descubren cómo es el suelo.
@@ -219,7 +219,7 @@
   easier: Limitaos a mirar, con la tapa justo delante.
   harder: Hazla girar a un lado, fuera de su vista, para que la encuentren antes sus oídos.
 - id: 10220
-  source: '7b19d946'
+  source: '1f2292f1'
   title: Primero, la nariz
   needs: Se sienta con la espalda recta y ha empezado con los sólidos
   why: Un olor que llega justo antes del sabor se convierte en una pista de lo que viene.
@@ -232,7 +232,7 @@
   easier: Detén un momento cada cucharada bajo su nariz.
   harder: Tapa el bol con la mano, para que el olor sea la única pista.
 - id: 10221
-  source: 'daf98334'
+  source: 'd1e3f559'
   title: Corteza, ladrillo, barandilla
   needs: Estira la mano hacia las cosas cuando va en brazos
   why: Esas cosas grandes junto a las que tu bebé siempre pasa de largo resulta que tienen su propio tacto.
@@ -245,7 +245,7 @@
   easier: Deja que su mano vaya encima de la tuya.
   harder: Ponte entre dos superficies y ve hacia la que intente tocar.
 - id: 10224
-  source: '1d68af24'
+  source: '75c8c551'
   title: Ya viene, ya se va
   needs: Se sienta con apoyo
   why: Para no perder de vista algo que se acerca, pasa y se aleja, ojos y cabeza trabajan en equipo.

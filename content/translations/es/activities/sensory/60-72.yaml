@@ -12,7 +12,7 @@
   easier: Sujeta tú el tubo y usa tu mano.
   harder: Que lleve el agujero de la palma a un dedo y encuadre tu cara en él.
 - id: 10802
-  source: 'e0f60791'
+  source: 'f6f96517'
   title: El agua indecisa
   why: La piel informa más de los cambios que de la temperatura, así que dos manos pueden discrepar con toda sinceridad.
   steps:
@@ -25,7 +25,7 @@
   easier: Que pase una mano de la fría al centro, y luego de la tibia al centro.
   harder: Pon tus manos a remojo, y que prediga qué dirá cada una.
 - id: 10803
-  source: '06276947'
+  source: '3084e737'
   title: 'Próxima estación: el codo'
   why: Un roce lento parece ir por delante de donde está, y engaña a casi todo el mundo.
   steps:
@@ -38,7 +38,7 @@
   easier: Toca la estación justo antes de salir.
   harder: Baja desde el hombro, o ve deprisa, a ver qué es más fácil de calcular.
 - id: 10804
-  source: 'fee2cc38'
+  source: '9ccb9293'
   title: Mapa de sonidos
   why: Para dar a cada sonido un lugar en el mapa, tu peque tiene que escuchar la dirección y la distancia.
   steps:
@@ -77,7 +77,7 @@
   easier: Sujétale tú los dedos cruzados.
   harder: Tócale las puntas cruzadas con uno o dos dedos, y que adivine.
 - id: 10808
-  source: '056eef5b'
+  source: '84c1a485'
   title: El brazo que encogió
   why: Un hombro puede moverse sin que se note, y tu peque sigue la pista de ese movimiento.
   steps:
@@ -168,7 +168,7 @@
   easier: Que acople un dedo en la otra palma.
   harder: Coloca tú una nave en un sitio raro y di con qué dedo hay que acoplarse.
 - id: 10821
-  source: 'ff828e8a'
+  source: 'd7a77d25'
   title: El olor que desaparece
   why: La nariz deja de avisar de un olor que se queda, y tu peque puede notar cómo se apaga.
   steps:
@@ -181,7 +181,7 @@
   easier: 'Pregunta solo: «¿Huele más o menos que antes?».'
   harder: Buscad el descanso más corto que devuelve todo el olor.
 - id: 10822
-  source: '5f087f4f'
+  source: '8d1ed397'
   title: Sonda submarina
   why: Con práctica, parece que el tacto sale de la mano y se va a la punta de la herramienta.
   steps:
@@ -233,7 +233,7 @@
   easier: Comparad una farola con una nube.
   harder: Usad ese deslizamiento para decidir cuál de dos edificios lejanos está más cerca.
 - id: 10827
-  source: '9211a6ab'
+  source: '62ea0ae5'
   title: Ojos que no se despistan
   why: Los ojos siguen clavados en su blanco aunque gire la cabeza, porque el cuerpo nota el giro y lo corrige.
   steps:
@@ -245,7 +245,7 @@
   easier: Solo miraos a los ojos durante un «no» lento.
   harder: Que prediga si funcionará igual diciendo «sí», y lo pruebe.
 - id: 10828
-  source: '9b2d409e'
+  source: '0be6afe8'
   title: Crítica gastronómica
   why: Un bocado tiene principio, mitad y regusto, si tu peque va lo bastante despacio para encontrarlos.
   steps:
@@ -258,7 +258,7 @@
   easier: Dale parejas para elegir, como ácido o dulce.
   harder: Pídele un cambio en la receta, y que haga otra crítica.
 - id: 10829
-  source: '973b32fc'
+  source: '108f0f7c'
   title: A través del suelo
   why: Si las piernas bajan muy despacio, parece que el suelo ya no está donde tu peque lo dejó.
   steps:
@@ -271,7 +271,7 @@
   easier: Probad con un antebrazo, con el codo apoyado en el suelo.
   harder: Detente a medio camino, y que marque con las manos cuánto falta.
 - id: 10831
-  source: '1880a4cc'
+  source: '61353bfa'
   title: No todo lo blanco es blanco
   why: Vista por una ventanita, una cosa blanca suele resultar crema, gris o azulada.
   steps:
@@ -284,7 +284,7 @@
   easier: 'Pon la hoja contra cada cosa y pregunta: «¿Igual o distinto?».'
   harder: Investigad las cosas que dicen ser negras.
 - id: 10833
-  source: 'eca56d6b'
+  source: 'b3fdb85a'
   title: ¿Dónde acaban tus calcetines?
   why: Al cuerpo siempre lo están tocando cosas de las que ya no avisa, y tu peque puede volver a notarlas.
   steps:
@@ -310,7 +310,7 @@
   easier: Imaginad que llega a la mesa su cena favorita.
   harder: Buscad una comida imaginaria que deje la boca seca o fría.
 - id: 10836
-  source: '83978ad4'
+  source: 'abf8b56a'
   title: Rayas que se funden
   why: Tu peque encuentra la distancia exacta a la que sus ojos renuncian al detalle y empiezan a mezclar.
   steps:
@@ -323,7 +323,7 @@
   easier: Dibuja tú las rayas y camina tú.
   harder: Añadid un cuadrado naranja liso, a ver desde qué distancia los distingue.
 - id: 10837
-  source: '068d3018'
+  source: 'e65ab3be'
   title: La mosca que desaparece
   why: Cada ojo tiene una zona pequeña en la que no ve nada, y tu peque puede esconder ahí una mosca.
   steps:
@@ -336,7 +336,7 @@
   easier: Haz la mosca más pequeña y ve más despacio.
   harder: Pon la hoja del revés y probad con el otro ojo.
 - id: 10838
-  source: '9ecc406d'
+  source: '32230824'
   title: Postales de olor
   why: Hasta los olores más tenues y corrientes pueden llevarte de vuelta a un lugar.
   steps:
@@ -362,7 +362,7 @@
   easier: Pon tus manos bajo las suyas para mantenerlas a la misma altura.
   harder: Que lo haga con los ojos cerrados, diciendo qué dedo se mueve.
 - id: 10840
-  source: '2e1dcc1e'
+  source: '17e18031'
   title: Oído de murciélago
   why: Un libro no suena, pero tu peque puede oírlo por cómo rebota su voz.
   steps:

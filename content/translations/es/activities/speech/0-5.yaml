@@ -1,5 +1,5 @@
 - id: 30101
-  source: '8c8f9479'
+  source: 'fde1190b'
   title: ¡No me digas!
   why: Si cada gorjeo tiene respuesta, tu bebé descubre lo que es tener a alguien que escucha.
   steps:
@@ -11,7 +11,7 @@
   easier: Si parpadea o se estira, tómalo por noticia.
   harder: Responde corto a un sonido corto, y largo a uno largo.
 - id: 30102
-  source: 'bf836834'
+  source: 'fc42ce6c'
   title: La «u» más lenta
   why: A cámara lenta, un solo sonido le da tiempo a tu bebé para ver de dónde sale la voz.
   steps:
@@ -23,7 +23,7 @@
   easier: Haz solo la forma, sin sonido.
   harder: Abre el «uuu» hasta un gran «aaa», a ver si abre también los ojos.
 - id: 30103
-  source: '5f254e37'
+  source: '8a3f3af7'
   title: Visita de honor
   why: La mirada de tu bebé elige el tema, así que lo que oye coincide con lo que ve.
   steps:
@@ -36,7 +36,7 @@
   easier: Sin levantarte, preséntale tus dos manos.
   harder: Vuelve a una de sus cosas favoritas y nómbrala justo antes de que aparezca.
 - id: 30104
-  source: '3a2e3a32'
+  source: 'dbd40f63'
   title: ¿Vamos? ¡Arriba!
   why: Con las mismas palabras antes de cada subida, tu bebé sabe lo que va a pasar.
   steps:
@@ -49,7 +49,7 @@
   easier: Quita la pausa y limítate a acompañar la subida con las palabras.
   harder: Di las palabras con las manos a la espalda.
 - id: 30105
-  source: '94f062d5'
+  source: '1372108f'
   title: Patada y chasquido
   needs: Patalea cuando está boca arriba
   why: Una patada que obtiene respuesta se convierte, poco a poco, en una forma de pedir.
@@ -62,7 +62,7 @@
   easier: Chasquea también cuando agite los brazos.
   harder: Dale un chasquido a la pierna izquierda y un «pop» a la derecha.
 - id: 30106
-  source: 'a920813e'
+  source: 'dd311935'
   title: Gorjeo con rizo
   needs: Ha empezado a gorjear
   why: Tu bebé oye volver su propio sonido con una pequeña sorpresa al final.
@@ -75,7 +75,7 @@
   easier: Devuelve copias tal cual, sin rizo.
   harder: Cuando ya espere que el final suba, hazlo bajar.
 - id: 30107
-  source: 'd3831468'
+  source: '452eb9fa'
   title: El parte de la mañana
   why: Las palabras que duran justo lo mismo que un movimiento son fáciles de notar desde el principio.
   steps:
@@ -88,7 +88,7 @@
   easier: Informa solo de los estiramientos.
   harder: Estírate tú después, con la misma palabra.
 - id: 30108
-  source: '76eb6b94'
+  source: 'c584c5d9'
   title: Palabras en los dedos
   needs: Abre las manos
   why: Al hablar salen soplos y zumbidos, y una manita puede atraparlos.
@@ -101,7 +101,7 @@
   easier: Habla contra el dorso de su puño cerrado.
   harder: Quédate un poquito más lejos, para que se estire a buscar el siguiente sonido.
 - id: 30110
-  source: '04e07ada'
+  source: 'e61cf65e'
   title: La vaca viene de visita
   why: El mugido, largo y abierto, se parece a los sonidos que tu bebé empieza a hacer.
   steps:
@@ -114,7 +114,7 @@
   easier: Que venga solo la vaca.
   harder: Quédate en el «mmm» hasta que tu bebé haga un sonido.
 - id: 30111
-  source: '498bcb60'
+  source: '99e671e8'
   title: Suspiros al anochecer
   why: Hasta los ruiditos del cansancio pueden ser la mitad de una conversación.
   steps:

@@ -1,5 +1,5 @@
 - id: 30301
-  source: '825cb4de'
+  source: '77a4d84c'
   title: Preparados, listos…
   needs: Se sienta sin perder el equilibrio
   why: El principio es tan conocido que la última palabra casi sale sola.
@@ -12,7 +12,7 @@
   easier: Basta con que te mire a la cara para dar la salida.
   harder: Di solo «Preparados…» y déjale el resto.
 - id: 30302
-  source: 'f1cb7538'
+  source: '434b374f'
   title: Es para ti
   needs: Sujeta cosas y balbucea
   why: Una llamada de mentira tiene toda la forma de una conversación, y no hacen falta palabras de verdad.
@@ -26,7 +26,7 @@
   easier: Sujétale el bloque y decíos solo «hola».
   harder: Deja que conteste primero y decida cuándo pasártelo.
 - id: 30303
-  source: '46e6774c'
+  source: 'd83fb746'
   title: ¿Quién vive en la caja?
   needs: Imita algunos sonidos
   why: El sonido de un animal suele ser más fácil que su nombre, y sirve igual para llamarlo.
@@ -40,7 +40,7 @@
   easier: Usa un solo animal, que vuelve a esconderse una y otra vez.
   harder: Deja que tu peque llame primero y saca al que corresponda.
 - id: 30304
-  source: '8c2045cb'
+  source: '87641aef'
   title: Taxi a dedo
   needs: Estira la mano hacia las cosas o las señala
   why: Un dedito consigue dirigir a toda una persona adulta.
@@ -54,7 +54,7 @@
   easier: Ve adonde esté mirando.
   harder: 'Detente entre dos cosas y pregunta: «¿Reloj o abrigos?».'
 - id: 30305
-  source: '9eaaf07f'
+  source: 'f5476e62'
   title: Adiós a la flota
   needs: Se sienta sin perder el equilibrio
   why: Entregar cada juguete y despedirlo convierte el final del baño en una ceremonia.
@@ -68,7 +68,7 @@
   easier: Recoge tú los juguetes y déjale solo las despedidas.
   harder: Espera un «adiós» que acompañe a la mano.
 - id: 30306
-  source: '58332b4a'
+  source: 'c0576223'
   title: Me llamas y revivo
   needs: Balbucea sonidos como «mamá» o «papá»
   why: Resulta que tu nombre es una palabra de efectos espectaculares.
@@ -82,7 +82,7 @@
   easier: Revive con cualquier sonido.
   harder: Marchítate al otro lado de la habitación, para que tenga que alzar la voz.
 - id: 30307
-  source: '468ebbc8'
+  source: 'a0613ab2'
   title: ¡No, osito, no!
   why: Es más fácil conocer la palabra «no» cuando va dirigida a otro.
   steps:
@@ -95,7 +95,7 @@
   easier: Frénalo tú mientras tu peque mira.
   harder: Que el osito tenga también buenas ideas, como un abrazo, que se ganan un «sí».
 - id: 30308
-  source: 'd9549813'
+  source: 'e35db462'
   title: La tapa atascada
   needs: Te entrega cosas
   why: Pedir ayuda da un resultado rápido y divertido.
@@ -109,7 +109,7 @@
   easier: 'Tiende la mano y ofrece: «¿Ayuda?».'
   harder: Toma el táper y espera a que te enseñe o te diga qué hacer con él.
 - id: 30309
-  source: 'e1003e69'
+  source: '604860de'
   title: Zapato, ¿dónde estás?
   why: Tu peque demuestra qué palabras conoce con solo girar la cabeza.
   steps:
@@ -122,7 +122,7 @@
   easier: Pon una sola cosa y muévela un poquito.
   harder: Deja el gorro a su espalda, para que tenga que girarse del todo.
 - id: 30310
-  source: '7c9c35a0'
+  source: 'b6f4bd87'
   title: Ven, ven… ¡alto!
   needs: Cruza una habitación gateando o andando
   why: Con dos señales claras, tu peque puede seguir indicaciones y también darlas.
@@ -135,7 +135,7 @@
   easier: Usa solo el «ven».
   harder: Añade una palmada en el suelo que signifique «siéntate».
 - id: 30311
-  source: 'ad2e53ee'
+  source: '7eab8318'
   title: Chsss… ¡Despierta!
   needs: Imita acciones sencillas
   why: Un gesto guarda la calma y un grito la rompe, y tu peque manda en los dos.
@@ -149,7 +149,7 @@
   easier: Una palmadita también despierta al peluche.
   harder: El peluche no se acuesta hasta que alguien le dice «a dormir».
 - id: 30312
-  source: 'fcf9adbe'
+  source: '627c4972'
   title: ¿Cómo eres de grande?
   needs: Se sienta sin perder el equilibrio, con las dos manos libres
   why: Es una pregunta que tu peque puede responder entera con los brazos.
@@ -163,7 +163,7 @@
   easier: Pon las palmas sobre su cabeza para que las alcance.
   harder: Pregunta por un autobús, una miga y un elefante, y deja que responda primero.
 - id: 30313
-  source: 'e0bfe31e'
+  source: 'a699a1b7'
   title: El discurso de sobremesa
   needs: Balbucea largas parrafadas
   why: Con sus parrafadas, tu peque ensaya las subidas y bajadas del habla de verdad.
@@ -177,7 +177,7 @@
   easier: Empieza tú con una parrafada en su idioma.
   harder: Hazle una pregunta del público y espera la respuesta.
 - id: 30314
-  source: '7d59fb49'
+  source: '75e5edef'
   title: Toc, toc, ¡abre!
   why: Tu peque prueba a decir «abre», una palabra que le servirá todo el día.
   steps:
@@ -190,7 +190,7 @@
   easier: Abre con solo llamar.
   harder: Hoy, espera un poco ante puertas y tapas de verdad, por si aparece la palabra.
 - id: 30316
-  source: '6e7ba1c9'
+  source: 'b3135f3b'
   title: Tírame un beso
   needs: Imita acciones sencillas
   why: Un beso al aire es un mensaje completo, enviado a distancia con una mano y un «mua».
@@ -204,7 +204,7 @@
   easier: Recoge tú el beso de su palma.
   harder: Nombra a otra persona o cosa de la habitación para que se lo mande.
 - id: 30318
-  source: 'fc85ddea'
+  source: 'c8cfb076'
   title: ¡Mira, por la ventana!
   needs: Estira la mano hacia las cosas o las señala
   why: Señalar suele querer decir «háblame de eso», y aquí siempre hay respuesta.
@@ -218,7 +218,7 @@
   easier: Nombra lo que siga con los ojos.
   harder: Di «Veo un perro» y deja que lo encuentre.
 - id: 30319
-  source: '08c40ddb'
+  source: '182bcd78'
   title: ¿Dónde estará?
   needs: Señala o estira la mano
   why: Con unos hombros que preguntan y un dedo que responde, podéis tener toda una charla con gestos.
@@ -232,7 +232,7 @@
   easier: Déjalo colgando sobre una ceja y acepta una risa como pista.
   harder: Escóndelo del todo, a ver si encoge los hombros para preguntarte.
 - id: 30320
-  source: '33c4e979'
+  source: 'fe5517d0'
   title: Sube, baja, ¡plof!
   needs: Se sienta sin perder el equilibrio
   why: Con dos palabras cortas, tu peque puede levantar una toallita chorreante y dejarla caer.
@@ -246,7 +246,7 @@
   easier: Encárgate tú del «sube» y espera solo arriba.
   harder: Sube un poco con cada «sube», para que decida el tamaño del plof.
 - id: 30321
-  source: '7d28f5e3'
+  source: 'fcd7ddf7'
   title: Hola, árbol
   why: Los árboles y los bancos nunca meten prisa ni se quedan mirando a quien saluda.
   steps:
@@ -259,7 +259,7 @@
   easier: Habla tú y déjale el saludo con la mano.
   harder: Llegad y no digas nada. El árbol solo habla si le hablan.
 - id: 30322
-  source: 'e1e31cd0'
+  source: '4fc8f2ff'
   title: El timbre de la barriga
   needs: Toca las cosas con un dedo
   why: 'Encontrar la parte del cuerpo que nombras tiene premio: un ruido ridículo.'
@@ -273,7 +273,7 @@
   easier: Deja que toque tus timbres, que se ven mejor.
   harder: Pide sin señalar y conecta también rodillas y orejas.
 - id: 30326
-  source: '4f0c0c83'
+  source: '8ca90cb0'
   title: El cuentito de siempre
   why: Tres frases sobre algo que pasó de verdad son un cuento que tu peque puede ayudar a contar.
   steps:

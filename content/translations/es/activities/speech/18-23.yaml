@@ -1,5 +1,5 @@
 - id: 30401
-  source: '79cb07a9'
+  source: '7d660998'
   title: ¿Esto es un plátano?
   why: Pocas cosas hacen salir una palabra tan rápido como oír equivocarse a una persona mayor.
   steps:
@@ -12,7 +12,7 @@
   easier: Basta con que niegue con la cabeza; el nombre lo encuentras tú.
   harder: Falla por poco, como llamar calcetín al zapato.
 - id: 30402
-  source: 'da36fb80'
+  source: '3b00d830'
   title: Tú mandas en mis piernas
   why: Vale la pena decir palabras de acción si unas piernas larguísimas las obedecen al instante.
   steps:
@@ -24,7 +24,7 @@
   easier: Si dobla las rodillas, tómalo como la orden de saltar.
   harder: Espera a que diga quién tiene que hacerlo, como «mamá salta» o «papá salta».
 - id: 30403
-  source: '532499ae'
+  source: '81ea77f9'
   title: Carga al burrito
   why: Un burro no tiene dedos para señalar, así que tu peque solo puede guiarse por las palabras.
   steps:
@@ -36,7 +36,7 @@
   easier: Pon solo dos cosas, y cerca.
   harder: Pide dos a la vez, o algo del otro lado de la habitación.
 - id: 30404
-  source: 'eac94699'
+  source: '7ea347c7'
   title: La toallita perdida
   why: Al orientar a una toallita perdida, tu peque repasa los nombres de su cuerpo.
   steps:
@@ -49,7 +49,7 @@
   easier: Ronda el sitio correcto mientras preguntas.
   harder: Que la toallita pregunte «¿Y ahora adónde?» y vaya solo adonde le diga.
 - id: 30405
-  source: '66c37a63'
+  source: '6c358169'
   title: Engancha un vagón
   why: Dos puños que se juntan le enseñan a tu peque cómo una palabra se engancha a otra.
   steps:
@@ -62,7 +62,7 @@
   easier: Pon la misma palabra en los dos puños.
   harder: Levanta vacío el segundo puño y deja que elija qué va dentro.
 - id: 30406
-  source: '3643b030'
+  source: '45f7881c'
   title: Palabras que hacen boing
   why: Cada cosa salta al oír su nombre, y así nombrar parece un poder mágico.
   steps:
@@ -75,7 +75,7 @@
   easier: Que salte con solo señalarlo, y el nombre lo pones tú.
   harder: Añade otro calcetín, para que necesite decir «calcetín grande» o «mi calcetín».
 - id: 30407
-  source: '36f365e5'
+  source: '5849fea6'
   title: Pon gorro, quita gorro
   why: Con cambiar una palabrita cambia lo que haces, tantas veces como quiera tu peque.
   steps:
@@ -88,7 +88,7 @@
   easier: Tu peque se toca la cabeza para «pon» y señala lejos para «quita».
   harder: Deja que diga dónde va, como «pon pie» o «a mí».
 - id: 30408
-  source: 'f9d9d43a'
+  source: 'd1f9d155'
   title: El ratoncito perdido
   why: Señalar un dibujo es hacer un favor cuando alguien pequeño necesita llegar allí.
   steps:
@@ -101,7 +101,7 @@
   easier: Pregunta por lo más grande de la página.
   harder: Pregunta por algo diminuto del fondo, o por «un sitio mojado».
 - id: 30409
-  source: '94c6c24e'
+  source: '375fbfa9'
   title: El loro de mi rodilla
   why: Si primero repites tú lo suyo, repetir lo tuyo le parecerá parte de la broma.
   steps:
@@ -114,7 +114,7 @@
   easier: Intercambiad ruidos, como «fiuuu» y «pop».
   harder: Ofrécele dos palabras juntas, como «hola, pies».
 - id: 30411
-  source: '0620bf6d'
+  source: 'f5f14576'
   title: Besa, toca, aplasta
   why: El cojín es siempre el mismo, así que solo hay que atender a la palabra de acción.
   steps:
@@ -127,7 +127,7 @@
   easier: Usa solo «toca» y «aplasta».
   harder: Quédate tú el cojín y pregunta qué hacerle.
 - id: 30412
-  source: '545e56ef'
+  source: 'f9ac2730'
   title: A dormir, rodillas
   why: Una frase que tu peque ya tiene puede unirse a muchas palabras, y cada una duerme un trocito de ti.
   steps:
@@ -140,7 +140,7 @@
   easier: Tu peque toca la parte y tú dices las palabras.
   harder: Añade codos, pulgares y cejas.
 - id: 30413
-  source: 'e6765dfa'
+  source: '2e4a41b4'
   title: ¿Quién hay bajo mi mano?
   why: Tu peque se pasa el día oyendo preguntas. En este juego le toca hacerlas.
   steps:
@@ -153,7 +153,7 @@
   easier: Destapa cuando te toque la mano.
   harder: Haz que el animal se escape a tu espalda, para que necesite un «¿Dónde?».
 - id: 30415
-  source: 'e3d5979c'
+  source: '5cd1a32e'
   title: ¿Qué ha pasado?
   why: Contarte algo que te has perdido es el primer paso para contar historias.
   steps:
@@ -166,7 +166,7 @@
   easier: 'Pregunta: «¿Se ha caído el osito?».'
   harder: Sigue con «¿Quién ha sido?» y «¿Dónde ha caído?».
 - id: 30416
-  source: 'cdf003d7'
+  source: 'a650c368'
   title: La cola del perrito
   why: A tu peque ya le encanta el «no», y con una palabra más puede decir lo que falta.
   steps:
@@ -179,7 +179,7 @@
   easier: Tu peque niega con la cabeza y tú dices las palabras.
   harder: Pregunta quién no tiene cola, para oír respuestas como «pelota cola no».
 - id: 30417
-  source: '85a0f0c3'
+  source: '0f498edf'
   title: ¡Al carrito!
   why: El supermercado es un desfile de cosas con nombre, y alguien tiene que anunciarlas.
   steps:
@@ -192,7 +192,7 @@
   easier: Anunciad solo tres o cuatro cosas que conozca bien.
   harder: Enséñale algo que compres siempre, sin soplarle el nombre.
 - id: 30419
-  source: '00de3103'
+  source: '09b64b92'
   title: Yogur sin cuchara
   why: Un pequeño fallo en una rutina conocida le da a tu peque algo que de verdad hay que decir.
   steps:
@@ -205,7 +205,7 @@
   easier: Deja la cuchara a la vista, para que pueda señalarla.
   harder: Trae la cuchara, pero quédatela tú.
 - id: 30420
-  source: '323da649'
+  source: 'c4946622'
   title: ¡Qué me dices!
   why: Ser buen público es media conversación, y a tu peque le basta una palabra prestada.
   steps:
@@ -218,7 +218,7 @@
   easier: Un gesto de asombro con las manos en las mejillas ya es una respuesta completa.
   harder: Acaba con dos palabras de las que asombrarse, como «pelo mojado».
 - id: 30421
-  source: '16ea0fc1'
+  source: '8b81f7cc'
   title: El dibujo asoma despacio
   why: La intriga hace que el nombre salga solo, sin que nadie lo pida.
   steps:
@@ -230,7 +230,7 @@
   easier: Destápalo casi todo y dale el primer sonido de la palabra.
   harder: Empieza por los pies.
 - id: 30423
-  source: '782614fe'
+  source: 'f93a4439'
   title: Efectos de sonido
   why: Para poner el ruido que toca, tu peque tiene que seguir por dónde va el cuento.
   steps:
@@ -243,7 +243,7 @@
   easier: Haz tú antes cada sonido y deja que se sume.
   harder: Haz un ruido y pregúntale quién ha llegado.
 - id: 30424
-  source: 'cef32d50'
+  source: 'b302900d'
   title: ¿Más qué?
   why: Cuando hay dos cosas buenas para elegir, «más» necesita otra palabra al lado.
   steps:
@@ -256,7 +256,7 @@
   easier: Acepta «más» con un saltito o un soplido como frase completa.
   harder: Ofrece una tercera delicia, como un abrazo.
 - id: 30426
-  source: 'b120a628'
+  source: 'bab32371'
   title: ¡Mi calcetín!
   why: A esta edad lo suyo es muy suyo, y aquí decirlo funciona siempre.
   steps:

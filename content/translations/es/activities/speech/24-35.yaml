@@ -1,5 +1,5 @@
 - id: 30501
-  source: 'a945c3ff'
+  source: '17ae33f1'
   title: El osito no atina con la silla
   why: Un oso que no sabe sentarse necesita oír «encima» y «debajo» muchísimas veces.
   steps:
@@ -12,7 +12,7 @@
   easier: Usa solo encima y debajo, y deja que se lo enseñe al osito.
   harder: 'El osito no ve cuando se señala: solo se mueve con palabras.'
 - id: 30502
-  source: '77d6af58'
+  source: '4b31645d'
   title: ¿Quién sale en la foto?
   why: Una foto de su propia vida le da a tu peque algo que contar y que conoce muy bien.
   steps:
@@ -25,7 +25,7 @@
   easier: Pídele que señale a cada persona que nombres.
   harder: Poneos en la misma pose y pregunta qué decía cada cual.
 - id: 30503
-  source: '9bca84fc'
+  source: '483c13bf'
   title: ¡Yo, yo, yo!
   why: Tu peque tiene que escuchar cada oferta hasta el final antes de decidir si la quiere.
   steps:
@@ -38,7 +38,7 @@
   easier: Deja que tu cara delate las ofertas asquerosas.
   harder: Responded con frases más largas, como «Yo lo quiero» y «Para ti».
 - id: 30504
-  source: '8fdb0d5d'
+  source: 'edd44dc3'
   title: ¡Que baile el caballo!
   why: Con dos artistas esperando, tu peque tiene que decir quién y qué.
   steps:
@@ -51,7 +51,7 @@
   easier: Empieza con un animal y dos trucos para elegir.
   harder: Añadid dónde, como «Cerdo salta en rodilla».
 - id: 30505
-  source: '9c3aeb69'
+  source: '06442ea6'
   title: Se me ha olvidado leer
   why: El cuento de esta noche se hace con lo que tu peque te diga de los dibujos.
   steps:
@@ -64,7 +64,7 @@
   easier: Olvida solo una cosa en cada página.
   harder: Pregunta qué hace el oso y qué dice.
 - id: 30506
-  source: '14536b5f'
+  source: '2e7f41e9'
   title: Carrera de dedos
   why: Oír una palabra y encontrar su dibujo se vuelve un deporte, y tu peque lleva las de ganar.
   steps:
@@ -77,7 +77,7 @@
   easier: Elige una página con tres o cuatro cosas.
   harder: Corred hasta «algo que se come» o «alguien que duerme».
 - id: 30507
-  source: '4550d2b7'
+  source: '1e31d629'
   title: Desayuno sin voz
   why: Durante unos minutos solo hablan la cabeza, los pulgares y las manos en la barriga.
   steps:
@@ -90,7 +90,7 @@
   easier: Quédate con los murmullos, para ayudarte con un «mmm» o un «ajá».
   harder: Que también se guarde la voz y te pida algo.
 - id: 30508
-  source: '441ac9d3'
+  source: '7c8357fb'
   title: ¿Los peces llevan botas?
   why: Tu peque imagina algo solo a partir de palabras y luego te cuenta cómo son las cosas de verdad.
   steps:
@@ -102,7 +102,7 @@
   easier: Pregunta por sonidos, como si el gato dice muu.
   harder: Empieza «¿Las vacas…?» y deja que termine la pregunta.
 - id: 30509
-  source: 'a4460c24'
+  source: '089c0980'
   title: Hola gigante, hola chiquitito
   why: Las palabras que describen se entienden fácilmente cuando cada una cambia el mismo saludo.
   steps:
@@ -115,7 +115,7 @@
   easier: Ofrece solo gigante o chiquitito.
   harder: Saluda sin decir cómo, y que te lo diga tu peque.
 - id: 30512
-  source: 'f548119c'
+  source: 'f219eaac'
   title: Había una vez… tú
   why: Tu peque va cayendo en la cuenta de quién protagoniza el cuento, y entonces puede ayudar a contarlo.
   steps:
@@ -128,7 +128,7 @@
   easier: Usa su nombre desde el principio y deja un solo hueco.
   harder: Pídele un cuento sobre una persona muy alta que se parece a ti.
 - id: 30513
-  source: '535aa59b'
+  source: '61519196'
   title: Yo veo, tú ves
   why: Al mirar en sentidos opuestos, cada cual tiene noticias que la otra persona no ve.
   steps:
@@ -141,7 +141,7 @@
   easier: Sienta a tu peque en tu regazo, mirando por encima de tu hombro.
   harder: Antes de girarte, pregunta de qué color es o qué hace.
 - id: 30514
-  source: '892898fa'
+  source: 'fe065341'
   title: ¿Qué estoy haciendo?
   why: Casi todas las primeras palabras son nombres de cosas. Este juego pide las de acción.
   steps:
@@ -154,7 +154,7 @@
   easier: Añade los ruidos y dale dos respuestas para elegir.
   harder: También tiene que decir qué comes o qué lavas.
 - id: 30516
-  source: '3a238a75'
+  source: 'ea9c209c'
   title: Mucho gusto, don Nudillo
   why: Ensayar cómo presentarse es divertido cuando quien pregunta es solo un puño.
   steps:
@@ -167,7 +167,7 @@
   easier: Que don Nudillo adivine su nombre, y así baste con asentir.
   harder: Manda a un primo tímido que no dice nada hasta que empieza tu peque.
 - id: 30517
-  source: 'ec974c28'
+  source: '47318c4a'
   title: Repetición de la jugada
   why: Es más fácil contar lo que pasó mientras el cuerpo lo vuelve a hacer.
   steps:
@@ -180,7 +180,7 @@
   easier: Cuéntalo tú mientras actuáis, y que ponga la mejor palabra.
   harder: Pregunta qué pasó justo antes y unid las dos escenas.
 - id: 30518
-  source: '29dbc9bb'
+  source: 'd82666ba'
   title: Díselo a la paloma
   why: Un pájaro hace una cosa clara tras otra, y cada una cabe en dos palabras.
   steps:
@@ -193,7 +193,7 @@
   easier: Gritad a la vez solo la palabra de acción.
   harder: 'Que le diga adónde ir: debajo del banco, a lo alto del árbol…'
 - id: 30519
-  source: 'eaca0b7d'
+  source: 'ad1eb1cd'
   title: Yo sé, ¿y tú?
   why: Para presumir basta una frase sencilla, en la que cada vez cabe un final nuevo.
   steps:
@@ -206,7 +206,7 @@
   easier: Que responda a cada una de las tuyas con «¡Yo sé!».
   harder: Añadid cómo o dónde, como «Yo sé correr hasta el árbol».
 - id: 30521
-  source: '517d03b8'
+  source: 'fdb0ff6d'
   title: Una mano, la otra, ninguna
   why: Palabritas como «la otra» y «las dos» le dicen a tu peque cómo recibir la próxima cascada.
   steps:
@@ -219,7 +219,7 @@
   easier: Usa solo «una» y «las dos», y muéstralo al decirlo.
   harder: Prueba con «Una tuya y una mía».
 - id: 30522
-  source: 'c47e829a'
+  source: '0d72861b'
   title: Dibuja lo que digo
   why: Cada palabra de tu peque aparece en el papel un segundo después.
   steps:
@@ -232,7 +232,7 @@
   easier: Tócate la nariz o la oreja como pista.
   harder: 'Pregunta qué más necesita el gato: una cama, la cena, un amigo…'
 - id: 30523
-  source: 'c1d874b6'
+  source: 'd21ac56f'
   title: Cuéntale el plan al zapato
   why: Dos palabras como «vamos parque» son un notición para un zapato que lleva toda la noche en casa.
   steps:
@@ -245,7 +245,7 @@
   easier: Dale dos opciones, como «¿A la tienda o al parque?».
   harder: Al quitárselos, pide a tu peque que les recuerde lo que han hecho.
 - id: 30524
-  source: '378cf80f'
+  source: 'ae701aa3'
   title: El bolsillo de las palabras
   why: No podéis llevaros a casa una excavadora, pero sí su nombre.
   steps:
@@ -258,7 +258,7 @@
   easier: Llevad una sola palabra y miradla a menudo por el camino.
   harder: Recogedlas por parejas, como «perro sucio».
 - id: 30525
-  source: '2eba4992'
+  source: 'df69600a'
   title: Termina mi frase
   why: Tu peque usa el principio de una frase para deducir cómo acaba.
   steps:
@@ -270,7 +270,7 @@
   easier: Quédate inmóvil señalando la respuesta.
   harder: Detente antes, en «En el parque nos gusta…», para que hagan falta varias palabras.
 - id: 30528
-  source: 'bf54827d'
+  source: 'b0340884'
   title: Dice muu y come hierba
   why: Tu peque se hace una imagen con lo que dices y encuentra el nombre que encaja.
   steps:
@@ -282,7 +282,7 @@
   easier: Deja los animales a la vista para que los señale.
   harder: Deja que esconda uno y te diga una sola cosa de él.
 - id: 30529
-  source: '114c24a2'
+  source: '3714ac6d'
   title: El monstruo «Y qué más»
   why: Con una palabrita glotona, tu peque hace la frase más larga de su vida.
   steps:
@@ -295,7 +295,7 @@
   easier: El monstruo se llena con dos cosas.
   harder: Solo abre más la boca si tu peque dice la «y».
 - id: 30531
-  source: '89daf463'
+  source: '3e118ac2'
   title: ¿Quién llama a la granja?
   why: Como la visita no se ve, solo preguntando se puede saber algo.
   steps:
@@ -308,7 +308,7 @@
   easier: Basta un «¿Quién?» para entrar.
   harder: Cambiad de lado, para que hable por los animales.
 - id: 30532
-  source: 'd97fca5d'
+  source: '1b4fd7cb'
   title: ¿Adónde irá ese camión?
   why: Hacerse preguntas sobre quien pasa lleva la charla un paso más allá de lo que tenéis delante.
   steps:
@@ -321,7 +321,7 @@
   easier: Decidid solo si cada uno va rápido o despacio.
   harder: Pregunta qué pasará cuando llegue.
 - id: 30533
-  source: '89747517'
+  source: '4b4341a6'
   title: ¿Y luego? ¿Y luego?
   why: Tu peque aprende el oficio de escuchar, que es hacer que la historia siga.
   steps:
@@ -334,7 +334,7 @@
   easier: Con una palmadita en tu rodilla llega la siguiente frase.
   harder: Deja huecos que pidan un «¿quién?», un «¿qué?» o un «¿dónde?».
 - id: 30534
-  source: '1fd500df'
+  source: '94cba117'
   title: Un recado para la puerta
   why: Tu peque cruza la habitación con unas palabras en la cabeza y las entrega en voz alta.
   steps:
@@ -347,7 +347,7 @@
   easier: Manda una sola palabra y pon tú la voz de la puerta.
   harder: Manda una pregunta, como qué quiere cenar el suelo.
 - id: 30535
-  source: '63c9da8c'
+  source: '80c807b3'
   title: Pregúntale al libro
   why: El dibujo que nombre tu peque será la respuesta, y casi siempre es un disparate.
   steps:
@@ -360,7 +360,7 @@
   easier: Usa un libro con una sola cosa conocida en cada página.
   harder: Pregunta cómo es, para que te toque un tractor grande o uno lleno de barro.
 - id: 30537
-  source: '75563101'
+  source: 'f4248415'
   title: Un calcetín, todos los calcetines
   why: Palabras como «uno», «otro» y «todos» deciden cuánta ropa te cae encima.
   steps:
@@ -373,7 +373,7 @@
   easier: Levanta un dedo para «uno» y abre los brazos para «todos».
   harder: Cuela «dos», «unos pocos» y «los demás».
 - id: 30538
-  source: 'a60eb2b3'
+  source: '0266ea54'
   title: ¿Qué ha hecho el osito?
   why: Tu peque ve algo que tú no ves, y tiene que encontrar las palabras para convencerte.
   steps:
@@ -386,7 +386,7 @@
   easier: Pídele que te lo enseñe y nómbralo tú.
   harder: Que el osito haga dos cosas seguidas.
 - id: 30539
-  source: '2fa6e92f'
+  source: '92feb23f'
   title: No vale cualquier calcetín
   why: Cuando todo son calcetines, hace falta otra palabra para conseguir el bueno.
   steps:
@@ -399,7 +399,7 @@
   easier: 'Ofrece uno tuyo y uno suyo: grande o pequeño.'
   harder: Incluye dos de rayas.
 - id: 30541
-  source: 'f24e103a'
+  source: '90fe818e'
   title: Adivino lo que te gusta
   why: Tu peque es la única autoridad en la materia, así que tendrá que decírtelo.
   steps:

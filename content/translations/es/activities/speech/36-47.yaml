@@ -1,5 +1,5 @@
 - id: 30601
-  source: 'a3524a19'
+  source: '2f83d5d5'
   title: Veo, veo una cosita que…
   why: Este veo, veo no necesita letras, solo escuchar qué hace una cosa y cómo es.
   steps:
@@ -11,7 +11,7 @@
   easier: Elige entre tres cosas que tengáis delante.
   harder: Elige algo que esté a su espalda, para que lo adivine sin girarse.
 - id: 30602
-  source: '7fb0576b'
+  source: 'e65bb2a9'
   title: La lista de invitados
   why: Tu peque dice su nombre y algunos datos para entrar en una fiesta elegantísima.
   steps:
@@ -24,7 +24,7 @@
   easier: Ofrécele su nombre como uno de los dos que hay en la lista.
   harder: Pregúntale su apellido, y también cómo te llamas tú.
 - id: 30604
-  source: '675b5a7b'
+  source: 'f0cab4fd'
   title: El loro respondón
   why: Aquí hay permiso para llevarte la contraria en todo, siempre que tu peque encuentre el opuesto.
   steps:
@@ -37,7 +37,7 @@
   easier: Representa cada palabra, para que pueda hacer lo contrario antes de decirlo.
   harder: Dale frases enteras, como «El señor alto está contento».
 - id: 30605
-  source: 'ff0735d4'
+  source: '57566458'
   title: El libro que no veo
   why: De verdad no ves la página, así que solo cuentas con las palabras de tu peque.
   steps:
@@ -50,7 +50,7 @@
   easier: 'Pregunta: «¿Está corriendo o durmiendo?».'
   harder: Pregunta también por la cara y las manos.
 - id: 30606
-  source: '5e5efd7f'
+  source: '461bf3aa'
   title: Guíame hasta mi gorro
   why: Sin un dedo que señale, «allí» tiene que convertirse en «detrás de la puerta».
   steps:
@@ -63,7 +63,7 @@
   easier: Haz preguntas que ofrezcan dos sitios.
   harder: Tiene que guiarte sin nombrar el mueble más cercano.
 - id: 30607
-  source: '0dcc3022'
+  source: '767c85b1'
   title: Pregúntale al perro
   why: Tu peque le preguntaría muchas cosas a un animal, si le contestara.
   steps:
@@ -76,7 +76,7 @@
   easier: Dale un comienzo, como «¿Dónde…?».
   harder: Intentad un quién, un dónde y un por qué antes de que se vaya el animal.
 - id: 30608
-  source: 'c2f4534f'
+  source: '5527e18e'
   title: La cadena de porqués
   why: La pregunta que oyes todo el día se vuelve un concurso, y a tu peque también le toca responderla.
   steps:
@@ -89,7 +89,7 @@
   easier: Pregúntale un solo «por qué» y desplómate de admiración con la respuesta.
   harder: Un «por qué» a secas no hace efecto. Tiene que ser la pregunta entera.
 - id: 30609
-  source: 'de397b3a'
+  source: '5376a58c'
   title: El bulto parlante
   why: No vale mirar ni tocar, así que solo quedan las preguntas.
   steps:
@@ -102,7 +102,7 @@
   easier: Enseña antes tres cosas y esconde una.
   harder: Que esconda algo y responda por el bulto.
 - id: 30610
-  source: '404521c1'
+  source: 'bfb465ee'
   title: Misión en susurros
   why: Un susurro hace escuchar mucho más que cualquier grito.
   steps:
@@ -115,7 +115,7 @@
   easier: Pide cosas normales, como tocar la puerta.
   harder: Susurra cada vez desde un paso más lejos.
 - id: 30613
-  source: '89c50aa0'
+  source: '6a201715'
   title: ¡Vigía, informe!
   why: Tu peque ve algo en un sitio y lo cuenta en otro.
   steps:
@@ -128,7 +128,7 @@
   easier: Que vaya con una pregunta de sí o no, como si hay hojas.
   harder: Pide tres cosas de un solo viaje.
 - id: 30614
-  source: 'ab614085'
+  source: 'c4966633'
   title: Objetos perdidos
   why: En esta oficina nadie conoce los peluches de tu peque, así que un nombre no sirve sin descripción.
   steps:
@@ -141,7 +141,7 @@
   easier: Haz preguntas de dos opciones, como orejas largas o redondas.
   harder: Haz tú de cliente y da respuestas vagas, para que tenga que interrogarte.
 - id: 30615
-  source: '7c831eb8'
+  source: '6068f543'
   title: Mímica de animales
   why: Cada respuesta tiene dos mitades, quién es y qué hace, así que salen frases enteras.
   steps:
@@ -154,7 +154,7 @@
   easier: Valen los sonidos, y solo hay que adivinar el animal.
   harder: Añade una tercera cosa que descubrir, como que el elefante lo hace enfadado.
 - id: 30616
-  source: '05de7103'
+  source: 'aa4f35fe'
   title: Parejas entre dos libros
   why: Un oso y un bebé pueden hacer pareja, siempre que tu peque diga qué hacen los dos.
   steps:
@@ -167,7 +167,7 @@
   easier: Abre su libro por una página donde se vea la pareja.
   harder: Tras cada pareja, que diga una diferencia entre los dos dibujos.
 - id: 30618
-  source: '29fb3f19'
+  source: '533d2c5c'
   title: Coloca a la estatua
   why: Tu peque tiene que decir dónde va cada parte, porque las obras no se tocan.
   steps:
@@ -180,7 +180,7 @@
   easier: Que haga primero de estatua, para oír varias órdenes.
   harder: Que pose a tu espalda y te explique cómo ponerte igual.
 - id: 30619
-  source: 'af301974'
+  source: 'b48c72c2'
   title: Tres antes que el escarabajo
   why: Tu peque rebusca entre las palabras que conoce las que van juntas.
   steps:
@@ -193,7 +193,7 @@
   easier: Pide dos, entre cosas que tenga a la vista.
   harder: El escarabajo ya se ha acostumbrado a perros y gatos, y necesita animales que no haya oído nunca.
 - id: 30620
-  source: '5e308015'
+  source: '72eb6510'
   title: A mí también, a mí no
   why: 'Contar algo de ti y escuchar a la otra persona: de eso están hechas las charlas.'
   steps:
@@ -206,7 +206,7 @@
   easier: Hablad solo de comida.
   harder: Empezad cada turno con «Una vez…» y contad algo que hayáis hecho.
 - id: 30621
-  source: '5e7a2358'
+  source: '34c7de71'
   title: El día del osito
   why: Quien no quiere contar qué ha hecho hoy quizá sí intercambie noticias con un oso.
   steps:
@@ -219,7 +219,7 @@
   easier: Susúrrale preguntas para que se las haga.
   harder: Mañana tu peque pone la voz del osito y tú investigas.
 - id: 30622
-  source: 'ea88eabd'
+  source: '40a094e3'
   title: El chirimbolo
   why: Sabiendo para qué sirve una cosa, tu peque deduce cómo se llama.
   steps:
@@ -232,7 +232,7 @@
   easier: Haz el gesto de usarla mientras hablas.
   harder: 'Pierde también verbos: «Tenemos que chirimbolear al autobús».'
 - id: 30624
-  source: 'a9d7f7ee'
+  source: '411c7c94'
   title: ¡Ay, me lo he perdido!
   why: Cuando una acrobacia ya ha pasado, solo se puede contar en pasado.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Pregunta: «¿Has saltado o has rodado?».'
   harder: Piérdete una serie de tres movimientos y pregunta cuál fue primero.
 - id: 30625
-  source: '39fa4241'
+  source: '3cfbaae5'
   title: Sabía que ibas a decir eso
   why: Para engañarte, tu peque tiene que planear una frase y guardarse el final.
   steps:
@@ -258,7 +258,7 @@
   easier: Usad siempre el mismo comienzo corto, como «Me gusta…».
   harder: Que piense la frase entera, con una sorpresa en medio además de la del final.
 - id: 30627
-  source: 'e96b7386'
+  source: '1e611bc9'
   title: Solo si llevas calcetines
   why: Tu peque comprueba la primera mitad de una frase antes de cumplir la segunda.
   steps:
@@ -271,7 +271,7 @@
   easier: Hazlo primero como pregunta y di después la acción.
   harder: Usa «Si no eres…» o deja que dé las órdenes.
 - id: 30629
-  source: '6301a988'
+  source: '4e92a069'
   title: Cada mancha tiene su historia
   why: Las marcas en la ropa del día recuerdan cosas que vale la pena contar.
   steps:
@@ -284,7 +284,7 @@
   easier: Elige una marca que vieras hacerse y contadla a medias.
   harder: Ordenad tres marcas según fueron llegando.
 - id: 30630
-  source: 'c35ab8bf'
+  source: 'c9f6ede8'
   title: La torre de la charla
   why: Seguir con un tema varios turnos es más fácil si se ve cómo se van apilando.
   steps:
@@ -297,7 +297,7 @@
   easier: Intentad llegar a cuatro puños.
   harder: Elegid por turnos, para que también hable de tu tema.
 - id: 30631
-  source: '1046b2d3'
+  source: '760e4f72'
   title: El gran viaje de la hormiga
   why: Una mesa puesta está llena de sitios por los que pasar por encima, alrededor y por en medio.
   steps:
@@ -310,7 +310,7 @@
   easier: Deja que su dedo guíe mientras tú dices las palabras.
   harder: Añade «entre», «a lo largo» y «alrededor».
 - id: 30632
-  source: '1a5fd16c'
+  source: '5dd389bd'
   title: ¿Quién ha dicho eso?
   why: Tu peque deduce quién habla solo por el tipo de cosas que dice.
   steps:
@@ -323,7 +323,7 @@
   easier: Pon también la voz y dale dos personas para elegir.
   harder: Pregunta a quién se lo dijeron y qué respondió.
 - id: 30633
-  source: '15364fba'
+  source: '5d32567c'
   title: Por favor, Majestad
   why: Para cruzar el césped hace falta una pregunta completa cada vez, y negociar un poco.
   steps:
@@ -336,7 +336,7 @@
   easier: A palacio le basta con «¿Puedo saltar?».
   harder: Su Majestad también quiere saber por qué.
 - id: 30635
-  source: 'efa50b89'
+  source: 'b5927b35'
   title: Espera, oso, porque…
   why: Este oso no hace caso a un «no», pero siempre escucha una razón.
   steps:
@@ -349,7 +349,7 @@
   easier: 'Que el oso pregunte: «¿Se van a mojar?».'
   harder: El oso encuentra salida a la primera razón, y hace falta otra.
 - id: 30637
-  source: 'b29f74f5'
+  source: 'f62dd038'
   title: Nuestras señas secretas
   why: Tu peque descubre que cualquier movimiento puede significar algo si dos personas lo acuerdan.
   steps:
@@ -362,7 +362,7 @@
   easier: Usad una sola seña, que os mandáis y os devolvéis.
   harder: Juntad dos señas para hacer un mensaje más largo.
 - id: 30639
-  source: '18f38865'
+  source: '9502e24e'
   title: Nos vemos en sueños
   why: Para quedar hace falta hablarlo de verdad, aunque la cita sea en mitad de la noche.
   steps:
@@ -375,7 +375,7 @@
   easier: Propón dos sitios que conozca bien.
   harder: Que te repita el plan, para que no te pierdas.
 - id: 30640
-  source: '07de4b01'
+  source: 'b6d184e8'
   title: Tome nota, por favor
   why: Al oír leídas sus palabras exactas, tu peque nota qué ha dicho y qué se ha dejado.
   steps:
@@ -388,7 +388,7 @@
   easier: Dale comienzos que completar, como «Hoy he…».
   harder: Incluid una pregunta y entregad la carta para tener respuesta.
 - id: 30641
-  source: '8a7c7750'
+  source: '533a5c92'
   title: ¿Cuál soy yo?
   why: Para sacarte del lío, tu peque tiene que poner las diferencias en palabras.
   steps:
@@ -401,7 +401,7 @@
   easier: Poned las manos una junto a otra y pregunta cuál es más grande.
   harder: Pide diferencias que no se vean en un espejo.
 - id: 30642
-  source: '6773b77d'
+  source: 'c0d6155f'
   title: ¿Tiene sentido o es un disparate?
   why: Tu peque sopesa una frase entera y la reconstruye para que tenga sentido.
   steps:
@@ -414,7 +414,7 @@
   easier: Deja la palabra disparatada para el final.
   harder: Pide dos formas distintas de arreglar la misma frase.
 - id: 30643
-  source: '0275512d'
+  source: '92e795b9'
   title: El pato no se sabe el cuento
   why: Tu peque cuenta una historia que conoce bien a unos actores que nunca la han oído.
   steps:

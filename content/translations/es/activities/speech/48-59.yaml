@@ -1,5 +1,5 @@
 - id: 30701
-  source: 'f348de19'
+  source: '077a282c'
   title: Simón dice, con trampa
   why: Cuando tu cuerpo dice una cosa y tu voz otra, tu peque tiene que fiarse de las palabras.
   steps:
@@ -12,7 +12,7 @@
   easier: Empieza todas las órdenes con «Simón dice» y deja solo los gestos engañosos.
   harder: Da dos acciones en cada orden y haz mal solo una.
 - id: 30702
-  source: '237b7b6c'
+  source: 'd2b7ba84'
   title: ¿Qué prefieres?
   why: No hay respuesta correcta, así que todo el interés está en el porqué.
   steps:
@@ -25,7 +25,7 @@
   easier: Elegid entre cosas reales, como el tobogán y el arenero.
   harder: Que prediga qué elegiría otra persona de la familia y diga por qué.
 - id: 30703
-  source: 'f99a55e2'
+  source: 'c2b9b674'
   title: Una visita de la Luna
   why: Cada explicación contiene otra palabra que la visita no ha oído nunca.
   steps:
@@ -38,7 +38,7 @@
   easier: Deja que lo muestre además de explicarlo.
   harder: Pregunta por cosas que no se pueden señalar, como los cumpleaños o el martes.
 - id: 30704
-  source: '571a0345'
+  source: 'dae78426'
   title: La cuchara cuentacuentos
   why: Nadie puede planear nada, así que hay que escuchar lo que acaba de añadir la otra persona.
   steps:
@@ -64,7 +64,7 @@
   easier: Jugad con una de verdad y una de mentira.
   harder: El invento tiene que ser algo que podría haber pasado.
 - id: 30706
-  source: 'a30c4e07'
+  source: 'c33f2914'
   title: Construye detrás del libro
   why: Al levantar el muro se ve enseguida si las palabras han hecho bien su trabajo.
   steps:
@@ -77,7 +77,7 @@
   easier: Usad solo el vaso y un bloque.
   harder: Quien escucha no puede preguntar nada.
 - id: 30707
-  source: '33cc4ebd'
+  source: '02e0a4dd'
   title: Adivinanzas de tres pistas
   why: Tres dedos le dan a tu peque la receta para inventar sus propias adivinanzas.
   steps:
@@ -89,7 +89,7 @@
   easier: Haz tú las tres preguntas en voz alta para que las responda.
   harder: Buscad pistas que encajen con muchas cosas hasta la última.
 - id: 30708
-  source: '25d85f68'
+  source: '53299337'
   title: ¿Había una puerta en tu día?
   why: Un día entero es demasiado grande para contarlo, pero una palabra suelta puede traer un trocito.
   steps:
@@ -102,7 +102,7 @@
   easier: Nombra cosas que sepas que hubo, como un abrigo o una canción.
   harder: Probad con cosas que no se tocan, como una sorpresa, un error o una espera larga.
 - id: 30709
-  source: 'de543b82'
+  source: '2aa2f6b9'
   title: La frase que se estira
   why: Tu peque puede medir una frase en pasos y verla crecer.
   steps:
@@ -115,7 +115,7 @@
   easier: Dila a la vez, y dad zancadas largas.
   harder: Id juntando talón y punta.
 - id: 30710
-  source: '320619a6'
+  source: '4189f764'
   title: Excusas, excusas
   why: Para explicar lo imposible hacen falta un «porque» y mucha inventiva.
   steps:
@@ -141,7 +141,7 @@
   easier: Usa desfilar, ir de puntillas y zapatear.
   harder: Pregunta en qué se diferencian dos parecidas, como acechar y merodear.
 - id: 30713
-  source: 'ba967434'
+  source: 'c455269d'
   title: Cuando tenías cuatro años
   why: Tu peque presenta un programa de entrevistas, y hoy te entrevista a ti cuando tenías su edad.
   steps:
@@ -154,7 +154,7 @@
   easier: Turnaos, para que pueda reutilizar la pregunta que acabas de hacerle.
   harder: Que cierre el programa contándole al público tres cosas sobre ti.
 - id: 30715
-  source: '4fdc04c0'
+  source: 'ca4177fb'
   title: Se busca monstruo
   why: El monstruo solo existe en la cabeza de tu peque, y solo puede salir con palabras.
   steps:
@@ -167,7 +167,7 @@
   easier: Deja que mire mientras dibujas.
   harder: No preguntes nada, salvo «¿Algo más?».
 - id: 30716
-  source: 'e21d047b'
+  source: '1c3e2bfa'
   title: Misión en tres partes
   why: Tu peque practica cómo repetir instrucciones y avisar cuando le falta un trozo.
   steps:
@@ -180,7 +180,7 @@
   easier: Envía dos partes, sin interferencias.
   harder: Anuncia por radio un cambio de planes a mitad de misión.
 - id: 30718
-  source: '7cdd0f32'
+  source: '49964338'
   title: ¿Más lento que qué?
   why: Quejarse se convierte en buscar la comparación que mejor lo dice.
   steps:
@@ -193,7 +193,7 @@
   easier: Pregunta «¿Qué cosa es muy lenta?» y haz tú la frase.
   harder: Decid solo la comparación, y que la otra persona adivine la palabra que falta.
 - id: 30719
-  source: '37bdad79'
+  source: 'ca06c1cc'
   title: Prohibido decir sí
   why: Con la respuesta más fácil prohibida, tu peque tiene que buscar formas más largas de asentir.
   steps:
@@ -205,7 +205,7 @@
   easier: Pregunta despacio y déjalo a las cinco preguntas, para que gane.
   harder: Prohíbe también el «no» y asentir con la cabeza.
 - id: 30721
-  source: '64c3c14f'
+  source: 'e196f40e'
   title: Convence al pie
   why: Por una vez, tu peque defiende lo que sueles defender tú y tiene que responder a cada objeción.
   steps:
@@ -218,7 +218,7 @@
   easier: El pie cede a la primera razón.
   harder: El otro pie ya ha oído todo eso y necesita argumentos nuevos.
 - id: 30722
-  source: '7cfd0700'
+  source: 'ef2f78eb'
   title: ¿Dónde he caído?
   why: Tu peque reconstruye un lugar con retazos de descripción, y luego te describe otro.
   steps:
@@ -244,7 +244,7 @@
   easier: Representa deseos sencillos, como beber o dormir.
   harder: No muevas las manos, para que solo dé pistas tu voz.
 - id: 30724
-  source: 'e9744b4d'
+  source: '4da125b7'
   title: Rebobina el día
   why: Partir de ahora y preguntar «¿y antes?» recupera trozos del día que se habían escapado.
   steps:
@@ -257,7 +257,7 @@
   easier: Rebobinad solo hasta la última comida.
   harder: Pasad un trozo hacia delante a toda velocidad, en el orden correcto.
 - id: 30725
-  source: 'ec9b1729'
+  source: '8ed8ed39'
   title: Un cuento en tres cojines
   why: Tres asientos dan al cuento sus tres partes, y tu peque nota por cuál va.
   steps:
@@ -269,7 +269,7 @@
   easier: Usad algo que le haya pasado de verdad.
   harder: Añade otro Oh No, en el que falla el primer plan.
 - id: 30727
-  source: '98794507'
+  source: '7239ddf4'
   title: Esta noche tú eres yo
   why: Para hacer bien de ti, tu peque tiene que averiguar antes qué has hecho en todo el día.
   steps:
@@ -282,7 +282,7 @@
   easier: Aprended solo una noticia cada cual.
   harder: Pregúntale algo que olvidó averiguar. Antes de responder, tiene que susurrarle la pregunta a tu yo de verdad.
 - id: 30729
-  source: 'f15f22c5'
+  source: '58ef46b3'
   title: ¿Quién tiene dientes y no come?
   why: Tu peque descubre que las cosas de cada día han tomado prestados los nombres de las partes del cuerpo.
   steps:
@@ -295,7 +295,7 @@
   easier: 'Enseña una sola cosa y pregunta: «¿Dónde tiene los dientes?».'
   harder: Que invente una parte, como la nariz de la puerta, y la buscas tú.
 - id: 30731
-  source: 'dc1de7fe'
+  source: '97ff6347'
   title: Pobre papel
   why: Tu peque puede hacerle casi de todo a esta hoja, siempre que encuentre la palabra.
   steps:
@@ -308,7 +308,7 @@
   easier: Tú dices la palabra y tu peque lo hace.
   harder: Pídele que muestre la diferencia entre dos palabras parecidas, como arrugar y estrujar.
 - id: 30732
-  source: '8ed3115a'
+  source: 'b92fbe71'
   title: Concurso de exageraciones
   why: Para presumir bien hace falta una frase larga, y para superarla, otra más larga.
   steps:
@@ -321,7 +321,7 @@
   easier: Di tú cada vez la primera mitad.
   harder: Presumid de pequeñez, de silencio o de lentitud, que hace pensar más.
 - id: 30733
-  source: '87d88a47'
+  source: 'fd100d0c'
   title: Hazlo de mal humor
   why: Este viejo juego de salón trata de las palabras que dicen cómo se hace algo.
   steps:
@@ -334,7 +334,7 @@
   easier: Elegid entre despacio, deprisa y con sueño.
   harder: Combinad dos, como educadamente y furiosamente.
 - id: 30734
-  source: 'b8751fa0'
+  source: 'b3681cf8'
   title: Programa de cocina en la bañera
   why: Quien presenta tiene que decir cada paso en voz alta y en orden, para la gente de casa.
   steps:
@@ -347,7 +347,7 @@
   easier: 'Presenta con tu peque y pregunta todo el rato: «¿Qué echamos ahora?».'
   harder: Cocínalo tú después siguiendo la receta que te dicte.
 - id: 30736
-  source: '929db5c6'
+  source: '685f9504'
   title: Cuentacuentos con sueño
   why: Ponerte al día es un motivo de verdad para volver a contar la historia.
   steps:
@@ -360,7 +360,7 @@
   easier: Volved a mirar los dibujos mientras lo explica.
   harder: Probad con un libro que no conozca.
 - id: 30738
-  source: 'be5ab957'
+  source: '1bac4b6e'
   title: La palabra que hace bip
   why: Deducir una palabra por las que la rodean es lo que hace tu peque cada vez que oye una nueva.
   steps:
@@ -373,7 +373,7 @@
   easier: Empieza por la frase que da más pistas.
   harder: 'Rompe un verbo: estabas bipeando y ya has bipeado.'
 - id: 30739
-  source: '7e10f2bf'
+  source: '3adc16cc'
   title: Faltan datos
   why: Tu peque nota qué le falta a una petición y pregunta justo eso.
   steps:
@@ -399,7 +399,7 @@
   easier: Saltaos la charla y pasad a las preguntas.
   harder: Vuelve como una criatura muy pequeña, a la que hay que explicárselo de otra forma.
 - id: 30741
-  source: '11f3aeea'
+  source: 'f2a7aa6a'
   title: ¿Me prestas tus codos?
   why: Para conservar sus orejas y sus rodillas, tu peque tiene que decir para qué sirven.
   steps:

@@ -1,5 +1,5 @@
 - id: 30201
-  source: 'bdd4ae55'
+  source: '40afaa68'
   title: Ba por ba
   why: Que te imiten es una delicia, y le da a tu bebé un motivo para repetirlo.
   steps:
@@ -12,7 +12,7 @@
   easier: Imita grititos y vocales sueltas.
   harder: Ofrécele dos veces otro sonido, a ver si lo adopta.
 - id: 30202
-  source: 'd92c7547'
+  source: '1fb7ff1f'
   title: Charla de pedorretas
   why: Labios, lengua y aire tienen que trabajar en equipo para hacer un ruido bien grosero.
   steps:
@@ -24,7 +24,7 @@
   easier: Acepta como respuesta una lengua fuera o una burbuja de baba.
   harder: Haz dos rápidas y escucha cuántas vuelven.
 - id: 30203
-  source: 'c302c4b2'
+  source: '2f863108'
   title: La brisa que espera
   why: Algo delicioso se detiene, y tu bebé descubre que puede pedir que vuelva.
   steps:
@@ -37,7 +37,7 @@
   easier: Vuelve a empezar en cuanto mire el cartón.
   harder: Sostenlo a un lado, para que tenga que mirar del cartón a ti.
 - id: 30204
-  source: 'd6cc703f'
+  source: '476d8e0a'
   title: ¿Este o este?
   needs: Estira la mano hacia los juguetes
   why: Una mirada o una mano tendida se vuelven mensaje cuando alguien les hace caso.
@@ -51,7 +51,7 @@
   easier: Ofrécele un juguete y una mano vacía.
   harder: Ponte más lejos, para que estirar la mano empiece a parecerse a señalar.
 - id: 30205
-  source: 'aab8fe04'
+  source: 'dd7dc391'
   title: Aerolíneas Brazos Arriba
   needs: Se sienta sin perder el equilibrio
   why: Levantar los brazos es uno de los primeros gestos de un bebé, y aquí sirve para reservar un vuelo.
@@ -65,7 +65,7 @@
   easier: 'Tócale suavemente los costados: así los brazos suelen subir solos.'
   harder: Pregunta con las manos en las rodillas.
 - id: 30206
-  source: 'f5bf2673'
+  source: '061df048'
   title: El bol que retumba
   needs: Se sienta con apoyo
   why: Si un balbuceo vuelve más grande, dan ganas de repetirlo una y otra vez.
@@ -79,7 +79,7 @@
   easier: Retumba solo tú y deja que dé palmaditas al bol.
   harder: Acerca y aleja el bol durante un balbuceo largo, para que oiga cómo cambia.
 - id: 30207
-  source: '7ab18ac7'
+  source: '91db65d2'
   title: Voz con tembleque
   why: Este truco es cosa de dos, y a tu bebé le toca mantener la voz.
   steps:
@@ -91,7 +91,7 @@
   easier: Menea su mano contra tu boca mientras cantas.
   harder: Guíale el dorso de su propia mano para hacer el tembleque.
 - id: 30208
-  source: '8cd66f8e'
+  source: '7df99b17'
   title: El motor del barquito
   needs: Se sienta con apoyo
   why: Con los labios mojados salen fácil las pedorretas, y aquí ponen algo en marcha.
@@ -104,7 +104,7 @@
   easier: El motor arranca con cualquier ruido o chapoteo.
   harder: Mueve el juguete solo mientras dure su sonido.
 - id: 30209
-  source: '82159dd5'
+  source: '45a24512'
   title: ¡Ya no hay!
   needs: Se sienta sin perder el equilibrio y come alimentos blandos con la mano
   why: Una bandeja vacía es un notición, y dos manos abiertas sirven para contarlo.
@@ -118,7 +118,7 @@
   easier: Deja que dé palmaditas en tus manos vacías.
   harder: Pregunta «¿Dónde está el plátano?» sin mover las manos.
 - id: 30210
-  source: 'c52a721e'
+  source: '6599d6b3'
   title: Adiós, pie
   needs: Se sienta con apoyo
   why: Las despedidas de verdad pasan demasiado rápido para sumarse, pero un pie puede irse veinte veces.
@@ -132,7 +132,7 @@
   easier: El pie se va con cualquier movimiento de brazos.
   harder: Di las palabras sin mover la mano, a ver quién la mueve antes.
 - id: 30211
-  source: 'ff7b228e'
+  source: 'f140a3ac'
   title: ¿Dónde está la luz?
   why: Tu bebé puede responder con los ojos mucho antes de decir la palabra.
   steps:
@@ -145,7 +145,7 @@
   easier: Gira todo el cuerpo hacia la luz al preguntar.
   harder: Haz la pregunta en otra habitación, con otra lámpara.
 - id: 30212
-  source: '17578adf'
+  source: 'c4bf522e'
   title: El gorro y el estornudo
   why: Un estornudo atascado deja un hueco justo del tamaño de su voz.
   steps:
@@ -158,7 +158,7 @@
   easier: Que baste un meneo de emoción para soltarlo.
   harder: Intercambiad varias «a», por turnos, antes de que caiga el gorro.
 - id: 30213
-  source: '8c34e931'
+  source: '2465b43c'
   title: Oh, oh, se cayó
   needs: Se sienta sin perder el equilibrio
   why: Con dos notas fáciles y un significado claro, «oh, oh» es una primera palabra estupenda.
@@ -172,7 +172,7 @@
   easier: Disfrutad sin más de la mirada que cruzáis tras cada caída.
   harder: Más tarde, deja caer el peluche como si nada, a ver si lo comenta.
 - id: 30214
-  source: '7bdf478e'
+  source: 'c1a389b0'
   title: Un ruido para cada manga
   why: Si cada movimiento lleva siempre el mismo sonido, tu bebé puede seguir el hilo al vestirse.
   steps:
@@ -184,7 +184,7 @@
   easier: Empieza por las mangas y añade lo demás otra semana.
   harder: Pon una manga en silencio, a ver si añade lo que falta.
 - id: 30215
-  source: '8873ac06'
+  source: '0411eec4'
   title: Llámame y voy
   why: Tu bebé tira de ti usando solo la voz.
   steps:
@@ -197,7 +197,7 @@
   easier: Acércate del todo al primer sonido.
   harder: Ve volando con cualquier cosa que suene a tu nombre.
 - id: 30216
-  source: '147796b4'
+  source: '0d4b9f6b'
   title: El perro hace guau
   why: Conviertes los ruidos del parque en otros que una boca pequeña pueda intentar.
   steps:
@@ -210,7 +210,7 @@
   easier: Detente cerca de un ruido que se repita y quedaos con ese.
   harder: Cerca de casa, repasa los ruidos del paseo, a ver cuál le saca una sonrisa.
 - id: 30217
-  source: 'e58f993a'
+  source: '45fcfe94'
   title: Una palabra, cinco maneras
   why: El guion de esta función tiene una sola palabra, así que es difícil perdérsela.
   steps:
@@ -223,7 +223,7 @@
   easier: Mantenla siempre a la vista.
   harder: Déjala a un lado, espera un poco, di la palabra y sigue su mirada.
 - id: 30218
-  source: '8c1f4787'
+  source: '9d001da3'
   title: El gesto que trae el desayuno
   needs: Se sienta con la espalda recta y ha empezado con los sólidos
   why: Tu bebé ve que un pequeño gesto de la mano puede significar algo, y que hasta una cuchara lo entiende.
@@ -237,7 +237,7 @@
   easier: Deja la cuchara a la vista mientras haces el gesto.
   harder: Pregunta «¿Comer?», y que cualquier mano que se lleve hacia la boca llame a la cuchara.
 - id: 30219
-  source: 'a0b9278e'
+  source: '418ba32f'
   title: Sigue mi dedo
   needs: Se sienta sin perder el equilibrio
   why: Al principio los bebés miran el dedo que señala. Aquí descubren que habla de algo que está más allá.
@@ -251,7 +251,7 @@
   easier: Pósate todas las veces.
   harder: Señala algo al otro lado de la habitación.
 - id: 30223
-  source: '2c3f217b'
+  source: 'e4cefa0f'
   title: ¡Lo atrapé!
   needs: Se sienta en tu regazo
   why: Si sus sonidos se pueden cazar al vuelo, tu bebé tiene un motivo para soltar más.
@@ -265,7 +265,7 @@
   easier: Suelta el sonido enseguida.
   harder: Atrapa dos sonidos distintos y suéltalos mezclados.
 - id: 30226
-  source: '4f00ee7b'
+  source: '422a6d1a'
   title: Tres veces buenas noches
   why: Tres nombres en el mismo orden cada noche se convierten en palabras que tu bebé ve venir.
   steps:

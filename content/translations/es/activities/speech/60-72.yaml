@@ -1,5 +1,5 @@
 - id: 30801
-  source: 'ca06d77c'
+  source: 'ee35d74e'
   title: Diez dedos, diez preguntas
   why: Con solo diez preguntas que gastar, cada una tiene que aprovechar lo que ya se sabe.
   steps:
@@ -12,7 +12,7 @@
   easier: Elige entre cosas que tengáis a la vista.
   harder: Puede ser cualquier cosa del mundo.
 - id: 30802
-  source: '5939ab28'
+  source: '318edc05'
   title: Por suerte, por desgracia
   why: Cada frase tiene que responder a la anterior, así que al cuento no le queda otra que tener trama.
   steps:
@@ -38,7 +38,7 @@
   easier: Valen las manos.
   harder: Prohíbe también los colores, o permite solo cinco palabras por dibujo.
 - id: 30804
-  source: '6add3405'
+  source: '20fc97e7'
   title: La versión del lobo
   why: Los hechos son los mismos, pero tu peque tiene que contarlos como los vio otro.
   steps:
@@ -51,7 +51,7 @@
   easier: Haz tú de lobo y deja que señale lo que te callas.
   harder: Llama después a un testigo, como el señor que vendió los ladrillos.
 - id: 30805
-  source: '236fa380'
+  source: '45f55c9e'
   title: Una palabra, dos oficios
   why: Descubrir que una palabra puede significar dos cosas es la clave de la mitad de los chistes que oirá tu peque.
   steps:
@@ -64,7 +64,7 @@
   easier: Representa tú los dos significados y deja que encuentre la palabra.
   harder: Que esté todo el día a la escucha de una nueva con la que ponerte a prueba.
 - id: 30806
-  source: 'bb0fdef5'
+  source: '97aef3dc'
   title: El gran debate de la cuchara
   why: Tu peque practica cómo discrepar con educación sobre algo que no tiene la menor importancia.
   steps:
@@ -77,7 +77,7 @@
   easier: Reunid en equipo razones para los dos bandos.
   harder: Seguid con baño contra ducha, o verano contra invierno.
 - id: 30807
-  source: '0971e922'
+  source: '5da725a5'
   title: Esta es la respuesta
   why: En un concurso al revés, tu peque construye preguntas que encajen.
   steps:
@@ -90,7 +90,7 @@
   easier: Usa nombres de personas y animales que conozca.
   harder: Buscad tres preguntas muy distintas para una misma respuesta.
 - id: 30808
-  source: 'dd5fd4a5'
+  source: '70cf8757'
   title: Brazos prestados
   why: Una persona pone la voz y otra las manos, así que palabras y gestos tienen que ponerse de acuerdo.
   steps:
@@ -103,7 +103,7 @@
   easier: Empezad con frases sueltas, como «Hola», «¡Alto!» y «Ni idea».
   harder: Las manos mandan todo el rato, y quien habla tiene que explicar cada gesto.
 - id: 30810
-  source: 'd4be212a'
+  source: 'd1c84108'
   title: Examen para mayores
   why: Poner las preguntas exige escuchar mejor que responderlas, y es mucho más divertido.
   steps:
@@ -116,7 +116,7 @@
   easier: Haced una pregunta después de cada página.
   harder: Las preguntas tienen que ser sobre cosas que no salgan en los dibujos.
 - id: 30812
-  source: 'b3012d46'
+  source: 'd7c7526f'
   title: Dos cabezas, una voz
   why: Al poner una palabra de cada dos, tu peque intuye qué tipo de palabra tiene que venir.
   steps:
@@ -129,7 +129,7 @@
   easier: Di varias palabras en tu turno y deja que añada una.
   harder: Dad así una receta entera o las indicaciones para llegar a un sitio.
 - id: 30813
-  source: '47b2d9ff'
+  source: '0b248562'
   title: El caso del cojín movido
   why: Quien investiga escucha cada respuesta y saca de ella la siguiente pregunta.
   steps:
@@ -142,7 +142,7 @@
   easier: Pon dos sospechosos, y que uno mienta fatal.
   harder: Que ponga las voces y mantenga tres versiones sin confundirse.
 - id: 30815
-  source: '479b2ef3'
+  source: '625f88e7'
   title: ¿En qué se diferencian?
   why: Para salvar una palabra de la basura, tu peque tiene que decir qué hace ella que no haga su vecina.
   steps:
@@ -168,7 +168,7 @@
   easier: Poned una sola isla.
   harder: Recoged un pasajero en cada isla.
 - id: 30817
-  source: '3bb2d968'
+  source: '363c58d0'
   title: Si pasara esto…
   why: Cada frase recoge el final de la anterior, y un pequeño suceso llega muy lejos.
   steps:
@@ -194,7 +194,7 @@
   easier: Dile antes de empezar qué le gusta a cada vecino.
   harder: 'No digas quién eres: que lo deduzca de tu saludo.'
 - id: 30820
-  source: '93619bbe'
+  source: '3502cb2e'
   title: Tenis de preguntas
   why: Responder y devolver una pregunta es el golpe que mantiene en juego una conversación.
   steps:
@@ -207,7 +207,7 @@
   easier: Vale todas las veces.
   harder: Cada pregunta tiene que usar una palabra de la respuesta anterior.
 - id: 30821
-  source: '962dc074'
+  source: 'b1b13d04'
   title: Véndeme este calcetín
   why: Para convencer a quien duda si comprar hay que averiguar qué le importa.
   steps:
@@ -220,7 +220,7 @@
   easier: Pide tres cosas buenas del calcetín y cómpralo enseguida.
   harder: Pasa por allí siendo un pez, que no tiene ni un pie.
 - id: 30824
-  source: '1baa9677'
+  source: '0e1814b7'
   title: De tren a tren
   why: Hay que partir un mensaje entero en trozos que las manos puedan mostrar.
   steps:
@@ -233,7 +233,7 @@
   easier: Manda mensajes de dos partes, como «Tengo frío».
   harder: Haz una pregunta con gestos y consigue una respuesta con gestos antes de que salgan los trenes.
 - id: 30825
-  source: 'd80669c0'
+  source: 'f914f3f1'
   title: El consultorio
   why: Un buen consejo empieza por preguntar lo bastante para saber cuál es el problema.
   steps:
@@ -246,7 +246,7 @@
   easier: Explica todo el problema y pregunta solo qué hacer.
   harder: Antes de aconsejar, tiene que resumir tu problema a tu entera satisfacción.
 - id: 30826
-  source: '1f7c3020'
+  source: 'fe3139c1'
   title: La palabra gastada
   why: Tu peque oye cómo revive un cuento soso al cambiar una palabra cansada por otras mejores.
   steps:
@@ -259,7 +259,7 @@
   easier: Dale dos palabras para elegir en cada hueco.
   harder: Dejad descansar la palabra toda una comida, a ver a quién se le escapa.
 - id: 30827
-  source: '49782182'
+  source: '8988168d'
   title: Eso no puede ser
   why: Cada frase suena bien por separado, así que tu peque tiene que recordar las anteriores para descubrirte.
   steps:
@@ -272,7 +272,7 @@
   easier: Pon seguidas las dos partes que chocan.
   harder: Deja la primera al principio del todo y la segunda cerca del final.
 - id: 30828
-  source: 'dc2efd0d'
+  source: '50913dec'
   title: Misterios de dos frases
   why: Lo más interesante de estas historias es lo que nadie dice.
   steps:
@@ -285,7 +285,7 @@
   easier: Añade una tercera frase que casi lo desvele.
   harder: Buscad otra explicación, en la que el perro sea inocente.
 - id: 30830
-  source: '4b467f8a'
+  source: 'cd8d4503'
   title: El genio tramposo
   why: Por no dejar ni un resquicio salen algunas de las frases más largas que se dicen con cinco años.
   steps:
@@ -311,7 +311,7 @@
   easier: Siéntate a presentar a su lado y pregunta qué pasó después.
   harder: Susúrrale una noticia de última hora para que la dé con sus palabras.
 - id: 30832
-  source: 'e4be646b'
+  source: '6023644b'
   title: ¿La sopa es una bebida?
   why: Las palabras de cada día tienen los bordes borrosos, y tu peque dicta dónde están.
   steps:
@@ -324,7 +324,7 @@
   easier: Empieza por casos claros, como si un gato es una persona.
   harder: Propón tú una norma, y que busque el caso que la rompe.
 - id: 30833
-  source: 'e737d559'
+  source: '9d97149b'
   title: Taller de chistes
   why: Para contar un chiste hacen falta las palabras exactas, una pausa y un ojo en quien escucha.
   steps:
@@ -337,7 +337,7 @@
   easier: Tú haces la pregunta y tu peque remata.
   harder: Partid del sonido de otro animal, como el «beee» de la oveja, y buscad palabras que lo escondan.
 - id: 30835
-  source: 'a5aa6aad'
+  source: '1aecb84c'
   title: Un tembleque de flanes
   why: Para dar nombre a todo un grupo, tu peque busca la palabra que mejor lo resume.
   steps:
@@ -350,7 +350,7 @@
   easier: Sacad todos los nombres de un sonido, como «un cuacuá de patos».
   harder: Di solo la palabra nueva, como «un babeo», y que adivine el grupo.
 - id: 30836
-  source: 'f230deb2'
+  source: 'c0738f10'
   title: ¿Está libre este sitio?
   why: Siendo otra persona un rato, tu peque prueba a empezar, mantener y cerrar una charla.
   steps:
@@ -363,7 +363,7 @@
   easier: Tu peque no cambia; solo tú eres otra persona.
   harder: Después, ya sin personaje, contaos cómo era esa persona tan rara que acabáis de conocer.
 - id: 30838
-  source: 'cccf78a5'
+  source: 'e8c1034c'
   title: Un paseo por casa, de memoria
   why: Tu peque sigue un recorrido, y luego dicta otro, por un lugar que solo está en vuestra cabeza.
   steps:

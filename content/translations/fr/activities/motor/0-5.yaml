@@ -1,5 +1,5 @@
 - id: 20101
-  source: '76cf7e4a'
+  source: 'f9293f6b'
   title: La petite vigie
   why: Pour un nouveau-né, ton visage est la meilleure raison de soulever cette tête si lourde.
   steps:
@@ -12,7 +12,7 @@
   easier: 'Redresse-toi presque à la verticale : l’effort sera moins grand.'
   harder: Allonge-toi à plat par terre en tenant ton bébé à deux mains, et ramène ses coudes sous ses épaules.
 - id: 20102
-  source: '1786b1b9'
+  source: '33fd57ff'
   title: À vélo chez le boulanger
   why: Une petite balade guidée fait sentir à ton bébé chaque jambe qui se plie et se tend, avant d’essayer à sa façon.
   steps:
@@ -25,7 +25,7 @@
   easier: Place tes paumes sous ses pieds et suis simplement leurs mouvements.
   harder: Arrête-toi au milieu de la côte et attends un coup de pied pour repartir.
 - id: 20103
-  source: '8cd2502d'
+  source: '633c6a2b'
   title: Le petit poing s’ouvre
   why: Les mains d’un nouveau-né restent fermées presque toute la journée, et une caresse légère invite les doigts à s’écarter.
   steps:
@@ -38,7 +38,7 @@
   easier: Caresse tout le bras et observe simplement la main.
   harder: Fais glisser la main ouverte sur ta joue avant qu’elle se referme.
 - id: 20104
-  source: 'd1220da0'
+  source: '3be2ac86'
   title: Sortez le périscope
   why: À la verticale contre toi, ton bébé s’exerce en douceur à tenir une tête encore chancelante.
   steps:
@@ -51,7 +51,7 @@
   easier: Penche-toi un peu en arrière et soutiens sa tête du début à la fin.
   harder: Quand sa tête tient bien, tourne lentement les épaules pour changer de paysage.
 - id: 20106
-  source: 'a420cc5b'
+  source: 'f03ec726'
   title: Les présentations
   why: Sur le côté, les deux mains se retrouvent, à deux pas de la bouche.
   steps:
@@ -64,7 +64,7 @@
   easier: Prends ton bébé dans tes bras, les épaules arrondies, pour que ses mains se rejoignent sur sa poitrine.
   harder: Commence sur le dos et attends que les mains s’y trouvent toutes seules.
 - id: 20107
-  source: 'a7bdb6ce'
+  source: '56608c11'
   title: Cric, crac, petits pieds
   why: Avec un bruit juste au bout des orteils, les petits gigotements deviennent de grands coups de pied.
   steps:
@@ -76,7 +76,7 @@
   easier: Frôle ses talons avec le papier pour lancer le jeu.
   harder: Tiens la feuille un peu plus haut, pour que les jambes doivent se lever.
 - id: 20108
-  source: '7ccab9f7'
+  source: '03b5ca3b'
   title: Touché, Nounours !
   why: Les grands gestes au hasard viennent avant les gestes précis, et avec cet ours, ils comptent tous.
   steps:
@@ -88,7 +88,7 @@
   easier: Descends la peluche jusqu’à ce que sa patte frôle ses doigts.
   harder: Fais planer l’ours plus près de la main qui sert le moins.
 - id: 20110
-  source: '6efdba96'
+  source: '5b09e4e0'
   title: Les coudes sur la table
   needs: Lève la tête, à plat ventre
   why: En appui sur les avant-bras, ton bébé voit de plus haut et, avec le temps, se libère une main.
@@ -102,7 +102,7 @@
   easier: Glisse ton avant-bras sous sa poitrine.
   harder: Fais le service par le côté, pour que ton bébé s’appuie sur un seul coude.
 - id: 20111
-  source: '94d43ea5'
+  source: 'e16e6344'
   title: Coucou, les orteils
   needs: Lève les jambes, sur le dos
   why: Pour attraper un pied, il faut s’enrouler et tendre le bras en même temps.
@@ -116,7 +116,7 @@
   easier: 'Fais plutôt parler un genou : ce sont les genoux qu’on attrape en premier.'
   harder: Retire ta main et regarde si ton bébé attrape ses deux pieds à la fois.
 - id: 20112
-  source: 'c2f2bd20'
+  source: 'f4b77c1c'
   title: La crêpe à feu doux
   needs: Se redresse sur les avant-bras
   why: Un retournement commence par un regard par-dessus l’épaule, et le reste du corps suit.

@@ -1,5 +1,5 @@
 - id: 20301
-  source: '139d1358'
+  source: '18240d74'
   title: Le train du canapé
   needs: Tient debout avec un appui
   why: Des voyageurs qui attendent un peu trop loin donnent un but aux pas de côté.
@@ -13,7 +13,7 @@
   easier: Place le premier arrêt si près qu’il suffit de se pencher.
   harder: Prolonge la ligne autour de l’accoudoir.
 - id: 20302
-  source: 'e3f374fe'
+  source: '0c9b9346'
   title: La grande traversée
   needs: Marche le long des meubles
   why: Entre un appui et le suivant, il y a un instant de courage où l’on ne tient presque rien.
@@ -27,7 +27,7 @@
   easier: Place-toi si près qu’il n’y a aucun pas à faire.
   harder: Laisse un écart à peine plus large que ses bras tendus.
 - id: 20303
-  source: 'fb0eb6a8'
+  source: '70e62327'
   title: Un câlin à trois pas
   needs: Tient debout un instant sans appui
   why: 'Un mur derrière, toi devant : une toute petite marche, qui finit très bien.'
@@ -41,7 +41,7 @@
   easier: Mets-toi assez près pour qu’il lui suffise de basculer dans tes bras.
   harder: Au tour suivant, place-toi à cinq pas.
 - id: 20304
-  source: '23a5a844'
+  source: '92e3c72e'
   title: Sans les mains !
   needs: Tient debout en s’appuyant d’une seule main
   why: Les enfants tiennent souvent debout pour la première fois quand leurs mains sont trop occupées pour s’accrocher.
@@ -55,7 +55,7 @@
   easier: Laisse son dos s’appuyer contre ton bras.
   harder: Lâche complètement le ballon et compte combien de temps ça tient.
 - id: 20305
-  source: '58476fe1'
+  source: '624636fe'
   title: Le bus-panier
   needs: Marche avec un appui
   why: Pour conduire un bus, il faut savoir avancer et s’arrêter, et le plus dur, c’est de s’arrêter.
@@ -69,7 +69,7 @@
   easier: On peut aussi conduire à genoux.
   harder: Place un arrêt après un virage.
 - id: 20306
-  source: 'd725a5be'
+  source: '6a4d73e7'
   title: La boîte qui rote
   needs: Tient bien en position assise
   why: Un objet plat n’entre dans une fente que si le poignet le tourne dans le bon sens.
@@ -83,7 +83,7 @@
   easier: Ouvre une bouche large de trois doigts.
   harder: Change l’angle de la fente entre deux bouchées.
 - id: 20308
-  source: 'e184941d'
+  source: '783c02bf'
   title: Touche le nuage
   needs: Tient debout avec une main libre
   why: En levant les yeux et en s’étirant, ton enfant porte son poids vers les orteils.
@@ -97,7 +97,7 @@
   easier: Fais-le flotter à hauteur de son front.
   harder: Monte-le jusqu’à ce que ses talons doivent décoller.
 - id: 20309
-  source: '08c6c42e'
+  source: '1e5f7b19'
   title: Le camion recule
   needs: Grimpe à quatre pattes sur des objets bas
   why: Se retourner pour descendre est une bonne habitude, à prendre là où l’on ne peut pas tomber.
@@ -111,7 +111,7 @@
   easier: La marche arrière se fait depuis tes genoux, et tu guides ses hanches.
   harder: Dis seulement la phrase et regarde si ton enfant se tourne.
 - id: 20310
-  source: '2d09bf9c'
+  source: '615836e0'
   title: Splatch !
   needs: Tient bien en position assise
   why: Un gant mouillé se tient facilement, et dit haut et fort à ton enfant si le lâcher est arrivé au bon moment.
@@ -125,7 +125,7 @@
   easier: Lâché de haut dans l’eau, le gant fait déjà un beau plouf.
   harder: Pose ta main ouverte sur la paroi pour faire une cible.
 - id: 20312
-  source: '91691f82'
+  source: 'e57ebf00'
   title: Décolle-moi ça !
   needs: Tient bien en position assise
   why: Les deux mains de ton enfant tirent chacune de leur côté, puis poussent l’une vers l’autre.
@@ -153,7 +153,7 @@
   easier: Laisse dépasser la tête.
   harder: Fais un œuf à double coquille.
 - id: 20315
-  source: 'af79875a'
+  source: '0ef58ea4'
   title: Entrez donc !
   needs: Tient debout et fait des pas avec un appui
   why: Pour franchir un muret, il faut tenir sur une jambe et ne pas oublier l’autre.
@@ -167,7 +167,7 @@
   easier: Aplatis un côté pour faire une porte.
   harder: Propose-lui d’entrer sans la rampe, ton bras restant tout près.
 - id: 20316
-  source: 'cec98504'
+  source: '3944581e'
   title: Par-dessus bord !
   needs: Tient bien en position assise
   why: Pour une fois, tout jeter par-dessus bord est exactement ce qu’on demande.
@@ -181,7 +181,7 @@
   easier: Tends la main juste de l’autre côté du bord, pour y recevoir les poissons.
   harder: Demande-lui de lancer les poissons sur ton ventre.
 - id: 20317
-  source: 'e53a5e01'
+  source: '6188879f'
   title: La luge de Nounours
   needs: Marche sans aide
   why: Tirer, c’est marcher dans un sens pendant qu’un bras et la moitié de l’attention partent dans l’autre.
@@ -195,7 +195,7 @@
   easier: Prenez un coin par personne et tirez ensemble.
   harder: 'Assieds Nounours bien droit : seule une conduite en douceur le gardera à bord.'
 - id: 20319
-  source: '66394f6b'
+  source: '36ed139c'
   title: Coucou à l’envers
   needs: Tient debout sans aide
   why: Se plier en deux et se relever, c’est un gros travail d’équilibre, avec une vue très drôle.
@@ -223,7 +223,7 @@
   easier: Plie le genou pour rehausser le siège.
   harder: Retire la barre d’appui.
 - id: 20322
-  source: '9a4c1646'
+  source: '3486adba'
   title: Descends de ton perchoir !
   needs: Tient bien en position assise
   why: Frapper avec un tube, c’est mesurer la portée d’un bras qui a grandi d’un coup.
@@ -237,7 +237,7 @@
   easier: Laisse ton enfant taper avec la main.
   harder: Place-la là où seul le bout du tube l’atteint, et laisse ton enfant la remettre en place.
 - id: 20324
-  source: '802369af'
+  source: '143b7525'
   title: La manche sans fin
   needs: Tient bien en position assise
   why: On commence en pinçant du bout des doigts, et on finit en tirant une main après l’autre.
@@ -251,7 +251,7 @@
   easier: Laisses-en dépasser une bonne poignée.
   harder: 'Dirige ton poignet vers le sol : il faudra tirer vers le bas.'
 - id: 20325
-  source: '05b885d2'
+  source: '1a66a727'
   title: Debout, la bouteille !
   needs: Tient bien en position assise
   why: Pour faire tenir debout un objet léger, il faut une main lente et des doigts qui s’ouvrent en douceur.
@@ -265,7 +265,7 @@
   easier: Entoure la base de ta main pour la caler.
   harder: Montre-lui comment la soulever par le goulot, entre le pouce et l’index.
 - id: 20326
-  source: '511b1dfd'
+  source: '271ce88f'
   title: Suivez ce ballon !
   needs: Fait quelques pas sans aide
   why: 'Lancer, trottiner, se baisser, relancer : les petits trajets finissent par faire toute une promenade.'
@@ -279,7 +279,7 @@
   easier: On peut très bien le suivre à quatre pattes.
   harder: Lance à ton tour, vers un terrain plus bosselé.
 - id: 20327
-  source: 'd76b982e'
+  source: 'e6a8cf0c'
   title: Tacatac, le train passe
   needs: Marche un peu sans aide
   why: Tes jambes font des haies toutes douces pour apprendre à bien lever chaque pied.
@@ -293,7 +293,7 @@
   easier: Laisse ton enfant traverser à quatre pattes.
   harder: Rapproche tes jambes, pour ne laisser qu’un pas entre les deux.
 - id: 20329
-  source: 'b32cef8f'
+  source: 'f750d573'
   title: Pousse le rocher
   needs: Tient debout sans aide
   why: Pour bien pousser, il faut des pieds bien plantés, et se rattraper vite quand ça cède.
@@ -307,7 +307,7 @@
   easier: Tombe à la première petite tape, ton enfant restant à genoux.
   harder: Tiens bon jusqu’à ce que ses jambes poussent pour de vrai.
 - id: 20330
-  source: 'fb7aa3c9'
+  source: '075602f2'
   title: Autour de la chaise
   needs: Avance à quatre pattes ou marche le long des meubles
   why: Virages et demi-tours sont plus durs que les lignes droites, et cette poursuite n’est faite que de virages.
@@ -321,7 +321,7 @@
   easier: Va seulement jusqu’au côté suivant.
   harder: Change deux fois de sens dans le même tour.
 - id: 20332
-  source: 'e7d6ff50'
+  source: 'fb252df1'
   title: Orage dans la casserole
   needs: Tient bien en position assise
   why: Tourner en rond, c’est tout nouveau pour un bras qui a surtout l’habitude de taper.
@@ -335,7 +335,7 @@
   easier: Un simple va-et-vient fait aussi un beau tonnerre.
   harder: Demande un orage qui tourne dans l’autre sens.
 - id: 20333
-  source: 'd9d0c805'
+  source: 'cbc2fd3c'
   title: Pousse, petite fleur
   needs: Tient debout un instant sans appui
   why: Savoir se relever sans appui permet de repartir, où que l’on atterrisse.
@@ -349,7 +349,7 @@
   easier: Allonge ta jambe devant ton enfant pour lui servir d’appui.
   harder: La fleur marche jusqu’à toi pour se faire respirer.
 - id: 20334
-  source: '3ec6822b'
+  source: '216313e6'
   title: Le piano à cinq doigts
   why: Les petites cibles demandent un doigt tendu, puis le pouce et l’index.
   steps:

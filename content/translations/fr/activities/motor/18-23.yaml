@@ -1,5 +1,5 @@
 - id: 20401
-  source: '9719f35c'
+  source: '818b3708'
   title: Libère les animaux
   why: Pour décoller, il faut pincer fort et ne pas lâcher jusqu’au bout.
   steps:
@@ -12,7 +12,7 @@
   easier: Ne colle qu’un seul côté.
   harder: 'Croise deux bandes : il faudra enlever celle du dessus d’abord.'
 - id: 20402
-  source: '598ae82f'
+  source: '4a07f833'
   title: La brigade des bulles
   why: Les bulles virent, montent et descendent, et ton enfant doit en faire autant.
   steps:
@@ -25,7 +25,7 @@
   easier: Rattrapes-en une sur la baguette et tends-la-lui.
   harder: Demande-lui de les éclater avec le coude ou le genou.
 - id: 20403
-  source: '287a7b36'
+  source: '68ea5119'
   title: Il neige du papier
   why: Le papier ne se déchire que si les deux mains acceptent de partir chacune de son côté.
   steps:
@@ -38,7 +38,7 @@
   easier: Tu tiens un côté pendant que ton enfant tire l’autre.
   harder: Donne-lui une feuille entière, sans amorce.
 - id: 20404
-  source: '9754ae38'
+  source: 'a60b7af3'
   title: Attention, j’arrive !
   why: C’est quand on a quelqu’un de très maladroit aux trousses que la marche rapide devient course.
   steps:
@@ -51,7 +51,7 @@
   easier: Fais la poursuite à genoux.
   harder: Passe devant, pour l’obliger à changer de direction.
 - id: 20405
-  source: '7f9844a4'
+  source: 'a3144b9f'
   title: Oh, pardon, ballon !
   why: Un premier tir, c’est souvent juste un pas avec un ballon sur le chemin.
   steps:
@@ -64,7 +64,7 @@
   easier: Marche à côté en lui donnant un doigt à tenir.
   harder: Demande-lui de s’arrêter derrière le ballon, puis de balancer une jambe.
 - id: 20406
-  source: '54a66d6a'
+  source: 'af3dad0e'
   title: Le trône royal
   why: 'Grimper, se retourner, s’asseoir : trois mouvements, et l’ordre compte.'
   steps:
@@ -77,7 +77,7 @@
   easier: Prends un coussin moins épais.
   harder: Empiles-en deux et tiens-les fermement ensemble.
 - id: 20407
-  source: 'c01a47ef'
+  source: '7d4d568a'
   title: La baleine endormie
   why: Ton enfant s’exerce à monter d’un côté et à descendre de l’autre, et toi, tu as le droit de t’allonger.
   steps:
@@ -103,7 +103,7 @@
   easier: Glisse vite le panier sous chacun de ses lancers.
   harder: Pose-le bien droit, à deux pas.
 - id: 20410
-  source: '8d9fc1f1'
+  source: '34762804'
   title: Écrase les taupinières
   why: Chaque coup de pied bien visé demande de tenir un instant sur une jambe.
   steps:
@@ -116,7 +116,7 @@
   easier: Ton enfant peut se tenir à ta jambe pour écraser.
   harder: Mets-en deux côte à côte, une pour chaque pied.
 - id: 20411
-  source: '905e845f'
+  source: '1c5685e9'
   title: Câlin en marche arrière
   why: Reculer, c’est faire confiance à ses pieds pour trouver un sol qu’on ne voit pas.
   steps:
@@ -129,7 +129,7 @@
   easier: Garde les mains sur ses hanches.
   harder: Commencez à cinq pas.
 - id: 20412
-  source: '0e5ad3bc'
+  source: '7a3644b0'
   title: Sous la barrière
   why: Pour marcher en se baissant, il faut bien savoir où s’arrête sa tête.
   steps:
@@ -142,7 +142,7 @@
   easier: Place la barrière de façon qu’elle frôle tout juste ses cheveux.
   harder: Descends si bas qu’il vaut mieux l’enjamber.
 - id: 20416
-  source: '408a5e98'
+  source: 'd71e52a9'
   title: L’oiseau dans le fouet
   why: 'Seul le bout des doigts passe entre les fils : voilà une bonne raison de pincer.'
   steps:
@@ -155,7 +155,7 @@
   easier: Laisse dépasser une queue, et tiens le fouet toi-même.
   harder: Enferme deux oiseaux à la fois.
 - id: 20418
-  source: '73c2b27f'
+  source: '219bfa04'
   title: Vite, à l’abri !
   why: Une averse pour de faux, et la promenade devient demi-tour, course et arrêt.
   steps:
@@ -168,7 +168,7 @@
   easier: Fais le toit à deux pas, juste en face.
   harder: 'Le vent pousse lentement le toit sur le côté : il faut le suivre pour rester au sec.'
 - id: 20419
-  source: '0f2ce715'
+  source: '5e75a124'
   title: Un bisou pour l’arbre
   why: Dans un aller-retour, il y a un départ, un arrêt et un demi-tour, et l’arrivée, c’est toujours toi.
   steps:
@@ -181,7 +181,7 @@
   easier: Allez-y ensemble, et reviens en courant juste devant.
   harder: Un bisou dans chaque main, pour deux arbres en un seul voyage.
 - id: 20421
-  source: '317aee4a'
+  source: '867ecc99'
   title: Le diable en boîte
   why: Bien s’accroupir et se détendre d’un coup, c’est déjà préparer le saut, bien avant que les pieds décollent.
   steps:
@@ -194,7 +194,7 @@
   easier: Ne descendez qu’à moitié, ses mains sur tes genoux.
   harder: Jaillissez jusque sur la pointe des pieds et restez-y un instant.
 - id: 20422
-  source: 'b8e75e91'
+  source: '014543ea'
   title: Oh hisse, et hop !
   why: Lever un ballon au-dessus de sa tête et rester debout ensuite fait travailler tout le corps.
   steps:
@@ -207,7 +207,7 @@
   easier: Allonge les jambes à plat.
   harder: Tends un bras au-dessus de tes genoux pour rehausser le mur.
 - id: 20423
-  source: '9333cfb4'
+  source: '83f06c50'
   title: À cheval sur le rondin
   why: Se pencher loin et revenir au milieu fait travailler le ventre et les flancs.
   steps:
@@ -220,7 +220,7 @@
   easier: La rivière reste calme, et le poisson à hauteur de genou.
   harder: Fais surgir le poisson un peu en arrière.
 - id: 20425
-  source: 'af8c0090'
+  source: 'bec9dee7'
   title: La chaussette élastique
   why: Les deux mains doivent serrer très fort, puis s’ouvrir au même moment.
   steps:
@@ -233,7 +233,7 @@
   easier: Ton enfant se contente de tenir pendant que tu te penches en arrière, jusqu’à ce qu’elle lui glisse des doigts.
   harder: Demande-lui de tirer un tout petit peu pour un tout petit « ping », puis énormément.
 - id: 20426
-  source: '60903512'
+  source: 'ecf67788'
   title: Tope là, petit pied
   why: Lever un pied vers une cible demande le même équilibre qu’enfiler un pantalon.
   steps:
@@ -246,7 +246,7 @@
   easier: Ton enfant s’assoit par terre pour jouer.
   harder: Essayez une petite tape rapide sans se tenir.
 - id: 20428
-  source: '33e501d8'
+  source: '91e83d9c'
   title: Le passage étroit
   why: Quand le passage devient trop étroit pour marcher de face, ton enfant découvre qu’on peut avancer de côté.
   steps:
@@ -259,7 +259,7 @@
   easier: Arrête-toi à la largeur de ses épaules.
   harder: Assieds-toi, les jambes le long du mur, pour faire un passage bien plus long.
 - id: 20429
-  source: 'aeb6cf4e'
+  source: '1dd07484'
   title: La route qui grimpe au mur
   why: Pour garder les roues sur la ligne, ton enfant enchaîne quatre pattes, accroupissement et étirement.
   steps:
@@ -272,7 +272,7 @@
   easier: Laisse toute la route au sol.
   harder: Ajoute un virage serré, et une petite route qui longe le mur.
 - id: 20430
-  source: 'd4546515'
+  source: '85a3b7f1'
   title: Fais monter la mousse
   why: 'Tourner lentement ne donne rien : ton enfant découvre à quelle vitesse un poignet peut s’agiter.'
   steps:
@@ -311,7 +311,7 @@
   easier: Les mains peuvent pousser sur le sol, comme des rames.
   harder: Déplace le port sur le côté, pour obliger le bateau à tourner.
 - id: 20434
-  source: '96785fba'
+  source: 'c8b6855c'
   title: Le mouchoir tombé du ciel
   why: Un mouchoir tombe assez lentement pour que de petites mains arrivent à temps.
   steps:

@@ -1,5 +1,5 @@
 - id: 20501
-  source: 'a76852b7'
+  source: '43cf05bc'
   title: Le but qui s’ennuie
   why: Un but qui parle donne une direction aux tirs.
   steps:
@@ -12,7 +12,7 @@
   easier: Dandine-toi pour te mettre sur la trajectoire.
   harder: Place-toi plus loin, et demande un tir de l’autre pied.
 - id: 20502
-  source: '5e84d283'
+  source: '3f1c5719'
   title: Les quilles bavardes
   why: Pour renverser les quilles, il faut pousser fort ; pour les relever, il faut beaucoup de douceur.
   steps:
@@ -25,7 +25,7 @@
   easier: Prends ton plus gros ballon, à un seul pas.
   harder: Espace les bouteilles et demande-lui laquelle est visée.
 - id: 20503
-  source: 'dce0f74f'
+  source: '48cd179a'
   title: Le repas du zoo
   why: Chaque animal porte son poids à sa façon, et ton enfant les essaie toutes.
   steps:
@@ -38,7 +38,7 @@
   easier: Gardez un seul animal et faites le trajet ensemble.
   harder: Change d’animal à mi-chemin.
 - id: 20504
-  source: '738cc17e'
+  source: '85efb6da'
   title: Sur le fil
   why: Suivre une ligne resserre les pas encore très écartés des tout-petits.
   steps:
@@ -51,7 +51,7 @@
   easier: Colle deux lignes et marchez entre les deux.
   harder: On s’arrête au milieu pour toucher le sol, puis on repart.
 - id: 20505
-  source: '830fd716'
+  source: '4420c591'
   title: Dessus, dessous, autour, maison
   why: 'Le parcours d’obstacles, c’est toi : ton enfant enjambe, rampe et court tour à tour.'
   steps:
@@ -64,7 +64,7 @@
   easier: Un seul obstacle par trajet.
   harder: Prends une position sans rien dire et laisse ton enfant décider comment passer.
 - id: 20506
-  source: 'f77bfed9'
+  source: 'a2d91238'
   title: Le grille-pain
   why: Pousser sur les deux pieds à la fois est plus facile avec un appui.
   steps:
@@ -77,7 +77,7 @@
   easier: Tiens ton enfant par le buste et soulève un tout petit peu.
   harder: La tartine saute sans se tenir au grille-pain.
 - id: 20507
-  source: '83864fb0'
+  source: 'a34f8779'
   title: Des souris sous les talons
   why: Rester sur la pointe des pieds est plus dur que d’y monter, et les souris donnent une raison de tenir.
   steps:
@@ -103,7 +103,7 @@
   easier: Ouvre dès le premier tour.
   harder: Il faut deux tours dans un sens et deux dans l’autre.
 - id: 20509
-  source: 'e82819c3'
+  source: 'ef24a82d'
   title: Essore le nuage
   why: En tordant, on trouve de l’eau qu’on ne fait pas sortir en pressant.
   steps:
@@ -129,7 +129,7 @@
   easier: Prends un livre cartonné.
   harder: Choisis un livre aux pages fines, que ton enfant tient sur ses propres genoux.
 - id: 20511
-  source: '9c83d211'
+  source: '46c2f30e'
   title: Une page, un mouvement
   why: Ton enfant passe sans cesse des grands mouvements aux gestes délicats.
   steps:
@@ -142,7 +142,7 @@
   easier: Faites les mouvements sur place, et soulève-lui chaque page.
   harder: Laisse ton enfant choisir le personnage et trouver son mouvement.
 - id: 20512
-  source: '0bc60c7c'
+  source: '75244f85'
   title: Deux marches plus haut
   why: À chaque marche, une seule jambe soulève tout le corps, et la récompense, c’est de te dépasser.
   steps:
@@ -181,7 +181,7 @@
   easier: Place les nids à quatre pas l’un de l’autre.
   harder: Reprends-en un en douce de temps en temps, pour l’obliger à accélérer.
 - id: 20516
-  source: 'a53011d4'
+  source: '4de779c4'
   title: Les bras en panier
   why: La première fois qu’on rattrape, c’est en fait un câlin donné au bon moment.
   steps:
@@ -194,7 +194,7 @@
   easier: 'Asseyez-vous pour jouer : les genoux rattrapent ce que les bras ratent.'
   harder: Lance-la en petite cloche, à un grand pas de distance.
 - id: 20518
-  source: '2fd04a78'
+  source: '105a49ee'
   title: L’épi de maïs grillé
   why: Rouler avec le corps bien allongé fait bouger les épaules et les hanches ensemble.
   steps:
@@ -207,7 +207,7 @@
   easier: Aide la hanche à basculer avec ta main.
   harder: Demande-lui de s’arrêter en équilibre sur le côté, pour cuire la tranche.
 - id: 20519
-  source: 'bbe9a85c'
+  source: 'fad71c51'
   title: Bataille de boules de neige
   why: Une cible qui apparaît et disparaît appelle des lancers rapides, bras levé.
   steps:
@@ -220,7 +220,7 @@
   easier: Reste visible, et rapproche-toi.
   harder: Cache-toi après avoir compté lentement jusqu’à trois.
 - id: 20522
-  source: '2021594c'
+  source: '28d06994'
   title: Marche sur mon ombre
   why: Poursuivre une forme au sol mêle la course et les bonds soudains.
   steps:
@@ -233,7 +233,7 @@
   easier: Ne bouge pas et laisse ton enfant piétiner toute ton ombre.
   harder: Accroupis-toi au dernier moment, pour que l’ombre rétrécisse.
 - id: 20523
-  source: '4ce6571a'
+  source: '5f64cf20'
   title: Le saut qui secoue la Terre
   needs: Commence à sauter
   why: Ton enfant essaie de petits sauts et de grands, pour voir l’effet que chacun te fait.
@@ -247,7 +247,7 @@
   easier: Un pied qui tape ou des genoux qui plient te secouent tout autant.
   harder: Le sol ne bouge que si les deux pieds atterrissent en même temps.
 - id: 20525
-  source: '4b0cfcb6'
+  source: '9bad2eac'
   title: L’avion fait le plein
   why: Ton enfant se penche dans les virages et s’exerce à ralentir avant d’arriver.
   steps:
@@ -260,7 +260,7 @@
   easier: Le vol se fait en ligne droite, aller et retour.
   harder: Demande-lui de baisser une aile dans les virages.
 - id: 20527
-  source: '6f128157'
+  source: '783b536a'
   title: Levez le pont !
   why: Lever les hanches et les garder en l’air fait travailler les jambes et le dos.
   steps:
@@ -286,7 +286,7 @@
   easier: Ses pieds grimpent sur tes paumes.
   harder: Demande des pas si légers qu’on ne les entend pas.
 - id: 20532
-  source: 'e84dcfdc'
+  source: 'ede47474'
   title: De la pluie pour les fleurs
   why: Ton enfant trace un trait qui part d’un endroit et s’arrête à un autre.
   steps:
@@ -312,7 +312,7 @@
   easier: Autorise un coup de patte de temps en temps.
   harder: Le ballon doit d’abord faire un tour complet autour de toi.
 - id: 20536
-  source: '00694570'
+  source: 'd58dee50'
   title: L’arbre dans le vent
   why: Ton enfant découvre jusqu’où on peut se pencher sans bouger les pieds.
   steps:
@@ -325,7 +325,7 @@
   easier: Balance-toi aussi, les mains sur sa taille.
   harder: Plante ses pieds l’un contre l’autre.
 - id: 20537
-  source: '0923a886'
+  source: 'b621c10c'
   title: La carapace de la tortue
   why: Avec un chargement qui peut glisser, ça vaut la peine d’avancer lentement, le dos bien plat.
   steps:
@@ -338,7 +338,7 @@
   easier: Garde un doigt sur la carapace.
   harder: Fais pousser la salade suivante derrière la tortue, pour l’obliger à faire demi-tour.
 - id: 20539
-  source: 'e8e1e467'
+  source: '69cd20b5'
   title: Les sauts du crocodile
   needs: Saute à pieds joints
   why: Les pieds doivent changer de place pendant le court instant où ils sont en l’air.
@@ -352,7 +352,7 @@
   easier: Ton enfant peut se tenir à un mur.
   harder: Le crocodile croque trois fois de suite, sans pause.
 - id: 20540
-  source: 'cbd02e59'
+  source: '73330894'
   title: Le ballon qui revient toujours
   why: Une pente renvoie chaque tir, assez lentement pour s’essayer sur un ballon qui roule.
   steps:
@@ -365,7 +365,7 @@
   easier: Bloque le ballon du pied avant chaque tir.
   harder: Place-toi plus haut dans la pente et regarde si le ballon arrive jusqu’à toi.
 - id: 20542
-  source: 'e2d410b1'
+  source: '73aca38c'
   title: Le pouce dit bonjour
   why: Toucher chaque doigt avec le pouce apprend aux doigts à bouger un par un.
   steps:
@@ -378,7 +378,7 @@
   easier: Le pouce ne rend visite qu’aux deux premiers doigts.
   harder: Il fait toute la rangée, aller et retour.
 - id: 20543
-  source: 'ff8d60a7'
+  source: '5e57ab1b'
   title: La balle à bisous
   why: Pour s’écarter à temps, il faut deviner où va la balle.
   steps:
@@ -391,7 +391,7 @@
   easier: Montre du doigt de quel côté s’écarter.
   harder: Fais-la rouler de plus près, en prévenant moins.
 - id: 20544
-  source: '5a39a62f'
+  source: '667d8ba2'
   title: L’ascenseur à câlins
   why: Les deux pieds serrent ensemble pendant que le ventre soulève.
   steps:
@@ -430,7 +430,7 @@
   easier: Laisse ton enfant descendre le ver jusqu’à ce que le bout soit dans le pichet.
   harder: Avant chaque lâcher, on fait le tour de la pièce en volant et on s’arrête au-dessus du bec.
 - id: 20547
-  source: '01e218bd'
+  source: '81798499'
   title: Sauvetage en mer
   why: Pour bien tirer, une main tient pendant que l’autre va chercher plus loin.
   steps:
@@ -443,7 +443,7 @@
   easier: Plie le drap pour qu’il soit deux fois moins long.
   harder: 'Appuie légèrement sur l’autre bout : le courant est fort.'
 - id: 20548
-  source: '1ae2d692'
+  source: 'c61c25cd'
   title: La feuille qui tient toute seule
   needs: Court avec assurance
   why: 'Le tour ne marche qu’à pleine vitesse : ton enfant a une bonne raison de continuer à courir.'

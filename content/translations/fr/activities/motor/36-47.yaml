@@ -12,7 +12,7 @@
   easier: Tiens la ficelle à la verticale pendant que ton enfant y fait tomber les pâtes.
   harder: Prends des pâtes plus étroites.
 - id: 20602
-  source: 'ffece287'
+  source: '677a3b0a'
   title: La brochette de feuilles
   why: Pour percer une feuille sans la déchirer, il faut pousser et savoir s’arrêter.
   steps:
@@ -38,7 +38,7 @@
   easier: Mets tous les crabes devant.
   harder: On n’a droit qu’au pouce et à un seul doigt.
 - id: 20605
-  source: '3a954b16'
+  source: 'dde1d21e'
   title: Au salon de coiffure
   why: 'Une bande étroite tombe en un seul coup de ciseaux : c’est par là que commence le découpage.'
   steps:
@@ -51,7 +51,7 @@
   easier: Tends chaque mèche, en gardant tes doigts bien à l’écart.
   harder: Ton enfant tient le client sans ton aide et coupe tout à la même longueur.
 - id: 20606
-  source: '4e2a6cc7'
+  source: 'ec4b1daa'
   title: Le sol, c’est de la lave
   why: Pour faire de grands pas entre des îles molles, il faut un plan et un bon atterrissage.
   steps:
@@ -64,7 +64,7 @@
   easier: Les îles se touchent.
   harder: Demande-lui de s’arrêter sur l’île du milieu et d’y tenir un instant sur une jambe.
 - id: 20607
-  source: 'ffadb117'
+  source: '7e22978f'
   title: Feu rouge, feu vert
   why: Pour s’arrêter en pleine course, il faut plier les genoux et réagir vite.
   steps:
@@ -116,7 +116,7 @@
   easier: Une aile peut s’appuyer au mur.
   harder: Le poisson hésite le temps de compter jusqu’à six.
 - id: 20611
-  source: '03ef3a83'
+  source: '623e2371'
   title: La rivière grossit
   why: Un obstacle qui s’élargit montre à ton enfant ce que les bras et les genoux ajoutent à un saut.
   steps:
@@ -129,7 +129,7 @@
   easier: Élargis de deux doigts seulement à chaque fois.
   harder: Il faut atterrir sans poser les mains.
 - id: 20613
-  source: 'e21feb1e'
+  source: 'ee150e5a'
   title: La table qui se sauve
   why: Avancer sur les mains et les pieds, le ventre en l’air, c’est le quatre-pattes à l’envers.
   steps:
@@ -142,7 +142,7 @@
   easier: La table peut avancer par à-coups, en s’asseyant entre deux pas.
   harder: Elle file sur le côté, sans perdre l’assiette.
 - id: 20614
-  source: '349b396a'
+  source: 'cb074817'
   title: L’œuf touriste
   why: La cuillère doit rester à plat pendant que tout le corps s’étire, s’accroupit et se tourne.
   steps:
@@ -155,7 +155,7 @@
   easier: On tient la cuillère tout près de l’œuf, à deux mains.
   harder: On passe la cuillère dans l’autre main, sans faire tomber l’œuf.
 - id: 20615
-  source: '77f3cefb'
+  source: '6cf25bdf'
   title: Au galop jusqu’à l’écurie
   why: Au galop, le même pied reste toujours devant, ce qui donne à la course un nouveau rythme, un peu bancal.
   steps:
@@ -194,7 +194,7 @@
   easier: Commence par une main collée sur le ventre.
   harder: Colle une main à un pied.
 - id: 20618
-  source: '77965e8e'
+  source: '2f252432'
   title: La soupe volante
   why: Sans rien à saisir, ton enfant n’a plus qu’à penser à se placer dessous.
   steps:
@@ -246,7 +246,7 @@
   easier: Fais une route large, avec un seul virage tout doux.
   harder: Ajoute un pont étroit et une boucle.
 - id: 20627
-  source: '0a7066cf'
+  source: '844b4b5f'
   title: Le piquet de slalom
   why: Ton enfant change de trajectoire en pleine course, sur un signal qu’il faut guetter.
   steps:
@@ -259,7 +259,7 @@
   easier: Indique le côté avant le départ.
   harder: Donne le signal plus tard, et demande un tour complet autour de toi.
 - id: 20629
-  source: '30da467d'
+  source: 'bb9252c3'
   title: Le lézard et le faucon
   why: Quand on rampe, chaque coude travaille avec le genou opposé.
   steps:
@@ -272,7 +272,7 @@
   easier: Rapproche le rocher à deux longueurs de corps.
   harder: Le lézard rentre à reculons.
 - id: 20630
-  source: '85abb757'
+  source: 'ec566f28'
   title: Sonne la cloche
   why: Pour toucher au sommet du saut, il faut accorder le bras et les jambes.
   steps:
@@ -285,7 +285,7 @@
   easier: Suspends-la là où la pointe des pieds suffit presque.
   harder: Il faut la sonner des deux mains à la fois.
 - id: 20631
-  source: '53c458ad'
+  source: '28926496'
   title: Le bébé kangourou
   why: Avec un passager entre les genoux, les deux jambes sautent ensemble.
   steps:
@@ -298,7 +298,7 @@
   easier: On a le droit de se dandiner.
   harder: Il faut arriver en moins de bonds, mais plus longs.
 - id: 20634
-  source: '4ccffc50'
+  source: '3a00642c'
   title: La photo de la victoire
   why: Arrêter un ballon sous le pied, c’est tenir sur une jambe, et au bon moment.
   steps:
@@ -311,7 +311,7 @@
   easier: Le talon reste au sol, et le ballon se bloque sous les orteils levés.
   harder: Bataille avec ton appareil photo, pour faire durer la pose.
 - id: 20635
-  source: 'efcef92f'
+  source: '6f3640bf'
   title: Puits ou collines
   why: Courir, s’accroupir et retourner proprement un gobelet, ce n’est pas simple quand on se dépêche.
   steps:
@@ -324,7 +324,7 @@
   easier: Arrête de retourner les tiens à dix.
   harder: On joue d’une seule main, avec des gobelets plus espacés.
 - id: 20636
-  source: '922bba0d'
+  source: '9631c63a'
   title: Le cerceau qui fait bzzz
   why: Pour passer sans toucher, il faut savoir où sont ses bras et ses jambes, même ceux de derrière.
   steps:
@@ -350,7 +350,7 @@
   easier: Un demi-gobelet, à deux mains.
   harder: Un gobelet dans chaque main.
 - id: 20639
-  source: '724deb08'
+  source: '30a0f314'
   title: La chenille factrice
   why: Un bout du corps doit attendre pendant que l’autre avance.
   steps:
@@ -376,7 +376,7 @@
   easier: Fais de longues siestes, le dos tourné.
   harder: Ton enfant essaie de passer par les trois refuges sans s’arrêter.
 - id: 20642
-  source: '5dccde31'
+  source: 'f4e62466'
   title: Le super rebond
   why: Ton enfant découvre que plus on lance fort vers le sol, plus le ballon monte haut.
   steps:
@@ -402,7 +402,7 @@
   easier: Fais une pause entre deux tapes.
   harder: Dribble en arrière, puis dans un virage.
 - id: 20645
-  source: '57b36467'
+  source: '637a40b3'
   title: Le chamboule-tout
   why: Une cible à hauteur de poitrine invite à un vrai lancer, bras levé et avec un pas.
   steps:
@@ -415,7 +415,7 @@
   easier: Prenez six gobelets, pour une cible plus large.
   harder: On avance ce pied au moment de lancer la chaussette.
 - id: 20647
-  source: 'f460180b'
+  source: '4937f886'
   title: Branche ou vague ?
   why: Ton enfant a une seconde pour choisir entre sauter et se baisser.
   steps:
@@ -441,7 +441,7 @@
   easier: 'Tous les doigts peuvent marcher : c’est une araignée de cirque.'
   harder: L’enchaînement se fait à reculons, ou de l’autre main.
 - id: 20650
-  source: '8a51c0ec'
+  source: 'ef6f57a4'
   title: Le tandem
   why: Une jambe pousse pendant que l’autre cède, comme sur de vraies pédales.
   steps:
@@ -467,7 +467,7 @@
   easier: On vole seulement avec les bras.
   harder: On s’incline sur le côté pour contourner une tour.
 - id: 20653
-  source: 'c7c8b881'
+  source: '0e119a21'
   title: En orbite autour du ventre
   why: Les mains doivent se trouver là où les yeux ne peuvent pas aider.
   steps:
@@ -506,7 +506,7 @@
   easier: Plie la serviette à plat, comme une planche.
   harder: Il faut faire demi-tour au milieu et les ramener au départ.
 - id: 20656
-  source: 'f10a434b'
+  source: '03b6d588'
   title: Le bowling à l’envers
   why: Viser entre ses propres genoux renouvelle complètement un simple lancer.
   steps:

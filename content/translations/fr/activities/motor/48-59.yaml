@@ -1,5 +1,5 @@
 - id: 20701
-  source: '0f08159a'
+  source: '36b7d930'
   title: Le culbuto
   why: Pour revenir en position assise en se balançant, il faut garder le corps bien en boule.
   steps:
@@ -12,7 +12,7 @@
   easier: Ton enfant passe les mains sous ses cuisses et lance les pieds en avant pour remonter.
   harder: Il faut rester en équilibre en haut et te faire coucou des deux mains.
 - id: 20702
-  source: '8b5bdaab'
+  source: '331f6758'
   title: La patate chaude
   why: Rattraper et relancer commencent à ne faire qu’un seul geste.
   steps:
@@ -51,7 +51,7 @@
   easier: Autorise deux rebonds en route.
   harder: Dessine un timbre plus petit à l’intérieur, pour les envois express.
 - id: 20705
-  source: 'ea8544c9'
+  source: 'e1e3bd83'
   title: Au bord de la table
   why: Ton enfant devine la trajectoire d’une boule et place son gobelet au bon endroit avant elle.
   steps:
@@ -103,7 +103,7 @@
   easier: Commence avec cinq rochers bien espacés.
   harder: À chaque voyage, il faut faire le tour complet d’un rocher.
 - id: 20711
-  source: '22184e1d'
+  source: '7dc906fb'
   title: La pétanque des chaussettes
   why: 'Le plus près gagne : ton enfant doit doser la force de son lancer.'
   steps:
@@ -116,7 +116,7 @@
   easier: Ton enfant lance deux pas plus près que toi.
   harder: Place le couvercle tout près pour une partie, et très loin pour la suivante.
 - id: 20714
-  source: '4c699087'
+  source: '5bc69540'
   title: La boussole sauteuse
   why: Pour tourner en l’air, il faut de l’élan, et pour s’arrêter, un atterrissage solide.
   steps:
@@ -169,7 +169,7 @@
   easier: Ton enfant peut s’appuyer sur ton avant-bras tout du long.
   harder: La marée emporte la chaussure un peu plus loin.
 - id: 20718
-  source: '2616b4d3'
+  source: '36ed9bb2'
   title: Trois par terre
   why: Ton enfant invente ses propres équilibres à partir d’un nombre.
   steps:
@@ -195,7 +195,7 @@
   easier: La queue peut garder un orteil au sol.
   harder: Il faut boire trois gorgées sans reposer le pied.
 - id: 20720
-  source: '6e21d28c'
+  source: '229a5854'
   title: Le magasin de chaises invisibles
   why: S’asseoir sur rien est un joli tour, qui demande des jambes très solides.
   steps:
@@ -221,7 +221,7 @@
   easier: Garde un de tes pieds cloué au sol.
   harder: Seul l’arrière de ton genou compte.
 - id: 20722
-  source: 'c814e45d'
+  source: 'd923e9af'
   title: Dans les cages
   why: En pas chassés, ton enfant se déplace tout en restant face au ballon.
   steps:
@@ -338,7 +338,7 @@
   easier: Le phoque prête sa tête pour s’appuyer.
   harder: Il faut attraper et avaler un poisson imaginaire sans perdre l’équilibre.
 - id: 20737
-  source: '76473e60'
+  source: 'b948b12d'
   title: La course au ralenti
   why: Une enjambée très lente se passe presque entièrement sur une jambe.
   steps:
@@ -377,7 +377,7 @@
   easier: Étale le tas et ferme les yeux sur les petits frissons.
   harder: On les soulève à l’aide d’une autre paille.
 - id: 20740
-  source: 'b2d72607'
+  source: '2103f8e3'
   title: L’araignée passe à table
   why: Les doigts ramassent tout pendant que le poignet reste en place.
   steps:
@@ -403,7 +403,7 @@
   easier: Les genoux restent au sol.
   harder: Chaque main joue la touche du côté opposé.
 - id: 20744
-  source: '6dd98792'
+  source: '2f1577d9'
   title: Les pieds dans le caramel
   why: En passant le poids des talons aux orteils, ton enfant se déplace sans faire un seul pas.
   steps:

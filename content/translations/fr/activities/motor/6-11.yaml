@@ -1,5 +1,5 @@
 - id: 20201
-  source: '9d14e337'
+  source: '3f7b4bdc'
   title: L’horloge à plat ventre
   needs: Pousse sur ses bras, à plat ventre
   why: Pivoter sur place est souvent la toute première façon d’aller quelque part.
@@ -13,7 +13,7 @@
   easier: Déplace-le seulement de la largeur d’une main.
   harder: Vise un demi-tour avant de sonner.
 - id: 20202
-  source: 'c28d2a1e'
+  source: '2be6908d'
   title: Le numéro des otaries
   needs: S’appuie sur les avant-bras, à plat ventre
   why: En suivant ton visage vers le haut, ton bébé passe des coudes aux bras tendus.
@@ -27,7 +27,7 @@
   easier: Frottez-vous le nez en restant sur les coudes.
   harder: Une fois en haut, tends-lui une nageoire à taper d’une main.
 - id: 20203
-  source: 'e8a6a175'
+  source: 'd2e0b69b'
   title: Roule jusqu’au câlin
   needs: Commence à se retourner
   why: Quand la destination, c’est toi, rouler devient un moyen de transport.
@@ -55,7 +55,7 @@
   easier: Propose-lui de s’appuyer sur ton tibia, plus haut que le sol.
   harder: Approche assez la vedette pour une petite tape d’une seule main.
 - id: 20205
-  source: '32addfe9'
+  source: 'c71109dd'
   title: Pousse, petite grenouille
   needs: Garde le buste levé, à plat ventre
   why: Ton bébé découvre qu’en poussant ses pieds vers l’arrière, tout le reste part vers l’avant.
@@ -69,7 +69,7 @@
   easier: Laisse simplement ton bébé appuyer et sentir tes mains, sans avancer.
   harder: Propose le mur à un pied, puis à l’autre.
 - id: 20206
-  source: '20a25184'
+  source: 'd5e6846e'
   title: Tunnel interdit aux hochets
   needs: Tient un jouet et joint les deux mains
   why: 'Un poing plein ne passe pas dans une manche : voilà une vraie raison de changer de main.'
@@ -83,7 +83,7 @@
   easier: Rapproche doucement ses coudes, jusqu’à ce que les deux mains soient sur le hochet.
   harder: 'Commence par la main pleine : le hochet devra traverser deux fois.'
 - id: 20207
-  source: '2b964626'
+  source: 'c473b0cb'
   title: Oh hisse, le gant !
   why: En tenant bon contre une petite résistance, ton bébé sent toute la force de sa poigne.
   steps:
@@ -96,7 +96,7 @@
   easier: Roule le gant en un boudin qui remplit bien le poing.
   harder: Remue ton bout du gant, pour qu’il lui faille les deux mains.
 - id: 20208
-  source: 'ea00902a'
+  source: '0ef2e12f'
   title: L’arbre à chaussettes
   needs: Tient en position assise avec de l’aide
   why: 'Chaque chaussette pend à un endroit différent : il faut viser à nouveau à chaque fois.'
@@ -110,7 +110,7 @@
   easier: Laisse ton bébé s’adosser à toi et se servir des deux mains.
   harder: Fais pousser les chaussettes à hauteur d’épaule, sur le côté.
 - id: 20210
-  source: 'f70e9f2e'
+  source: 'ff9242f9'
   title: La pêche à la balle
   needs: Tient en position assise avec de l’aide
   why: 'Une balle qui flotte échappe à une seule main : ton bébé doit s’y mettre à deux.'
@@ -123,7 +123,7 @@
   easier: Maintiens la balle par en dessous.
   harder: Fais-la arriver lentement par le côté.
 - id: 20211
-  source: '126f4c5e'
+  source: '36f79bd6'
   title: Chapeau bas !
   needs: Tient en position assise avec de l’aide
   why: Pour attraper plus haut que ses épaules, ton bébé doit bien se redresser.
@@ -137,7 +137,7 @@
   easier: Incline-toi jusqu’à ses mains.
   harder: Incline-toi un peu moins à chaque fois.
 - id: 20212
-  source: '56086f34'
+  source: '43266b29'
   title: Un géant sur les genoux
   needs: Tient bien sa tête et pousse sur ses pieds
   why: En tendant les jambes, ton bébé te regarde de haut, pour une fois.
@@ -164,7 +164,7 @@
   easier: Ne bouge pas le tronc, et laisse ton bébé simplement regarder le scarabée.
   harder: Éloigne le scarabée et aide ton bébé à passer de l’autre côté.
 - id: 20215
-  source: '8eb739f9'
+  source: '6539ac9a'
   title: Les doigts en promenade
   needs: Tient en position assise avec de l’aide
   why: Pour attraper ce qui bouge, il faut bien viser, et au bon moment.
@@ -178,7 +178,7 @@
   easier: Le promeneur s’arrête et tape du pied.
   harder: Passe en trottinant, sans t’arrêter.
 - id: 20217
-  source: '8f66276a'
+  source: 'b66ecca6'
   title: Un colis derrière toi
   needs: Tient bien en position assise
   why: Une fois la position assise acquise, l’aventure suivante est de se tourner sans basculer.
@@ -191,7 +191,7 @@
   easier: Toque à côté de son genou.
   harder: Livre un peu plus loin derrière, ou à hauteur d’épaule.
 - id: 20218
-  source: '29e930d6'
+  source: '4c64dae6'
   title: On s’assoit par le côté
   needs: Tient un instant en position assise et pousse sur ses mains
   why: Les bébés se redressent en passant par le côté, et chaque change permet d’essayer ce chemin.
@@ -205,7 +205,7 @@
   easier: Commence à mi-chemin, ton bébé appuyé de côté sur ta cuisse.
   harder: Tiens seulement la hanche et laisse ton bébé faire le reste.
 - id: 20219
-  source: '7718eeda'
+  source: 'daf4f77d'
   title: La souris monte à l’étage
   needs: Tient bien en position assise et s’appuie sur ses mains
   why: En suivant un jouet de bas en haut, ton bébé quitte la position assise, puis la retrouve.
@@ -219,7 +219,7 @@
   easier: Guide sa hanche vers le sol pendant que ton bébé se redresse.
   harder: Commence avec ton bébé allongé, et la souris déjà à l’étage.
 - id: 20220
-  source: 'e56e14cc'
+  source: '74fe6e70'
   title: La fuite de l’escargot
   needs: Avance à quatre pattes ou sur les fesses
   why: Une poursuite gagnée d’avance donne envie d’aller un peu plus loin à quatre pattes.
@@ -261,7 +261,7 @@
   easier: Commence avec un seul coussin plat.
   harder: Installe une chaîne de trois coussins, avec une vallée au milieu.
 - id: 20223
-  source: '35bc747f'
+  source: 'a5fcbaf2'
   title: Bing !
   needs: Tient bien en position assise
   why: Lâcher est plus difficile qu’attraper, et un beau bruit récompense l’effort.
@@ -275,7 +275,7 @@
   easier: Lève la casserole jusqu’à ce que le cube touche le fond.
   harder: Décale-la sur le côté, pour que ton bébé tende le bras avant de lâcher.
 - id: 20224
-  source: 'f5abdb89'
+  source: 'c9216060'
   title: Un doigt dans le terrier
   why: Un trou trop petit pour toute la main invite un doigt à travailler tout seul.
   steps:
@@ -288,7 +288,7 @@
   easier: Élargis le trou pour accueillir plusieurs doigts.
   harder: Tourne l’ouverture vers le côté.
 - id: 20228
-  source: '4b738955'
+  source: '7fc5e0da'
   title: Escalade-moi
   needs: Commence à se hisser debout
   why: Tu offres de meilleures prises que n’importe quel meuble, et toi, tu sais rattraper.
@@ -302,7 +302,7 @@
   easier: Commence avec ton bébé assis sur ta cuisse, les pieds à plat par terre.
   harder: 'Redresse-toi sur les genoux : plus de cuisses pour servir de marche.'
 - id: 20229
-  source: 'c9b72ff6'
+  source: '562fdc08'
   title: Premier penalty
   needs: Tient en position assise avec de l’aide
   why: En position assise, ton bébé voit enfin ce que fabriquent ses pieds.
@@ -316,7 +316,7 @@
   easier: Tiens le ballon légèrement appuyé contre la plante de ses pieds.
   harder: Laisse un petit espace entre les orteils et le ballon.
 - id: 20232
-  source: 'e1885676'
+  source: '0b0c11cc'
   title: Qui a pris ma brioche ?
   needs: Tient en position assise presque sans aide
   why: Pour déloger un objet bien calé dans un creux, il faut courber les doigts et creuser.

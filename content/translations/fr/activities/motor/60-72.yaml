@@ -38,7 +38,7 @@
   easier: Tends une main, que chaque genou vient toucher en montant.
   harder: Sautillez en dessinant un huit.
 - id: 20804
-  source: 'fa2d663c'
+  source: '28ea6aa3'
   title: Chou-fleur
   why: Attendre son tour, un pied juste devant l’autre, c’est déjà un exercice d’équilibre.
   steps:
@@ -77,7 +77,7 @@
   easier: Autorise un rebond à toutes les étapes.
   harder: On recommence tout, un pas plus loin.
 - id: 20807
-  source: '1200dd0e'
+  source: '6135aea9'
   title: Ne t’endors pas, ballon !
   why: Dribbler, c’est accueillir le ballon quand il monte et le repousser vers le sol.
   steps:
@@ -129,7 +129,7 @@
   easier: On le laisse rebondir, et on frappe quand il redescend.
   harder: Il faut le déposer en douceur dans tes bras.
 - id: 20814
-  source: '57a057a0'
+  source: '69025ff4'
   title: Premier jonglage
   why: Avec des mouchoirs, le vrai jonglage ralentit assez pour laisser à ton enfant le temps de réfléchir.
   steps:
@@ -207,7 +207,7 @@
   easier: L’autre bout repose sur ton doigt.
   harder: Une fois en haut, on fait tourner le crayon entre ses doigts, comme un moulin.
 - id: 20825
-  source: 'ad936526'
+  source: 'e912b654'
   title: Tapote et frotte
   why: Chaque main veut copier l’autre, et l’en empêcher est un combat très comique.
   steps:
@@ -233,7 +233,7 @@
   easier: Ton enfant écarte bien les pieds, et tu ne fais que résister.
   harder: Ton enfant met un pied devant l’autre, talon contre pointe.
 - id: 20827
-  source: '5486743f'
+  source: 'cb498f0d'
   title: Le triple saut
   why: Trois impulsions différentes doivent s’enchaîner sans pause.
   steps:
@@ -272,7 +272,7 @@
   easier: On peut poser les deux pieds pour cueillir.
   harder: Fais pousser le dernier champignon dans le coin le plus éloigné.
 - id: 20830
-  source: '1f2b8088'
+  source: '4d3cea5a'
   title: Tape, saute, un pied devant
   why: Dans cette version simple de l’ampe, un jeu de récré du Ghana, ton enfant choisit son atterrissage en plein saut.
   steps:
@@ -285,7 +285,7 @@
   easier: Atterrissez d’abord sur les deux pieds, puis avancez-en un.
   harder: Suis une série, comme gauche, gauche, droite, et vois si ses pieds en profitent.
 - id: 20831
-  source: 'e480bb5e'
+  source: 'c7ad03e4'
   title: Mission secrète le long du mur
   why: Croiser un pied par-dessus l’autre sans s’emmêler demande aux hanches d’anticiper.
   steps:
@@ -311,7 +311,7 @@
   easier: Fais un tour sur toi-même avant de te lancer à sa poursuite.
   harder: Placez les deux camps à la même distance.
 - id: 20834
-  source: 'c64962ff'
+  source: '43eabe9f'
   title: Tout le monde sur le pont !
   why: Ton enfant passe du ras du sol à toute sa hauteur, et inversement, aussi vite que possible.
   steps:
@@ -324,7 +324,7 @@
   easier: Naviguez avec deux ordres seulement.
   harder: Ajoute une course vers le côté du bateau que tu montres.
 - id: 20836
-  source: '9d4692bf'
+  source: 'e60affc8'
   title: Le tire-bouchon
   why: Avec ce truc de danse, ton enfant se retourne sans faire un seul pas.
   steps:
@@ -350,7 +350,7 @@
   easier: Ton enfant le fait par terre, sur le dos.
   harder: À mi-chemin, on reste sur une jambe le temps de compter jusqu’à trois.
 - id: 20838
-  source: '60efdb0a'
+  source: 'b998b8f5'
   title: Deux balles à la fois
   why: Les mains doivent passer aussitôt du lancer à la réception.
   steps:
@@ -363,7 +363,7 @@
   easier: L’une roule par terre pendant que l’autre est lancée.
   harder: Arrêtez de compter et gardez le rythme.
 - id: 20842
-  source: 'c1f12357'
+  source: '3e5c7d81'
   title: Le passage de relais
   why: Au relais, il faut démarrer, se caler sur la vitesse de l’autre, puis foncer.
   steps:
@@ -467,7 +467,7 @@
   easier: Laisse ton enfant choisir quoi déplacer.
   harder: Trouve un coup qui l’oblige à se retourner, le ventre en l’air.
 - id: 20853
-  source: '86de5d9f'
+  source: '6144b21f'
   title: L’école des cascades
   why: Ton enfant case une figure en plein saut et ramène ses pieds à temps pour atterrir.
   steps:

@@ -11,7 +11,7 @@
   easier: Garde la chaussette bien immobile, devant un mur uni.
   harder: Place ta main nue à côté et vois laquelle retient le plus son regard.
 - id: 10102
-  source: '68de0980'
+  source: '075c3ab9'
   title: Longues caresses, petites jambes
   why: Une même caresse, lente et répétée, fait sentir à ton bébé jusqu’où vont ses jambes.
   steps:
@@ -49,7 +49,7 @@
   easier: Alterne seulement grattement et silence.
   harder: Fais le nouveau bruit de l’autre côté.
 - id: 10105
-  source: 'e8ffcc4f'
+  source: '86ec2744'
   title: Sous le plafond de feuilles
   why: Des branches sombres sur un ciel clair forment une immense image qui change lentement.
   steps:
@@ -61,7 +61,7 @@
   easier: Place-toi près d’une haie, où la lumière éblouit moins.
   harder: Va sous un autre arbre et vois lequel retient le plus son regard.
 - id: 10106
-  source: 'f9090fc1'
+  source: '00fb1a96'
   title: Moi aussi, j’ai entendu
   why: Les petits chocs et gargouillis de la maison sont tout nouveaux, et tes bras sont un bon endroit pour les découvrir.
   steps:
@@ -73,7 +73,7 @@
   easier: Assieds-toi quelque part et laisse les sons venir à vous.
   harder: Avant de te tourner, attends de voir si ses yeux cherchent.
 - id: 10107
-  source: '5e77c1d7'
+  source: '25b9a5c0'
   title: Pluie tiède sur les orteils
   why: Un filet d’eau fait remarquer à ton bébé un petit coin de peau à la fois.
   steps:
@@ -85,7 +85,7 @@
   easier: Ne fais pleuvoir que sur les pieds.
   harder: Attends, la main pleine, et vois si ses pieds réclament.
 - id: 10108
-  source: 'd39c2a5e'
+  source: '8f7e0ed9'
   title: Le banc d’essai des gencives
   needs: Porte les mains à sa bouche
   why: Les lèvres et les gencives renseignent un bébé sur les textures bien mieux que ses doigts, pour l’instant.
@@ -99,7 +99,7 @@
   easier: Soutiens chaque objet pendant que ton bébé le tient.
   harder: Présente le gant et le hochet ensemble, pour lui laisser le choix.
 - id: 10109
-  source: '7acd598e'
+  source: '4094ef93'
   title: Cocon, puis étoile de mer
   why: En se sentant enveloppé, puis relâché, ton bébé découvre la différence entre se blottir et s’étirer.
   steps:
@@ -111,7 +111,7 @@
   easier: N’enveloppe que les pieds.
   harder: Laisse ta paume juste au-delà de ses orteils, pour qu’ils la trouvent en s’étirant.
 - id: 10111
-  source: '0067d36b'
+  source: 'f3af2e85'
   title: Une toute petite brise
   why: L’air qui bouge, c’est une caresse qu’on ne voit pas, et c’est très intrigant.
   steps:

@@ -1,5 +1,5 @@
 - id: 10301
-  source: '340cff76'
+  source: 'bb5158ef'
   title: Le sentier pieds nus
   needs: Fait des pas avec un soutien
   why: Les pieds nus ont une surprise tous les deux pas.
@@ -12,7 +12,7 @@
   easier: Le sentier se parcourt à quatre pattes, pour le sentir avec les mains et les genoux.
   harder: Change l’ordre pendant que ton enfant a le dos tourné.
 - id: 10302
-  source: '7e091d34'
+  source: '8dde5670'
   title: La grue qui colle
   needs: Tient le dos droit en position assise et mange déjà de la bouillie
   why: 'Coller, quelle drôle de découverte : les doigts s’accrochent sans qu’on leur ait rien demandé.'
@@ -26,7 +26,7 @@
   easier: Collez vos paumes tout entières.
   harder: N’essuie qu’une main, et laisse ton enfant trouver celle qui colle encore.
 - id: 10303
-  source: '3a4b8f88'
+  source: '879e5c4a'
   title: L’averse de la passoire
   needs: Tient bien en position assise
   why: Un gros jet et cent petits filets ne font pas du tout le même effet, et pourtant c’est la même eau.
@@ -90,7 +90,7 @@
   easier: Fais seulement glisser d’une longueur de main, dans un sens puis dans l’autre.
   harder: Prends un virage large et lent.
 - id: 10308
-  source: '80a4b203'
+  source: '1328f351'
   title: Mou ou dur ?
   needs: Appuie avec un seul doigt
   why: Un doigt suffit pour partager le monde entre ce qui s’enfonce et ce qui résiste.
@@ -116,7 +116,7 @@
   easier: Lâche toute une poignée d’eau, pour qu’il y ait plein de gouttes à balayer.
   harder: Propose-lui d’attendre en bas, le doigt prêt.
 - id: 10310
-  source: '974c9b72'
+  source: '2f37c283'
   title: Un tour, et retour
   why: Ton enfant sent un tour commencer et finir, et décide s’il y en aura un autre.
   steps:
@@ -129,7 +129,7 @@
   easier: Pivote seulement le buste, sans bouger les pieds.
   harder: Plie les genoux en tournant, pour que le cercle descende et remonte.
 - id: 10312
-  source: '08b87df4'
+  source: 'df33b613'
   title: La maison ronronne
   why: Les bourdonnements de fond viennent de quelque part, et certains se sentent autant qu’ils s’entendent.
   steps:
@@ -142,7 +142,7 @@
   easier: Rendez visite à un seul ronron et restez-y.
   harder: Laisse son doigt te guider jusqu’au bruit.
 - id: 10313
-  source: 'cde51fd3'
+  source: '250c5f84'
   title: L’évasion savonneuse
   needs: Tient bien en position assise
   why: Ton enfant sent sa prise disparaître, puis revenir, le temps d’un rinçage.
@@ -155,7 +155,7 @@
   easier: Laisse simplement ton enfant caresser tes doigts savonneux.
   harder: Savonne un doigt en gardant le pouce propre, puis fais-lui essayer les deux.
 - id: 10314
-  source: '01081e8d'
+  source: '35cbf582'
   title: Des ronds dans l’eau
   needs: Tient bien en position assise
   why: Le plus léger contact envoie des ronds jusqu’au bord, si l’eau est calme au départ.
@@ -169,7 +169,7 @@
   easier: Fais tomber des gouttes de ton doigt pendant que ton enfant regarde.
   harder: Touchez l’eau aux deux bouts et regardez les ronds se rencontrer.
 - id: 10315
-  source: '5fd1c499'
+  source: '9af8720d'
   title: Le toboggan des jambes
   needs: Tient bien en position assise
   why: La même petite pente change du tout au tout selon qu’elle est lisse, bosselée ou très lente.
@@ -183,7 +183,7 @@
   easier: Baisse les genoux jusqu’à ce qu’il n’y ait presque plus de pente.
   harder: Arrête-toi à mi-pente et laisse ton enfant gigoter pour repartir.
 - id: 10316
-  source: '3f9d2ef0'
+  source: '9136070d'
   title: La colline qui gronde
   why: À plat ventre sur toi, ton enfant sent ton souffle et ta voix sous forme de mouvements.
   steps:
@@ -196,7 +196,7 @@
   easier: Assieds-toi en t’inclinant en arrière, ton enfant à la verticale contre toi.
   harder: Fais un peu pencher la colline de chaque côté pendant qu’elle gronde.
 - id: 10317
-  source: 'e43af867'
+  source: '377f9a3c'
   title: C’est la joue qui choisit
   why: Les joues remarquent des nuances de douceur que les mains, trop pressées, laissent passer.
   steps:
@@ -208,7 +208,7 @@
   easier: Utilise le dos de sa main, et deux objets seulement.
   harder: Comparez l’intérieur et l’extérieur d’une même manche.
 - id: 10318
-  source: '63b302a7'
+  source: '0a189162'
   title: Le nez en l’air
   why: Dans un ciel vide, même un petit point qui bouge au loin se remarque.
   steps:
@@ -220,7 +220,7 @@
   easier: Regardez des pigeons décoller tout près de vous.
   harder: Quand vous entendez un moteur, cherchez l’avion ensemble.
 - id: 10319
-  source: '613b9ba0'
+  source: '846e281b'
   title: Croc et chut
   needs: Mâche des aliments pris à la main
   why: Les aliments ont un bruit en plus d’un goût, et ton enfant l’entend de l’intérieur.
@@ -233,7 +233,7 @@
   easier: Casse chaque aliment entre tes doigts et écoutez.
   harder: 'Demande : « Il est où, celui qui fait du bruit ? »'
 - id: 10320
-  source: '93912f19'
+  source: '7b0f63a8'
   title: Une seule chaussette
   needs: Tient bien en position assise
   why: Le milieu de l’habillage est le moment idéal pour découvrir tout ce qu’une chaussette cache à un pied.
@@ -246,7 +246,7 @@
   easier: Contente-toi de souffler.
   harder: Demande quel pied veut essayer et attends qu’il se tende.
 - id: 10321
-  source: '4897488f'
+  source: '369fac51'
   title: La bouteille fait glouglou
   needs: Tient bien en position assise
   why: Chaque glouglou s’entend, se voit et se sent au même instant.
@@ -259,7 +259,7 @@
   easier: Tu enfonces la bouteille dans l’eau pendant que ton enfant attrape les bulles.
   harder: Montre qu’une paume sur le goulot arrête le bruit.
 - id: 10322
-  source: '44171316'
+  source: 'db2811f5'
   title: Le sandwich de jambes
   why: Une pression large et régulière est une sensation que beaucoup de tout-petits recherchent.
   steps:
@@ -284,7 +284,7 @@
   easier: Ne ferme les rideaux qu’à moitié.
   harder: Remue le tissu pour faire bouger le rayon, et vois si ton enfant le remarque.
 - id: 10324
-  source: '1639a2bc'
+  source: 'c3b79009'
   title: Des mains qui sentent bon
   needs: Tape des mains ou tapote
   why: Une odeur peut passer d’une feuille à une main et y rester quand la feuille n’est plus là.

@@ -1,5 +1,5 @@
 - id: 10401
-  source: 'b6f6720a'
+  source: '5e960a81'
   title: Une seule bulle
   why: Suivre jusqu’au bout une chose presque invisible est un vrai exploit pour les yeux.
   steps:
@@ -24,7 +24,7 @@
   easier: Ton enfant l’aplatit avec sa paume pour faire sortir l’eau.
   harder: Propose deux éponges et demande laquelle a bu.
 - id: 10403
-  source: 'cc74e6ce'
+  source: '7513b066'
   title: Ouf ou hop ?
   why: 'Les yeux ne peuvent pas dire quelle boîte est lourde : c’est le travail des bras.'
   steps:
@@ -37,7 +37,7 @@
   easier: Poussez plutôt les boîtes par terre.
   harder: Ne dis rien et laisse ton enfant trouver le bon bruit.
 - id: 10405
-  source: '7326bdc9'
+  source: 'e751dba2'
   title: Quelle chaussette est mouillée ?
   why: 'L’humidité se voit mal et se sent bien : ici, ce sont les mains qui savent.'
   steps:
@@ -49,7 +49,7 @@
   easier: Prends une chaussette trempée et une sèche.
   harder: Ne mouille que la pointe, pour l’obliger à tâter tout du long.
 - id: 10406
-  source: 'c3c511f0'
+  source: '7a26296a'
   title: La longue-vue en carton
   why: Un tube fait disparaître le reste de la pièce et ne laisse qu’une chose à regarder.
   steps:
@@ -62,7 +62,7 @@
   easier: Regardez-vous par les deux bouts.
   harder: Déplace-toi doucement sur le côté, pour que la longue-vue doive te suivre.
 - id: 10407
-  source: '83266fd3'
+  source: '2de74c0c'
   title: Côté soleil, côté ombre
   why: Le bord d’une ombre est une ligne que ton enfant peut sentir autant que voir.
   steps:
@@ -74,7 +74,7 @@
   easier: Asseyez-vous sur la ligne, une main de chaque côté.
   harder: Trouvez un banc ou un arbre qui a un côté chaud et un côté frais.
 - id: 10408
-  source: '3a3903cf'
+  source: '0d74905b'
   title: Les oreilles en promenade
   why: Quand les pas s’arrêtent, tous les sons qu’ils couvraient apparaissent.
   steps:
@@ -87,7 +87,7 @@
   easier: Choisis des bruits dont on voit bien l’origine.
   harder: Suivez le chant d’un oiseau caché jusqu’à son arbre.
 - id: 10409
-  source: 'c59ce108'
+  source: '3bec090b'
   title: La crêpe roulée
   why: Ton enfant sent une douce pression tout autour de son corps, puis en sort en roulant lentement.
   steps:
@@ -99,7 +99,7 @@
   easier: Rabats-la sur ses jambes, sans rouler.
   harder: Tiens le bout libre au sol et laisse ton enfant se dérouler sans aide.
 - id: 10410
-  source: 'c0d500f4'
+  source: 'a0e7abdc'
   title: La peinture invisible
   why: De lents coups de pinceau attirent l’attention de ton enfant sur une partie du corps à la fois.
   steps:
@@ -111,7 +111,7 @@
   easier: Peins d’abord ta propre main, puis une des siennes.
   harder: Dis « Aux genoux, maintenant » et attends que ton enfant te les montre.
 - id: 10411
-  source: 'e65caa9d'
+  source: '6dc5e66e'
   title: La feuille qui craque
   why: Certaines feuilles crient, d’autres se taisent, et ton enfant commence à les reconnaître à l’œil et au toucher.
   steps:
@@ -124,7 +124,7 @@
   easier: Écrasez ensemble toute une poignée de feuilles sèches.
   harder: Demande-lui d’en montrer une qui craque avant d’y toucher.
 - id: 10413
-  source: '17911494'
+  source: '2f4a0635'
   title: La grimace du citron
   why: Ton enfant a le droit d’avoir un avis sur les odeurs, et pas forcément le même que toi.
   steps:
@@ -137,7 +137,7 @@
   easier: Utilise seulement le citron, de près, puis de loin.
   harder: Refais une de ses grimaces et demande à quelle odeur elle correspondait.
 - id: 10415
-  source: 'b9ed4055'
+  source: '767c4783'
   title: La patrouille des petites bêtes
   why: Un sol qui semble vide se met à bouger quand on le regarde un moment.
   steps:
@@ -149,7 +149,7 @@
   easier: 'Commencez par un escargot : il est plus gros, et il vous attendra.'
   harder: Cherchez sur un tronc d’arbre, où tout est du même brun.
 - id: 10416
-  source: '0e080d92'
+  source: '8560a668'
   title: La chaise longue à crans
   why: Basculer en arrière est une drôle de sensation, et ici, c’est ton enfant qui décide de la dose.
   steps:
@@ -162,7 +162,7 @@
   easier: Sois une chaise à deux crans seulement.
   harder: La chaise penche aussi un peu à gauche ou à droite, selon le côté où ton enfant s’appuie.
 - id: 10417
-  source: 'b2929321'
+  source: 'e542ba70'
   title: Il y a quelqu’un dans la poignée
   why: Ton enfant apprend à reconnaître les surfaces qui renvoient un regard.
   steps:
@@ -174,7 +174,7 @@
   easier: 'Agite les doigts près de la poignée : c’est le mouvement qu’on repère en premier.'
   harder: Demande « Il y a quelqu’un, là ? » avant d’être assez près pour le voir.
 - id: 10418
-  source: '97968883'
+  source: '06dea463'
   title: Trempe, trempe, lèche
   why: Avec deux goûts, ton enfant en fabrique un troisième et l’ajuste à sa façon.
   steps:
@@ -186,7 +186,7 @@
   easier: Mets un goût sur chacun de ses index.
   harder: Demande s’il faut plus de sucré ou plus d’acide, et ajoute ce que son doigt montre.
 - id: 10419
-  source: '368c45a7'
+  source: '67fa922e'
   title: De l’herbe entre les orteils
   why: La même herbe chatouille quand on l’effleure, et devient fraîche et plate quand on appuie.
   steps:
@@ -199,7 +199,7 @@
   easier: Enfouis tes propres pieds et laisse ton enfant saupoudrer.
   harder: Attrapez quelques brins avec les orteils et tirez.
 - id: 10421
-  source: 'bad2d87d'
+  source: '34194bd6'
   title: Tremblote comme un flan
   why: Un tremblement qui s’éteint lentement invite ton enfant à en guetter le tout dernier frisson.
   steps:
@@ -212,7 +212,7 @@
   easier: Serre ton enfant contre toi et tremblotez ensemble.
   harder: 'Accorde le tremblement à la poussée : tout petit pour une toute petite.'
 - id: 10422
-  source: '93dbcef8'
+  source: 'd9b5dab9'
   title: Nez froid, ventre chaud
   why: Au retour d’une promenade, un seul petit corps a plusieurs températures à découvrir.
   steps:
@@ -225,7 +225,7 @@
   easier: Comparez seulement ses doigts et ton cou.
   harder: Cherchez qui de vous deux a les oreilles les plus froides.
 - id: 10423
-  source: '25140e3e'
+  source: 'e48a6dca'
   title: Qu’est-ce qui fait bing ?
   why: Ton enfant commence à prévoir le bruit d’un objet rien qu’en le tenant.
   steps:
@@ -237,7 +237,7 @@
   easier: Utilise seulement le cube et la chaussette, l’un après l’autre.
   harder: Glisse le cube dans la chaussette et écoutez ce qu’il dit maintenant.
 - id: 10424
-  source: '0f0f8858'
+  source: 'e6d995a9'
   title: Le poisson invisible
   why: L’eau qui bouge peut pousser une jambe sans que rien ne l’ait touchée.
   steps:
@@ -250,7 +250,7 @@
   easier: Remue l’eau tout près, là où ton enfant voit ta main.
   harder: Envoie-le depuis l’autre bout et attendez qu’il arrive.
 - id: 10425
-  source: 'cce81b9b'
+  source: '11576d0d'
   title: Marée basse
   why: Quand l’eau descend, ton enfant sent la limite entre le chaud et le frais voyager sur sa peau.
   steps:
@@ -263,7 +263,7 @@
   easier: Laisse le bouchon, et fais monter et descendre un genou.
   harder: Demande-lui de suivre du doigt le niveau de l’eau qui baisse.
 - id: 10428
-  source: '672539cb'
+  source: '6fc5a9f6'
   title: Le gant qui fait des câlins
   why: Un gant léger et flottant devient lourd, chaud et collant en un seul plongeon.
   steps:

@@ -1,5 +1,5 @@
 - id: 10501
-  source: '3c62bdb7'
+  source: '2eb975f0'
   title: La main dans le sac
   why: Les doigts savent reconnaître un vieil ami sans l’aide des yeux.
   steps:
@@ -24,7 +24,7 @@
   easier: Elle reste posée jusqu’à ce que la main de ton enfant arrive.
   harder: Pose-la à deux endroits avant de demander.
 - id: 10503
-  source: '267a5bbf'
+  source: 'c2d82f79'
   title: Chaussette cherche amis
   why: En mettant deux couleurs côte à côte, ton enfant peut les associer bien avant de savoir les nommer.
   steps:
@@ -37,7 +37,7 @@
   easier: Arrête-toi devant deux objets, dont un de la bonne couleur.
   harder: Laissez la chaussette par terre et cherchez de mémoire.
 - id: 10504
-  source: 'bba1bb9f'
+  source: '9c07be98'
   title: C’était quoi, ce bruit ?
   why: Un son suffit à évoquer l’objet qui l’a produit.
   steps:
@@ -50,7 +50,7 @@
   easier: Utilise seulement le papier et le gobelet.
   harder: Fais deux bruits à la suite.
 - id: 10505
-  source: 'bff7daf5'
+  source: '2adc6626'
   title: Le nez mène l’enquête
   why: Ici, le nez répond à une question que les yeux ne peuvent pas résoudre.
   steps:
@@ -76,7 +76,7 @@
   easier: Fais une mini-pizza dans sa paume, sous ses yeux.
   harder: Ajoute une garniture sans rien dire et demande ce que c’était.
 - id: 10508
-  source: '7235270d'
+  source: '1127794f'
   title: Chameau, cygne ou crabe ?
   why: Trois façons de se faire porter, c’est trois sensations entre lesquelles choisir.
   steps:
@@ -89,7 +89,7 @@
   easier: Propose seulement « ça secoue » ou « tout doux ».
   harder: Ton enfant cache son visage dans ton épaule et devine l’animal.
 - id: 10510
-  source: '841938da'
+  source: '4640fbef'
   title: Mon ombre me colle aux pieds
   why: Essayer de semer son ombre est le moyen le plus rapide de remarquer ce qu’elle fait.
   steps:
@@ -102,7 +102,7 @@
   easier: Restez sur place et battez des bras, en la regardant faire pareil.
   harder: Demande-lui de cacher toute son ombre dans la tienne.
 - id: 10511
-  source: '17a4cb0f'
+  source: '3c4bbe6c'
   title: Pareil sous la main
   why: Ton enfant garde une texture en tête pendant que sa main la cherche ailleurs.
   steps:
@@ -114,7 +114,7 @@
   easier: Porte ton enfant jusqu’à deux surfaces très différentes, entre lesquelles choisir.
   harder: Commencez par une surface striée ou bosselée, plus difficile à retrouver.
 - id: 10512
-  source: '99b538d9'
+  source: 'a80e6605'
   title: Papillon ou ours ?
   why: En sentant un toucher léger, puis un toucher appuyé, ton enfant apprend à demander l’un ou l’autre.
   steps:
@@ -126,7 +126,7 @@
   easier: Tu fais toutes les visites, et ton enfant choisit.
   harder: Ajoute un chat, qui se situe entre les deux.
 - id: 10513
-  source: 'bf3938d6'
+  source: 'a155b3b8'
   title: Toc, toc partout
   why: Portes, murs et sols répondent chacun avec leur propre voix quand on y frappe.
   steps:
@@ -139,7 +139,7 @@
   easier: On tape du plat de la main.
   harder: Frappe sur un objet pendant que ton enfant regarde ailleurs, et demande-lui de le retrouver.
 - id: 10514
-  source: 'c8298a5b'
+  source: '7b11ccc0'
   title: Trois bouchées de souris
   why: Avec des portions de souris, manger devient une exploration.
   steps:
@@ -152,7 +152,7 @@
   easier: Goûtez et nommez chaque aliment, sans rien chercher.
   harder: Prenez deux fruits différents et décidez lequel est le plus sucré.
 - id: 10517
-  source: 'd0d7a17a'
+  source: 'f7c3911b'
   title: Bol tiède, bol frais
   why: 'Deux bols d’eau se ressemblent tout à fait : seul un doigt trempé peut les départager.'
   steps:
@@ -164,7 +164,7 @@
   easier: Mets une de ses mains dans chaque bol en même temps.
   harder: On ne touche que l’extérieur des bols.
 - id: 10518
-  source: 'd90f74f7'
+  source: '22c73e62'
   title: Le matin les yeux fermés
   why: La plupart des enfants ignorent que des yeux fermés distinguent encore la lumière du noir.
   steps:
@@ -176,7 +176,7 @@
   easier: Contentez-vous de ses mains qui se posent et se retirent.
   harder: Demande de quelle couleur est le matin, là-dedans.
 - id: 10519
-  source: 'c9212358'
+  source: '85e63ab7'
   title: Bonne nuit, les bruits
   why: Les bruits de la nuit sont de meilleure compagnie quand ton enfant sait d’où vient chacun.
   steps:
@@ -189,7 +189,7 @@
   easier: Tu nommes les bruits, et ton enfant dit « Dodo ».
   harder: Décidez pour chacun s’il vient de la maison ou de dehors.
 - id: 10520
-  source: '28e26f69'
+  source: '70086604'
   title: Attention, une goutte !
   why: En attendant une seule goutte, ton enfant porte toute son attention sur un petit coin de peau.
   steps:
@@ -215,7 +215,7 @@
   easier: Dirigez-vous vers une odeur impossible à rater, comme le pain chaud ou l’herbe coupée.
   harder: Attrapez une odeur au vol et cherchez d’où elle vient.
 - id: 10523
-  source: '6f9fdef4'
+  source: '16672f43'
   title: L’ours se gratte le dos
   why: Le dos aussi sait comparer les surfaces, et c’est ton enfant qui décide comment appuyer.
   steps:
@@ -240,7 +240,7 @@
   easier: Commence par ta voix, qui émet en continu.
   harder: Demande-lui de tapoter ton bras au rythme des battements.
 - id: 10525
-  source: '10b36af4'
+  source: 'c16d217a'
   title: Pousse les murs
   why: 'Un énorme effort, puis le calme qui suit : ton enfant sent ses muscles s’allumer et s’éteindre.'
   steps:
@@ -266,7 +266,7 @@
   easier: Porte ton enfant et tourne toi-même.
   harder: Demande-lui de choisir une cachette que le vent n’atteindra pas.
 - id: 10528
-  source: '666128d9'
+  source: 'ead538c7'
   title: Une bosse dans le lit
   why: Ton enfant lit le sol avec tout son dos pour y trouver une petite bosse.
   steps:
@@ -279,7 +279,7 @@
   easier: Mets un gros paquet, sous ses fesses.
   harder: Cache deux bosses, ou une seule chaussette fine.
 - id: 10530
-  source: '0e6d7ba5'
+  source: '8dae7794'
   title: Le tram du bout des doigts
   why: Une main qui avance remarque l’endroit exact où une surface en devient une autre.
   steps:
@@ -304,7 +304,7 @@
   easier: Prends une grosse paire roulée, que son pied rencontre tout de suite.
   harder: Mets parfois une chaussette dans les deux chaussures, ou dans aucune.
 - id: 10534
-  source: 'b88b49e1'
+  source: 'f09570dd'
   title: Le creux qui reste
   why: 'Les choses molles ne sont pas toutes pareilles : certaines reviennent, d’autres restent enfoncées.'
   steps:
@@ -317,7 +317,7 @@
   easier: On appuie avec tout le poing, seulement sur l’éponge et la pâte.
   harder: Les yeux fermés, ton enfant appuie et dit si ça va revenir.
 - id: 10535
-  source: 'bab9f1d5'
+  source: '81b04f58'
   title: Il neige sur le renard
   why: Pour remarquer qu’un petit poids a disparu, il faut un corps très calme.
   steps:
@@ -330,7 +330,7 @@
   easier: Fais glisser la neige, pour qu’elle frotte un peu.
   harder: Fais-en fondre deux au même moment.
 - id: 10536
-  source: 'daa276d0'
+  source: 'aea88420'
   title: L’abeille approche
   why: Un son qui grandit est un son qui se rapproche, et ton enfant peut en juger sans regarder.
   steps:
@@ -343,7 +343,7 @@
   easier: Vole tout droit, sans détour.
   harder: Bourdonne par petits coups, en te déplaçant pendant les silences.
 - id: 10537
-  source: '53899f3d'
+  source: '74e29a01'
   title: Les mains, les pieds, on flotte
   why: En faisant la planche d’une toute petite bascule, ton enfant sent son poids passer d’un bout à l’autre.
   steps:
@@ -356,7 +356,7 @@
   easier: Laisse ton enfant se relâcher pendant que tu berces sur un petit rythme régulier.
   harder: Bouge très lentement, et demande-lui d’annoncer le moment où son corps est à l’horizontale.
 - id: 10539
-  source: '5efd5532'
+  source: '460c8bd8'
   title: L’image dans la flaque
   why: Il faut changer de regard pour ne plus voir la flaque, mais ce qui s’y reflète.
   steps:
@@ -369,7 +369,7 @@
   easier: Fais coucou, pour que ton enfant trouve la main qui répond.
   harder: Repérez quelque chose dans l’eau, puis montrez-le en vrai.
 - id: 10540
-  source: '00ecfc9e'
+  source: '276bac34'
   title: La moufle n’y connaît rien
   why: En couvrant une main, on découvre tout ce que l’autre remarque depuis toujours.
   steps:
@@ -382,7 +382,7 @@
   easier: Propose les mots. « C’est lisse, ou ça pique ? »
   harder: Les yeux fermés, ton enfant peut essayer de distinguer le peigne de la cuillère à travers la moufle.
 - id: 10541
-  source: '2757a61d'
+  source: 'aa68c770'
   title: Oreilles ouvertes, oreilles fermées
   why: Ton enfant découvre son propre bouton de volume.
   steps:

@@ -1,5 +1,5 @@
 - id: 10601
-  source: 'b5ae4920'
+  source: 'acf952c5'
   title: Les orteils devinent
   why: 'Les pieds sont plus lents que les doigts : ton enfant a le temps de sentir arriver chaque indice.'
   steps:
@@ -38,7 +38,7 @@
   easier: Continue de chanter jusqu’à ce que le doigt te trouve.
   harder: 'Chante en te déplaçant : le doigt doit te suivre.'
 - id: 10604
-  source: 'd5f69b1e'
+  source: '16b5502e'
   title: La bouchée mystère
   why: Sans l’avoir vu, il faut reconnaître un aliment familier rien qu’avec la bouche.
   steps:
@@ -51,7 +51,7 @@
   easier: 'Jouez avec deux aliments et demande : « Banane ou yaourt ? »'
   harder: Avec sa permission, mets-en deux sur la même cuillère.
 - id: 10605
-  source: 'd6807df1'
+  source: '01c3d7d3'
   title: Pluie, serpent ou soleil ?
   why: Ton enfant transforme une sensation dans son dos en image dans sa tête.
   steps:
@@ -76,7 +76,7 @@
   easier: Choisis des concurrents franchement lisses ou franchement rugueux.
   harder: Organisez le championnat du plus lisse, où les différences sont plus fines.
 - id: 10607
-  source: 'd49b3aba'
+  source: 'df6c1563'
   title: La balance vivante
   why: Quand on penche vers la main la plus chargée, une sensation discrète devient grande et visible.
   steps:
@@ -89,7 +89,7 @@
   easier: Fais d’abord la balance toi-même, en penchant beaucoup.
   harder: Assieds la balance par terre, et charge-la pendant qu’elle ferme les yeux.
 - id: 10608
-  source: '1383b4f6'
+  source: 'c966e448'
   title: Trouve ton tambour
   why: On remarque à peine son cœur, jusqu’à ce qu’on le fasse battre fort exprès.
   steps:
@@ -102,7 +102,7 @@
   easier: Trouve toi-même le battement et place sa main sous la tienne.
   harder: Ton enfant sent vos deux cœurs en même temps et dit lequel va le plus vite.
 - id: 10609
-  source: '79458a4e'
+  source: '5e660ad5'
   title: Par le petit trou
   why: Ton enfant reconstitue toute une image, un petit aperçu après l’autre.
   steps:
@@ -127,7 +127,7 @@
   easier: Laisse la porte à moitié ouverte et garde ton enfant dans tes bras.
   harder: 'Lève quelques doigts dans la pénombre : ton enfant doit faire pareil.'
 - id: 10612
-  source: '0f7391bc'
+  source: '5feb8052'
   title: En voyage les yeux fermés
   why: Le corps sait quand un véhicule ralentit ou tourne, sans avoir à regarder dehors.
   steps:
@@ -189,7 +189,7 @@
   easier: Traîne les pieds et respire fort.
   harder: Avance sur la pointe des pieds, et arrive chaque fois d’un nouveau côté.
 - id: 10622
-  source: 'e60fdd4a'
+  source: 'cc6951d3'
   title: La brindille sur la grille
   why: Les bosses remontent le long d’une brindille et arrivent dans la main en vibrant.
   steps:
@@ -201,7 +201,7 @@
   easier: Tenez-la ensemble et allez lentement.
   harder: Ton enfant ferme les yeux pendant que tu guides le bout vers une surface à deviner.
 - id: 10623
-  source: '4566195e'
+  source: '5d54d122'
   title: Ma tête dans la cuillère
   why: Un reflet déformé est à la fois familier et bizarre, ce qui donne envie de regarder de plus près.
   steps:
@@ -214,7 +214,7 @@
   easier: On tire la langue, pour bien voir où est le haut et où est le bas.
   harder: On agite une main et on cherche de quel côté le reflet répond.
 - id: 10624
-  source: '9b58e683'
+  source: '2f465f63'
   title: La caresse la plus légère du monde
   why: Ton enfant découvre qu’il en faut très peu pour que la peau remarque quelque chose.
   steps:
@@ -227,7 +227,7 @@
   easier: Fais glisser le coton au lieu de le poser.
   harder: N’effleure que le duvet, sans toucher la peau.
 - id: 10625
-  source: 'c4ba66fb'
+  source: '5ed1f9d5'
   title: Ça roule, ça glisse ou ça se tait ?
   why: La façon dont un objet se déplace dans une boîte en dit long sur sa forme.
   steps:
@@ -240,7 +240,7 @@
   easier: Laisse la cuillère de côté.
   harder: Embarque deux passagères à la fois.
 - id: 10626
-  source: '6b0e9664'
+  source: '8883b4df'
   title: La pièce tourne encore
   why: Pendant quelques secondes après avoir tourné, ton enfant sent un mouvement qui n’existe plus.
   steps:
@@ -253,7 +253,7 @@
   easier: On tourne sur les fesses, par terre.
   harder: Cherchez si fixer son pouce arrête la pièce plus vite.
 - id: 10628
-  source: '64953eb1'
+  source: '1950a2a5'
   title: Qui s’approche de mon nez ?
   why: Ton enfant découvre que le nez sent venir certaines choses de plus loin que d’autres.
   steps:
@@ -279,7 +279,7 @@
   easier: Cherchez une chose dure et une chose molle.
   harder: 'Touche sa joue : sa langue doit rejoindre ton doigt de l’intérieur.'
 - id: 10631
-  source: 'f95edfae'
+  source: '91a757fd'
   title: Deux algues dos à dos
   why: Sans te voir, ton enfant doit sentir la direction et la vitesse avec son dos.
   steps:
@@ -292,7 +292,7 @@
   easier: Garde un balancement régulier de gauche à droite.
   harder: Ondule si peu que personne ne le verrait de l’extérieur.
 - id: 10632
-  source: '717aebe5'
+  source: 'fa2140a8'
   title: Le tonnerre dans la tartine
   why: Quand on se bouche les oreilles, presque tous les sons baissent, mais il y en a un qui devient bien plus fort.
   steps:
@@ -305,7 +305,7 @@
   easier: Sans rien manger, claquez doucement des dents.
   harder: Comparez la croûte et la mie.
 - id: 10633
-  source: 'f95fc53c'
+  source: '9e8e2e90'
   title: Est-ce que je passe ?
   why: Les enfants qui grandissent n’ont qu’une vague idée de leur taille, et c’est drôle de vérifier.
   steps:
@@ -344,7 +344,7 @@
   easier: Laisse la pointe dépasser sur une autre couleur.
   harder: Lâche trois caméléons à la fois.
 - id: 10637
-  source: '3b4c35d2'
+  source: 'e85d6615'
   title: La chasse à l’écho
   why: La même voix revient toute grande à un endroit, et toute petite à un autre.
   steps:
@@ -357,7 +357,7 @@
   easier: Comparez seulement la salle de bains et les manteaux.
   harder: Avant chaque cri, fais-lui deviner si l’écho sera là.
 - id: 10639
-  source: '87268a04'
+  source: '49f44e25'
   title: Ça mord !
   why: De petites secousses dans un tissu racontent à la main de ton enfant ce qui se passe à l’autre bout.
   steps:
@@ -369,7 +369,7 @@
   easier: 'Ne mordille pas : chaque secousse est une prise.'
   harder: Demande combien de fois le poisson a mordillé avant de mordre.
 - id: 10641
-  source: 'c1098c2c'
+  source: '6cb03e0d'
   title: Coude ou bout du nez ?
   why: Une personne que ton enfant connaît par cœur devient une énigme, du bout d’un seul doigt.
   steps:
@@ -381,7 +381,7 @@
   easier: Autorise toute la main.
   harder: Ton enfant répond en trouvant le même endroit sur son propre corps, sans ouvrir les yeux.
 - id: 10642
-  source: '1e421abe'
+  source: '80c47d61'
   title: Qu’y a-t-il sous mes semelles ?
   why: Même à travers des semelles, le sol dit s’il est mou, instable ou en pente.
   steps:
@@ -394,7 +394,7 @@
   easier: 'Demande seulement : « Dur ou mou ? »'
   harder: Trouve une légère pente et demande si vous montez ou si vous descendez.
 - id: 10644
-  source: '3fa12751'
+  source: 'a7b87b1a'
   title: Les rayures des chaussettes
   why: La peau garde le motif de ce qui a appuyé dessus, juste assez longtemps pour qu’on le sente.
   steps:

@@ -12,7 +12,7 @@
   easier: On le pousse dans le bol sans le prendre.
   harder: On creuse un trou sur un côté rien qu’avec le pouce, quelques secondes à la fois.
 - id: 10703
-  source: '700558d1'
+  source: '3ca05453'
   title: Bataille d’odeurs
   why: Ton enfant compare chaque odeur au souvenir de la précédente, sans avoir à les nommer.
   steps:
@@ -49,7 +49,7 @@
   easier: Envoie des signes isolés, comme une croix ou trois points.
   harder: Demande-lui de deviner le dessin avant le dernier trait.
 - id: 10707
-  source: '9d96afb5'
+  source: '202fa6f9'
   title: Le bras qui se souvient
   why: Les muscles peuvent retenir une position que les yeux n’ont jamais vue.
   steps:
@@ -61,7 +61,7 @@
   easier: Choisis un bras tout droit, en l’air ou sur le côté, et sautez l’étape où on le secoue.
   harder: Demande à l’autre bras de prendre la position.
 - id: 10708
-  source: 'dab8ea10'
+  source: '65744922'
   title: La boussole vivante
   why: Ton enfant se repère dans la pièce en sentant de combien son corps a tourné.
   steps:
@@ -74,7 +74,7 @@
   easier: Ne faites que des quarts de tour.
   harder: Tourne dans un sens, puis un peu dans l’autre.
 - id: 10709
-  source: 'ec585035'
+  source: '53f6ab76'
   title: Nez éteint, nez allumé
   why: Une bonne part du goût est en fait une odeur, et ton enfant peut surprendre l’instant où elle arrive.
   steps:
@@ -100,7 +100,7 @@
   easier: Tu caches ses yeux tour à tour pendant que ton enfant s’occupe du pouce.
   harder: Il faut le faire sauter pile d’une fenêtre lointaine à la suivante.
 - id: 10712
-  source: 'b565f3ae'
+  source: 'f82fb815'
   title: Retrouve ton caillou
   why: Tous les cailloux se ressemblent, jusqu’à ce que les doigts en connaissent vraiment un.
   steps:
@@ -113,7 +113,7 @@
   easier: Prenez deux cailloux de formes très différentes.
   harder: Fais un tour entier sans son caillou.
 - id: 10713
-  source: '25fd4be9'
+  source: '2fa2e5db'
   title: Stop avant que ça déborde
   why: 'Une bouteille qui se remplit chante de plus en plus aigu : les oreilles savent où en est l’eau.'
   steps:
@@ -126,7 +126,7 @@
   easier: Ton enfant garde les yeux ouverts, et ta main cache le haut de la bouteille.
   harder: Demande une bouteille remplie exactement à moitié.
 - id: 10714
-  source: 'ed11c8ec'
+  source: '7c404548'
   title: Combien d’oiseaux ?
   why: 'Certains coins de peau savent compter, d’autres ne font que deviner : ton enfant va s’en apercevoir.'
   steps:
@@ -139,7 +139,7 @@
   easier: Pose un oiseau, ou deux très éloignés.
   harder: Essayez un bras, un tibia et la plante d’un pied, pour voir qui compte le mieux.
 - id: 10716
-  source: '614c9b4d'
+  source: 'da725a0a'
   title: Du coin de l’œil
   why: Ton enfant voit bien au-delà de l’endroit que ses yeux regardent.
   steps:
@@ -152,7 +152,7 @@
   easier: Agite toute la main.
   harder: Continue d’avancer jusqu’à ce que ton enfant puisse dire combien d’oreilles sont dressées.
 - id: 10717
-  source: '6528ae14'
+  source: '72ea6c06'
   title: Les bras qui s’envolent
   why: Après une longue poussée, les muscles continuent tout seuls, et de l’intérieur, on dirait de la magie.
   steps:
@@ -165,7 +165,7 @@
   easier: On pousse jusqu’à quinze, et on remarque simplement comme les bras sont légers.
   harder: On pousse d’un seul bras, puis on compare les deux.
 - id: 10718
-  source: 'ba8461ad'
+  source: '292f5f64'
   title: Des oreilles de biche
   why: Avec les mains en coupe, ton enfant oriente ses oreilles comme on oriente son regard.
   steps:
@@ -177,7 +177,7 @@
   easier: Prête-lui tes mains, qui font de plus grandes oreilles.
   harder: Trouvez un son si faible que seules des oreilles de biche l’entendent.
 - id: 10719
-  source: '8582f9ec'
+  source: '22c10150'
   title: L’appareil photo vivant
   why: Quand une vue ne dure que trois secondes, on la regarde de toutes ses forces.
   steps:
@@ -216,7 +216,7 @@
   easier: Ton enfant peut baisser les yeux pour voir ses orteils s’agripper.
   harder: On lève un pied, et on sent toute l’équipe paniquer.
 - id: 10723
-  source: '85c2cd68'
+  source: 'f9caa154'
   title: Je serre de un à cinq
   why: Il y a plusieurs degrés entre doux et fort, et ton enfant peut apprendre à sentir chacun.
   steps:
@@ -229,7 +229,7 @@
   easier: 'Gardez trois réglages seulement : petit, moyen et grand.'
   harder: Demande-lui de te rendre ta pression exactement un cran plus fort.
 - id: 10725
-  source: '1ebf900d'
+  source: '644b938f'
   title: La table-téléphone
   why: Un son trop faible pour traverser l’air peut résonner très fort à travers le bois.
   steps:
@@ -255,7 +255,7 @@
   easier: Restez sur des pentes qui se voient.
   harder: Cherchez un endroit si plat que l’eau n’arrive pas à se décider.
 - id: 10728
-  source: '0bf0b613'
+  source: 'fdc9485a'
   title: Sur la piste des pas
   why: À partir de quelques craquements et frottements, ton enfant reconstitue tout un trajet.
   steps:
@@ -268,7 +268,7 @@
   easier: Reste à ton point d’arrivée jusqu’à ce que son doigt montre où tu es.
   harder: Passe par trois endroits avant de revenir.
 - id: 10730
-  source: '5ab87d84'
+  source: 'c739ec49'
   title: Les doigts emmêlés
   why: Quand les mains sont croisées, les yeux confondent les doigts, mais pas le toucher.
   steps:
@@ -294,7 +294,7 @@
   easier: On efface les choses avec toute la paume.
   harder: On place sa main à plat pour qu’un passant lointain semble marcher dessus.
 - id: 10733
-  source: '61e29a6c'
+  source: '0edafa78'
   title: Les mains dépareillées
   why: Ton enfant fait changer la teinte de sa propre paume, puis regarde la couleur revenir peu à peu.
   steps:
@@ -307,7 +307,7 @@
   easier: Laisse ton enfant appuyer sur ton ongle, relâcher et voir la couleur revenir d’un coup.
   harder: Regardez plutôt le dos de vos mains, et cherchez où les veines se sont aplaties.
 - id: 10735
-  source: '60ebb0c5'
+  source: '98f8b3fd'
   title: La mer dans un gobelet
   why: Comme un coquillage, les objets creux recueillent les bruits légers d’une pièce, et chacun sonne un peu différemment.
   steps:
@@ -320,7 +320,7 @@
   easier: Utilise seulement le gobelet, et tiens-le toi-même.
   harder: Donne-lui le gobelet pour une oreille et la boîte pour l’autre, et demande quel côté est le plus aigu.
 - id: 10737
-  source: '314ae2eb'
+  source: '92a227b2'
   title: Le chapeau fantôme
   why: La peau continue de sentir un chapeau parti, et cesse de sentir celui qui reste.
   steps:
@@ -333,7 +333,7 @@
   easier: Retire-le franchement, sans tapoter.
   harder: Demande s’il penche vers l’avant, vers l’arrière ou sur le côté.
 - id: 10739
-  source: '227566be'
+  source: 'c81427eb'
   title: Vol de nuit
   why: Ton enfant perçoit le tracé d’un mouvement rien qu’avec l’épaule et le coude.
   steps:
@@ -346,7 +346,7 @@
   easier: Vole seulement de haut en bas ou de gauche à droite.
   harder: Transporte ses deux mains, sur deux trajets différents.
 - id: 10740
-  source: '23d4b99d'
+  source: '650067f6'
   title: La carte des vibrations
   why: La voix fait vibrer différentes parties du corps, et les doigts peuvent la suivre.
   steps:
@@ -359,7 +359,7 @@
   easier: Tu fais les sons, et ton enfant touche.
   harder: On glisse du grave à l’aigu en suivant la vibration avec la main.
 - id: 10741
-  source: '6a545791'
+  source: '9cc0ce55'
   title: Les ombres se touchent d’abord
   why: Les ombres ont des bords flous, et ton enfant peut en surprendre deux qui se tendent la main.
   steps:
@@ -372,7 +372,7 @@
   easier: Son poing reste immobile pendant que le tien s’approche.
   harder: Cherchez la partie la plus nette et la plus floue de l’ombre d’un arbre, et trouvez d’où vient chacune.
 - id: 10742
-  source: '713d72af'
+  source: '349edd09'
   title: De la Terre à la Lune
   why: Le corps s’habitue vite à une charge, et se sent étrangement léger quand on la retire.
   steps:

@@ -38,7 +38,7 @@
   easier: Pianote juste au bord de son champ de vision.
   harder: Tapote deux fois de suite du même côté, un peu plus en arrière.
 - id: 10204
-  source: 'c95d62a8'
+  source: '7d5affb2'
   title: Une flaque sur la tablette
   needs: Tient le dos droit dans une chaise haute
   why: Une surface que ton bébé connaît bien change soudain de toucher et de bruit.
@@ -51,7 +51,7 @@
   easier: Guide un petit ruisseau jusqu’à ses doigts posés.
   harder: Place la flaque dans un coin éloigné, pour l’obliger à viser.
 - id: 10205
-  source: 'b2e833ec'
+  source: 'efc522b3'
   title: Bateau sur les genoux
   needs: Tient bien sa tête
   why: De lentes inclinaisons font sentir à ton bébé le moment où l’on commence à pencher.
@@ -65,7 +65,7 @@
   easier: Tiens ton bébé contre ta poitrine et penchez-vous ensemble.
   harder: Ajoute une vague de face en levant les deux genoux.
 - id: 10206
-  source: 'c92ec33d'
+  source: '4c96697b'
   title: Cuillère douce, cuillère acidulée
   needs: Tient le dos droit en position assise et mange déjà ces deux aliments
   why: Deux goûts se distinguent mieux l’un après l’autre qu’à un jour d’écart.
@@ -78,7 +78,7 @@
   easier: Mets-en un peu sur ses doigts, à suçoter.
   harder: Mets les deux goûts sur la même cuillère et regarde son air perplexe.
 - id: 10207
-  source: 'e564fb95'
+  source: '057ff46d'
   title: Le sol en patchwork
   needs: S’appuie sur les avant-bras, à plat ventre
   why: Avec une surface différente sous chaque main, ton bébé sent deux choses à la fois.
@@ -91,7 +91,7 @@
   easier: Assieds ton bébé sur toi, avec un tissu sur chaque genou.
   harder: Tourne ton bébé dans l’autre sens, pour que ses mains échangent leurs surfaces.
 - id: 10208
-  source: '5ad5ab59'
+  source: '4d9262b2'
   title: La météo du pas de la porte
   why: Quand on franchit le seuil, l’air, la lumière et les sons changent en une seconde.
   steps:
@@ -103,7 +103,7 @@
   easier: Reste à l’intérieur et entrouvre la porte.
   harder: Passe un coin de mur, là où le vent vient d’un autre côté.
 - id: 10209
-  source: '6a8ee36e'
+  source: '5a02c24b'
   title: Menton, cheveux, manche
   why: Tu as plus de textures que n’importe quel jouet, et tu es toujours sous la main.
   steps:
@@ -115,7 +115,7 @@
   easier: Glisse ta joue sous sa paume posée.
   harder: Propose en même temps un bras nu et un bras couvert.
 - id: 10210
-  source: '286bb398'
+  source: '50b259fe'
   title: Le nuage qui goutte
   needs: Tient en position assise avec un soutien
   why: Un filet d’eau a l’air assez solide pour être attrapé, et ton bébé découvre que non.
@@ -128,7 +128,7 @@
   easier: Fais tomber les gouttes sur le dos de sa main.
   harder: Fais dériver le nuage sur le côté pendant qu’il pleut.
 - id: 10211
-  source: '6a23e97b'
+  source: 'bec3a266'
   title: L’ascenseur descend
   needs: Tient bien sa tête
   why: Ton bébé sent le début et la fin d’une descente, et découvre chaque fois une nouvelle vue.
@@ -141,7 +141,7 @@
   easier: Commence à genoux et descends seulement jusqu’à tes talons.
   harder: Descends à moitié, puis change d’avis.
 - id: 10212
-  source: 'ce0779c6'
+  source: '23ba59e2'
   title: Cuillère fraîche, cuillère tiède
   needs: Tient en position assise avec un soutien
   why: Deux cuillères qui se ressemblent peuvent quand même surprendre la peau.
@@ -154,7 +154,7 @@
   easier: Utilise seulement la cuillère tiède, sur les mains et les pieds.
   harder: Touche un pied pendant que ton bébé regarde ailleurs, et vois s’il trouve l’endroit.
 - id: 10214
-  source: '187d2def'
+  source: '35400ab1'
   title: Le petit ravioli
   why: Des pressions régulières à travers la serviette dessinent chaque bras et chaque jambe.
   steps:
@@ -167,7 +167,7 @@
   easier: Fais-le sur tes genoux, avec les jambes seulement.
   harder: Presse un pied caché et attends qu’il sorte d’un coup.
 - id: 10215
-  source: '7b704cc0'
+  source: '421dc520'
   title: Qu’est-ce que j’ai sur le genou ?
   needs: Tient bien en position assise
   why: Sentir un contact est une chose, trouver où il se produit en est une autre.
@@ -180,7 +180,7 @@
   easier: Laisse ton bébé voir la chaussette se poser.
   harder: Pose-la sur ses cheveux, où seule une main peut la trouver.
 - id: 10217
-  source: 'be7730c5'
+  source: '26b2b131'
   title: La chute la plus lente
   needs: Tient en position assise avec un soutien
   why: Presque tout tombe trop vite pour des yeux de bébé, mais un tissu fin prend son temps.
@@ -193,7 +193,7 @@
   easier: Garde un coin en main et fais-le descendre lentement.
   harder: Lâche-le un peu sur le côté, pour que sa tête doive tourner.
 - id: 10218
-  source: 'bfa1343e'
+  source: 'ee825c69'
   title: Les orteils atterrissent
   needs: Tient bien sa tête
   why: Des pieds qui n’ont encore jamais marché découvrent à quoi ressemble le sol.
@@ -219,7 +219,7 @@
   easier: Regardez simplement, avec le couvercle droit devant.
   harder: Lance-le sur le côté, hors de sa vue, pour que ses oreilles le trouvent d’abord.
 - id: 10220
-  source: '7b19d946'
+  source: '1f2292f1'
   title: Le nez d’abord
   needs: Tient le dos droit en position assise et a commencé la diversification
   why: Une odeur qui arrive juste avant un goût devient un indice de ce qui va suivre.
@@ -232,7 +232,7 @@
   easier: Arrête un instant chaque cuillerée sous son nez.
   harder: Cache le bol avec ta main, pour que l’odeur soit le seul indice.
 - id: 10221
-  source: 'daf98334'
+  source: 'd1e3f559'
   title: Écorce, mur, barrière
   needs: Tend la main vers les choses, dans tes bras
   why: Les grandes choses devant lesquelles ton bébé passe d’habitude ont chacune leur toucher.
@@ -245,7 +245,7 @@
   easier: Laisse sa main voyager sur la tienne.
   harder: Place-toi entre deux surfaces et va vers celle que ton bébé cherche à toucher.
 - id: 10224
-  source: '1d68af24'
+  source: '75c8c551'
   title: Ça arrive, ça s’en va
   needs: Tient en position assise avec un soutien
   why: Pour suivre ce qui approche, passe et s’éloigne, les yeux et la tête doivent travailler ensemble.

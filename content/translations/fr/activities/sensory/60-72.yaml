@@ -12,7 +12,7 @@
   easier: Tiens le tube toi-même et utilise ta propre main.
   harder: Il faut faire glisser le trou de la paume jusqu’à un doigt, et y attraper ton visage.
 - id: 10802
-  source: 'e0f60791'
+  source: 'f6f96517'
   title: L’eau qui hésite
   why: 'La peau signale les changements plus que les températures : deux mains peuvent donc se contredire en toute bonne foi.'
   steps:
@@ -25,7 +25,7 @@
   easier: Une seule main passe du froid au milieu, puis du tiède au milieu.
   harder: Fais tremper tes propres mains et demande-lui de prédire ce que dira chacune.
 - id: 10803
-  source: '06276947'
+  source: '3084e737'
   title: Arrêt au coude
   why: Un doigt qui avance lentement semble toujours en avance, et presque tout le monde s’y trompe.
   steps:
@@ -38,7 +38,7 @@
   easier: Tapote la gare juste avant de partir.
   harder: Descends depuis l’épaule, ou va vite, et voyez ce qui est le plus facile à juger.
 - id: 10804
-  source: 'fee2cc38'
+  source: '9ccb9293'
   title: La carte des sons
   why: Pour donner à chaque son une place sur la page, ton enfant écoute sa direction et sa distance.
   steps:
@@ -77,7 +77,7 @@
   easier: Tiens toi-même ses doigts croisés.
   harder: Touche ses doigts croisés avec un ou deux des tiens, et fais-lui deviner combien.
 - id: 10808
-  source: '056eef5b'
+  source: '84c1a485'
   title: Le bras qui a rétréci
   why: Une épaule peut bouger sans qu’on le sente, et ton enfant part à la recherche de ce mouvement caché.
   steps:
@@ -168,7 +168,7 @@
   easier: Un doigt vient s’amarrer dans l’autre paume.
   harder: Tu gares un vaisseau à un endroit bizarre, et tu annonces à quel doigt s’amarrer.
 - id: 10821
-  source: 'ff828e8a'
+  source: 'd7a77d25'
   title: L’odeur qui disparaît
   why: Le nez cesse de signaler une odeur qui dure, et ton enfant peut la sentir s’effacer.
   steps:
@@ -181,7 +181,7 @@
   easier: 'Demande seulement : « Plus fort ou moins fort qu’avant ? »'
   harder: Cherchez la pause la plus courte qui fait revenir toute l’odeur.
 - id: 10822
-  source: '5f087f4f'
+  source: '8d1ed397'
   title: La sonde des abysses
   why: Avec de l’entraînement, la sensation semble quitter la main pour passer au bout de l’outil.
   steps:
@@ -233,7 +233,7 @@
   easier: Comparez un lampadaire et un nuage.
   harder: Servez-vous du glissement pour décider lequel de deux bâtiments lointains est le plus proche.
 - id: 10827
-  source: '9211a6ab'
+  source: '62ea0ae5'
   title: La tête bouge, les yeux tiennent
   why: Les yeux restent fixés sur leur cible quand la tête tourne, car le corps sent le mouvement et le compense.
   steps:
@@ -245,7 +245,7 @@
   easier: Regardez-vous simplement dans les yeux pendant un « non » très lent.
   harder: Prédisez si ça marche aussi en faisant « oui », puis essayez.
 - id: 10828
-  source: '9b2d409e'
+  source: '0be6afe8'
   title: Critique gastronomique
   why: Une bouchée a un début, un milieu et un arrière-goût, si ton enfant ralentit assez pour les trouver.
   steps:
@@ -258,7 +258,7 @@
   easier: Propose des paires, comme acide ou sucré.
   harder: Demande une modification de la recette, puis une nouvelle critique.
 - id: 10829
-  source: '973b32fc'
+  source: '108f0f7c'
   title: À travers le plancher
   why: Quand les jambes descendent assez lentement, le sol semble ne plus être là où ton enfant l’avait laissé.
   steps:
@@ -271,7 +271,7 @@
   easier: Essayez avec un avant-bras, le coude posé au sol.
   harder: Arrête-toi en route et demande-lui de montrer avec ses mains la distance qui reste.
 - id: 10831
-  source: '1880a4cc'
+  source: '61353bfa'
   title: Plus blanc que blanc ?
   why: Vu par une petite fenêtre, un objet blanc se révèle souvent crème, gris ou bleu.
   steps:
@@ -284,7 +284,7 @@
   easier: 'Pose la feuille tout contre chaque objet et demande : « Pareil ou différent ? »'
   harder: Enquêtez sur les objets qui se prétendent noirs.
 - id: 10833
-  source: 'eca56d6b'
+  source: 'b3fdb85a'
   title: Où s’arrêtent tes chaussettes ?
   why: Le corps touche sans cesse des choses qu’il ne signale plus, et ton enfant peut se remettre à leur écoute.
   steps:
@@ -310,7 +310,7 @@
   easier: Imaginez son plat préféré qui arrive sur la table.
   harder: Trouvez un aliment imaginaire qui rend la bouche sèche ou froide.
 - id: 10836
-  source: '83978ad4'
+  source: 'abf8b56a'
   title: Quand les rayures fondent
   why: Ton enfant trouve la distance exacte à laquelle ses yeux renoncent aux détails et se mettent à mélanger.
   steps:
@@ -323,7 +323,7 @@
   easier: Dessine les rayures toi-même, et c’est toi qui t’éloignes.
   harder: Ajoutez un carré tout orange et voyez jusqu’à quelle distance ton enfant distingue les deux.
 - id: 10837
-  source: '068d3018'
+  source: 'e65ab3be'
   title: La grenouille gobe la mouche
   why: Chaque œil a une petite zone où il ne voit rien, et ton enfant peut y cacher une mouche.
   steps:
@@ -336,7 +336,7 @@
   easier: Dessine une mouche plus petite et avance plus lentement.
   harder: Mettez la feuille tête en bas et essayez avec l’autre œil.
 - id: 10838
-  source: '9ecc406d'
+  source: '32230824'
   title: Cartes postales parfumées
   why: Même une odeur légère et banale peut faire revenir un endroit précis.
   steps:
@@ -362,7 +362,7 @@
   easier: Place tes mains sous les siennes pour les garder à la même hauteur.
   harder: On le fait les yeux fermés, en disant quel doigt bouge.
 - id: 10840
-  source: '2e1dcc1e'
+  source: '17e18031'
   title: Comme une chauve-souris
   why: Un livre ne fait aucun bruit, et pourtant ton enfant peut l’entendre, à la façon dont sa voix rebondit dessus.
   steps:

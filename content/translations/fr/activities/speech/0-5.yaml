@@ -1,5 +1,5 @@
 - id: 30101
-  source: '8c8f9479'
+  source: 'fde1190b'
   title: Pas possible !
   why: Quand chaque gazouillis reçoit une réponse, ton bébé découvre le plaisir d’être écouté.
   steps:
@@ -11,7 +11,7 @@
   easier: Un clignement ou un étirement compte comme une nouvelle.
   harder: Réponds brièvement à un son court, et longuement à un son long.
 - id: 30102
-  source: 'bf836834'
+  source: 'fc42ce6c'
   title: Le plus lent des « ouuu »
   why: Très ralenti, un seul son laisse à ton bébé le temps de voir d’où viennent les voix.
   steps:
@@ -23,7 +23,7 @@
   easier: Fais seulement la forme, sans le son.
   harder: Fais fondre le « ouuu » en un grand « aaah », et regarde si ses yeux s’agrandissent aussi.
 - id: 30103
-  source: '5f254e37'
+  source: '8a3f3af7'
   title: Visite officielle
   why: 'C’est le regard de ton bébé qui choisit le sujet : les mots entendus correspondent donc à ce qu’il voit.'
   steps:
@@ -36,7 +36,7 @@
   easier: Assieds-toi et présente tes deux mains.
   harder: Retournez voir un objet préféré, et dis son nom juste avant qu’il apparaisse.
 - id: 30104
-  source: '3a2e3a32'
+  source: 'dbd40f63'
   title: Attention, et hop !
   why: Les mêmes petits mots, chaque fois que tu vas soulever ton bébé, lui annoncent ce qui va se passer.
   steps:
@@ -49,7 +49,7 @@
   easier: Oublie la pause et dis simplement les mots en soulevant.
   harder: Dis les mots en gardant les mains dans le dos.
 - id: 30105
-  source: '94f062d5'
+  source: '1372108f'
   title: Un coup de pied, un clic
   needs: Bat des jambes, sur le dos
   why: Un coup de pied qui reçoit une réponse devient peu à peu une façon de demander.
@@ -62,7 +62,7 @@
   easier: Claque aussi la langue pour les bras qui s’agitent.
   harder: Fais un clic pour la jambe gauche et un « pop » pour la droite.
 - id: 30106
-  source: 'a920813e'
+  source: 'dd311935'
   title: Areuh, et un petit plus
   needs: A commencé à gazouiller
   why: Ton bébé entend revenir son propre son, avec une petite surprise au bout.
@@ -75,7 +75,7 @@
   easier: Renvoie de simples copies, sans rien ajouter.
   harder: Quand ton bébé s’attend à une fin qui monte, fais-la descendre.
 - id: 30107
-  source: 'd3831468'
+  source: '452eb9fa'
   title: Le bulletin des étirements
   why: Un mot qui dure exactement le temps d’un mouvement est facile à remarquer pour un nouveau-né.
   steps:
@@ -88,7 +88,7 @@
   easier: Ne commente que les étirements.
   harder: Étire-toi ensuite à ton tour, avec exactement le même mot.
 - id: 30108
-  source: '76eb6b94'
+  source: 'c584c5d9'
   title: Des mots plein les doigts
   needs: Ouvre les mains
   why: La parole est faite de souffles et de vibrations, qu’une petite main peut attraper.
@@ -101,7 +101,7 @@
   easier: Parle contre le dos d’un poing fermé.
   harder: Reste juste hors de portée, pour que ton bébé tende la main vers le son suivant.
 - id: 30110
-  source: '04e07ada'
+  source: 'e61cf65e'
   title: La vache vient dire bonjour
   why: Le long cri ouvert de la vache ressemble aux sons que ton bébé commence à faire.
   steps:
@@ -114,7 +114,7 @@
   easier: La vache vient toute seule.
   harder: Reste sur le « mmm » jusqu’à ce que ton bébé fasse un son.
 - id: 30111
-  source: '498bcb60'
+  source: '99e671e8'
   title: Soupirs du soir
   why: Même les petits bruits d’un bébé fatigué peuvent faire la moitié d’une conversation.
   steps:

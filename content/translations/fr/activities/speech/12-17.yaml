@@ -1,5 +1,5 @@
 - id: 30301
-  source: '825cb4de'
+  source: '77a4d84c'
   title: Un, deux… ?
   needs: Tient bien en position assise
   why: Le début est si familier que le dernier mot sort presque tout seul.
@@ -12,7 +12,7 @@
   easier: Un coup d’œil vers ton visage suffit à lancer la course.
   harder: Dis seulement « Un… » et laisse-lui la suite.
 - id: 30302
-  source: 'f1cb7538'
+  source: '434b374f'
   title: Allô, c’est pour toi
   needs: Tient des objets et babille
   why: Un faux coup de fil a toute la forme d’une conversation, sans avoir besoin de vrais mots.
@@ -26,7 +26,7 @@
   easier: Tiens le cube toi-même et échangez simplement des « allô ».
   harder: Laisse ton enfant décrocher et décider quand te passer l’appel.
 - id: 30303
-  source: '46e6774c'
+  source: 'd83fb746'
   title: Qui habite dans la boîte ?
   needs: Imite quelques sons
   why: Le cri des animaux est souvent plus facile que leur nom, et il sert tout aussi bien à les appeler.
@@ -40,7 +40,7 @@
   easier: Prends un seul animal, qui retourne sans cesse se cacher.
   harder: Laisse ton enfant appeler d’abord, et fais sortir l’animal qui correspond.
 - id: 30304
-  source: '8c2045cb'
+  source: '87641aef'
   title: Le taxi au doigt et à l’œil
   needs: Tend le bras ou le doigt vers les choses
   why: Un seul petit doigt suffit à conduire une grande personne tout entière.
@@ -54,7 +54,7 @@
   easier: Roule vers ce que ton enfant regarde.
   harder: 'Arrête-toi entre deux choses et demande : « L’horloge ou les manteaux ? »'
 - id: 30305
-  source: '9eaaf07f'
+  source: 'f5476e62'
   title: Au revoir, les jouets du bain
   needs: Tient bien en position assise
   why: Donner chaque jouet et lui faire au revoir transforme la fin du bain en petite cérémonie.
@@ -68,7 +68,7 @@
   easier: Ramasse les jouets toi-même et ne lui laisse que les au revoir.
   harder: Attends qu’un début d’« au revoir » accompagne le geste.
 - id: 30306
-  source: '58332b4a'
+  source: 'c0576223'
   title: Appelle-moi, je me redresse
   needs: Babille des sons comme « mama » ou « papa »
   why: Ton nom se révèle être un mot à l’effet spectaculaire.
@@ -82,7 +82,7 @@
   easier: Redresse-toi à n’importe quel son.
   harder: Fane-toi à l’autre bout de la pièce, pour qu’il faille vraiment appeler.
 - id: 30307
-  source: '468ebbc8'
+  source: 'a0613ab2'
   title: Non, non, Nounours !
   why: Il est plus facile d’apprivoiser le mot « non » quand il s’adresse à quelqu’un d’autre.
   steps:
@@ -95,7 +95,7 @@
   easier: Arrête Nounours toi-même pendant que ton enfant regarde.
   harder: Nounours a aussi de bonnes idées, comme un câlin, qui méritent un « oui ».
 - id: 30308
-  source: 'd9549813'
+  source: 'e35db462'
   title: Le couvercle coincé
   needs: Te tend des objets
   why: Demander de l’aide donne un résultat rapide et amusant.
@@ -109,7 +109,7 @@
   easier: 'Tends la main et propose : « De l’aide ? »'
   harder: Prends la boîte, puis attends que ton enfant te montre ou te dise quoi en faire.
 - id: 30309
-  source: 'e1003e69'
+  source: '604860de'
   title: Chaussure, où es-tu ?
   why: Il suffit à ton enfant de tourner la tête pour te montrer les mots déjà connus.
   steps:
@@ -122,7 +122,7 @@
   easier: Ne pose qu’un seul objet, et fais-le frétiller.
   harder: Laisse le bonnet dans son dos, pour l’obliger à se retourner complètement.
 - id: 30310
-  source: '7c9c35a0'
+  source: 'b6f4bd87'
   title: Viens, viens… stop !
   needs: Traverse une pièce à quatre pattes ou en marchant
   why: Avec deux gestes bien clairs, ton enfant peut suivre des consignes, et aussi en donner.
@@ -135,7 +135,7 @@
   easier: Fais seulement le geste « viens ».
   harder: Ajoute une tape sur le sol, qui veut dire « assieds-toi ».
 - id: 30311
-  source: 'ad2e53ee'
+  source: '7eab8318'
   title: Chut… Debout !
   needs: Imite des gestes simples
   why: Un geste fait régner le calme, un cri le fait voler en éclats, et ton enfant commande les deux.
@@ -149,7 +149,7 @@
   easier: Une petite tape réveille tout aussi bien la peluche.
   harder: La peluche reste debout jusqu’à ce qu’on lui dise « dodo ».
 - id: 30312
-  source: 'fcf9adbe'
+  source: '627c4972'
   title: Tu grandis jusqu’où ?
   needs: Tient bien en position assise, les deux mains libres
   why: Voilà une question à laquelle ton enfant peut répondre entièrement avec les bras.
@@ -163,7 +163,7 @@
   easier: Place tes paumes au-dessus de sa tête, pour que ses mains viennent les toucher.
   harder: Pose la question pour un bus, une miette et un éléphant, et laisse ton enfant répondre d’abord.
 - id: 30313
-  source: 'e0bfe31e'
+  source: 'a699a1b7'
   title: Un discours, un discours !
   needs: Babille en longues tirades
   why: C’est par de longues tirades de charabia que les tout-petits répètent la mélodie de la vraie parole.
@@ -177,7 +177,7 @@
   easier: Commence toi-même par une phrase de charabia.
   harder: Pose une question du public et attends la réponse.
 - id: 30314
-  source: '7d59fb49'
+  source: '75e5edef'
   title: Toc, toc, ouvre !
   why: Ton enfant essaie « ouvre », un mot qui lui servira toute la journée.
   steps:
@@ -190,7 +190,7 @@
   easier: Ouvre dès que ton enfant frappe.
   harder: Aujourd’hui, marque une pause devant les vraies portes et les couvercles, au cas où le mot viendrait.
 - id: 30316
-  source: '6e7ba1c9'
+  source: 'b3135f3b'
   title: Envoie-moi un bisou
   needs: Imite des gestes simples
   why: Un bisou qui vole, c’est tout un message, envoyé à distance avec une main et un « mouah ».
@@ -204,7 +204,7 @@
   easier: Va toi-même cueillir le bisou dans sa paume.
   harder: Nomme une autre personne ou un objet de la pièce à qui l’envoyer.
 - id: 30318
-  source: 'fc85ddea'
+  source: 'c8cfb076'
   title: Waouh, par la fenêtre !
   needs: Tend le bras ou le doigt vers les choses
   why: Un doigt tendu veut souvent dire « parle-moi de ça », et ici, il reçoit toujours une réponse.
@@ -218,7 +218,7 @@
   easier: Nomme tout ce que ses yeux suivent.
   harder: Dis « Je vois un chien » et laisse ton enfant le trouver.
 - id: 30319
-  source: '08c40ddb'
+  source: '182bcd78'
   title: Mais où est-elle ?
   needs: Montre du doigt ou tend le bras
   why: 'Des épaules qui se lèvent pour demander, un doigt qui montre pour répondre : vous pouvez tenir tout un dialogue par gestes.'
@@ -232,7 +232,7 @@
   easier: Laisse-la pendre sur un sourcil et accepte un rire comme indice.
   harder: Cache-la complètement et vois si ton enfant hausse les épaules pour te poser la question.
 - id: 30320
-  source: '33c4e979'
+  source: 'fe5517d0'
   title: En haut, en bas, plouf
   needs: Tient bien en position assise
   why: Avec deux petits mots, ton enfant fait monter un gant dégoulinant, puis le fait retomber.
@@ -246,7 +246,7 @@
   easier: Occupe-toi du « en haut » et n’attends qu’au sommet.
   harder: 'Monte d’un cran à chaque « en haut » : ton enfant décide de la taille du plouf.'
 - id: 30321
-  source: '7d28f5e3'
+  source: 'fcd7ddf7'
   title: Bonjour, l’arbre
   why: Les arbres et les bancs laissent tout le temps de dire bonjour et ne dévisagent personne.
   steps:
@@ -259,7 +259,7 @@
   easier: C’est toi qui parles, et ton enfant fait le geste.
   harder: Arrivez sans rien dire. L’arbre ne parle que si on lui adresse la parole.
 - id: 30322
-  source: 'e1e31cd0'
+  source: '4fc8f2ff'
   title: La sonnette du ventre
   needs: Appuie avec un seul doigt
   why: Trouver la partie du corps que tu nommes est récompensé par un bruit ridicule.
@@ -273,7 +273,7 @@
   easier: Laisse ton enfant appuyer sur tes sonnettes, plus faciles à voir.
   harder: Demande sans montrer, et branche aussi les genoux et les oreilles.
 - id: 30326
-  source: '4f0c0c83'
+  source: '8ca90cb0'
   title: La même petite histoire
   why: Trois phrases sur un moment vraiment vécu, c’est une histoire que ton enfant peut t’aider à raconter.
   steps:

@@ -1,5 +1,5 @@
 - id: 30401
-  source: '79cb07a9'
+  source: '7d660998'
   title: C’est une banane ?
   why: Rien ne fait sortir un mot aussi vite qu’une grande personne qui se trompe.
   steps:
@@ -12,7 +12,7 @@
   easier: Un non de la tête suffit, et tu trouves le bon mot toi-même.
   harder: Trompe-toi de peu, en appelant par exemple la chaussure une chaussette.
 - id: 30402
-  source: 'da36fb80'
+  source: '3b00d830'
   title: Commande mes jambes
   why: Les verbes d’action valent la peine d’être dits quand deux grandes jambes obéissent aussitôt.
   steps:
@@ -24,7 +24,7 @@
   easier: Des genoux qui plient valent l’ordre de sauter.
   harder: Attends qu’on te dise aussi qui doit le faire, comme dans « Papa saute » ou « Maman saute ».
 - id: 30403
-  source: '532499ae'
+  source: '81ea77f9'
   title: Charge le petit âne
   why: 'Un âne n’a pas de doigts pour montrer : ton enfant ne peut se fier qu’aux mots.'
   steps:
@@ -36,7 +36,7 @@
   easier: Ne sors que deux objets, tout près.
   harder: Commandes-en deux à la fois, ou un objet à l’autre bout de la pièce.
 - id: 30404
-  source: 'eac94699'
+  source: '7ea347c7'
   title: Le gant a perdu son chemin
   why: En guidant un gant égaré, ton enfant passe en revue les noms des parties de son corps.
   steps:
@@ -49,7 +49,7 @@
   easier: Tourne autour du bon endroit en posant la question.
   harder: Le gant demande « Et maintenant ? » et ne va que là où on le lui dit.
 - id: 30405
-  source: '66c37a63'
+  source: '6c358169'
   title: Un wagon de plus
   why: Deux poings qui se rejoignent montrent à ton enfant comment un mot s’accroche à un autre.
   steps:
@@ -62,7 +62,7 @@
   easier: Mets le même mot dans les deux poings.
   harder: Lève le deuxième poing vide et laisse ton enfant choisir quoi mettre dedans.
 - id: 30406
-  source: '3643b030'
+  source: '45f7881c'
   title: Le mot qui fait boing
   why: 'Chaque objet saute en entendant son nom : nommer devient un pouvoir magique.'
   steps:
@@ -75,7 +75,7 @@
   easier: Un doigt tendu suffit pour le faire sauter, et c’est toi qui dis le nom.
   harder: 'Ajoute une deuxième chaussette : il faudra dire « grande chaussette » ou « ma chaussette ».'
 - id: 30407
-  source: '36f365e5'
+  source: '5849fea6'
   title: Mets, enlève !
   why: Il suffit de changer un petit mot pour changer ce que tu fais, aussi souvent que ton enfant le veut.
   steps:
@@ -88,7 +88,7 @@
   easier: Ton enfant se tapote la tête pour « mets » et montre au loin pour « enlève ».
   harder: Laisse ton enfant dire où il va, par exemple « sur le pied » ou « sur moi ».
 - id: 30408
-  source: 'f9d9d43a'
+  source: 'd1f9d155'
   title: La petite souris est perdue
   why: Montrer une image, c’est rendre service quand quelqu’un de tout petit cherche son chemin.
   steps:
@@ -101,7 +101,7 @@
   easier: Demande le plus gros élément de la page.
   harder: Demande un tout petit détail du décor, ou « un endroit mouillé ».
 - id: 30409
-  source: '94c6c24e'
+  source: '375fbfa9'
   title: Le perroquet sur mon genou
   why: Quand on a d’abord entendu ses mots répétés, répéter les tiens fait partie de la blague.
   steps:
@@ -114,7 +114,7 @@
   easier: Échangez des bruits, comme « ziou » et « pop ».
   harder: Propose deux mots à la fois, comme « coucou, orteils ».
 - id: 30411
-  source: '0620bf6d'
+  source: 'f5f14576'
   title: Tapote, embrasse, écrase
   why: 'Le coussin ne change pas : il n’y a que le verbe à écouter.'
   steps:
@@ -127,7 +127,7 @@
   easier: Utilise seulement « tapote » et « écrase ».
   harder: Prends le coussin et demande ce qu’il faut lui faire.
 - id: 30412
-  source: '545e56ef'
+  source: 'f9ac2730'
   title: Dodo, les genoux
   why: Un mot que ton enfant connaît déjà peut s’accrocher à plein d’autres, et chacun endort un bout de toi.
   steps:
@@ -140,7 +140,7 @@
   easier: Ton enfant tapote la partie du corps, et tu dis les mots.
   harder: Ajoute les coudes, les pouces et les sourcils.
 - id: 30413
-  source: 'e6765dfa'
+  source: '2e4a41b4'
   title: Qui se cache sous ma main ?
   why: On pose des questions aux tout-petits toute la journée. Dans ce jeu, c’est à eux d’en poser.
   steps:
@@ -153,7 +153,7 @@
   easier: Ouvre quand ton enfant tapote ta main.
   harder: 'La bestiole file dans ton dos : il faudra demander « Où ? »'
 - id: 30415
-  source: 'e3d5979c'
+  source: '5cd1a32e'
   title: Constat d’accident
   why: Te raconter ce que tu as manqué, c’est le tout début de l’art du récit.
   steps:
@@ -166,7 +166,7 @@
   easier: 'Demande : « Nounours est tombé ? »'
   harder: Enchaîne avec « Qui a fait ça ? » et « Il est tombé où ? »
 - id: 30416
-  source: 'cdf003d7'
+  source: 'a650c368'
   title: Pas de cornes !
   why: Ton enfant adore déjà dire non, et avec « pas » et un mot de plus, on peut dire ce qui manque.
   steps:
@@ -179,7 +179,7 @@
   easier: Ton enfant fait non de la tête, et tu dis les mots.
   harder: Demande qui n’a pas de cornes, pour obtenir des réponses comme « balle pas cornes ».
 - id: 30417
-  source: '85a0f0c3'
+  source: '0f498edf'
   title: Le grand bal du chariot
   why: Les courses sont un défilé de choses qui ont un nom, et il faut bien quelqu’un pour les annoncer.
   steps:
@@ -192,7 +192,7 @@
   easier: N’annoncez que trois ou quatre articles bien connus.
   harder: Lève un article habituel sans souffler son nom.
 - id: 30419
-  source: '00de3103'
+  source: '09b64b92'
   title: Le yaourt sans cuillère
   why: Un petit oubli dans une routine bien connue donne à ton enfant quelque chose d’important à dire.
   steps:
@@ -205,7 +205,7 @@
   easier: Laisse la cuillère bien en vue, pour que ton enfant puisse la montrer.
   harder: Apporte la cuillère, mais garde-la pour toi.
 - id: 30420
-  source: '323da649'
+  source: 'c4946622'
   title: Ça alors !
   why: Être bon public, c’est la moitié d’une conversation, et ton enfant y arrive avec un seul mot emprunté.
   steps:
@@ -218,7 +218,7 @@
   easier: Un « oh ! » avec les mains sur les joues est une réponse complète.
   harder: Termine par deux mots à répéter avec stupeur, comme « chaussettes mouillées ».
 - id: 30421
-  source: '16ea0fc1'
+  source: '8b81f7cc'
   title: L’image arrive tout doucement
   why: Le suspense fait jaillir un nom sans que personne ait à le demander.
   steps:
@@ -230,7 +230,7 @@
   easier: Découvre presque toute l’image et donne le premier son du mot.
   harder: Commence par les pieds.
 - id: 30423
-  source: '782614fe'
+  source: 'f93a4439'
   title: L’atelier des bruitages
   why: Pour placer le bon bruit, ton enfant doit suivre où en est l’histoire.
   steps:
@@ -243,7 +243,7 @@
   easier: Fais chaque bruit d’abord et laisse ton enfant se joindre à toi.
   harder: Fais un bruit toi-même et demande-lui qui vient d’arriver.
 - id: 30424
-  source: 'cef32d50'
+  source: 'b302900d'
   title: Encore quoi ?
   why: Quand deux bonnes choses sont au menu, « encore » a besoin d’un deuxième mot.
   steps:
@@ -256,7 +256,7 @@
   easier: « Encore » avec un petit bond ou un souffle compte comme une phrase complète.
   harder: Ajoute un troisième plaisir au menu, comme un gros câlin.
 - id: 30426
-  source: 'b120a628'
+  source: 'bab32371'
   title: Ma chaussette !
   why: Les tout-petits tiennent beaucoup à ce qui est à eux, et ici, le dire marche à tous les coups.
   steps:

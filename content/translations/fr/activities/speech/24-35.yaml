@@ -1,5 +1,5 @@
 - id: 30501
-  source: 'a945c3ff'
+  source: '17ae33f1'
   title: Nounours rate sa chaise
   why: Un ours qui ne sait pas s’asseoir a besoin d’entendre « sur » et « sous » un très grand nombre de fois.
   steps:
@@ -12,7 +12,7 @@
   easier: Garde seulement « sur » et « sous », et laisse ton enfant lui montrer.
   harder: 'Nounours ne voit pas les doigts qui montrent : il n’obéit qu’aux mots.'
 - id: 30502
-  source: '77d6af58'
+  source: '4b31645d'
   title: Qui est sur la photo ?
   why: Une image de sa propre vie donne à ton enfant un sujet connu sur le bout des doigts.
   steps:
@@ -25,7 +25,7 @@
   easier: Demande-lui de montrer chaque personne que tu nommes.
   harder: Reprenez la même pose ensemble, et demande ce que chacun disait.
 - id: 30503
-  source: '9bca84fc'
+  source: '483c13bf'
   title: Moi ! Moi ! Moi !
   why: Ton enfant doit écouter chaque offre jusqu’au bout avant de décider de la prendre.
   steps:
@@ -38,7 +38,7 @@
   easier: Montre par ta grimace quelles offres sont dégoûtantes.
   harder: Répondez par des formules plus longues, comme « Je la veux » et « Garde-la ».
 - id: 30504
-  source: '8fdb0d5d'
+  source: 'edd44dc3'
   title: Fais danser le cheval
   why: Avec deux artistes en attente, ton enfant doit dire à la fois qui et quoi.
   steps:
@@ -51,7 +51,7 @@
   easier: Commence avec un seul animal et deux tours au choix.
   harder: Ajoutez l’endroit, comme dans « Cochon saute sur le genou ».
 - id: 30505
-  source: '9c3aeb69'
+  source: '06442ea6'
   title: Je ne sais plus lire
   why: L’histoire de ce soir est faite de tout ce que ton enfant peut te dire des images.
   steps:
@@ -64,7 +64,7 @@
   easier: N’oublie qu’une chose par page.
   harder: Demande ce que fait l’ours, et ce qu’il dit.
 - id: 30506
-  source: '14536b5f'
+  source: '2e7f41e9'
   title: La course des doigts
   why: Entendre un mot et trouver son image devient un sport, où ton enfant a toutes les chances de gagner.
   steps:
@@ -77,7 +77,7 @@
   easier: Choisis une page avec trois ou quatre éléments.
   harder: Faites la course vers « quelque chose qui se mange » ou « quelqu’un qui dort ».
 - id: 30507
-  source: '4550d2b7'
+  source: '1e31d629'
   title: Le petit-déjeuner sans voix
   why: Pendant quelques minutes, tout doit se dire avec la tête, les pouces et des mains qui frottent le ventre.
   steps:
@@ -90,7 +90,7 @@
   easier: 'Garde tes petits bruits : « mmm » et « hum-hum » peuvent aider.'
   harder: Ton enfant range aussi sa voix et te demande quelque chose.
 - id: 30508
-  source: '441ac9d3'
+  source: '7c8357fb'
   title: Un poisson, ça met des bottes ?
   why: Ton enfant imagine une scène rien qu’avec des mots, puis t’explique ce qu’il en est vraiment.
   steps:
@@ -102,7 +102,7 @@
   easier: 'Pose des questions sur les cris : un chat, ça fait meuh ?'
   harder: Commence par « Une vache, ça… » et laisse ton enfant finir la question.
 - id: 30509
-  source: 'a4460c24'
+  source: '089c0980'
   title: Bonjour géant, bonjour mini
   why: Les mots qui décrivent sont faciles à saisir quand chacun transforme le même salut.
   steps:
@@ -115,7 +115,7 @@
   easier: Ne propose que géant ou minuscule.
   harder: Salue sans dire comment, et laisse ton enfant trouver le mot.
 - id: 30512
-  source: 'f548119c'
+  source: 'f219eaac'
   title: Il était une fois toi
   why: Ton enfant comprend peu à peu de qui parle l’histoire, et peut alors t’aider à la raconter.
   steps:
@@ -128,7 +128,7 @@
   easier: Emploie son prénom dès le début et ne laisse qu’un blanc.
   harder: Demande une histoire sur une très grande personne qui te ressemble.
 - id: 30513
-  source: '535aa59b'
+  source: '61519196'
   title: Je vois, tu vois
   why: Quand on regarde dans des directions opposées, on a des nouvelles que l’autre ne peut pas voir.
   steps:
@@ -141,7 +141,7 @@
   easier: Prends ton enfant sur tes genoux, avec vue par-dessus ton épaule.
   harder: Avant de te retourner, demande de quelle couleur c’est ou ce que ça fait.
 - id: 30514
-  source: '892898fa'
+  source: 'fe065341'
   title: Qu’est-ce que je fais ?
   why: Les premiers mots sont surtout des noms de choses. Ce jeu réclame des verbes.
   steps:
@@ -154,7 +154,7 @@
   easier: Ajoute les bruits, et propose deux réponses au choix.
   harder: Il faut dire aussi ce que tu manges ou ce que tu laves.
 - id: 30516
-  source: '3a238a75'
+  source: 'ea9c209c'
   title: Bonjour, monsieur Dupoing
   why: C’est amusant de s’entraîner à se présenter quand celui qui pose les questions n’est qu’un poing.
   steps:
@@ -167,7 +167,7 @@
   easier: Monsieur Dupoing devine son prénom, et un signe de tête suffit.
   harder: Envoie un cousin timide, qui ne dit rien tant que ton enfant n’a pas commencé.
 - id: 30517
-  source: 'ec974c28'
+  source: '47318c4a'
   title: On la refait !
   why: Il est plus facile de raconter ce qui s’est passé pendant que le corps le revit.
   steps:
@@ -180,7 +180,7 @@
   easier: Tu racontes pendant que vous jouez, et ton enfant fournit le meilleur mot.
   harder: Demande ce qui s’est passé juste avant, et enchaînez les deux scènes.
 - id: 30518
-  source: '29dbc9bb'
+  source: 'd82666ba'
   title: Pigeon, obéis !
   why: Un oiseau enchaîne des actions bien nettes, qui tiennent chacune en deux mots.
   steps:
@@ -193,7 +193,7 @@
   easier: Criez ensemble le verbe tout seul.
   harder: 'Dites-lui où aller : sous le banc, par exemple, ou dans l’arbre.'
 - id: 30519
-  source: 'eaca0b7d'
+  source: 'ad1eb1cd'
   title: Moi, je sais faire ça
   why: Pour se vanter, il y a une phrase toute prête, avec de la place pour une nouvelle fin à chaque fois.
   steps:
@@ -206,7 +206,7 @@
   easier: 'À chacun de tes exploits, ton enfant répond : « Je sais ! »'
   harder: Ajoutez comment ou jusqu’où, comme dans « Je sais courir jusqu’à l’arbre ».
 - id: 30521
-  source: '517d03b8'
+  source: 'fdb0ff6d'
   title: Une main, l’autre, sans les mains
   why: De petits mots comme « l’autre » et « les deux » disent à ton enfant comment attraper la prochaine cascade.
   steps:
@@ -219,7 +219,7 @@
   easier: Utilise seulement « une » et « les deux », en montrant à chaque fois.
   harder: 'Essaie : « Une à toi et une à moi. »'
 - id: 30522
-  source: 'c47e829a'
+  source: '0d72861b'
   title: Dessine ce que je dis
   why: Chaque mot de ton enfant apparaît sur le papier une seconde plus tard.
   steps:
@@ -232,7 +232,7 @@
   easier: Touche ton nez ou ton oreille pour donner un indice.
   harder: 'Demande ce qu’il faut encore au chat : un lit, un dîner ou un ami, par exemple.'
 - id: 30523
-  source: 'c1d874b6'
+  source: 'd21ac56f'
   title: Préviens tes chaussures
   why: Deux mots comme « aller parc » sont une nouvelle sensationnelle pour une chaussure enfermée toute la nuit.
   steps:
@@ -245,7 +245,7 @@
   easier: Propose deux choix, comme « Au magasin ou au parc ? »
   harder: Au moment de les enlever, demande à ton enfant de rappeler aux chaussures ce qu’elles ont fait.
 - id: 30524
-  source: '378cf80f'
+  source: 'ae701aa3'
   title: La poche à mots
   why: On ne peut pas rapporter une pelleteuse de promenade, mais on peut rapporter son nom.
   steps:
@@ -258,7 +258,7 @@
   easier: Transportez un seul mot, et jetez-y souvent un œil en chemin.
   harder: Ramassez-les par deux, comme « chien mouillé ».
 - id: 30525
-  source: '2eba4992'
+  source: 'df69600a'
   title: Finis ma phrase
   why: Ton enfant se sert du début d’une phrase pour en deviner la fin.
   steps:
@@ -270,7 +270,7 @@
   easier: Fige-toi en montrant la réponse du doigt.
   harder: 'Arrête-toi plus tôt, à « Au parc, on… » : il faudra plusieurs mots pour te faire repartir.'
 - id: 30528
-  source: 'bf54827d'
+  source: 'b0340884'
   title: Ça fait meuh et ça mange de l’herbe
   why: Ton enfant se fait une image à partir de tes mots et trouve le nom qui va avec.
   steps:
@@ -282,7 +282,7 @@
   easier: 'Laisse les animaux en vue : il suffit de les montrer.'
   harder: Ton enfant en cache un et te dit une seule chose à son sujet.
 - id: 30529
-  source: '114c24a2'
+  source: '3714ac6d'
   title: Le monstre Et-Et-Et
   why: Un petit mot glouton permet à ton enfant de faire la plus longue phrase de sa vie.
   steps:
@@ -295,7 +295,7 @@
   easier: Le monstre est rassasié après deux choses.
   harder: Pour que sa bouche s’agrandisse, c’est ton enfant qui doit dire « et ».
 - id: 30531
-  source: '89daf463'
+  source: '3e118ac2'
   title: Qui frappe à la ferme ?
   why: 'On ne voit pas le visiteur : pour savoir quoi que ce soit, il faut demander.'
   steps:
@@ -308,7 +308,7 @@
   easier: Un simple « Qui ? » suffit pour entrer.
   harder: 'Changez de côté : ton enfant fait parler les animaux.'
 - id: 30532
-  source: 'd97fca5d'
+  source: '1b4fd7cb'
   title: Où va cette camionnette ?
   why: S’interroger sur ce qui passe emmène la conversation un peu plus loin que ce qu’on a sous les yeux.
   steps:
@@ -321,7 +321,7 @@
   easier: Décidez seulement si chacun va vite ou lentement.
   harder: Demande ce qui se passera à son arrivée.
 - id: 30533
-  source: '89747517'
+  source: '4b4341a6'
   title: Et après ? Et après ?
   why: 'Ton enfant apprend le rôle du public : faire avancer l’histoire.'
   steps:
@@ -334,7 +334,7 @@
   easier: Une tape sur ton genou suffit à obtenir la suite.
   harder: Laisse des blancs qui appellent « qui ? », « quoi ? » ou « où ? »
 - id: 30534
-  source: '1fd500df'
+  source: '94cba117'
   title: Un message pour la porte
   why: Ton enfant traverse la pièce avec quelques mots en tête et les livre à voix haute.
   steps:
@@ -347,7 +347,7 @@
   easier: Envoie un seul mot, et fais toi-même la voix de la porte.
   harder: Envoie une question, par exemple ce que le sol aimerait manger ce soir.
 - id: 30535
-  source: '63c9da8c'
+  source: '80c807b3'
   title: Demande au livre
   why: L’image que nomme ton enfant devient la réponse, et elle est en général absurde.
   steps:
@@ -360,7 +360,7 @@
   easier: Prends un livre avec un seul objet familier par page.
   harder: Demande comment il est, pour obtenir un gros tracteur ou un tracteur plein de boue.
 - id: 30537
-  source: '75563101'
+  source: 'f4248415'
   title: Une chaussette, toutes les chaussettes
   why: Des mots comme « une », « une autre » et « toutes » décident de la quantité de linge qui te tombe dessus.
   steps:
@@ -373,7 +373,7 @@
   easier: Lève un doigt pour « une » et écarte les bras pour « toutes ».
   harder: Glisse « deux », « quelques-unes » et « le reste ».
 - id: 30538
-  source: 'a60eb2b3'
+  source: '0266ea54'
   title: Qu’a fait Nounours ?
   why: Ton enfant voit quelque chose que tu ne vois pas, et doit trouver les mots pour te convaincre.
   steps:
@@ -386,7 +386,7 @@
   easier: Demande-lui de te montrer, et nomme l’action toi-même.
   harder: Nounours fait deux choses à la suite.
 - id: 30539
-  source: '2fa6e92f'
+  source: '92feb23f'
   title: Pas n’importe quelle chaussette
   why: Quand il n’y a que des chaussettes, il faut un mot de plus pour obtenir la bonne.
   steps:
@@ -399,7 +399,7 @@
   easier: 'Proposes-en une des tiennes et une des siennes : la grande ou la petite.'
   harder: Mets-en deux rayées.
 - id: 30541
-  source: 'f24e103a'
+  source: '90fe818e'
   title: Je lis dans ta main
   why: 'Sur ses goûts, ton enfant fait autorité : il faudra bien qu’on te les dise.'
   steps:

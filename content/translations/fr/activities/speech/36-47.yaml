@@ -1,5 +1,5 @@
 - id: 30601
-  source: 'a3524a19'
+  source: '2f83d5d5'
   title: Je vois quelque chose qui…
   why: 'Dans cette devinette, pas besoin de lettres : il suffit d’écouter ce que fait l’objet et à quoi il ressemble.'
   steps:
@@ -11,7 +11,7 @@
   easier: Choisis parmi trois objets posés devant vous.
   harder: Choisis un objet dans son dos, à deviner sans se retourner.
 - id: 30602
-  source: '7fb0576b'
+  source: 'e65bb2a9'
   title: Vous êtes sur la liste ?
   why: Ton enfant donne son prénom et quelques informations pour entrer dans une très grande fête.
   steps:
@@ -24,7 +24,7 @@
   easier: Propose deux noms de la liste, dont le sien.
   harder: Demande son nom de famille, et aussi ton prénom.
 - id: 30604
-  source: '675b5a7b'
+  source: 'f0cab4fd'
   title: Le perroquet contrariant
   why: Ton enfant a le droit de contredire tout ce que tu dis, à condition de trouver le contraire.
   steps:
@@ -37,7 +37,7 @@
   easier: Mime chaque mot, pour que ton enfant puisse faire le contraire avant de le dire.
   harder: Donne-lui des phrases entières, comme « Le grand monsieur est content ».
 - id: 30605
-  source: 'ff0735d4'
+  source: '57566458'
   title: Le livre me tourne le dos
   why: 'Tu ne vois vraiment pas la page : tu n’as que les mots de ton enfant.'
   steps:
@@ -50,7 +50,7 @@
   easier: 'Demande : « Il court ou il dort ? »'
   harder: Pose aussi des questions sur le visage et les mains.
 - id: 30606
-  source: '5e5efd7f'
+  source: '461bf3aa'
   title: Guide-moi jusqu’à mon chapeau
   why: Sans doigt pour montrer, « là-bas » doit devenir « derrière la porte ».
   steps:
@@ -63,7 +63,7 @@
   easier: Pose des questions qui proposent deux endroits.
   harder: Il faut t’y conduire sans nommer le meuble le plus proche.
 - id: 30607
-  source: '0dcc3022'
+  source: '767c85b1'
   title: Demande au chien du voisin
   why: Les enfants auraient plein de questions à poser à un animal, si seulement il répondait.
   steps:
@@ -76,7 +76,7 @@
   easier: Propose un début, comme « Où est-ce que tu… »
   harder: Essayez de placer un « qui », un « où » et un « pourquoi » avant que l’animal s’en aille.
 - id: 30608
-  source: 'c2f4534f'
+  source: '5527e18e'
   title: La chaîne des pourquoi
   why: La question que tu entends toute la journée devient un concours, et ton enfant doit aussi y répondre.
   steps:
@@ -89,7 +89,7 @@
   easier: Ne lui demande qu’un seul pourquoi, et écroule-toi d’admiration devant la réponse.
   harder: Un « pourquoi » tout seul ne fait aucun effet. Il faut la question entière.
 - id: 30609
-  source: 'de397b3a'
+  source: '5376a58c'
   title: La bosse qui parle
   why: 'Interdit de regarder ou de tâter : il ne reste que les questions.'
   steps:
@@ -102,7 +102,7 @@
   easier: Montre d’abord trois objets, puis caches-en un.
   harder: Ton enfant cache un objet et répond à la place de la bosse.
 - id: 30610
-  source: '404521c1'
+  source: 'bfb465ee'
   title: Mission chuchotée
   why: Un chuchotement fait tendre l’oreille aux enfants bien mieux qu’une voix qui monte.
   steps:
@@ -115,7 +115,7 @@
   easier: Garde des missions ordinaires, comme toucher la porte.
   harder: Chuchote chaque fois d’un pas plus loin.
 - id: 30613
-  source: '89c50aa0'
+  source: '6a201715'
   title: Au rapport !
   why: Ton enfant voit quelque chose à un endroit et le raconte à un autre.
   steps:
@@ -128,7 +128,7 @@
   easier: Confie-lui une question à laquelle on répond par oui ou non, par exemple s’il y a des feuilles.
   harder: Demande trois choses en un seul voyage.
 - id: 30614
-  source: 'ab614085'
+  source: 'c4966633'
   title: Le bureau des objets trouvés
   why: 'Au guichet, personne ne connaît les peluches de ton enfant : un nom ne sert à rien sans description.'
   steps:
@@ -141,7 +141,7 @@
   easier: 'Pose des questions à deux choix : des oreilles longues ou rondes ?'
   harder: Passe de l’autre côté du guichet et réponds vaguement, pour que ton enfant doive t’interroger.
 - id: 30615
-  source: '7c831eb8'
+  source: '6068f543'
   title: Le mime des animaux
   why: 'Chaque réponse a deux moitiés, qui c’est et ce qu’il fait : on devine donc avec des phrases.'
   steps:
@@ -154,7 +154,7 @@
   easier: Les bruits sont permis, et on ne devine que l’animal.
   harder: Ajoute une troisième chose à repérer, par exemple que l’éléphant le fait en râlant.
 - id: 30616
-  source: '05de7103'
+  source: 'aa4f35fe'
   title: Deux livres, une paire
   why: Un ours et un bébé peuvent faire la paire, si ton enfant sait dire ce qu’ils font tous les deux.
   steps:
@@ -167,7 +167,7 @@
   easier: Ouvre son livre à une page où se trouve la réponse.
   harder: Après chaque paire, ton enfant cite une différence entre les deux images.
 - id: 30618
-  source: '29fb3f19'
+  source: '533d2c5c'
   title: La statue obéissante
   why: Ton enfant doit dire quelle partie va où, car il est interdit de toucher les œuvres.
   steps:
@@ -180,7 +180,7 @@
   easier: Commence par faire poser ton enfant, pour lui faire entendre plusieurs consignes.
   harder: Ton enfant prend une pose dans ton dos et te guide jusqu’à ce que tu aies la même.
 - id: 30619
-  source: 'af301974'
+  source: 'b48c72c2'
   title: Arrête le scarabée
   why: Ton enfant fouille parmi ses mots pour trouver ceux qui vont ensemble.
   steps:
@@ -193,7 +193,7 @@
   easier: Demandes-en deux, parmi des choses visibles.
   harder: 'Le scarabée s’est habitué aux chats et aux chiens : il lui faut des animaux dont il n’a jamais entendu parler.'
 - id: 30620
-  source: '5e308015'
+  source: '72eb6510'
   title: Moi aussi, pas moi
   why: 'Dire quelque chose de soi et écouter la réponse de l’autre : voilà de quoi sont faites les conversations.'
   steps:
@@ -206,7 +206,7 @@
   easier: Restez sur le thème de la nourriture.
   harder: Commencez chaque tour par « Un jour, j’ai… » et racontez quelque chose que vous avez fait.
 - id: 30621
-  source: '5e7a2358'
+  source: '34c7de71'
   title: La journée de Nounours
   why: Un enfant qui ne veut pas raconter sa journée échangera peut-être volontiers des nouvelles avec un ours.
   steps:
@@ -219,7 +219,7 @@
   easier: Souffle-lui des questions à transmettre.
   harder: Demain, ton enfant fait la voix de Nounours, et c’est toi qui enquêtes.
 - id: 30622
-  source: 'ea88eabd'
+  source: '40a094e3'
   title: Le truc-machin
   why: Ton enfant retrouve le nom d’un objet à partir de son usage.
   steps:
@@ -232,7 +232,7 @@
   easier: Mime l’usage de l’objet en parlant.
   harder: Perds aussi des verbes. « Il faut qu’on truc-machine le bus. »
 - id: 30624
-  source: 'a9d7f7ee'
+  source: '411c7c94'
   title: Zut, j’ai cligné des yeux
   why: Une fois l’acrobatie terminée, on ne peut la raconter qu’au passé.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Demande : « Tu as sauté ou tu as roulé ? »'
   harder: Rate un enchaînement de trois figures, et demande laquelle venait en premier.
 - id: 30625
-  source: '39fa4241'
+  source: '3cfbaae5'
   title: Je savais que tu dirais ça
   why: Pour te piéger, ton enfant doit préparer une phrase et en garder la fin secrète.
   steps:
@@ -258,7 +258,7 @@
   easier: Gardez toujours le même début court, comme « J’aime… »
   harder: Ton enfant invente toute la phrase, avec une surprise au milieu en plus de celle de la fin.
 - id: 30627
-  source: 'e96b7386'
+  source: '1e611bc9'
   title: Seulement si tu as des chaussettes
   why: Ton enfant vérifie la première moitié d’une phrase avant d’obéir à la seconde.
   steps:
@@ -271,7 +271,7 @@
   easier: Pose d’abord la question, puis donne l’action.
   harder: Utilise « Si vous n’avez pas… », ou laisse ton enfant donner les consignes.
 - id: 30629
-  source: '6301a988'
+  source: '4e92a069'
   title: Chaque tache a son histoire
   why: Les traces sur les vêtements du jour rappellent des moments qui méritent d’être racontés.
   steps:
@@ -284,7 +284,7 @@
   easier: Choisis une tache que tu as vue arriver, et racontez-la ensemble.
   harder: Remettez trois taches dans leur ordre d’arrivée.
 - id: 30630
-  source: 'c35ab8bf'
+  source: 'c9f6ede8'
   title: La tour de papotage
   why: On reste plus facilement sur un sujet quand on voit les tours de parole s’empiler.
   steps:
@@ -297,7 +297,7 @@
   easier: Visez quatre poings.
   harder: Choisissez à tour de rôle, pour que ton enfant parle aussi de ton sujet.
 - id: 30631
-  source: '1046b2d3'
+  source: '760e4f72'
   title: Le grand voyage de la fourmi
   why: Une table mise est pleine d’obstacles à enjamber, à contourner ou entre lesquels se faufiler.
   steps:
@@ -310,7 +310,7 @@
   easier: Son doigt ouvre la marche pendant que tu dis les mots.
   harder: Ajoute « entre », « le long de » et « tout autour ».
 - id: 30632
-  source: '1a5fd16c'
+  source: '5dd389bd'
   title: Qui a dit ça ?
   why: Ton enfant devine qui parle rien qu’au genre de choses que dit cette personne.
   steps:
@@ -323,7 +323,7 @@
   easier: Fais aussi la voix, et propose deux personnes au choix.
   harder: Demande à qui la phrase s’adressait, et ce que cette personne a répondu.
 - id: 30633
-  source: '15364fba'
+  source: '5d32567c'
   title: S’il vous plaît, Majesté
   why: Pour traverser la pelouse, il faut chaque fois une question complète, et un peu de négociation.
   steps:
@@ -336,7 +336,7 @@
   easier: « Je peux sauter ? » suffit au palais.
   harder: Sa Majesté veut aussi savoir pourquoi.
 - id: 30635
-  source: 'efa50b89'
+  source: 'b5927b35'
   title: Attends, Nounours, parce que…
   why: Cet ours n’écoute pas les « non », mais il écoute toujours une raison.
   steps:
@@ -349,7 +349,7 @@
   easier: 'L’ours demande : « Ils vont être mouillés ? »'
   harder: Il trouve une parade à la première raison, et il en faut une deuxième.
 - id: 30637
-  source: 'b29f74f5'
+  source: 'f62dd038'
   title: Nos signes secrets
   why: Ton enfant découvre que n’importe quel geste peut avoir un sens, dès qu’on est deux à s’entendre dessus.
   steps:
@@ -362,7 +362,7 @@
   easier: Gardez un seul signe, que vous vous envoyez et vous renvoyez.
   harder: Assemblez deux signes pour faire un message plus long.
 - id: 30639
-  source: '18f38865'
+  source: '9502e24e'
   title: Rendez-vous dans un rêve
   why: Fixer un rendez-vous demande un vrai dialogue, même pour le milieu de la nuit.
   steps:
@@ -375,7 +375,7 @@
   easier: Propose deux endroits que ton enfant connaît bien.
   harder: Fais-lui répéter le plan, pour ne pas te perdre en route.
 - id: 30640
-  source: '07de4b01'
+  source: 'b6d184e8'
   title: Prenez note, s’il vous plaît
   why: En entendant relire ses mots exacts, ton enfant remarque ce qui a été dit et ce qui manque.
   steps:
@@ -388,7 +388,7 @@
   easier: Donne des débuts à compléter, comme « Aujourd’hui, j’ai… »
   harder: Ajoutez une question pour la personne, et remettez-lui la lettre pour avoir une réponse.
 - id: 30641
-  source: '8a7c7750'
+  source: '533a5c92'
   title: Qui est qui ?
   why: Pour te tirer d’embarras, ton enfant doit mettre des différences en mots.
   steps:
@@ -401,7 +401,7 @@
   easier: Mettez vos mains côte à côte, et demande laquelle est la plus grande.
   harder: Demande des différences qu’un miroir ne peut pas montrer.
 - id: 30642
-  source: '6773b77d'
+  source: 'c0d6155f'
   title: Vrai ou n’importe quoi ?
   why: Ton enfant juge une phrase entière, puis la reconstruit pour qu’elle tienne debout.
   steps:
@@ -414,7 +414,7 @@
   easier: Place le mot farfelu à la fin.
   harder: Demande deux façons différentes de réparer la même phrase.
 - id: 30643
-  source: '0275512d'
+  source: '92e795b9'
   title: Le canard ne connaît pas l’histoire
   why: Ton enfant raconte une histoire bien connue à des acteurs qui ne l’ont jamais entendue.
   steps:

@@ -1,5 +1,5 @@
 - id: 30701
-  source: 'f348de19'
+  source: '077a282c'
   title: Jacques a dit, version piège
   why: Quand ton corps dit une chose et ta voix une autre, ton enfant doit se fier aux mots.
   steps:
@@ -12,7 +12,7 @@
   easier: Commence tous les ordres par « Jacques a dit » et ne garde que les gestes pièges.
   harder: Donne deux actions par ordre, et n’en fais qu’une de travers.
 - id: 30702
-  source: '237b7b6c'
+  source: 'd2b7ba84'
   title: Tu préfères…
   why: 'Il n’y a pas de bonne réponse : tout l’intérêt est dans la raison.'
   steps:
@@ -25,7 +25,7 @@
   easier: Choisissez entre des choses réelles, comme le toboggan et le bac à sable.
   harder: Ton enfant prédit ce que choisirait quelqu’un d’autre de la famille, et dit pourquoi.
 - id: 30703
-  source: 'f99a55e2'
+  source: 'c2b9b674'
   title: Je viens de la Lune
   why: Chaque explication contient un nouveau mot que l’extraterrestre n’a jamais entendu.
   steps:
@@ -38,7 +38,7 @@
   easier: Ton enfant peut montrer en plus d’expliquer.
   harder: Pose des questions sur des choses qui ne se montrent pas, comme un anniversaire ou un mardi.
 - id: 30704
-  source: '571a0345'
+  source: 'dae78426'
   title: La cuillère à histoires
   why: 'Personne ne peut prévoir la suite : il faut donc écouter ce que l’autre vient d’ajouter.'
   steps:
@@ -64,7 +64,7 @@
   easier: Jouez avec une chose vraie et une inventée.
   harder: L’invention doit être quelque chose qui aurait pu arriver.
 - id: 30706
-  source: 'a30c4e07'
+  source: 'c33f2914'
   title: Derrière le livre
   why: Quand on lève le mur, on voit tout de suite si les mots ont bien fait leur travail.
   steps:
@@ -77,7 +77,7 @@
   easier: Prenez seulement le gobelet et un cube.
   harder: La personne qui écoute n’a pas le droit de poser de questions.
 - id: 30707
-  source: '33cc4ebd'
+  source: '02e0a4dd'
   title: Devinettes à trois indices
   why: Trois doigts donnent à ton enfant une recette pour inventer ses propres devinettes.
   steps:
@@ -89,7 +89,7 @@
   easier: 'Pose les trois questions à voix haute : il n’y a plus qu’à répondre.'
   harder: Cherchez des indices qui conviennent à plein de choses, jusqu’au tout dernier.
 - id: 30708
-  source: '25d85f68'
+  source: '53299337'
   title: Une porte dans ta journée ?
   why: Une journée entière, c’est trop long à raconter, mais un mot inattendu peut en faire revenir un morceau.
   steps:
@@ -102,7 +102,7 @@
   easier: Cite des choses dont tu sais qu’elles y étaient, comme un manteau ou une chanson.
   harder: Essayez des choses qui ne se touchent pas, comme une surprise, une erreur ou une longue attente.
 - id: 30709
-  source: 'de543b82'
+  source: '2aa2f6b9'
   title: La phrase élastique
   why: Ton enfant peut mesurer une phrase en pas et la voir grandir.
   steps:
@@ -115,7 +115,7 @@
   easier: Dis la phrase avec ton enfant, et faites de grands pas.
   harder: Avancez talon contre pointe.
 - id: 30710
-  source: '320619a6'
+  source: '4189f764'
   title: La bonne excuse
   why: Pour expliquer l’impossible, il faut un « parce que » et beaucoup d’imagination.
   steps:
@@ -141,7 +141,7 @@
   easier: Prends « marcher au pas », « marcher à pas de loup » et « taper des pieds ».
   harder: Demande la différence entre deux mots proches, comme « se faufiler » et « rôder ».
 - id: 30713
-  source: 'ba967434'
+  source: 'c455269d'
   title: Quand tu avais quatre ans
   why: Ton enfant anime une émission, et la vedette du jour, c’est toi à son âge.
   steps:
@@ -154,7 +154,7 @@
   easier: Posez les questions à tour de rôle, pour que ton enfant puisse reprendre la tienne.
   harder: Pour clore l’émission, ton enfant raconte au public trois choses sur la vedette.
 - id: 30715
-  source: '4fdc04c0'
+  source: 'ca4177fb'
   title: 'Avis de recherche : monstre perdu'
   why: Le monstre n’existe que dans la tête de ton enfant, et seuls les mots peuvent l’en faire sortir.
   steps:
@@ -167,7 +167,7 @@
   easier: Laisse ton enfant te regarder dessiner.
   harder: Ne pose aucune question, à part « Autre chose ? »
 - id: 30716
-  source: 'e21d047b'
+  source: '1c3e2bfa'
   title: Mission en trois temps
   why: Ton enfant s’exerce à répéter des consignes, et à le signaler quand il en manque un bout.
   steps:
@@ -180,7 +180,7 @@
   easier: Envoie deux consignes, sans grésillement.
   harder: Annonce un changement de plan par radio en pleine mission.
 - id: 30718
-  source: '7cdd0f32'
+  source: '49964338'
   title: Lent comme quoi ?
   why: Râler devient une chasse à la comparaison la plus parlante.
   steps:
@@ -193,7 +193,7 @@
   easier: Demande « Qu’est-ce qui est très, très lent ? » et fais la phrase toi-même.
   harder: 'Ne donnez que la comparaison : l’autre doit deviner le mot qui manque.'
 - id: 30719
-  source: '37bdad79'
+  source: 'ca06c1cc'
   title: Interdit de dire oui
   why: Quand la réponse la plus facile est interdite, ton enfant doit trouver des façons plus longues d’être d’accord.
   steps:
@@ -205,7 +205,7 @@
   easier: Pose tes questions lentement, et arrête-toi à cinq pour lui laisser la victoire.
   harder: Interdis aussi le « non » et les signes de tête.
 - id: 30721
-  source: '64c3c14f'
+  source: 'e196f40e'
   title: Le pied qui ne veut pas
   why: Ton enfant prend ton rôle habituel dans la discussion, et doit répondre à chaque objection.
   steps:
@@ -218,7 +218,7 @@
   easier: Le pied cède à la première raison.
   harder: L’autre pied a tout entendu, et il lui faut de nouveaux arguments.
 - id: 30722
-  source: '7cfd0700'
+  source: 'ef2f78eb'
   title: Où ai-je atterri ?
   why: Ton enfant reconstitue un lieu à partir de bribes de description, puis t’en décrit un.
   steps:
@@ -244,7 +244,7 @@
   easier: Mime des envies simples, comme boire ou dormir.
   harder: 'Garde les mains immobiles : seule ta voix donne des indices.'
 - id: 30724
-  source: 'e9744b4d'
+  source: '4da125b7'
   title: On rembobine la journée
   why: En partant de maintenant et en demandant « et avant ? », on retrouve des moments de la journée qui s’étaient envolés.
   steps:
@@ -257,7 +257,7 @@
   easier: Ne rembobinez que jusqu’au dernier repas.
   harder: Repassez un moment en avance rapide, dans le bon ordre.
 - id: 30725
-  source: 'ec9b1729'
+  source: '8ed8ed39'
   title: Les trois coussins de l’histoire
   why: 'Trois sièges pour les trois parties d’une histoire : ton enfant sent où en est le récit.'
   steps:
@@ -269,7 +269,7 @@
   easier: Prenez quelque chose qui lui est vraiment arrivé.
   harder: Ajoute un deuxième Oh non, où le premier plan échoue.
 - id: 30727
-  source: '98794507'
+  source: '7239ddf4'
   title: Ce soir, tu es moi
   why: Pour bien jouer ton rôle, ton enfant doit d’abord découvrir ce que tu as fait de ta journée.
   steps:
@@ -282,7 +282,7 @@
   easier: N’apprenez qu’une seule nouvelle par personne.
   harder: Demande une chose que ton enfant a oublié de te demander. Il lui faudra chuchoter la question au vrai toi avant de répondre.
 - id: 30729
-  source: 'f15f22c5'
+  source: '58ef46b3'
   title: Qui a des dents et ne mord pas ?
   why: Ton enfant découvre que les objets de tous les jours ont emprunté des mots au corps.
   steps:
@@ -295,7 +295,7 @@
   easier: 'Lève un seul objet et demande : « Où sont ses dents ? »'
   harder: Ton enfant invente une partie, comme le nez de la porte, et c’est à toi de la trouver.
 - id: 30731
-  source: 'dc1de7fe'
+  source: '97ff6347'
   title: Pauvre feuille de papier
   why: Ton enfant peut faire presque n’importe quoi à cette feuille, à condition de trouver le mot.
   steps:
@@ -308,7 +308,7 @@
   easier: Tu dis le mot, et ton enfant fait le geste.
   harder: Demande-lui de montrer la différence entre deux mots proches, comme « plisser » et « chiffonner ».
 - id: 30732
-  source: '8ed3115a'
+  source: 'b92fbe71'
   title: Le concours de vantardise
   why: Pour bien se vanter, il faut une longue phrase, et pour faire mieux, une plus longue encore.
   steps:
@@ -321,7 +321,7 @@
   easier: Dis chaque fois la première moitié à sa place.
   harder: 'Vantez-vous de votre petitesse, de votre discrétion ou de votre lenteur : cela demande plus de réflexion.'
 - id: 30733
-  source: '87d88a47'
+  source: 'fd100d0c'
   title: Fais-le furieusement
   why: Ce vieux jeu de salon tourne autour des mots qui disent comment on fait les choses.
   steps:
@@ -334,7 +334,7 @@
   easier: Choisis entre « lentement », « rapidement » et « en dormant ».
   harder: Combines-en deux, comme « poliment » et « furieusement ».
 - id: 30734
-  source: 'b8751fa0'
+  source: 'b3681cf8'
   title: En cuisine dans la baignoire
   why: Dans une émission de cuisine, il faut dire chaque étape à voix haute, dans l’ordre, pour le public.
   steps:
@@ -347,7 +347,7 @@
   easier: 'Présente l’émission à ses côtés, en demandant sans cesse : « Et ensuite, on met quoi ? »'
   harder: Refais ensuite le plat toi-même, d’après sa recette orale.
 - id: 30736
-  source: '929db5c6'
+  source: '685f9504'
   title: J’ai piqué du nez
   why: Te remettre au courant est une vraie raison de raconter le début de l’histoire.
   steps:
@@ -360,7 +360,7 @@
   easier: Feuilletez les images précédentes pendant son explication.
   harder: Essaie avec un livre que ton enfant ne connaît pas.
 - id: 30738
-  source: 'be5ab957'
+  source: '1bac4b6e'
   title: Le mot qui fait bip
   why: Deviner un mot grâce à ceux qui l’entourent, c’est ce que font les enfants devant chaque mot nouveau.
   steps:
@@ -373,7 +373,7 @@
   easier: Commence par la phrase qui en dit le plus.
   harder: 'Casse un verbe : tu bipais, et tu as bipé.'
 - id: 30739
-  source: '7e10f2bf'
+  source: '3adc16cc'
   title: Mets le truc sur le truc
   why: Ton enfant remarque ce qui manque dans une demande et pose la question qu’il faut.
   steps:
@@ -399,7 +399,7 @@
   easier: Sautez l’exposé et passez directement aux questions.
   harder: Refais la visite dans la peau d’un tout-petit, à qui il faut expliquer autrement.
 - id: 30741
-  source: '11f3aeea'
+  source: 'f2a7aa6a'
   title: Tu me prêtes tes coudes ?
   why: Pour garder ses oreilles et ses genoux, ton enfant doit dire à quoi ils servent.
   steps:

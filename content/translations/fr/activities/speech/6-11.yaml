@@ -1,5 +1,5 @@
 - id: 30201
-  source: 'bdd4ae55'
+  source: '40afaa68'
   title: Un « ba » pour un « ba »
   why: Être imité est un vrai bonheur, et cela donne à ton bébé une raison de recommencer.
   steps:
@@ -12,7 +12,7 @@
   easier: Imite les petits cris et les simples voyelles.
   harder: Propose deux fois un autre son et vois si ton bébé te l’emprunte.
 - id: 30202
-  source: 'd92c7547'
+  source: '1fb7ff1f'
   title: Prrr toi-même !
   why: Les lèvres, la langue et le souffle doivent travailler ensemble pour faire un bruit vraiment malpoli.
   steps:
@@ -24,7 +24,7 @@
   easier: Un bout de langue ou une bulle de bave compte comme une réponse complète.
   harder: Fais-en deux rapides et écoute combien reviennent.
 - id: 30203
-  source: 'c302c4b2'
+  source: '2f863108'
   title: Encore du vent ?
   why: Une chose agréable s’arrête, et ton bébé découvre qu’on peut la redemander.
   steps:
@@ -37,7 +37,7 @@
   easier: Recommence dès que ton bébé regarde le carton.
   harder: Tiens-le sur le côté, pour que son regard doive aller du carton à toi.
 - id: 30204
-  source: 'd6cc703f'
+  source: '476d8e0a'
   title: Celui-ci ou celui-là ?
   needs: Tend la main vers les jouets
   why: Un regard ou un bras tendu devient un message quand quelqu’un y répond.
@@ -51,7 +51,7 @@
   easier: Propose un jouet et une main vide.
   harder: Recule un peu, pour que le bras tendu commence à ressembler à un doigt qui montre.
 - id: 30205
-  source: 'aab8fe04'
+  source: 'dd7dc391'
   title: Bras en l’air, on décolle
   needs: Tient bien en position assise
   why: Lever les bras est l’un des premiers signes d’un bébé, et ici, il sert à réserver un vol.
@@ -65,7 +65,7 @@
   easier: 'Effleure ses côtés : souvent, les bras montent tout seuls.'
   harder: Pose la question en gardant les mains sur tes genoux.
 - id: 30206
-  source: 'f5bf2673'
+  source: '061df048'
   title: Le bol à grosse voix
   needs: Tient en position assise avec un soutien
   why: Un babillage qui revient en plus gros, ça donne envie de recommencer encore et encore.
@@ -79,7 +79,7 @@
   easier: Fais toi-même toutes les grosses voix et laisse ton bébé tapoter le bol.
   harder: Approche et éloigne le bol pendant un long babillage, pour lui faire entendre le changement.
 - id: 30207
-  source: '7ab18ac7'
+  source: '91db65d2'
   title: La voix qui tremblote
   why: Ce tour se fait à deux, et le rôle de ton bébé est de faire durer sa voix.
   steps:
@@ -91,7 +91,7 @@
   easier: Fais trembloter sa main contre ta bouche pendant que tu chantes.
   harder: Guide le dos de sa propre main pour faire le tremblement.
 - id: 30208
-  source: '8cd66f8e'
+  source: '7df99b17'
   title: Le moteur du bateau
   needs: Tient en position assise avec un soutien
   why: Des lèvres mouillées font facilement « prrr », et ici, ce bruit fait avancer quelque chose.
@@ -104,7 +104,7 @@
   easier: Le moteur démarre à n’importe quel bruit ou éclaboussure.
   harder: Ne fais avancer le jouet que tant que dure son bruit.
 - id: 30209
-  source: '82159dd5'
+  source: '45a24512'
   title: Y a plus !
   needs: Tient bien en position assise et mange des aliments mous avec les doigts
   why: Une tablette vide, c’est une grande nouvelle, et deux mains ouvertes suffisent à l’annoncer.
@@ -118,7 +118,7 @@
   easier: Laisse ton bébé tapoter tes paumes vides.
   harder: Demande « Elle est où, la banane ? » sans lever les mains.
 - id: 30210
-  source: 'c52a721e'
+  source: '6599d6b3'
   title: Au revoir, le pied
   needs: Tient en position assise avec un soutien
   why: Les vrais au revoir vont trop vite pour qu’on y participe, mais un pied peut partir vingt fois.
@@ -132,7 +132,7 @@
   easier: Le pied s’en va au moindre battement de bras.
   harder: Dis les mots sans le geste, et vois qui agite la main d’abord.
 - id: 30211
-  source: 'ff7b228e'
+  source: 'f140a3ac'
   title: Où est la lumière ?
   why: Ton bébé peut répondre à cette question avec les yeux, bien avant de savoir dire le mot.
   steps:
@@ -145,7 +145,7 @@
   easier: Tourne tout ton corps vers la lampe en posant la question.
   harder: Essaie la question dans une autre pièce, avec une autre lampe.
 - id: 30212
-  source: '17578adf'
+  source: 'c4bf522e'
   title: Atchoum, le chapeau !
   why: Un éternuement coincé laisse un blanc, juste de la taille d’une voix de bébé.
   steps:
@@ -158,7 +158,7 @@
   easier: Un gigotement enthousiaste suffit à le libérer.
   harder: Échangez des « a » à tour de rôle, avant que le chapeau tombe enfin.
 - id: 30213
-  source: '8c34e931'
+  source: '2465b43c'
   title: Oh oh, badaboum
   needs: Tient bien en position assise
   why: 'Deux notes faciles et un sens bien clair : « oh oh » fait un très bon premier mot.'
@@ -172,7 +172,7 @@
   easier: Savoure simplement le regard que vous échangez après chaque chute.
   harder: Plus tard, laisse tomber la peluche l’air de rien, et vois si ton bébé fait un commentaire.
 - id: 30214
-  source: '7bdf478e'
+  source: 'c1a389b0'
   title: À chaque manche son bruit
   why: Des sons qui accompagnent toujours les mêmes gestes aident ton bébé à suivre le fil de l’habillage.
   steps:
@@ -184,7 +184,7 @@
   easier: Commence par les manches, et ajoute le reste une autre semaine.
   harder: Enfile une manche en silence et vois si ton bébé fournit ce qui manque.
 - id: 30215
-  source: '8873ac06'
+  source: '0411eec4'
   title: Appelle-moi, j’arrive
   why: Ton bébé te fait venir rien qu’avec sa voix.
   steps:
@@ -197,7 +197,7 @@
   easier: Viens jusqu’au bout dès le premier son.
   harder: Arrive d’un coup pour tout ce qui ressemble à ton nom.
 - id: 30216
-  source: '147796b4'
+  source: '0d4b9f6b'
   title: Ouaf, a dit le chien
   why: Tu transformes les bruits du parc en sons qu’une petite bouche peut essayer.
   steps:
@@ -210,7 +210,7 @@
   easier: Gare-toi près d’un bruit régulier et restez-y.
   harder: Près de la maison, repasse les bruits rencontrés et vois lequel fait sourire.
 - id: 30217
-  source: 'e58f993a'
+  source: '45fcfe94'
   title: Un mot, cinq façons
   why: 'Dans ce petit spectacle, le texte tient en un seul mot : difficile de le manquer.'
   steps:
@@ -223,7 +223,7 @@
   easier: Garde-la visible du début à la fin.
   harder: Pose-la sur le côté, attends un peu, puis dis le mot et suis son regard.
 - id: 30218
-  source: '8c1f4787'
+  source: '9d001da3'
   title: Le signe qui appelle la cuillère
   needs: Tient le dos droit en position assise et a commencé la diversification
   why: Ton bébé voit qu’un petit geste de la main peut vouloir dire quelque chose, et que même une cuillère le comprend.
@@ -237,7 +237,7 @@
   easier: Garde la cuillère visible pendant que tu fais le signe.
   harder: Demande « Manger ? » et laisse toute main qui monte vers sa bouche appeler la cuillère.
 - id: 30219
-  source: 'a0b9278e'
+  source: '418ba32f'
   title: Suis mon doigt
   needs: Tient bien en position assise
   why: Au début, les bébés regardent le doigt qui montre. Ce jeu leur apprend qu’il parle de quelque chose de plus loin.
@@ -251,7 +251,7 @@
   easier: Pose ton doigt à chaque fois.
   harder: Montre quelque chose à l’autre bout de la pièce.
 - id: 30223
-  source: '2c3f217b'
+  source: 'e4cefa0f'
   title: J’en tiens un !
   needs: Tient en position assise sur tes genoux
   why: Si ses sons peuvent s’attraper au vol, ton bébé a une bonne raison d’en lancer d’autres.
@@ -265,7 +265,7 @@
   easier: Relâche le son tout de suite.
   harder: Attrape deux sons différents et relâche-les mélangés.
 - id: 30226
-  source: '4f00ee7b'
+  source: '422a6d1a'
   title: Trois fois bonne nuit
   why: Trois noms dans le même ordre chaque soir deviennent des mots que ton bébé voit venir.
   steps:

@@ -1,5 +1,5 @@
 - id: 30801
-  source: 'ca06d77c'
+  source: 'ee35d74e'
   title: Dix doigts, dix questions
   why: Avec seulement dix questions à dépenser, chacune doit s’appuyer sur ce qu’on sait déjà.
   steps:
@@ -12,7 +12,7 @@
   easier: Choisis parmi des choses que vous avez sous les yeux.
   harder: Ça peut être n’importe quoi au monde.
 - id: 30802
-  source: '5939ab28'
+  source: '318edc05'
   title: Heureusement, malheureusement
   why: 'Chaque phrase doit répondre à la précédente : l’histoire a forcément une intrigue.'
   steps:
@@ -38,7 +38,7 @@
   easier: Les mains sont permises.
   harder: Interdis aussi les couleurs, ou n’autorise que cinq mots par image.
 - id: 30804
-  source: '6add3405'
+  source: '20fc97e7'
   title: La version du loup
   why: Les faits ne changent pas, mais ton enfant doit les raconter du point de vue d’un autre.
   steps:
@@ -51,7 +51,7 @@
   easier: Joue le loup toi-même, et laisse ton enfant relever ce que tu passes sous silence.
   harder: Appelle ensuite un témoin, comme le marchand de briques.
 - id: 30805
-  source: '236fa380'
+  source: '45f55c9e'
   title: Un mot, deux métiers
   why: Découvrir qu’un mot peut avoir deux sens, c’est la clé de la moitié des blagues qu’entendra ton enfant.
   steps:
@@ -64,7 +64,7 @@
   easier: Mime toi-même les deux sens et laisse ton enfant trouver le mot.
   harder: Ton enfant guette toute la journée un nouveau mot pour te poser une colle.
 - id: 30806
-  source: 'bb0fdef5'
+  source: '97aef3dc'
   title: Le grand débat des cuillères
   why: Ton enfant s’exerce à ne pas être d’accord, poliment, sur un sujet sans la moindre importance.
   steps:
@@ -77,7 +77,7 @@
   easier: Cherchez ensemble des arguments pour les deux camps.
   harder: Passez au bain contre la douche, ou à l’été contre l’hiver.
 - id: 30807
-  source: '0971e922'
+  source: '5da725a5'
   title: Voici la réponse
   why: Dans ce quiz à l’envers, ton enfant fabrique des questions sur mesure.
   steps:
@@ -90,7 +90,7 @@
   easier: Prends des noms de personnes et d’animaux que ton enfant connaît.
   harder: Trouvez trois questions très différentes pour une même réponse.
 - id: 30808
-  source: 'dd5fd4a5'
+  source: '70cf8757'
   title: Bras à louer
   why: 'Une personne a la voix, l’autre a les mains : il faut accorder les mots et les gestes.'
   steps:
@@ -103,7 +103,7 @@
   easier: Commencez par de simples répliques, comme « Bonjour », « Stop ! » et « Aucune idée ».
   harder: Les mains mènent du début à la fin, et la voix doit justifier chaque geste.
 - id: 30810
-  source: 'd4be212a'
+  source: 'd1c84108'
   title: Interro pour les grands
   why: Poser les questions demande d’écouter encore mieux que pour y répondre, et c’est bien plus drôle.
   steps:
@@ -116,7 +116,7 @@
   easier: Arrêtez-vous après chaque page pour une question.
   harder: Les questions doivent porter sur ce que les images ne montrent pas.
 - id: 30812
-  source: 'b3012d46'
+  source: 'd7c7526f'
   title: Deux têtes, une voix
   why: En fournissant un mot sur deux, ton enfant sent quel genre de mot doit venir ensuite.
   steps:
@@ -129,7 +129,7 @@
   easier: Dis plusieurs mots à ton tour, et laisse ton enfant en ajouter un.
   harder: Donnez ainsi toute une recette ou tout un itinéraire.
 - id: 30813
-  source: '47b2d9ff'
+  source: '0b248562'
   title: L’affaire du coussin déplacé
   why: Dans une enquête, on écoute chaque réponse pour choisir la question suivante.
   steps:
@@ -142,7 +142,7 @@
   easier: Prends deux suspectes, dont une qui ment très mal.
   harder: Ton enfant fait les voix et tient les trois versions sans s’emmêler.
 - id: 30815
-  source: '479b2ef3'
+  source: '625f88e7'
   title: Quelle différence ?
   why: Pour sauver un mot de la poubelle, ton enfant doit expliquer ce que ce mot dit de plus que son voisin.
   steps:
@@ -168,7 +168,7 @@
   easier: Ne dessinez qu’une île.
   harder: Il faut prendre un passager sur chaque île en chemin.
 - id: 30817
-  source: '3bb2d968'
+  source: '363c58d0'
   title: Avec des si
   why: Chaque phrase reprend la fin de la précédente, et un tout petit événement finit par mener très loin.
   steps:
@@ -194,7 +194,7 @@
   easier: Dis ce qu’aime chaque personnage avant de commencer.
   harder: 'Ne dis pas qui tu es : il faut le deviner à ton bonjour.'
 - id: 30820
-  source: '93619bbe'
+  source: '3502cb2e'
   title: Le ping-pong des questions
   why: 'Répondre, puis poser une question en retour : c’est le coup qui garde une conversation en jeu.'
   steps:
@@ -207,7 +207,7 @@
   easier: Autorise « Et toi ? » à chaque fois.
   harder: Chaque question doit reprendre un mot de la réponse précédente.
 - id: 30821
-  source: '962dc074'
+  source: 'b1b13d04'
   title: Vends-moi cette chaussette
   why: Pour convaincre quelqu’un qui hésite, il faut découvrir ce qui lui tient à cœur.
   steps:
@@ -220,7 +220,7 @@
   easier: Demande trois qualités de la chaussette et achète aussitôt.
   harder: Reviens dans la peau d’un poisson, qui n’a pas de pieds du tout.
 - id: 30824
-  source: '1baa9677'
+  source: '0e1814b7'
   title: Derrière la vitre
   why: Il faut découper tout un message en morceaux que les mains peuvent montrer.
   steps:
@@ -233,7 +233,7 @@
   easier: Envoie des messages en deux morceaux, comme « J’ai froid ».
   harder: Mime une question, et obtiens une réponse mimée avant le départ des trains.
 - id: 30825
-  source: 'd80669c0'
+  source: 'f914f3f1'
   title: Allô, SOS conseils ?
   why: Un bon conseil commence par assez de questions pour comprendre le vrai problème.
   steps:
@@ -246,7 +246,7 @@
   easier: Explique tout le problème et demande simplement quoi faire.
   harder: Avant de conseiller, ton enfant doit résumer ton problème d’une façon qui te convient.
 - id: 30826
-  source: '1f7c3020'
+  source: 'fe3139c1'
   title: Le mot tout usé
   why: Ton enfant entend une histoire terne prendre vie en remplaçant un mot fatigué par de meilleurs.
   steps:
@@ -259,7 +259,7 @@
   easier: Propose deux mots au choix pour chaque trou.
   harder: Mettez le mot au repos pendant tout un repas, et guettez qui l’emploie.
 - id: 30827
-  source: '49782182'
+  source: '8988168d'
   title: Ça ne tient pas debout
   why: 'Chaque phrase semble correcte toute seule : ton enfant doit retenir les précédentes pour te coincer.'
   steps:
@@ -272,7 +272,7 @@
   easier: Place côte à côte les deux éléments qui se contredisent.
   harder: Place le premier tout au début et le second vers la fin.
 - id: 30828
-  source: 'dc2efd0d'
+  source: '50913dec'
   title: Mystères en deux phrases
   why: Le plus intéressant, dans ces histoires, c’est ce que personne ne dit.
   steps:
@@ -285,7 +285,7 @@
   easier: Ajoute une troisième phrase, qui vend presque la mèche.
   harder: Trouvez une deuxième explication, où le chien est innocent.
 - id: 30830
-  source: '4b467f8a'
+  source: 'cd8d4503'
   title: Le génie farceur
   why: Pour ne laisser aucune faille, on fait certaines des plus longues phrases qu’on puisse dire à cinq ans.
   steps:
@@ -311,7 +311,7 @@
   easier: Présente le journal à ses côtés, et demande ce qui s’est passé ensuite.
   harder: Chuchote-lui une information de dernière minute, à annoncer avec ses propres mots.
 - id: 30832
-  source: 'e4be646b'
+  source: '6023644b'
   title: La soupe, ça se boit ?
   why: Les mots de tous les jours ont des frontières floues, et c’est ton enfant qui décide où elles passent.
   steps:
@@ -324,7 +324,7 @@
   easier: 'Commence par des cas évidents : un chat est-il une personne ?'
   harder: Propose ta propre règle et demande-lui de trouver le cas qui la met en défaut.
 - id: 30833
-  source: 'e737d559'
+  source: '9d97149b'
   title: La fabrique de blagues
   why: Pour raconter une blague, il faut les mots exacts, une pause et un œil sur son public.
   steps:
@@ -337,7 +337,7 @@
   easier: Tu poses la question, et ton enfant donne la chute.
   harder: Partez du cri d’un autre animal, comme « bêê » ou « coin », et cherchez des mots où il se cache.
 - id: 30835
-  source: 'a5aa6aad'
+  source: '1aecb84c'
   title: Une tremblote de flans
   why: Pour nommer tout un groupe, ton enfant cherche le mot qui le résume le mieux.
   steps:
@@ -350,7 +350,7 @@
   easier: Formez tous les noms avec un bruit, comme un coin-coin de canards.
   harder: Ne donne que le nouveau mot, comme « une bavouille », et fais-lui deviner le groupe.
 - id: 30836
-  source: 'f230deb2'
+  source: 'c0738f10'
   title: La place est libre ?
   why: En étant quelqu’un d’autre un moment, ton enfant s’essaie à engager, mener et conclure une conversation.
   steps:
@@ -363,7 +363,7 @@
   easier: Ton enfant garde son propre rôle, et il n’y a que toi qui changes de personnage.
   harder: Ensuite, redevenez vous-mêmes et racontez-vous la drôle de personne que vous venez de rencontrer.
 - id: 30838
-  source: 'cccf78a5'
+  source: 'e8c1034c'
   title: La maison dans la tête
   why: Ton enfant suit un trajet, puis en décrit un, dans un lieu qui n’est que dans vos têtes.
   steps:

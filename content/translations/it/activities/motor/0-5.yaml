@@ -1,5 +1,5 @@
 - id: 20101
-  source: '76cf7e4a'
+  source: 'f9293f6b'
   title: Vedetta sul petto
   why: Per un neonato, il tuo viso è il motivo migliore per sollevare quella testa così pesante.
   steps:
@@ -12,7 +12,7 @@
   easier: Tieni la schiena quasi dritta, così c’è meno da sollevare.
   harder: Sdraiati sul pavimento, tienilo con due mani e sistema i suoi gomiti sotto le spalle.
 - id: 20102
-  source: '1786b1b9'
+  source: '33fd57ff'
   title: In bici dal fornaio
   why: Un giretto guidato fa sentire al bebè ogni gamba che si piega e si stende, prima di provarci a modo suo.
   steps:
@@ -25,7 +25,7 @@
   easier: Appoggia i palmi sotto i suoi piedi e segui quello che fanno.
   harder: Fermati a metà salita e aspetta un calcetto che faccia ripartire la bici.
 - id: 20103
-  source: '8cd2502d'
+  source: '633c6a2b'
   title: Apriti, pugnetto
   why: Le mani di un neonato stanno chiuse quasi tutto il giorno, e un tocco leggero invita le dita ad aprirsi.
   steps:
@@ -38,7 +38,7 @@
   easier: Accarezza tutto il braccio e limitati a guardare la mano.
   harder: Passati la manina aperta sulla guancia prima che si richiuda.
 - id: 20104
-  source: 'd1220da0'
+  source: '3be2ac86'
   title: Su il periscopio
   why: Stare in verticale contro di te è il modo più dolce per imparare a reggere una testa che ciondola.
   steps:
@@ -51,7 +51,7 @@
   easier: Inclinati un po’ indietro e sostieni la testa per tutto il tempo.
   harder: Quando la testa è stabile, ruota piano le spalle per cambiare panorama.
 - id: 20106
-  source: 'a420cc5b'
+  source: 'f03ec726'
   title: Piacere, manina
   why: Sul fianco le due mani si ritrovano vicine, a un passo dalla bocca.
   steps:
@@ -64,7 +64,7 @@
   easier: Tienilo in braccio con le spalle raccolte, così le mani si incontrano sul petto.
   harder: Parti dalla posizione sulla schiena e aspetta che le mani si trovino da lì.
 - id: 20107
-  source: 'a7bdb6ce'
+  source: '56608c11'
   title: Calci croccanti
   why: Qualcosa di rumoroso appena oltre le dita dei piedi trasforma lo sgambettio in calci lunghi e forti.
   steps:
@@ -76,7 +76,7 @@
   easier: Sfiora i talloni con la carta per dare il via.
   harder: Tieni il foglio un po’ più in alto, così le gambe devono sollevarsi.
 - id: 20108
-  source: '7ccab9f7'
+  source: '03b5ca3b'
   title: Una manata all’orso
   why: Prima di afferrare con precisione si danno manate a caso, e con questo orso valgono tutte.
   steps:
@@ -88,7 +88,7 @@
   easier: Abbassalo finché la zampa sfiora le nocche.
   harder: Fai fluttuare l’orso più vicino alla mano che usa meno.
 - id: 20110
-  source: '6efdba96'
+  source: '5b09e4e0'
   title: Trattoria dei gomiti
   needs: Solleva la testa a pancia in giù
   why: Appoggiandosi sugli avambracci il bebè vede più lontano e, col tempo, si ritrova una mano libera.
@@ -102,7 +102,7 @@
   easier: Infila l’avambraccio sotto il suo petto.
   harder: Servi da un lato, così si appoggia su un gomito solo.
 - id: 20111
-  source: '94d43ea5'
+  source: 'e16e6344'
   title: Ciao, piedini
   needs: Solleva le gambe stando sulla schiena
   why: Per acchiappare un piede bisogna raggomitolarsi e allungare le mani nello stesso momento.
@@ -116,7 +116,7 @@
   easier: 'Fai chiamare un ginocchio: le ginocchia si acchiappano prima.'
   harder: Togli la mano e guarda se riesce a prendere tutti e due i piedi insieme.
 - id: 20112
-  source: 'c2f2bd20'
+  source: 'f4b77c1c'
   title: Gira la frittata
   needs: Si solleva sugli avambracci
   why: Per girarsi si comincia guardando oltre la spalla, e il resto del corpo viene dietro.

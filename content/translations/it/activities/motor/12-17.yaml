@@ -1,5 +1,5 @@
 - id: 20301
-  source: '139d1358'
+  source: '18240d74'
   title: Il treno del divano
   needs: Sta in piedi tenendosi
   why: Con dei passeggeri che aspettano poco più in là, quei passi di lato hanno una meta.
@@ -13,7 +13,7 @@
   easier: Metti la prima fermata dove basta sporgersi.
   harder: Prolunga la linea intorno al bracciolo del divano.
 - id: 20302
-  source: 'e3f374fe'
+  source: '0c9b9346'
   title: Arriva il traghetto
   needs: Cammina lungo i mobili
   why: Tra un appiglio e l’altro c’è un attimo di coraggio in cui non ci si tiene quasi a niente.
@@ -27,7 +27,7 @@
   easier: Inginocchiati così vicino che non serva nessun passo.
   harder: Lascia uno spazio appena più largo delle sue braccia aperte.
 - id: 20303
-  source: 'fb0eb6a8'
+  source: '70e62327'
   title: Tre passi e un abbraccio
   needs: Sta in piedi un attimo senza tenersi
   why: 'Un muro dietro e tu davanti: una passeggiata cortissima con un gran bel finale.'
@@ -41,7 +41,7 @@
   easier: Inginocchiati così vicino che possa lasciarsi cadere dritto tra le tue braccia.
   harder: Al prossimo giro parti da cinque passi.
 - id: 20304
-  source: '23a5a844'
+  source: '92e3c72e'
   title: Guarda, senza mani
   needs: Sta in piedi tenendosi con una mano
   why: Spesso i bambini stanno in piedi da soli per la prima volta quando hanno le mani troppo occupate per tenersi.
@@ -55,7 +55,7 @@
   easier: Lascia che appoggi la schiena al tuo braccio.
   harder: Lascia del tutto la palla e conta quanto resiste.
 - id: 20305
-  source: '58476fe1'
+  source: '624636fe'
   title: La cesta-autobus
   needs: Cammina tenendosi
   why: Chi guida un autobus deve partire ma anche fermarsi, e il difficile è fermarsi.
@@ -69,7 +69,7 @@
   easier: Può guidare in ginocchio.
   harder: Metti una fermata dietro un angolo.
 - id: 20306
-  source: 'd725a5be'
+  source: '6a4d73e7'
   title: La scatola fa il ruttino
   needs: Sta a sedere con sicurezza
   why: Una cosa piatta entra in una fessura solo se il polso la gira nel verso giusto.
@@ -83,7 +83,7 @@
   easier: Apri la bocca di tre dita.
   harder: Cambia l’angolo della fessura tra un boccone e l’altro.
 - id: 20308
-  source: 'e184941d'
+  source: '783c02bf'
   title: Tocca la nuvola
   needs: Sta in piedi con una mano libera
   why: Guardando in su e allungandosi, il bambino sposta il peso verso le punte.
@@ -97,7 +97,7 @@
   easier: Falla fluttuare all’altezza della fronte.
   harder: Alzala finché deve staccare i talloni.
 - id: 20309
-  source: '08c6c42e'
+  source: '1e5f7b19'
   title: Camion in retromarcia
   needs: Sale gattonando su cose basse
   why: Girarsi per scendere è un’abitudine utile, da provare dove non si può cadere.
@@ -111,7 +111,7 @@
   easier: La retromarcia si fa dalle tue gambe, con te che guidi i fianchi.
   harder: Di’ solo le parole e guarda se si gira.
 - id: 20310
-  source: '2d09bf9c'
+  source: '615836e0'
   title: Ciaf nella vasca
   needs: Sta a sedere con sicurezza
   why: Un panno bagnato si afferra bene, e fa sentire forte e chiaro quando lo si è lasciato al momento giusto.
@@ -125,7 +125,7 @@
   easier: Lasciarla cadere nell’acqua dall’alto fa già un bel pluf.
   harder: Apri la mano sulla vasca come bersaglio.
 - id: 20312
-  source: '91691f82'
+  source: 'e57ebf00'
   title: Pugni incollati
   needs: Sta a sedere con sicurezza
   why: Le due mani del bambino tirano in direzioni opposte, poi spingono l’una verso l’altra.
@@ -153,7 +153,7 @@
   easier: Lascia spuntare la testa.
   harder: Fai un uovo a due strati.
 - id: 20315
-  source: 'af79875a'
+  source: '0ef58ea4'
   title: Dentro e fuori dalla scatola
   needs: Sta in piedi e fa passi tenendosi
   why: Per scavalcare un muretto bisogna stare su una gamba e ricordarsi di portare anche l’altra.
@@ -167,7 +167,7 @@
   easier: Abbassa del tutto un lato per fare una porta.
   harder: Proponi di entrare senza corrimano, con il tuo braccio lì vicino.
 - id: 20316
-  source: 'cec98504'
+  source: '3944581e'
   title: Pesci a bordo!
   needs: Sta a sedere con sicurezza
   why: Per una volta, buttare tutto fuori è proprio quello che serve.
@@ -181,7 +181,7 @@
   easier: Tieni la mano appena fuori dal bordo, perché ci lasci cadere i pesci.
   harder: Chiedi di tirarti i pesci sulla pancia.
 - id: 20317
-  source: 'e53a5e01'
+  source: '6188879f'
   title: La slitta dell’orsetto
   needs: Cammina senza aiuto
   why: Trainare vuol dire camminare da una parte mentre un braccio e metà dell’attenzione vanno dall’altra.
@@ -195,7 +195,7 @@
   easier: Prendete un angolo a testa e tirate insieme.
   harder: 'Metti l’orsetto seduto: resterà su solo con una guida dolce.'
 - id: 20319
-  source: '66394f6b'
+  source: '36ed139c'
   title: Ciao a testa in giù
   needs: Sta in piedi senza aiuto
   why: Piegarsi in due e tornare su è una bella prova di equilibrio, con un panorama buffissimo.
@@ -223,7 +223,7 @@
   easier: Piega il ginocchio per alzare la sedia.
   harder: Togli la sbarra.
 - id: 20322
-  source: '9a4c1646'
+  source: '3486adba'
   title: Giù dal piedistallo
   needs: Sta a sedere con sicurezza
   why: Per colpire con un tubo bisogna prendere le misure di un braccio cresciuto all’improvviso.
@@ -237,7 +237,7 @@
   easier: Lascia che colpisca con la mano.
   harder: Mettila dove arriva solo la punta del tubo, e lascia che rimetta a posto la palla.
 - id: 20324
-  source: '802369af'
+  source: '143b7525'
   title: La manica senza fine
   needs: Sta a sedere con sicurezza
   why: Si comincia con un pizzichino e si finisce a tirare una mano dopo l’altra.
@@ -251,7 +251,7 @@
   easier: Lasciane fuori una bella manciata.
   harder: Punta il polsino verso terra, così deve tirare in giù.
 - id: 20325
-  source: '05b885d2'
+  source: '1a66a727'
   title: Sveglia, bottiglia!
   needs: Sta a sedere con sicurezza
   why: Per lasciare in piedi una cosa leggera servono una mano lenta e dita che si aprono piano.
@@ -265,7 +265,7 @@
   easier: Circonda la base con la mano per farle da sostegno.
   harder: Mostra come sollevarla per il collo con pollice e indice.
 - id: 20326
-  source: '511b1dfd'
+  source: '271ce88f'
   title: Segui quella palla
   needs: Fa qualche passo senza aiuto
   why: 'Lancia, trotterella, chinati e rilancia: tanti piccoli tratti fanno una passeggiata.'
@@ -279,7 +279,7 @@
   easier: Va benissimo anche inseguirla a gattoni.
   harder: Fai un lancio tu e mandala su un terreno più irregolare.
 - id: 20327
-  source: 'd76b982e'
+  source: 'e6a8cf0c'
   title: Tu-tum sulle mie gambe
   needs: Cammina un po’ senza aiuto
   why: Le tue gambe sono ostacoli morbidi per imparare ad alzare bene i piedi.
@@ -293,7 +293,7 @@
   easier: Lascia che passi a quattro zampe.
   harder: Avvicina le gambe, lasciando in mezzo lo spazio per un solo passo.
 - id: 20329
-  source: 'b32cef8f'
+  source: 'f750d573'
   title: Buttami giù
   needs: Sta in piedi senza aiuto
   why: Per una bella spinta servono piedi ben piantati, e prontezza quando l’ostacolo cede.
@@ -307,7 +307,7 @@
   easier: Cadi al primo colpetto, con il bambino in ginocchio.
   harder: Resisti finché non spinge davvero con le gambe.
 - id: 20330
-  source: 'fb7aa3c9'
+  source: '075602f2'
   title: Girotondo della sedia
   needs: Gattona o cammina lungo i mobili
   why: Curve e dietrofront sono più difficili dei rettilinei, e questo inseguimento è tutto curve.
@@ -321,7 +321,7 @@
   easier: Arriva solo fino al lato successivo.
   harder: Cambia direzione due volte nello stesso giro.
 - id: 20332
-  source: 'e7d6ff50'
+  source: 'fb252df1'
   title: Temporale in pentola
   needs: Sta a sedere con sicurezza
   why: Girare in tondo è una strada nuova per un braccio che di solito batte.
@@ -335,7 +335,7 @@
   easier: Anche strofinando avanti e indietro vengono dei bei tuoni.
   harder: Chiedi un temporale che giri nell’altro senso.
 - id: 20333
-  source: 'd9d0c805'
+  source: 'cbc2fd3c'
   title: Spunta un fiore
   needs: Sta in piedi un attimo senza tenersi
   why: Chi sa alzarsi senza appigli può ripartire ovunque atterri.
@@ -349,7 +349,7 @@
   easier: Stendi una gamba lì davanti, come appoggio per la spinta.
   harder: Lascia che sia il fiore a venire a farsi annusare.
 - id: 20334
-  source: '3ec6822b'
+  source: '216313e6'
   title: Il pianoforte a cinque tasti
   why: I bersagli piccoli chiedono prima un dito solo, poi indice e pollice insieme.
   steps:

@@ -1,5 +1,5 @@
 - id: 20401
-  source: '9719f35c'
+  source: '818b3708'
   title: Libera gli animali
   why: Per staccare il nastro serve un pizzico ben stretto, che duri per tutta la tirata.
   steps:
@@ -12,7 +12,7 @@
   easier: Attacca il nastro da un lato solo.
   harder: Incrocia due strisce, così va tolta prima quella sopra.
 - id: 20402
-  source: '598ae82f'
+  source: '4a07f833'
   title: Caccia alle bolle
   why: Le bolle scartano, salgono e scendono, e il bambino deve fare lo stesso.
   steps:
@@ -25,7 +25,7 @@
   easier: Prendine una sulla bacchetta e porgila.
   harder: Chiedi di scoppiarle con il gomito o con il ginocchio.
 - id: 20403
-  source: '287a7b36'
+  source: '68ea5119'
   title: Neve di carta
   why: La carta si strappa solo se due mani si mettono d’accordo per andare in direzioni diverse.
   steps:
@@ -38,7 +38,7 @@
   easier: Tu tieni un lato e il bambino tira l’altro.
   harder: Consegna un foglio intero, senza strappo iniziale.
 - id: 20404
-  source: '9754ae38'
+  source: 'a60b7af3'
   title: Arrivano i piedoni lenti
   why: È scappando da un inseguitore senza speranze che una camminata svelta diventa una corsa.
   steps:
@@ -51,7 +51,7 @@
   easier: Insegui in ginocchio.
   harder: Passa davanti, così deve cambiare strada.
 - id: 20405
-  source: '7f9844a4'
+  source: 'a3144b9f'
   title: Scusa, palla!
   why: Il primo calcio, di solito, è solo un passo con una palla in mezzo.
   steps:
@@ -64,7 +64,7 @@
   easier: Cammina al suo fianco offrendo un dito da tenere.
   harder: Chiedi di fermarsi dietro la palla e poi slanciare una gamba.
 - id: 20406
-  source: '54a66d6a'
+  source: 'af3dad0e'
   title: Il trono
   why: Salire, girarsi e sedersi sono tre mosse, e l’ordine conta.
   steps:
@@ -77,7 +77,7 @@
   easier: Usa un cuscino più sottile.
   harder: Impilane due e tienili ben fermi insieme.
 - id: 20407
-  source: 'c01a47ef'
+  source: '7d4d568a'
   title: La balena che dorme
   why: Il bambino si allena a salire su qualcosa e a scendere dall’altra parte, e tu puoi sdraiarti.
   steps:
@@ -103,7 +103,7 @@
   easier: Corri con la cesta sotto ogni suo lancio.
   harder: Mettila dritta, a due passi.
 - id: 20410
-  source: '8d9fc1f1'
+  source: '34762804'
   title: Ci sono le talpe!
   why: In ogni pestone ben mirato c’è un attimo su una gamba sola.
   steps:
@@ -116,7 +116,7 @@
   easier: Lascia che si tenga alla tua gamba mentre pesta.
   harder: Mettine due vicine, una per piede.
 - id: 20411
-  source: '905e845f'
+  source: '1c5685e9'
   title: Parcheggio con coccola
   why: Camminare all’indietro vuol dire fidarsi dei piedi, che trovano un pavimento che non si vede.
   steps:
@@ -129,7 +129,7 @@
   easier: Tieni le mani sui suoi fianchi.
   harder: Partite da cinque passi.
 - id: 20412
-  source: '0e5ad3bc'
+  source: '7a3644b0'
   title: Sotto la sbarra
   why: Per camminare e abbassarsi insieme bisogna sapere bene dove finisce la propria testa.
   steps:
@@ -142,7 +142,7 @@
   easier: Tienilo dove sfiora appena i capelli.
   harder: Scendi così tanto che convenga scavalcare.
 - id: 20416
-  source: '408a5e98'
+  source: 'd71e52a9'
   title: L’uccellino nella frusta
   why: 'Tra i fili passano solo i polpastrelli: qui si pizzica per un buon motivo.'
   steps:
@@ -155,7 +155,7 @@
   easier: Lascia spuntare la coda e tieni tu la frusta.
   harder: Mettici dentro due uccellini.
 - id: 20418
-  source: '73c2b27f'
+  source: '219bfa04'
   title: Presto, al riparo!
   why: Un acquazzone per finta trasforma una passeggiata in una svolta, uno scatto e una frenata.
   steps:
@@ -168,7 +168,7 @@
   easier: Fai il tetto a due passi, proprio davanti.
   harder: Il vento sposta piano il tetto di lato, e per non bagnarsi bisogna stargli dietro.
 - id: 20419
-  source: '0f2ce715'
+  source: '5e75a124'
   title: Un bacio all’albero
   why: In una corsa di andata e ritorno ci sono partenza, frenata e svolta, e l’arrivo sei sempre tu.
   steps:
@@ -181,7 +181,7 @@
   easier: Andate insieme, e al ritorno corri poco più avanti.
   harder: Carica tutte e due le mani, per due alberi in un solo viaggio.
 - id: 20421
-  source: '317aee4a'
+  source: '867ecc99'
   title: Pupazzi a molla
   why: Accovacciarsi bene e stendersi di scatto è già mezzo salto, molto prima che i piedi decollino.
   steps:
@@ -194,7 +194,7 @@
   easier: Piegatevi solo a metà, con le sue mani sulle tue ginocchia.
   harder: Scattate fin sulle punte e restateci un momento.
 - id: 20422
-  source: 'b8e75e91'
+  source: '014543ea'
   title: Oh, issa!
   why: Per alzare una palla sopra la testa e poi restare in piedi serve tutto il corpo.
   steps:
@@ -207,7 +207,7 @@
   easier: Stendi le gambe a terra.
   harder: Tieni un braccio sopra le ginocchia per alzare il muro.
 - id: 20423
-  source: '9333cfb4'
+  source: '83f06c50'
   title: A cavallo del tronco
   why: Sporgersi e tornare al centro è un bel lavoro per pancia e fianchi.
   steps:
@@ -220,7 +220,7 @@
   easier: Tieni il fiume calmo e il pesce all’altezza del ginocchio.
   harder: Fai spuntare il pesce un po’ dietro.
 - id: 20425
-  source: 'af8c0090'
+  source: 'bec9dee7'
   title: Tira e molla
   why: Le due mani devono tenere forte e poi aprirsi nello stesso istante.
   steps:
@@ -233,7 +233,7 @@
   easier: Il bambino tiene e basta, mentre tu ti inclini indietro finché il calzino gli sfugge dalle dita.
   harder: Chiedi una tiratina con uno schiocchetto, poi una tirata enorme.
 - id: 20426
-  source: '60903512'
+  source: 'ecf67788'
   title: Batti il cinque col piede
   why: Per alzare un piede verso un bersaglio serve lo stesso equilibrio che per infilare i pantaloni.
   steps:
@@ -246,7 +246,7 @@
   easier: Giocate con il bambino seduto per terra.
   harder: Provate un colpetto veloce senza tenersi.
 - id: 20428
-  source: '33e501d8'
+  source: '91e83d9c'
   title: La strettoia
   why: Quando un passaggio è troppo stretto per camminarci, il bambino scopre che si può andare di lato.
   steps:
@@ -259,7 +259,7 @@
   easier: Fermati alla larghezza delle spalle.
   harder: Siediti con le gambe lungo il muro per fare una strettoia molto più lunga.
 - id: 20429
-  source: 'aeb6cf4e'
+  source: '1dd07484'
   title: La strada che sale sul muro
   why: Per tenere le ruote sulla linea, il bambino gattona, si accovaccia e si allunga senza fermarsi.
   steps:
@@ -272,7 +272,7 @@
   easier: Fai tutta la strada sul pavimento.
   harder: Aggiungi un tornante e una traversa lungo il muro.
 - id: 20430
-  source: 'd4546515'
+  source: '85a3b7f1'
   title: Montiamo la schiuma
   why: Mescolando piano non succede niente, e così il bambino scopre quanto può andare veloce un polso.
   steps:
@@ -311,7 +311,7 @@
   easier: Le mani possono spingere per terra come remi.
   harder: Sposta il porto di lato, così la barca deve virare.
 - id: 20434
-  source: '96785fba'
+  source: 'c8b6855c'
   title: Piove un fazzoletto
   why: Un fazzoletto cade così piano che anche le mani dei più piccoli arrivano in tempo.
   steps:

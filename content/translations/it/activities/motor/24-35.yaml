@@ -1,5 +1,5 @@
 - id: 20501
-  source: 'a76852b7'
+  source: '43cf05bc'
   title: Gol tra le gambe
   why: Una porta che risponde dà una direzione ai calci.
   steps:
@@ -12,7 +12,7 @@
   easier: Spostati dondolando sulla traiettoria del tiro.
   harder: Allontanati e chiedi un tiro con l’altro piede.
 - id: 20502
-  source: '5e84d283'
+  source: '3f1c5719'
   title: Birilli chiacchieroni
   why: Per tirare serve una bella spinta, per rimettere in piedi un tocco leggerissimo.
   steps:
@@ -25,7 +25,7 @@
   easier: Usa la palla più grande che hai, da un passo.
   harder: Distanzia le bottiglie e chiedi a quale sta mirando.
 - id: 20503
-  source: 'dce0f74f'
+  source: '48cd179a'
   title: È ora di pappa allo zoo
   why: Ogni animale porta il peso a modo suo, e il bambino li prova tutti.
   steps:
@@ -38,7 +38,7 @@
   easier: Scegliete un solo animale e fate la strada insieme.
   harder: Cambia animale a metà strada.
 - id: 20504
-  source: '738cc17e'
+  source: '85efb6da'
   title: Sul filo del circo
   why: Seguendo una linea, i passi larghi dei piccoli si fanno più stretti.
   steps:
@@ -51,7 +51,7 @@
   easier: Fai due linee e camminate in mezzo.
   harder: A metà ci si ferma a toccare terra, poi si riparte.
 - id: 20505
-  source: '830fd716'
+  source: '4420c591'
   title: Sopra, sotto, intorno e tana
   why: Il percorso a ostacoli sei tu, e il bambino passa dallo scavalcare al gattonare al correre.
   steps:
@@ -64,7 +64,7 @@
   easier: Un solo ostacolo per giro.
   harder: Prendi una forma in silenzio e lascia che decida come superarla.
 - id: 20506
-  source: 'f77bfed9'
+  source: 'a2d91238'
   title: Il tostapane
   why: Spingere con due piedi insieme è più facile se c’è qualcosa a cui tenersi.
   steps:
@@ -77,7 +77,7 @@
   easier: Tienilo intorno alle costole e aggiungi una piccola spinta.
   harder: Si salta senza mani sul tostapane.
 - id: 20507
-  source: '83864fb0'
+  source: 'a34f8779'
   title: Topolini sotto i talloni
   why: Restare sulle punte è più difficile che salirci, e i topolini danno un buon motivo per restare.
   steps:
@@ -103,7 +103,7 @@
   easier: Apri dopo un solo giro.
   harder: Servono due giri in un senso e due nell’altro.
 - id: 20509
-  source: 'e82819c3'
+  source: 'ef24a82d'
   title: Strizza la nuvola
   why: Torcendo esce anche l’acqua che a stringere soltanto resta dentro.
   steps:
@@ -129,7 +129,7 @@
   easier: Usa un libro cartonato.
   harder: Scegli un libro con le pagine sottili e lascia che lo tenga sulle sue ginocchia.
 - id: 20511
-  source: '9c83d211'
+  source: '46c2f30e'
   title: Una pagina, una mossa
   why: Il bambino passa di continuo dai grandi movimenti alle dita attente.
   steps:
@@ -142,7 +142,7 @@
   easier: Fate le mosse sul posto, e comincia tu a sollevare ogni pagina.
   harder: Lascia che scelga il personaggio e ne inventi la mossa.
 - id: 20512
-  source: '0bc60c7c'
+  source: '75244f85'
   title: Due gradini più su
   why: A ogni gradino tutto il lavoro tocca a una gamba sola, e il premio è guardarti dall’alto.
   steps:
@@ -181,7 +181,7 @@
   easier: Metti i nidi a quattro passi l’uno dall’altro.
   harder: Ogni tanto riprenditene uno di nascosto, così deve accelerare.
 - id: 20516
-  source: 'a53011d4'
+  source: '4de779c4'
   title: Braccia a cestino
   why: La prima presa al volo, in fondo, è un abbraccio al momento giusto.
   steps:
@@ -194,7 +194,7 @@
   easier: Giocate da seduti, così quello che sfugge alle braccia finisce in grembo.
   harder: Lancialo con un arco basso da un passo lungo.
 - id: 20518
-  source: '2fd04a78'
+  source: '105a49ee'
   title: La pannocchia sulla griglia
   why: Rotolando con il corpo lungo e dritto, spalle e fianchi imparano a muoversi insieme.
   steps:
@@ -207,7 +207,7 @@
   easier: Aiuta il fianco a girare con la mano.
   harder: Chiedi di fermarsi in equilibrio su un fianco, per cuocere il bordo.
 - id: 20519
-  source: 'bbe9a85c'
+  source: 'fad71c51'
   title: Palle di neve oltre il muro
   why: Un bersaglio che spunta e sparisce invita a lanci rapidi da sopra la spalla.
   steps:
@@ -220,7 +220,7 @@
   easier: Resta in vista e avvicinati.
   harder: Abbassati dopo aver contato piano fino a tre.
 - id: 20522
-  source: '2021594c'
+  source: '28d06994'
   title: Pesta la mia ombra
   why: Inseguendo una sagoma per terra si alternano corse e balzi improvvisi.
   steps:
@@ -233,7 +233,7 @@
   easier: Resta immobile e lascia che salti su tutta l’ombra.
   harder: Accovacciati all’ultimo momento, così l’ombra si ritira.
 - id: 20523
-  source: '4ce6571a'
+  source: '5f64cf20'
   title: Il salto che scuote il mondo
   needs: Comincia a saltare
   why: Il bambino prova salti piccoli e grandi per vedere che effetto ti fanno.
@@ -247,7 +247,7 @@
   easier: Per scuoterti basta anche un pestone o un molleggio sulle ginocchia.
   harder: La terra trema solo se atterra a piedi pari.
 - id: 20525
-  source: '4b0cfcb6'
+  source: '9bad2eac'
   title: L’aereo fa il pieno
   why: Il bambino si inclina in curva e si allena a rallentare prima di arrivare.
   steps:
@@ -260,7 +260,7 @@
   easier: Si vola in linea retta, andata e ritorno.
   harder: Chiedi di abbassare un’ala nelle virate.
 - id: 20527
-  source: '6f128157'
+  source: '783b536a'
   title: Su il ponte, passa la barca
   why: Alzare il bacino e tenerlo su è un lavoro costante per gambe e schiena.
   steps:
@@ -286,7 +286,7 @@
   easier: Fai camminare i suoi piedi sui tuoi palmi.
   harder: Chiedi passi così leggeri che non si sentano.
 - id: 20532
-  source: 'e84dcfdc'
+  source: 'ede47474'
   title: Pioggia per i fiori
   why: Il bambino traccia una linea che parte da un punto e si ferma in un altro.
   steps:
@@ -312,7 +312,7 @@
   easier: Ogni tanto concedi una zampata.
   harder: Prima bisogna farle fare un giro completo intorno a te.
 - id: 20536
-  source: '00694570'
+  source: 'd58dee50'
   title: L’albero nel vento
   why: Il bambino scopre quanto può inclinarsi senza spostare i piedi.
   steps:
@@ -325,7 +325,7 @@
   easier: Ondeggiate insieme, con le tue mani sulla sua vita.
   harder: Pianta i piedi uniti.
 - id: 20537
-  source: '0923a886'
+  source: 'b621c10c'
   title: La tartaruga e il guscio
   why: Con un carico che può scivolare, vale la pena gattonare piano e senza scossoni.
   steps:
@@ -338,7 +338,7 @@
   easier: Tieni un dito sul guscio.
   harder: Fai crescere la prossima lattuga alle sue spalle, così deve girarsi.
 - id: 20539
-  source: 'e8e1e467'
+  source: '69cd20b5'
   title: Gambe di coccodrillo
   needs: Salta a piedi pari
   why: I piedi devono cambiare posto nel poco tempo in cui sono in aria.
@@ -352,7 +352,7 @@
   easier: Lascia che si appoggi a un muro.
   harder: Tre morsi di fila, senza pause.
 - id: 20540
-  source: 'cbd02e59'
+  source: '73330894'
   title: Calci in salita
   why: Un pendio restituisce ogni tiro, abbastanza piano da provare a colpire una palla in movimento.
   steps:
@@ -365,7 +365,7 @@
   easier: Fermala con il piede prima di ogni calcio.
   harder: Mettiti più su sul pendio e guarda se riesce a raggiungerti.
 - id: 20542
-  source: 'e2d410b1'
+  source: '73aca38c'
   title: Buongiorno, dice il pollice
   why: Toccando ogni polpastrello con il pollice, le dita imparano a muoversi una alla volta.
   steps:
@@ -378,7 +378,7 @@
   easier: Visitate solo le prime due dita.
   harder: Fate tutta la fila, andata e ritorno.
 - id: 20543
-  source: 'ff8d60a7'
+  source: '5e57ab1b'
   title: La palla baciapiedi
   why: Per scansarsi bisogna capire dove sta andando la palla.
   steps:
@@ -391,7 +391,7 @@
   easier: Indica da che parte spostarsi.
   harder: Falla rotolare da più vicino, con meno preavviso.
 - id: 20544
-  source: '5a39a62f'
+  source: '667d8ba2'
   title: L’ascensore dei piedi
   why: I due piedi devono stringere insieme mentre la pancia solleva.
   steps:
@@ -430,7 +430,7 @@
   easier: Lascia che abbassi il verme finché la coda è già dentro.
   harder: Prima di ogni lancio, un volo intorno alla stanza e stop sopra il becco.
 - id: 20547
-  source: '01e218bd'
+  source: '81798499'
   title: Tirali a riva
   why: Si tira meglio quando una mano tiene e l’altra si allunga in avanti.
   steps:
@@ -443,7 +443,7 @@
   easier: Piega il lenzuolo a metà lunghezza.
   harder: 'Premi un po’ sull’estremità lontana: la corrente è forte.'
 - id: 20548
-  source: '1ae2d692'
+  source: 'c61c25cd'
   title: Il foglio che non cade
   needs: Corre con sicurezza
   why: Il trucco riesce solo in velocità, così c’è un motivo per continuare a correre.

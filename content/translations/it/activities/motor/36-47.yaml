@@ -12,7 +12,7 @@
   easier: Tieni lo spago dritto mentre ci fa cadere sopra i rigatoni.
   harder: Usa una pasta più stretta.
 - id: 20602
-  source: 'ffece287'
+  source: '677a3b0a'
   title: Spiedino di foglie
   why: Per bucare una foglia senza strapparla serve una spinta che sappia quando fermarsi.
   steps:
@@ -38,7 +38,7 @@
   easier: Metti tutti i granchi davanti.
   harder: Si usano solo il pollice e un dito.
 - id: 20605
-  source: '3a954b16'
+  source: 'dde1d21e'
   title: Dal parrucchiere di carta
   why: Le strisce strette vengono via con una sforbiciata sola, ed è così che si comincia a tagliare.
   steps:
@@ -51,7 +51,7 @@
   easier: Tendi ogni ciocca, con le tue dita ben lontane dalle lame.
   harder: Tiene il cliente da sé e taglia tutto pari.
 - id: 20606
-  source: '4e2a6cc7'
+  source: 'ec4b1daa'
   title: Il pavimento è lava
   why: I passi lunghi tra isole morbide richiedono un piano e un atterraggio saldo.
   steps:
@@ -64,7 +64,7 @@
   easier: Metti le isole attaccate.
   harder: Sull’isola centrale ci si ferma un attimo in equilibrio su una gamba.
 - id: 20607
-  source: 'ffadb117'
+  source: '7e22978f'
   title: Il semaforo
   why: Per fermarsi in corsa servono ginocchia piegate e un attimo di preavviso.
   steps:
@@ -116,7 +116,7 @@
   easier: Un’ala può appoggiarsi al muro.
   harder: Il pesce tentenna mentre conti fino a sei.
 - id: 20611
-  source: '03ef3a83'
+  source: '623e2371'
   title: Il fiume in piena
   why: Con un ostacolo che si allarga, il bambino scopre quanto aiutano braccia e ginocchia in un salto.
   steps:
@@ -129,7 +129,7 @@
   easier: Allarga di due dita alla volta.
   harder: Si atterra senza mettere le mani a terra.
 - id: 20613
-  source: 'e21feb1e'
+  source: 'ee150e5a'
   title: Il tavolo granchio
   why: Camminare a pancia in su, su mani e piedi, è come gattonare al rovescio.
   steps:
@@ -142,7 +142,7 @@
   easier: Il tavolo può avanzare a balzelli, sedendosi tra un passo e l’altro.
   harder: Si scappa di lato, con il piatto ancora sopra.
 - id: 20614
-  source: '349b396a'
+  source: 'cb074817'
   title: L’uovo va in gita
   why: Il cucchiaio deve restare dritto mentre tutto il resto si allunga, si abbassa e si torce.
   steps:
@@ -155,7 +155,7 @@
   easier: Si tiene il cucchiaio vicino all’uovo, con due mani.
   harder: Si passa il cucchiaio nell’altra mano con l’uovo sopra.
 - id: 20615
-  source: '77f3cefb'
+  source: '6cf25bdf'
   title: Al galoppo verso la stalla
   why: Nel galoppo un piede sta sempre davanti, e la corsa prende un ritmo nuovo, sbilenco.
   steps:
@@ -194,7 +194,7 @@
   easier: Comincia con una mano incollata alla pancia.
   harder: Incolla una mano a un piede.
 - id: 20618
-  source: '77965e8e'
+  source: '2f252432'
   title: Minestrone al volo
   why: Se non c’è niente da afferrare, il bambino può pensare solo a mettersi sotto.
   steps:
@@ -246,7 +246,7 @@
   easier: Fai una strada larga, con una sola curva dolce.
   harder: Aggiungi un ponte stretto e un anello.
 - id: 20627
-  source: '0a7066cf'
+  source: '844b4b5f'
   title: Il paletto dello slalom
   why: Il bambino cambia strada in piena corsa, a un segnale che deve tenere d’occhio.
   steps:
@@ -259,7 +259,7 @@
   easier: Indica il lato prima che parta.
   harder: Dai il segnale più tardi e chiedi un giro completo intorno a te.
 - id: 20629
-  source: '30da467d'
+  source: 'bb9252c3'
   title: La lucertola e il falco
   why: Strisciando sulla pancia, ogni gomito lavora con il ginocchio opposto.
   steps:
@@ -272,7 +272,7 @@
   easier: 'Avvicina la roccia: basta una distanza doppia della sua altezza.'
   harder: Si torna a casa strisciando all’indietro.
 - id: 20630
-  source: '85abb757'
+  source: 'ec566f28'
   title: Salta e suona la campana
   why: Per toccare qualcosa nel punto più alto del salto, braccio e gambe devono andare a tempo.
   steps:
@@ -285,7 +285,7 @@
   easier: Appendila dove basta quasi alzarsi sulle punte.
   harder: Si suona con due mani insieme.
 - id: 20631
-  source: '53c458ad'
+  source: '28926496'
   title: Il cucciolo di canguro
   why: Con un passeggero tra le ginocchia, le due gambe saltano come una sola.
   steps:
@@ -298,7 +298,7 @@
   easier: Vale anche camminare dondolando.
   harder: Si prova ad arrivare con meno balzi, più lunghi.
 - id: 20634
-  source: '4ccffc50'
+  source: '3a00642c'
   title: Foto con il pallone
   why: Fermare una palla con la suola è un equilibrio su una gamba, con i secondi contati.
   steps:
@@ -311,7 +311,7 @@
   easier: Si tiene il tallone a terra e si blocca la palla sotto la punta alzata.
   harder: Armeggia con la macchina fotografica, così la posa deve durare.
 - id: 20635
-  source: 'efcef92f'
+  source: '6f3640bf'
   title: Pozzi e colline
   why: Scattare, abbassarsi e girare bene un bicchiere è difficile, quando si ha fretta.
   steps:
@@ -324,7 +324,7 @@
   easier: Arrivati a dieci, tu smetti di girarli.
   harder: Una mano sola, e bicchieri più distanti.
 - id: 20636
-  source: '922bba0d'
+  source: '9631c63a'
   title: Il cerchio che ronza
   why: Per passare senza toccare bisogna badare a braccia e gambe, anche a quelle rimaste indietro.
   steps:
@@ -350,7 +350,7 @@
   easier: Mezzo bicchiere, tenuto con due mani.
   harder: Un bicchiere per mano.
 - id: 20639
-  source: '724deb08'
+  source: '30a0f314'
   title: Il bruco postino
   why: Un’estremità del corpo deve aspettare mentre l’altra si muove.
   steps:
@@ -376,7 +376,7 @@
   easier: Fai lunghi pisolini dando le spalle.
   harder: Deve provare a toccare tutte e tre le basi senza riposare.
 - id: 20642
-  source: '5dccde31'
+  source: 'f4e62466'
   title: Il super rimbalzo
   why: Il bambino scopre che più forte lancia in giù, più la palla va in su.
   steps:
@@ -402,7 +402,7 @@
   easier: Fai una pausa tra un colpo e l’altro.
   harder: Palleggia all’indietro e dietro un angolo.
 - id: 20645
-  source: '57b36467'
+  source: '637a40b3'
   title: Tiro al bicchiere
   why: Un bersaglio all’altezza del petto invita a un vero lancio da sopra la spalla, con tanto di passo.
   steps:
@@ -415,7 +415,7 @@
   easier: Usate sei bicchieri, per un bersaglio più largo.
   harder: Mentre lancia, fa un passo avanti con quel piede.
 - id: 20647
-  source: 'f460180b'
+  source: '4937f886'
   title: Ramo alto, onda bassa
   why: Il bambino ha un secondo per scegliere se andare su o giù.
   steps:
@@ -441,7 +441,7 @@
   easier: 'Camminano tutte le dita: è un ragno acrobata.'
   harder: Si fa l’esercizio all’indietro, o con l’altra mano.
 - id: 20650
-  source: '8a51c0ec'
+  source: 'ef6f57a4'
   title: In bici, piede contro piede
   why: Una gamba spinge mentre l’altra cede, proprio come sui pedali veri.
   steps:
@@ -467,7 +467,7 @@
   easier: Si vola solo con le braccia.
   harder: Ci si inclina di lato per aggirare una torre.
 - id: 20653
-  source: 'c7c8b881'
+  source: '0e119a21'
   title: In orbita intorno alla pancia
   why: Le mani devono trovarsi dove gli occhi non possono aiutarle.
   steps:
@@ -506,7 +506,7 @@
   easier: Piega l’asciugamano come un’asse piatta.
   harder: A metà ci si gira e si riportano gli animali alla partenza.
 - id: 20656
-  source: 'f10a434b'
+  source: '03b6d588'
   title: Bowling all’indietro
   why: Prendere la mira tra le ginocchia rende nuovo un tiro semplicissimo.
   steps:

@@ -1,5 +1,5 @@
 - id: 20701
-  source: '0f08159a'
+  source: '36b7d930'
   title: Il pupazzo sempre su
   why: Dondolando si torna a sedere solo se il corpo resta chiuso a palla.
   steps:
@@ -12,7 +12,7 @@
   easier: Si tiene dietro le cosce e slancia i piedi in avanti per risalire.
   harder: In cima resta in equilibrio e ti saluta con due mani.
 - id: 20702
-  source: '8b5bdaab'
+  source: '331f6758'
   title: Patata bollente
   why: Prendere e lanciare cominciano a diventare un movimento solo.
   steps:
@@ -51,7 +51,7 @@
   easier: Concedi due rimbalzi.
   harder: Disegna dentro un francobollo più piccolo, per la posta celere.
 - id: 20705
-  source: 'ea8544c9'
+  source: 'e1e3bd83'
   title: Al volo dal tavolo
   why: Il bambino legge la traiettoria di una pallina e arriva prima di lei con il bicchiere.
   steps:
@@ -103,7 +103,7 @@
   easier: Comincia con cinque rocce ben distanti.
   harder: A ogni viaggio si fa un giro completo intorno a una roccia.
 - id: 20711
-  source: '22184e1d'
+  source: '7dc906fb'
   title: Bocce con i calzini
   why: Vince chi va più vicino, quindi bisogna dosare la forza.
   steps:
@@ -116,7 +116,7 @@
   easier: Il bambino tira da due passi più avanti di te.
   harder: Mettete il coperchio vicinissimo in una partita e lontanissimo in quella dopo.
 - id: 20714
-  source: '4c699087'
+  source: '5bc69540'
   title: Salti a bussola
   why: Per girarsi in aria serve slancio, e per fermarsi un atterraggio saldo.
   steps:
@@ -169,7 +169,7 @@
   easier: Può appoggiarsi al tuo avambraccio per tutto il tragitto.
   harder: La corrente porta la scarpa un po’ più lontano.
 - id: 20718
-  source: '2616b4d3'
+  source: '36ed9bb2'
   title: Tre a terra
   why: Il bambino inventa i suoi equilibri a partire da un numero.
   steps:
@@ -195,7 +195,7 @@
   easier: La coda può tenere la punta a terra.
   harder: Tre sorsi senza posare il piede.
 - id: 20720
-  source: '6e21d28c'
+  source: '229a5854'
   title: Il negozio di sedie invisibili
   why: Sedersi sul niente è un bel trucco, e richiede gambe ben salde.
   steps:
@@ -221,7 +221,7 @@
   easier: Tieni uno dei tuoi piedi inchiodato al suolo.
   harder: Vale solo il dietro del ginocchio.
 - id: 20722
-  source: 'c814e45d'
+  source: 'd923e9af'
   title: In porta
   why: Con i passi laterali il bambino si sposta senza smettere di guardare la palla.
   steps:
@@ -338,7 +338,7 @@
   easier: La foca offre la testa come appoggio.
   harder: Restando in equilibrio deve pescare e ingoiare un pesce immaginario.
 - id: 20737
-  source: '76473e60'
+  source: 'b948b12d'
   title: Arrivo al rallentatore
   why: Un passo lentissimo si passa quasi tutto su una gamba sola.
   steps:
@@ -377,7 +377,7 @@
   easier: Allarga il mucchio e chiudi un occhio sui piccoli tremolii.
   harder: Si sollevano con un’altra cannuccia.
 - id: 20740
-  source: 'b2d72607'
+  source: '2103f8e3'
   title: Il ragno mangiacarta
   why: Le dita raccolgono tutto mentre il polso resta fermo.
   steps:
@@ -403,7 +403,7 @@
   easier: Le ginocchia restano a terra.
   harder: Ogni mano suona il tasto dal lato opposto.
 - id: 20744
-  source: '6dd98792'
+  source: '2f1577d9'
   title: Piedi nel caramello
   why: Spostando il peso tra talloni e punte, il bambino viaggia senza fare un passo.
   steps:

@@ -1,5 +1,5 @@
 - id: 20201
-  source: '9d14e337'
+  source: '3f7b4bdc'
   title: L’orologio a pancia in giù
   needs: Si solleva sulle braccia a pancia in giù
   why: Ruotare sul posto è spesso il primo modo in cui un bebè arriva da qualche parte.
@@ -13,7 +13,7 @@
   easier: Spostalo solo di un palmo.
   harder: Arriva a mezzo giro prima del rintocco.
 - id: 20202
-  source: 'c28d2a1e'
+  source: '2be6908d'
   title: Lo spettacolo delle foche
   needs: Si appoggia sugli avambracci a pancia in giù
   why: Seguendo il tuo viso verso l’alto, il bebè passa dai gomiti alle braccia tese.
@@ -27,7 +27,7 @@
   easier: Fate naso-naso restando sui gomiti.
   harder: In cima, porgi una pinna da toccare con una mano.
 - id: 20203
-  source: 'e8a6a175'
+  source: 'd2e0b69b'
   title: Rotola fin qui
   needs: Comincia a rotolare
   why: Se la meta sei tu, rotolare diventa un modo di viaggiare.
@@ -55,7 +55,7 @@
   easier: Lascia che si appoggi al tuo stinco, che è più alto del pavimento.
   harder: Avvicina il protagonista quanto basta per toccarlo con una mano.
 - id: 20205
-  source: '32addfe9'
+  source: 'c71109dd'
   title: La spinta della rana
   needs: Tiene il petto sollevato a pancia in giù
   why: Il bebè scopre che spingendo indietro con i piedi tutto il resto va avanti.
@@ -69,7 +69,7 @@
   easier: Lascia solo che prema e senta le tue mani, senza andare da nessuna parte.
   harder: Offri il muro prima a un piede, poi all’altro.
 - id: 20206
-  source: '20a25184'
+  source: 'd5e6846e'
   title: Sonagli vietati in galleria
   needs: Tiene un giocattolo e unisce le mani
   why: 'Un pugno pieno non passa nella manica: ecco un buon motivo per cambiare mano.'
@@ -83,7 +83,7 @@
   easier: Avvicina piano i suoi gomiti finché tutte e due le mani sono sul sonaglio.
   harder: Comincia dalla mano piena, così il sonaglio deve passare due volte.
 - id: 20207
-  source: '2b964626'
+  source: 'c473b0cb'
   title: Tiro alla lavetta
   why: Tenendo duro contro un po’ di resistenza, il bebè sente quanto può essere forte la sua presa.
   steps:
@@ -96,7 +96,7 @@
   easier: Arrotola la lavetta in modo che riempia il pugno.
   harder: Scuoti un po’ la tua estremità, così servono due mani.
 - id: 20208
-  source: 'ea00902a'
+  source: '0ef2e12f'
   title: L’albero dei calzini
   needs: Sta a sedere con un aiuto
   why: Ogni calzino pende in un punto diverso, e ogni volta bisogna riprendere la mira.
@@ -110,7 +110,7 @@
   easier: Lascia che si appoggi a te e usi due mani.
   harder: Fai crescere i calzini di lato, all’altezza della spalla.
 - id: 20210
-  source: 'f70e9f2e'
+  source: 'ff9242f9'
   title: Pesca scivolosa
   needs: Sta a sedere con un aiuto
   why: Una palla che galleggia sfugge a una mano sola, e allora bisogna accerchiarla con due.
@@ -123,7 +123,7 @@
   easier: Tieni ferma la palla da sotto.
   harder: Falla arrivare pian piano da un lato.
 - id: 20211
-  source: '126f4c5e'
+  source: '36f79bd6'
   title: Giù il cappello
   needs: Sta a sedere con un aiuto
   why: Per arrivare più in alto delle spalle, il bebè deve raddrizzare bene la schiena.
@@ -137,7 +137,7 @@
   easier: Inchinati fino alle sue mani.
   harder: Fai ogni volta un inchino meno profondo.
 - id: 20212
-  source: '56086f34'
+  source: '43266b29'
   title: Un gigante in braccio
   needs: Regge bene la testa e spinge con i piedi
   why: Stendendo le gambe, per una volta il bebè può guardarti dall’alto.
@@ -164,7 +164,7 @@
   easier: Tieni fermo il tronco e lascia solo che guardi lo scarabeo.
   harder: Allontana lo scarabeo e aiutalo a scavalcare del tutto.
 - id: 20215
-  source: '8eb739f9'
+  source: '6539ac9a'
   title: Dita a passeggio
   needs: Sta a sedere con un aiuto
   why: Per afferrare una cosa che si muove serve tempismo, oltre alla mira.
@@ -178,7 +178,7 @@
   easier: Fai fermare le dita a battere un piedino.
   harder: Passa al trotto senza fermarti.
 - id: 20217
-  source: '8f66276a'
+  source: 'b66ecca6'
   title: Consegna sul retro
   needs: Sta a sedere con sicurezza
   why: Dopo aver imparato a stare a sedere, la prossima avventura è voltarsi senza ribaltarsi.
@@ -191,7 +191,7 @@
   easier: Bussa accanto al ginocchio.
   harder: Consegna un po’ più indietro, o all’altezza della spalla.
 - id: 20218
-  source: '29e930d6'
+  source: '4c64dae6'
   title: Su, passando di lato
   needs: Sta a sedere per un attimo e si solleva sulle mani
   why: I bebè si tirano su passando dal fianco, e ogni cambio è un’occasione per provare la strada.
@@ -205,7 +205,7 @@
   easier: Parti da metà strada, con il bebè appoggiato di lato alla tua coscia.
   harder: Tieni fermo solo il fianco e lascia che faccia il resto.
 - id: 20219
-  source: '7718eeda'
+  source: 'daf4f77d'
   title: Topo di sotto, topo di sopra
   needs: Sta a sedere con sicurezza e si appoggia sulle mani
   why: Seguendo un giocattolo dal basso in alto, il bebè lascia la posizione seduta e poi ci ritorna.
@@ -219,7 +219,7 @@
   easier: Mentre si spinge su, accompagna il suo fianco verso il pavimento.
   harder: Parti con il bebè sdraiato e il topo già al piano di sopra.
 - id: 20220
-  source: 'e56e14cc'
+  source: '74fe6e70'
   title: La fuga più lenta del mondo
   needs: Gattona o striscia
   why: Un inseguimento dalla vittoria sicura porta un po’ più lontano chi ha appena imparato a gattonare.
@@ -261,7 +261,7 @@
   easier: Comincia con un solo cuscino piatto.
   harder: Prepara una catena di tre monti, con una valle in mezzo.
 - id: 20223
-  source: '35bc747f'
+  source: 'a5fcbaf2'
   title: Sdeng!
   needs: Sta a sedere con sicurezza
   why: Lasciar andare è più difficile che afferrare, e un bel rumore ripaga della fatica.
@@ -275,7 +275,7 @@
   easier: Alza la pentola finché il cubo tocca il fondo.
   harder: Spostala di lato, così lascia la presa a braccio teso.
 - id: 20224
-  source: 'f5abdb89'
+  source: 'c9216060'
   title: Un dito nella tana
   why: Un buco troppo piccolo per tutta la mano convince un dito a lavorare da solo.
   steps:
@@ -288,7 +288,7 @@
   easier: Allarga il buco perché ci entrino più dita.
   harder: Gira l’apertura di lato.
 - id: 20228
-  source: '4b738955'
+  source: '7fc5e0da'
   title: Scalami!
   needs: Comincia a tirarsi su
   why: Hai appigli migliori di qualsiasi mobile, e in più sai prendere al volo.
@@ -302,7 +302,7 @@
   easier: Fallo partire seduto sulla tua coscia, con i piedi ben appoggiati a terra.
   harder: Alzati sulle ginocchia, così non ci sono le tue gambe a fare da gradino.
 - id: 20229
-  source: 'c9b72ff6'
+  source: '562fdc08'
   title: Gol da seduti
   needs: Sta a sedere con un aiuto
   why: Stando a sedere, il bebè vede finalmente che cosa combinano quei piedi che scalciano.
@@ -316,7 +316,7 @@
   easier: Tieni la palla in modo che prema leggermente sulle piante dei piedi.
   harder: Lascia un piccolo spazio tra i piedi e la palla.
 - id: 20232
-  source: 'e1885676'
+  source: '0b0c11cc'
   title: Chi ha preso il panino?
   needs: Sta a sedere con poco aiuto
   why: Per tirar fuori qualcosa da un incavo stretto servono dita curve, che scavano.

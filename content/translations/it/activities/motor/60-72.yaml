@@ -38,7 +38,7 @@
   easier: Tendi una mano che ogni ginocchio deve toccare quando sale.
   harder: Saltellate disegnando un otto.
 - id: 20804
-  source: 'fa2d663c'
+  source: '28ea6aa3'
   title: Tic, tac, tacco e punta
   why: Aspettare il turno con un piede proprio davanti all’altro è già una prova di equilibrio.
   steps:
@@ -77,7 +77,7 @@
   easier: Concedi un rimbalzo a ogni livello.
   harder: Si rifà tutto da un passo più indietro.
 - id: 20807
-  source: '1200dd0e'
+  source: '6135aea9'
   title: Tieni sveglia la palla
   why: Palleggiare vuol dire andare incontro alla palla che sale e rispingerla giù.
   steps:
@@ -129,7 +129,7 @@
   easier: La lascia rimbalzare e la calcia mentre scende.
   harder: Deve fartene arrivare una morbida tra le braccia.
 - id: 20814
-  source: '57a057a0'
+  source: '69025ff4'
   title: Giocolieri alle prime armi
   why: Con i fazzoletti la giocoleria rallenta, e il bambino ha il tempo di pensare.
   steps:
@@ -207,7 +207,7 @@
   easier: Appoggia l’altra estremità sul tuo dito.
   harder: In cima, si capovolge la matita come la pala di un mulino.
 - id: 20825
-  source: 'ad936526'
+  source: 'e912b654'
   title: Batti e strofina
   why: Ogni mano vuole copiare l’altra, e impedirglielo è una lotta comica.
   steps:
@@ -233,7 +233,7 @@
   easier: Il bambino pianta i piedi ben larghi, e tu ti limiti a resistere.
   harder: Sta con un piede davanti all’altro, tacco contro punta.
 - id: 20827
-  source: '5486743f'
+  source: 'cb498f0d'
   title: Salto triplo
   why: Tre stacchi diversi devono scorrere uno dentro l’altro.
   steps:
@@ -272,7 +272,7 @@
   easier: Per cogliere si possono appoggiare tutti e due i piedi.
   harder: Fai crescere l’ultimo fungo nell’angolo più lontano.
 - id: 20830
-  source: '1f2b8088'
+  source: '4d3cea5a'
   title: Batti, salta, fuori il piede
   why: In questa versione semplice dell’ampe, un gioco da cortile del Ghana, il bambino sceglie come atterrare mentre è ancora in aria.
   steps:
@@ -285,7 +285,7 @@
   easier: Prima si atterra su due piedi, poi se ne mette fuori uno.
   harder: Segui uno schema, come sinistro, sinistro, destro, e guarda se i suoi piedi ne approfittano.
 - id: 20831
-  source: 'e480bb5e'
+  source: 'c7ad03e4'
   title: Il passo della spia
   why: Per incrociare i piedi senza ingarbugliarsi, i fianchi devono pensarci in anticipo.
   steps:
@@ -311,7 +311,7 @@
   easier: Prima di inseguire, fai un giro sul posto.
   harder: Mettete le due case alla stessa distanza.
 - id: 20834
-  source: 'c64962ff'
+  source: '43eabe9f'
   title: Tutti in coperta!
   why: Il bambino passa da terra alla massima altezza e ritorno, più in fretta che può.
   steps:
@@ -324,7 +324,7 @@
   easier: Navigate con due soli ordini.
   harder: Aggiungi uno scatto verso il lato della nave che indichi.
 - id: 20836
-  source: '9d4692bf'
+  source: 'e60affc8'
   title: Il giro a cavatappi
   why: Con questo trucco da ballerini ci si volta del tutto senza fare un passo.
   steps:
@@ -350,7 +350,7 @@
   easier: Si fa da sdraiati, sulla schiena.
   harder: A metà ci si ferma su una gamba, contando fino a tre.
 - id: 20838
-  source: '60efdb0a'
+  source: 'b998b8f5'
   title: Due palle in volo
   why: Le mani devono passare all’istante dal lancio alla presa.
   steps:
@@ -363,7 +363,7 @@
   easier: Una rotola per terra mentre l’altra vola.
   harder: Smettete di contare e tenete il ritmo.
 - id: 20842
-  source: 'c1f12357'
+  source: '3e5c7d81'
   title: La staffetta
   why: In una staffetta bisogna partire, prendere la velocità dell’altro e poi scattare via.
   steps:
@@ -467,7 +467,7 @@
   easier: Lascia che scelga che cosa spostare.
   harder: Trova una mossa che lo faccia finire a pancia in su.
 - id: 20853
-  source: '86de5d9f'
+  source: '6144b21f'
   title: Scuola di acrobazie
   why: Il bambino infila un’acrobazia a mezz’aria e riporta in tempo i piedi sotto di sé.
   steps:

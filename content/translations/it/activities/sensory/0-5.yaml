@@ -11,7 +11,7 @@
   easier: Tieni il calzino immobile, contro una parete in tinta unita.
   harder: Affianca la mano nuda e guarda quale fissa più a lungo.
 - id: 10102
-  source: '68de0980'
+  source: '075c3ab9'
   title: Carezze lunghe, gambe corte
   why: Una carezza lenta e ripetuta fa sentire al bebè fin dove arrivano le sue gambe.
   steps:
@@ -49,7 +49,7 @@
   easier: Alterna solo grattatine e silenzio.
   harder: Fai il suono nuovo dall’altro lato.
 - id: 10105
-  source: 'e8ffcc4f'
+  source: '86ec2744'
   title: Un soffitto di foglie
   why: I rami scuri contro il cielo chiaro sono un quadro enorme che cambia pian piano.
   steps:
@@ -61,7 +61,7 @@
   easier: Mettiti accanto a una siepe, dove la luce abbaglia meno.
   harder: Passeggia fino a un albero diverso e guarda quale fissa più a lungo.
 - id: 10106
-  source: 'f9090fc1'
+  source: '00fb1a96'
   title: L’ho sentito anch’io
   why: I normali tonfi e gorgoglii di casa sono tutti nuovi, e le tue braccia sono un bel posto da cui conoscerli.
   steps:
@@ -73,7 +73,7 @@
   easier: Siediti e lascia che i suoni vengano da voi.
   harder: Prima di girarti, aspetta di vedere se li cerca con gli occhi.
 - id: 10107
-  source: '5e77c1d7'
+  source: '25b9a5c0'
   title: Pioggia tiepida sui piedini
   why: Un filo d’acqua fa notare al bebè un pezzetto di pelle alla volta.
   steps:
@@ -85,7 +85,7 @@
   easier: Fai piovere solo sui piedi.
   harder: Fermati con la mano piena e guarda se scalcia per averla.
 - id: 10108
-  source: 'd39c2a5e'
+  source: '8f7e0ed9'
   title: Recensione a morsi
   needs: Porta le mani alla bocca
   why: Per ora labbra e gengive raccontano una superficie meglio delle dita.
@@ -99,7 +99,7 @@
   easier: Tieni fermo ogni oggetto mentre lo stringe.
   harder: Porgi insieme lavetta e sonaglio e lascia scegliere.
 - id: 10109
-  source: '7acd598e'
+  source: '4094ef93'
   title: Conchiglia e stella marina
   why: Sentirsi raccogliere e poi lasciare fa scoprire al bebè la differenza tra rannicchiarsi e distendersi.
   steps:
@@ -111,7 +111,7 @@
   easier: Raccogli solo i piedi.
   harder: Lascia il palmo appena oltre i suoi piedi, perché lo trovi stiracchiandosi.
 - id: 10111
-  source: '0067d36b'
+  source: 'f3af2e85'
   title: Un venticello piccolo piccolo
   why: L’aria che si muove è un tocco che non si vede, e per questo è molto interessante.
   steps:

@@ -1,5 +1,5 @@
 - id: 10301
-  source: '340cff76'
+  source: 'bb5158ef'
   title: Il sentiero dei piedi nudi
   needs: Fa qualche passo con un sostegno
   why: Ogni due passi, una sorpresa per le piante dei piedi.
@@ -12,7 +12,7 @@
   easier: Si percorre a gattoni, sentendo con mani e ginocchia.
   harder: Cambia l’ordine mentre guarda dall’altra parte.
 - id: 10302
-  source: '7e091d34'
+  source: '8dde5670'
   title: La gru appiccicosa
   needs: Sta a sedere con la schiena dritta e mangia già la pappa di cereali
   why: 'L’appiccicoso è una strana scoperta: le dita sembrano tenersi senza che nessuno gliel’abbia chiesto.'
@@ -26,7 +26,7 @@
   easier: Incollate i palmi interi.
   harder: Pulisci una mano sola e lascia che scopra quale appiccica ancora.
 - id: 10303
-  source: '3a4b8f88'
+  source: '879e5c4a'
   title: Acquazzone nello scolapasta
   needs: Sta a sedere con sicurezza
   why: Un getto grosso e cento sottili non si somigliano per niente, anche se l’acqua è la stessa.
@@ -90,7 +90,7 @@
   easier: Fai scivolare la coperta solo di un palmo, avanti e indietro.
   harder: Fai una curva larga e lenta.
 - id: 10308
-  source: '80a4b203'
+  source: '1328f351'
   title: Molle o duro?
   needs: Tocca le cose con un dito
   why: Basta un dito per dividere il mondo in cose che cedono e cose che non cedono.
@@ -116,7 +116,7 @@
   easier: Lasciane andare una manciata, così ce ne sono tante da spazzare.
   harder: Suggerisci di aspettarla in fondo, con il dito pronto.
 - id: 10310
-  source: '974c9b72'
+  source: '2f37c283'
   title: Un giro e ritorno
   why: Il bambino sente un giro che comincia e finisce, e decide se ce ne sarà un altro.
   steps:
@@ -129,7 +129,7 @@
   easier: Ruota il busto senza muovere i piedi.
   harder: Piega le ginocchia mentre giri, così il cerchio scende e sale.
 - id: 10312
-  source: '08b87df4'
+  source: 'df33b613'
   title: La casa ronza
   why: I ronzii di sottofondo vengono da qualche parte, e alcuni si sentono anche con le mani.
   steps:
@@ -142,7 +142,7 @@
   easier: Visitate un solo ronzio e restate lì.
   harder: Fatti guidare al suono dal suo dito.
 - id: 10313
-  source: 'cde51fd3'
+  source: '250c5f84'
   title: La fuga insaponata
   needs: Sta a sedere con sicurezza
   why: Il bambino sente la presa che sparisce e ritorna, nel tempo di un risciacquo.
@@ -155,7 +155,7 @@
   easier: Lascia che accarezzi soltanto le tue dita insaponate.
   harder: Insapona un dito e tieni pulito il pollice, poi lascia che li provi uno alla volta.
 - id: 10314
-  source: '01081e8d'
+  source: '35cbf582'
   title: Cerchi nell’acqua
   needs: Sta a sedere con sicurezza
   why: Se l’acqua è ferma, il minimo tocco manda dei cerchi fino al bordo.
@@ -169,7 +169,7 @@
   easier: Fai cadere delle gocce dal dito mentre guarda.
   harder: Toccate l’acqua ai due capi e guardate i cerchi che si incontrano.
 - id: 10315
-  source: '5fd1c499'
+  source: '9af8720d'
   title: Lo scivolo di gambe
   needs: Sta a sedere con sicurezza
   why: La stessa breve discesa cambia del tutto se è liscia, a sobbalzi o lentissima.
@@ -183,7 +183,7 @@
   easier: Abbassa le ginocchia finché la pendenza quasi sparisce.
   harder: Fermati a metà e lascia che si dimeni per ripartire.
 - id: 10316
-  source: '3f9d2ef0'
+  source: '9136070d'
   title: La collina che brontola
   why: Stando sopra di te, il bambino sente il respiro e la voce come un movimento.
   steps:
@@ -196,7 +196,7 @@
   easier: Siediti con la schiena inclinata e il bambino dritto contro di te.
   harder: Mentre brontola, inclina un po’ la collina di qua e di là.
 - id: 10317
-  source: 'e43af867'
+  source: '377f9a3c'
   title: Sceglie la guancia
   why: Le guance notano sfumature di morbidezza che alle mani indaffarate sfuggono.
   steps:
@@ -208,7 +208,7 @@
   easier: Usa il dorso della sua mano, e solo due cose.
   harder: Confrontate il dentro e il fuori della stessa manica.
 - id: 10318
-  source: '63b302a7'
+  source: '0a189162'
   title: Sentinelle del cielo
   why: In un cielo vuoto si nota anche un puntino lontano che si muove.
   steps:
@@ -220,7 +220,7 @@
   easier: Guardate i piccioni che decollano lì vicino.
   harder: Quando sentite un motore, cercate insieme l’aereo.
 - id: 10319
-  source: '613b9ba0'
+  source: '846e281b'
   title: Croc e ssst
   needs: Mastica il cibo che prende con le mani
   why: Il cibo ha un suono, oltre a un sapore, e il bambino lo sente da dentro.
@@ -233,7 +233,7 @@
   easier: Spezza ogni cibo con le dita e ascoltate quel suono.
   harder: 'Chiedi: «Dov’è quello che fa rumore?»'
 - id: 10320
-  source: '93912f19'
+  source: '7b0f63a8'
   title: Un calzino sì, uno no
   needs: Sta a sedere con sicurezza
   why: A metà vestizione è il momento perfetto per scoprire quante cose un calzino nasconde a un piede.
@@ -246,7 +246,7 @@
   easier: Limitati a soffiare.
   harder: Chiedi a quale piede tocca e aspetta che ne allunghi uno.
 - id: 10321
-  source: '4897488f'
+  source: '369fac51'
   title: La bottiglia fa glu
   needs: Sta a sedere con sicurezza
   why: Ogni «glu» si ascolta, si vede e si tocca nello stesso istante.
@@ -259,7 +259,7 @@
   easier: Tu affondi la bottiglia e il bambino acchiappa le bolle.
   harder: Mostra che con un palmo sull’apertura il rumore si ferma.
 - id: 10322
-  source: '44171316'
+  source: 'db2811f5'
   title: Panino di gambe
   why: Una pressione ampia e uniforme è una sensazione che molti piccoli vanno a cercare.
   steps:
@@ -284,7 +284,7 @@
   easier: Chiudi le tende solo a metà.
   harder: Fai ondeggiare la tenda perché la striscia si muova, e guarda se la nota.
 - id: 10324
-  source: '1639a2bc'
+  source: 'c3b79009'
   title: Mani al basilico
   needs: Batte le mani o dà colpetti
   why: Un profumo può passare da una foglia a una mano, e restarci quando la foglia non c’è più.

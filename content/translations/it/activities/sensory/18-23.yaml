@@ -1,5 +1,5 @@
 - id: 10401
-  source: 'b6f6720a'
+  source: '5e960a81'
   title: Segui una bolla
   why: Seguire fino alla fine una cosa quasi invisibile è una vera impresa per gli occhi.
   steps:
@@ -24,7 +24,7 @@
   easier: Per far uscire l’acqua la schiaccia con il palmo.
   harder: Offri due spugne e chiedi quale ha bevuto.
 - id: 10403
-  source: 'cc74e6ce'
+  source: '7513b066'
   title: Uff o oplà?
   why: Gli occhi non sanno quale scatola pesa, e allora tocca alle braccia.
   steps:
@@ -37,7 +37,7 @@
   easier: Invece di sollevarle, spingetele sul pavimento.
   harder: Resta in silenzio e fatti dire quale verso ci vuole.
 - id: 10405
-  source: '7326bdc9'
+  source: 'e751dba2'
   title: Quale calzino è bagnato?
   why: 'L’umido si vede male e si sente bene: qui le esperte sono le mani.'
   steps:
@@ -49,7 +49,7 @@
   easier: Usa un calzino gocciolante e uno asciutto.
   harder: Bagna solo la punta, così deve tastarli da cima a fondo.
 - id: 10406
-  source: 'c3c511f0'
+  source: '7a26296a'
   title: Il cannocchiale di cartone
   why: Un tubo taglia via il resto della stanza e lascia una sola cosa da guardare.
   steps:
@@ -62,7 +62,7 @@
   easier: Guardatevi dalle due estremità.
   harder: Spostati piano di lato, così il cannocchiale deve seguirti.
 - id: 10407
-  source: '83266fd3'
+  source: '2de74c0c'
   title: Al sole, all’ombra
   why: Il bordo di un’ombra è una linea che si può sentire, oltre che vedere.
   steps:
@@ -74,7 +74,7 @@
   easier: Sedetevi sulla linea, con una mano per parte.
   harder: Cercate una panchina o un albero con un lato caldo e uno fresco.
 - id: 10408
-  source: '3a3903cf'
+  source: '0d74905b'
   title: Orecchie a passeggio
   why: Quando i passi si fermano, vengono fuori tutti i suoni che coprivano.
   steps:
@@ -87,7 +87,7 @@
   easier: Scegli rumori di cui si vede bene l’origine.
   harder: Seguite un uccellino nascosto fino al suo albero.
 - id: 10409
-  source: 'c59ce108'
+  source: '3bec090b'
   title: L’involtino
   why: Il bambino riceve una stretta tutto intorno, e poi ne esce rotolando piano.
   steps:
@@ -99,7 +99,7 @@
   easier: Ripiegala sulle gambe, senza rotolare.
   harder: Tieni fermo il capo libero e lascia che si srotoli da sé.
 - id: 10410
-  source: 'c0d500f4'
+  source: 'a0e7abdc'
   title: La pittura invisibile
   why: Le pennellate lente portano l’attenzione su una parte del corpo alla volta.
   steps:
@@ -111,7 +111,7 @@
   easier: Dipingi prima una mano tua, poi una sua.
   harder: Di’ «Ora le ginocchia» e aspetta che ti mostri dove sono.
 - id: 10411
-  source: 'e65caa9d'
+  source: '6dc5e66e'
   title: La foglia che scrocchia
   why: Certe foglie gridano e altre tacciono, e il bambino comincia a riconoscerle guardandole e toccandole.
   steps:
@@ -124,7 +124,7 @@
   easier: Accartocciate insieme una manciata di foglie secche.
   harder: Chiedi di indicarne una che scrocchia prima di toccarla.
 - id: 10413
-  source: '17911494'
+  source: '2f4a0635'
   title: Faccia da limone
   why: Il bambino può avere le sue opinioni sugli odori, anche diverse dalle tue.
   steps:
@@ -137,7 +137,7 @@
   easier: Usa solo il limone, vicino e poi lontano.
   harder: Rifai una delle sue facce e chiedi di quale odore era.
 - id: 10415
-  source: 'b9ed4055'
+  source: '767c4783'
   title: La pattuglia delle cose piccole
   why: Un terreno che sembra vuoto comincia a muoversi, se lo si fissa per un po’.
   steps:
@@ -149,7 +149,7 @@
   easier: Cominciate con una lumaca, che è più grande e vi aspetta.
   harder: Perlustrate un tronco, dove tutto è dello stesso marrone.
 - id: 10416
-  source: '0e080d92'
+  source: '8560a668'
   title: La sdraio a scatti
   why: Inclinarsi all’indietro è una sensazione strana, e qui è il bambino a decidere quanta ne vuole.
   steps:
@@ -162,7 +162,7 @@
   easier: Fai una sdraio con due sole tacche.
   harder: Inclina un po’ la sdraio anche di lato, dalla parte in cui si appoggia.
 - id: 10417
-  source: 'b2929321'
+  source: 'e542ba70'
   title: C’è qualcuno nella maniglia
   why: Il bambino impara a riconoscere le superfici che ricambiano lo sguardo.
   steps:
@@ -174,7 +174,7 @@
   easier: 'Muovi le dita vicino alla maniglia: il movimento si nota prima.'
   harder: Chiedi «Ci sarà qualcuno?» prima che sia abbastanza vicino per vedere.
 - id: 10418
-  source: '97968883'
+  source: '06dea463'
   title: Intingi, intingi, lecca
   why: Con due sapori il bambino ne crea un terzo, e lo regola a suo gusto.
   steps:
@@ -186,7 +186,7 @@
   easier: Metti un sapore su ognuno dei suoi indici.
   harder: Chiedi se serve più dolce o più aspro, e aggiungi quello che indica.
 - id: 10419
-  source: '368c45a7'
+  source: '67fa922e'
   title: L’erba tra le dita
   why: La stessa erba fa il solletico se la sfiori, e diventa fresca e piatta se la premi.
   steps:
@@ -199,7 +199,7 @@
   easier: I piedi da seppellire sono i tuoi, e l’erba la sparge il bambino.
   harder: Stringete qualche filo con le dita dei piedi e tirate.
 - id: 10421
-  source: 'bad2d87d'
+  source: '34194bd6'
   title: Il budino
   why: Con un tremolio che si spegne piano, il bambino cerca di sentirlo fino all’ultimo.
   steps:
@@ -212,7 +212,7 @@
   easier: Stringilo a te e tremolate insieme.
   harder: 'Adatta il tremolio al tocco: piccolo se è piccolo.'
 - id: 10422
-  source: '93dbcef8'
+  source: 'd9b5dab9'
   title: Naso freddo, pancia calda
   why: Dopo una passeggiata, in un corpo solo ci sono tante temperature da scoprire.
   steps:
@@ -225,7 +225,7 @@
   easier: Confrontate solo le sue dita e il tuo collo.
   harder: Scoprite chi dei due ha le orecchie più fredde.
 - id: 10423
-  source: '25140e3e'
+  source: 'e48a6dca'
   title: Che cosa fa sdeng?
   why: Il bambino comincia ad aspettarsi un suono da come sente una cosa in mano.
   steps:
@@ -237,7 +237,7 @@
   easier: Usa solo il cubo e il calzino, uno dopo l’altro.
   harder: Infila il cubo nel calzino e sentite che cosa dice adesso.
 - id: 10424
-  source: '0f0f8858'
+  source: 'e6d995a9'
   title: Il pesce invisibile
   why: L’acqua che si muove può spingere una gamba senza che niente l’abbia toccata.
   steps:
@@ -250,7 +250,7 @@
   easier: Muovi l’acqua lì vicino, dove può vedere la tua mano.
   harder: Mandalo dal fondo della vasca e aspettate che arrivi.
 - id: 10425
-  source: 'cce81b9b'
+  source: '11576d0d'
   title: Bassa marea
   why: Mentre l’acqua cala, il bambino sente viaggiare sulla pelle il confine tra caldo e fresco.
   steps:
@@ -263,7 +263,7 @@
   easier: Lascia il tappo, e alzate e abbassate un ginocchio.
   harder: Fagli tenere un dito sul livello dell’acqua mentre scende.
 - id: 10428
-  source: '672539cb'
+  source: '6fc5a9f6'
   title: La lavetta che abbraccia
   why: Con un solo tuffo, un panno leggero diventa pesante e caldo, e si attacca alla pelle.
   steps:

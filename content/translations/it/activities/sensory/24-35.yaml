@@ -1,5 +1,5 @@
 - id: 10501
-  source: '3c62bdb7'
+  source: '2eb975f0'
   title: Pesca a tastoni
   why: Le dita sanno riconoscere un vecchio amico senza l’aiuto degli occhi.
   steps:
@@ -24,7 +24,7 @@
   easier: Lasciala lì finché arriva la sua mano.
   harder: Posati in due punti prima di chiedere.
 - id: 10503
-  source: '267a5bbf'
+  source: 'c2d82f79'
   title: Il calzino cerca amici
   why: Mettendo due colori vicini, il bambino li abbina molto prima di saperne il nome.
   steps:
@@ -37,7 +37,7 @@
   easier: Fermatevi davanti a due cose, di cui una del colore giusto.
   harder: Lasciate il calzino per terra e cercate a memoria.
 - id: 10504
-  source: 'bba1bb9f'
+  source: '9c07be98'
   title: Che rumore era?
   why: Un suono, da solo, può far venire in mente la cosa che l’ha prodotto.
   steps:
@@ -50,7 +50,7 @@
   easier: Usa solo la carta e il bicchiere.
   harder: Fai due rumori, uno dopo l’altro.
 - id: 10505
-  source: 'bff7daf5'
+  source: '2adc6626'
   title: Un naso da detective
   why: Qui un’annusata risponde a una domanda a cui gli occhi non sanno rispondere.
   steps:
@@ -76,7 +76,7 @@
   easier: Fai una pizzetta sul suo palmo, dove può guardare.
   harder: Aggiungi un ingrediente in silenzio e chiedi che cos’era.
 - id: 10508
-  source: '7235270d'
+  source: '1127794f'
   title: Cammello, cigno o granchio?
   why: Tre modi di farsi portare, tre sensazioni tra cui scegliere.
   steps:
@@ -89,7 +89,7 @@
   easier: Proponi solo «a sobbalzi» o «liscio».
   harder: Nasconde il viso nella tua spalla e indovina l’animale.
 - id: 10510
-  source: '841938da'
+  source: '4640fbef'
   title: L’ombra non si stacca
   why: Provare a liberarsi di un’ombra è il modo più rapido per accorgersi di quello che fa.
   steps:
@@ -102,7 +102,7 @@
   easier: State fermi e sbattete le braccia, guardando l’ombra che risponde.
   harder: Chiedi di nascondere tutta la sua ombra dentro la tua.
 - id: 10511
-  source: '17a4cb0f'
+  source: '3c4bbe6c'
   title: Trova il tocco gemello
   why: Il bambino tiene a mente una sensazione mentre la mano va a cercarla altrove.
   steps:
@@ -114,7 +114,7 @@
   easier: Portalo davanti a due superfici molto diverse tra cui scegliere.
   harder: Partite da qualcosa di rigato o bitorzoluto, più difficile da ritrovare.
 - id: 10512
-  source: '99b538d9'
+  source: 'a80e6605'
   title: Farfalla o orso?
   why: Sentendo un tocco leggero e poi uno deciso, il bambino impara a chiedere l’uno o l’altro.
   steps:
@@ -126,7 +126,7 @@
   easier: Le visite le fai tutte tu, e il bambino sceglie.
   harder: Aggiungi un gatto, che è una via di mezzo.
 - id: 10513
-  source: 'bf3938d6'
+  source: 'a155b3b8'
   title: Toc toc dappertutto
   why: Porte, muri e pavimenti rispondono alle nocche ognuno con la sua voce.
   steps:
@@ -139,7 +139,7 @@
   easier: Si batte a mano aperta.
   harder: Bussa su una cosa mentre non guarda, e lascia che scopra quale.
 - id: 10514
-  source: 'c8298a5b'
+  source: '7b11ccc0'
   title: Tre assaggini
   why: Con porzioni da topolino, mangiare diventa scoprire.
   steps:
@@ -152,7 +152,7 @@
   easier: Assaggiate e dite il nome di ognuno, senza cercare niente.
   harder: Usa due frutti diversi e decidete qual è più dolce.
 - id: 10517
-  source: 'd0d7a17a'
+  source: 'f7c3911b'
   title: Ciotola tiepida, ciotola fresca
   why: 'Due ciotole d’acqua sembrano identiche: solo un dito può scegliere.'
   steps:
@@ -164,7 +164,7 @@
   easier: Fagli mettere una mano in ogni ciotola, nello stesso momento.
   harder: Si tocca solo l’esterno delle ciotole.
 - id: 10518
-  source: 'd90f74f7'
+  source: '22c73e62'
   title: Mattino a occhi chiusi
   why: 'Per quasi tutti i bambini è una novità: anche a occhi chiusi si distingue la luce dal buio.'
   steps:
@@ -176,7 +176,7 @@
   easier: Continuate solo con le sue mani, che coprono e scoprono.
   harder: Chiedi di che colore è il mattino lì dentro.
 - id: 10519
-  source: 'c9212358'
+  source: '85e63ab7'
   title: Buonanotte, rumori
   why: I suoni della notte fanno più compagnia quando il bambino sa che cosa sono.
   steps:
@@ -189,7 +189,7 @@
   easier: Tu dici il nome dei suoni e il bambino dice «Notte».
   harder: Decidete se ogni suono è dentro casa o fuori.
 - id: 10520
-  source: '28e26f69'
+  source: '70086604'
   title: Arriva una goccia
   why: Aspettando una sola goccia, tutta l’attenzione va su un punto della pelle.
   steps:
@@ -215,7 +215,7 @@
   easier: Puntate a un odore inconfondibile, come il forno o l’erba tagliata.
   harder: Acchiappate un odore nell’aria e scoprite da dove viene.
 - id: 10523
-  source: '6f9fdef4'
+  source: '16672f43'
   title: L’albero grattaschiena
   why: Anche la schiena sa confrontare le superfici, ed è il bambino a decidere quanto premere.
   steps:
@@ -240,7 +240,7 @@
   easier: Comincia dalla tua voce, che è sempre in onda.
   harder: Chiedi di tamburellarti sul braccio a tempo con il cuore.
 - id: 10525
-  source: '10b36af4'
+  source: 'c16d217a'
   title: Spostiamo il muro
   why: Un grande sforzo, e la calma subito dopo, fanno sentire i muscoli che si accendono e si spengono.
   steps:
@@ -266,7 +266,7 @@
   easier: Tienilo in braccio e gira tu.
   harder: Chiedi di scegliere un nascondiglio dove il vento non arriva.
 - id: 10528
-  source: '666128d9'
+  source: 'ead538c7'
   title: Un bozzo sotto la coperta
   why: Il bambino legge il pavimento con tutta la schiena per trovare una piccola gobba.
   steps:
@@ -279,7 +279,7 @@
   easier: Usa un fagotto grosso, sotto il sedere.
   harder: Nascondi due bozzi, o un solo calzino sottile.
 - id: 10530
-  source: '0e6d7ba5'
+  source: '8dae7794'
   title: Il tram delle dita
   why: Una mano che scorre nota il punto esatto in cui una superficie diventa un’altra.
   steps:
@@ -304,7 +304,7 @@
   easier: Usa un bel paio arrotolato, che il piede incontra subito.
   harder: Ogni tanto metti un calzino in tutte e due le scarpe, o in nessuna.
 - id: 10534
-  source: 'b88b49e1'
+  source: 'f09570dd'
   title: La fossetta che resta
   why: 'Le cose morbide non sono tutte uguali: alcune tornano su e altre restano schiacciate.'
   steps:
@@ -317,7 +317,7 @@
   easier: Si usa tutto il pugno, solo su spugna e pasta.
   harder: A occhi chiusi preme e dice se tornerà su.
 - id: 10535
-  source: 'bab9f1d5'
+  source: '81b04f58'
   title: Neve sulla volpe che dorme
   why: Per accorgersi che un piccolo peso non c’è più serve un corpo molto tranquillo.
   steps:
@@ -330,7 +330,7 @@
   easier: Fai scivolare via la neve, in modo che strisci un po’.
   harder: Sciogline due nello stesso momento.
 - id: 10536
-  source: 'daa276d0'
+  source: 'aea88420'
   title: Ape vicina, ape lontana
   why: Un suono che cresce è un suono che si avvicina, e il bambino può capirlo senza vedere.
   steps:
@@ -343,7 +343,7 @@
   easier: Vola dritto al fiore, senza deviazioni.
   harder: Ronza a tratti, spostandoti nelle pause.
 - id: 10537
-  source: '53899f3d'
+  source: '74e29a01'
   title: Mani, piedi, si vola
   why: Facendo l’asse di un dondolo bassissimo, il bambino sente il peso che viaggia da un capo all’altro.
   steps:
@@ -356,7 +356,7 @@
   easier: Lascia che resti molle mentre dondoli con un ritmo piccolo e regolare.
   harder: Muoviti pianissimo e fatti dire quando si sente in piano.
 - id: 10539
-  source: '5efd5532'
+  source: '460c8bd8'
   title: Il quadro nella pozzanghera
   why: Bisogna cambiare sguardo per smettere di vedere una pozzanghera e vedere quello che riflette.
   steps:
@@ -369,7 +369,7 @@
   easier: Fai ciao, così può cercare la mano che risponde.
   harder: Trovate una cosa nell’acqua, poi indicate quella vera.
 - id: 10540
-  source: '00ecfc9e'
+  source: '276bac34'
   title: La muffola non capisce niente
   why: Coprendo una mano si scopre quante cose notava l’altra.
   steps:
@@ -382,7 +382,7 @@
   easier: Suggerisci le parole. «È liscio o punge?»
   harder: A occhi chiusi, sa distinguere pettine e cucchiaio attraverso la muffola?
 - id: 10541
-  source: '2757a61d'
+  source: 'aa68c770'
   title: Orecchie aperte, orecchie chiuse
   why: Il bambino scopre di avere una manopola del volume tutta sua.
   steps:

@@ -1,5 +1,5 @@
 - id: 10601
-  source: 'b5ae4920'
+  source: 'acf952c5'
   title: Indovinano i piedi
   why: I piedi sono più lenti delle mani, così il bambino ha il tempo di notare ogni indizio.
   steps:
@@ -38,7 +38,7 @@
   easier: Continua a cantare finché il dito ti trova.
   harder: Canta spostandoti, con il dito che ti segue.
 - id: 10604
-  source: 'd5f69b1e'
+  source: '16b5502e'
   title: Boccone misterioso
   why: Senza un’occhiata prima, un cibo noto va riconosciuto solo con la bocca.
   steps:
@@ -51,7 +51,7 @@
   easier: 'Usa due cibi e chiedi: «Banana o yogurt?»'
   harder: Con il suo permesso, mettine due sullo stesso cucchiaio.
 - id: 10605
-  source: 'd6807df1'
+  source: '01c3d7d3'
   title: Pioggia, serpente o sole?
   why: Il bambino trasforma una sensazione sulla schiena in un’immagine nella testa.
   steps:
@@ -76,7 +76,7 @@
   easier: Scegli sfidanti chiaramente lisci o chiaramente ruvidi.
   harder: Fate la gara del più liscio, dove le differenze sono più sottili.
 - id: 10607
-  source: 'd49b3aba'
+  source: 'df6c1563'
   title: La bilancia umana
   why: Pendendo verso la mano più pesante, una sensazione leggera diventa grande e visibile.
   steps:
@@ -89,7 +89,7 @@
   easier: Fai prima tu la bilancia, inclinandoti tantissimo.
   harder: Fai sedere la bilancia per terra e caricala mentre ha gli occhi chiusi.
 - id: 10608
-  source: '1383b4f6'
+  source: 'c966e448'
   title: Trova il tuo tamburo
   why: Il battito del cuore passa inosservato, finché il bambino non lo fa suonare forte apposta.
   steps:
@@ -102,7 +102,7 @@
   easier: Trova tu il battito e metti la sua mano sotto la tua.
   harder: Sentite insieme i vostri due cuori e dite quale va più veloce.
 - id: 10609
-  source: '79458a4e'
+  source: '5e660ad5'
   title: Figure dallo spioncino
   why: Il bambino ricostruisce una figura intera da tante piccole occhiate.
   steps:
@@ -127,7 +127,7 @@
   easier: Lascia la porta mezza aperta e restate abbracciati.
   harder: Alza qualche dito da copiare nella penombra.
 - id: 10612
-  source: '0f7391bc'
+  source: '5feb8052'
   title: In viaggio a occhi chiusi
   why: Il corpo sa quando un mezzo rallenta o curva, senza bisogno di guardare fuori.
   steps:
@@ -189,7 +189,7 @@
   easier: Striscia i piedi e respira forte.
   harder: Vai in punta di piedi e arriva ogni volta da un lato diverso.
 - id: 10622
-  source: 'e60fdd4a'
+  source: 'cc6951d3'
   title: Un rametto sulla cancellata
   why: I sobbalzi risalgono il rametto e arrivano alla mano come una vibrazione.
   steps:
@@ -201,7 +201,7 @@
   easier: Tenetelo insieme e andate piano.
   harder: Chiude gli occhi, e tu guidi la punta su una superficie da indovinare.
 - id: 10623
-  source: '4566195e'
+  source: '5d54d122'
   title: Faccia da cucchiaio
   why: Un riflesso curvo è familiare e sbagliato insieme, e fa venire voglia di guardare meglio.
   steps:
@@ -214,7 +214,7 @@
   easier: Tirate fuori la lingua, così si capisce qual è il sopra e quale il sotto.
   harder: Salutate con una mano e scoprite da che lato risponde.
 - id: 10624
-  source: '9b58e683'
+  source: '2f465f63'
   title: Il tocco più leggero del mondo
   why: Il bambino scopre quanto poco basta perché la pelle se ne accorga.
   steps:
@@ -227,7 +227,7 @@
   easier: Accarezza invece di toccare.
   harder: Sfiora solo i peletti, senza arrivare alla pelle.
 - id: 10625
-  source: 'c4ba66fb'
+  source: '5ed1f9d5'
   title: Rotola, scivola o tace?
   why: Il modo in cui una cosa viaggia in una scatola dice molto della sua forma.
   steps:
@@ -240,7 +240,7 @@
   easier: Togli il cucchiaio.
   harder: Metti due passeggeri insieme.
 - id: 10626
-  source: '6b0e9664'
+  source: '8883b4df'
   title: La stanza gira ancora
   why: Per qualche secondo dopo una giravolta, il bambino sente un movimento che non c’è più.
   steps:
@@ -253,7 +253,7 @@
   easier: Si gira stando seduti per terra.
   harder: Scoprite se fissando il pollice la stanza si ferma prima.
 - id: 10628
-  source: '64953eb1'
+  source: '1950a2a5'
   title: Chi arriva al naso di nascosto?
   why: Il bambino scopre che il naso sente arrivare certe cose prima di altre.
   steps:
@@ -279,7 +279,7 @@
   easier: Cercate una cosa dura e una morbida.
   harder: 'Toccagli la guancia: da dentro, la lingua deve trovare il tuo dito.'
 - id: 10631
-  source: 'f95edfae'
+  source: '91a757fd'
   title: Alghe schiena a schiena
   why: Senza vederti, il bambino deve capire direzione e velocità con la schiena.
   steps:
@@ -292,7 +292,7 @@
   easier: Tieni un ritmo regolare, di qua e di là.
   harder: Ondeggia così poco che da fuori non si veda.
 - id: 10632
-  source: '717aebe5'
+  source: 'fa2140a8'
   title: Il morso più rumoroso
   why: Con le orecchie tappate quasi tutti i suoni si abbassano, ma uno diventa molto più forte.
   steps:
@@ -305,7 +305,7 @@
   easier: 'Niente cibo: si battono piano i denti.'
   harder: Confrontate la crosta e la mollica.
 - id: 10633
-  source: 'f95fc53c'
+  source: '9e8e2e90'
   title: Ci passo?
   why: Chi cresce ha solo un’idea vaga delle proprie misure, e controllare fa ridere.
   steps:
@@ -344,7 +344,7 @@
   easier: Lascia penzolare la punta su un colore diverso.
   harder: Libera tre camaleonti insieme.
 - id: 10637
-  source: '3b4c35d2'
+  source: 'e85d6615'
   title: A caccia di eco
   why: La stessa voce torna grande in un posto e piccola in un altro.
   steps:
@@ -357,7 +357,7 @@
   easier: Confrontate solo il bagno e le giacche.
   harder: Prima di ogni richiamo, fagli indovinare se lì l’eco sarà in casa.
 - id: 10639
-  source: '87268a04'
+  source: '49f44e25'
   title: Abbocca!
   why: I piccoli strappi lungo una stoffa raccontano alla mano che cosa succede all’altro capo.
   steps:
@@ -369,7 +369,7 @@
   easier: 'Niente morsetti: ogni strappo è un pesce.'
   harder: Chiedi quanti morsetti ci sono stati prima che abboccassi.
 - id: 10641
-  source: 'c1098c2c'
+  source: '6cb03e0d'
   title: Che pezzo di me è questo?
   why: Una persona che il bambino conosce a memoria diventa un indovinello, un polpastrello alla volta.
   steps:
@@ -381,7 +381,7 @@
   easier: Concedi tutta la mano.
   harder: Risponde trovando la stessa parte su di sé, sempre a occhi chiusi.
 - id: 10642
-  source: '1e421abe'
+  source: '80c47d61'
   title: Che cos’ho sotto le scarpe?
   why: Anche attraverso le suole, il terreno dice se è morbido, smosso o in pendenza.
   steps:
@@ -394,7 +394,7 @@
   easier: 'Chiedi solo: «Duro o morbido?»'
   harder: Trova una leggera pendenza e chiedi se state salendo o scendendo.
 - id: 10644
-  source: '3fa12751'
+  source: 'a7b87b1a'
   title: Le righe dei calzini
   why: La pelle conserva il disegno di ciò che l’ha premuta, giusto il tempo di sentirlo.
   steps:

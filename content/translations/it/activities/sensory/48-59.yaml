@@ -12,7 +12,7 @@
   easier: Si spinge in giro per la ciotola senza prenderlo.
   harder: Si scava una fossetta su un lato solo con il pollice, pochi secondi alla volta.
 - id: 10703
-  source: '700558d1'
+  source: '3ca05453'
   title: Odori gemelli
   why: Il bambino confronta ogni odore con il ricordo del precedente, senza bisogno di nominarli.
   steps:
@@ -49,7 +49,7 @@
   easier: Trasmetti segni singoli, come una croce o tre puntini.
   harder: Chiedi di indovinare il disegno prima dell’ultima linea.
 - id: 10707
-  source: '9d96afb5'
+  source: '202fa6f9'
   title: Braccio, ricordati!
   why: I muscoli sanno ricordare una posizione che gli occhi non hanno mai visto.
   steps:
@@ -61,7 +61,7 @@
   easier: Scegli dritto in alto o dritto in fuori, senza scuotere il braccio.
   harder: Chiedi di rifare la posa con l’altro braccio.
 - id: 10708
-  source: 'dab8ea10'
+  source: '65744922'
   title: La bussola umana
   why: Il bambino si orienta nella stanza sentendo di quanto ha girato.
   steps:
@@ -74,7 +74,7 @@
   easier: Fate solo quarti di giro.
   harder: Gira in un senso e poi un po’ indietro.
 - id: 10709
-  source: 'ec585035'
+  source: '53f6ab76'
   title: Naso spento, naso acceso
   why: Gran parte di un sapore è in realtà odore, e il bambino può cogliere l’attimo in cui arriva.
   steps:
@@ -100,7 +100,7 @@
   easier: Tu copri i suoi occhi a turno, mentre bada solo al pollice.
   harder: Si fa saltare esattamente da una finestra lontana a quella accanto.
 - id: 10712
-  source: 'b565f3ae'
+  source: 'f82fb815'
   title: Ritrova il tuo sasso
   why: I sassi sembrano tutti uguali, finché le dita non ne conoscono uno per bene.
   steps:
@@ -113,7 +113,7 @@
   easier: Usa due sassi di forma molto diversa.
   harder: Fai un giro lasciando fuori il suo.
 - id: 10713
-  source: '25fd4be9'
+  source: '2fa2e5db'
   title: Fermami prima che trabocchi
   why: Una bottiglia che si riempie canta sempre più acuto, e le orecchie capiscono dov’è arrivata l’acqua.
   steps:
@@ -126,7 +126,7 @@
   easier: A occhi aperti, con la tua mano che nasconde la cima della bottiglia.
   harder: Chiedi di fermarti esattamente a metà.
 - id: 10714
-  source: 'ed11c8ec'
+  source: '7c404548'
   title: Quanti uccellini si sono posati?
   why: 'Certe zone della pelle sanno contare, altre tirano a indovinare: il bambino lo scoprirà.'
   steps:
@@ -139,7 +139,7 @@
   easier: Usa uno o due uccellini, ben distanti.
   harder: Provate un braccio, uno stinco e la pianta di un piede, e scoprite chi conta meglio.
 - id: 10716
-  source: '614c9b4d'
+  source: 'da725a0a'
   title: Con la coda dell’occhio
   why: Il bambino vede molto più in là del punto che sta guardando.
   steps:
@@ -152,7 +152,7 @@
   easier: Usa una mano intera che sventola.
   harder: Continua ad avanzare finché sa dire quante orecchie sono alzate.
 - id: 10717
-  source: '6528ae14'
+  source: '72ea6c06'
   title: Braccia che volano
   why: Dopo una lunga spinta i muscoli continuano da soli, e da dentro sembra una magia.
   steps:
@@ -165,7 +165,7 @@
   easier: Si spinge fino a quindici e si nota solo come sono leggere le braccia.
   harder: Si spinge con un braccio solo e si confrontano i due.
 - id: 10718
-  source: 'ba8461ad'
+  source: '292f5f64'
   title: Orecchie di cervo
   why: Con le mani a conchiglia il bambino può puntare l’udito come punta lo sguardo.
   steps:
@@ -177,7 +177,7 @@
   easier: Presta le tue mani, che fanno orecchie più grandi.
   harder: Trovate un suono così debole che lo sentono solo le orecchie di cervo.
 - id: 10719
-  source: '8582f9ec'
+  source: '22c10150'
   title: La macchina fotografica umana
   why: Una vista che dura solo tre secondi si guarda con grande attenzione.
   steps:
@@ -216,7 +216,7 @@
   easier: Lascia che guardi giù le dita che fanno presa.
   harder: Si alza un piede e si sente tutta la squadra nel panico.
 - id: 10723
-  source: '85c2cd68'
+  source: 'f9caa154'
   title: La manopola delle strette
   why: Tra piano e forte ci sono diversi gradini, e il bambino può imparare a sentirli tutti.
   steps:
@@ -229,7 +229,7 @@
   easier: 'Usate solo tre livelli: piccolo, medio e grande.'
   harder: Chiedi di restituire la tua stretta più forte di un numero esatto.
 - id: 10725
-  source: '1ebf900d'
+  source: '644b938f'
   title: Il telefono nel tavolo
   why: Un suono troppo piccolo per attraversare l’aria può rimbombare attraverso il legno.
   steps:
@@ -255,7 +255,7 @@
   easier: Restate su pendenze che si vedono.
   harder: Cercate un punto così piano che l’acqua non sappia decidersi.
 - id: 10728
-  source: '0bf0b613'
+  source: 'fdc9485a'
   title: Sulle tracce dei passi
   why: Da pochi scricchiolii e fruscii, il bambino ricostruisce un viaggio intero.
   steps:
@@ -268,7 +268,7 @@
   easier: Resta nel punto di arrivo finché non lo ha indicato.
   harder: Fai tre tappe prima di tornare.
 - id: 10730
-  source: '5ab87d84'
+  source: 'c739ec49'
   title: Dita ingarbugliate
   why: A mani incrociate gli occhi confondono le dita, ma il tatto no.
   steps:
@@ -294,7 +294,7 @@
   easier: Si coprono le cose con tutto il palmo.
   harder: Si mette la mano piatta in modo che qualcuno in lontananza sembri camminarci sopra.
 - id: 10733
-  source: '61e29a6c'
+  source: '0edafa78'
   title: Le mani spaiate
   why: Il bambino fa cambiare colore a un palmo, poi guarda da vicino il colore che ritorna.
   steps:
@@ -307,7 +307,7 @@
   easier: Lascia che ti prema un’unghia, la lasci e veda tornare il colore.
   harder: Guardate invece il dorso delle mani, e trovate quella con le vene appiattite.
 - id: 10735
-  source: '60ebb0c5'
+  source: '98f8b3fd'
   title: Il mare in un bicchiere
   why: Come le conchiglie, le cose cave raccolgono il brusio di una stanza, e ognuna ha un suono un po’ diverso.
   steps:
@@ -320,7 +320,7 @@
   easier: Usa solo il bicchiere, e tienilo tu.
   harder: 'Il bicchiere a un orecchio e il contenitore all’altro: da che parte il suono è più acuto?'
 - id: 10737
-  source: '314ae2eb'
+  source: '92a227b2'
   title: Il cappello fantasma
   why: La pelle continua a sentire un cappello che non c’è più, e smette di sentire quello che resta.
   steps:
@@ -333,7 +333,7 @@
   easier: Sollevalo in un colpo solo, senza colpetti.
   harder: Chiedi se pende in avanti, indietro o di lato.
 - id: 10739
-  source: '227566be'
+  source: 'c81427eb'
   title: Volo notturno
   why: Il bambino sente il percorso di un movimento solo con la spalla e il gomito.
   steps:
@@ -346,7 +346,7 @@
   easier: Vola solo su e giù, o da un lato all’altro.
   harder: Porta tutte e due le sue mani, su due rotte diverse.
 - id: 10740
-  source: '23d4b99d'
+  source: '650067f6'
   title: La mappa dei ronzii
   why: La voce fa vibrare parti diverse del corpo, e i polpastrelli possono seguirla.
   steps:
@@ -359,7 +359,7 @@
   easier: Tu fai i suoni e il bambino tocca.
   harder: Si scivola dal grave all’acuto, seguendo il ronzio con la mano.
 - id: 10741
-  source: '6a545791'
+  source: '9cc0ce55'
   title: Si toccano prima le ombre
   why: Le ombre hanno i bordi sfumati, e il bambino può sorprenderne due che si cercano.
   steps:
@@ -372,7 +372,7 @@
   easier: Il suo pugno sta fermo e si avvicina solo il tuo.
   harder: Cercate le parti più nette e più pelose dell’ombra di un albero, e scoprite da che cosa vengono.
 - id: 10742
-  source: '713d72af'
+  source: '349edd09'
   title: Gambe da Terra, gambe da Luna
   why: Il corpo si abitua presto a un carico, e quando lo si toglie si sente stranamente leggero.
   steps:

@@ -38,7 +38,7 @@
   easier: Tamburella proprio al limite del suo campo visivo.
   harder: Batti due volte di fila dallo stesso lato, un po’ più indietro.
 - id: 10204
-  source: 'c95d62a8'
+  source: '7d5affb2'
   title: Una pozzanghera sul vassoio
   needs: Sta a sedere nel seggiolone con la schiena dritta
   why: Una superficie che il bebè conosce bene cambia di colpo, al tatto e all’udito.
@@ -51,7 +51,7 @@
   easier: Guida un rivoletto d’acqua fino alle sue dita.
   harder: Fai la pozzanghera in un angolo lontano, così deve mirare.
 - id: 10205
-  source: 'b2e833ec'
+  source: 'efc522b3'
   title: In barca sulle ginocchia
   needs: Regge bene la testa
   why: Con inclinazioni lente il bebè sente il momento in cui da dritti si comincia a pendere.
@@ -65,7 +65,7 @@
   easier: Tienilo contro il petto e inclinatevi insieme.
   harder: Aggiungi un’onda da davanti, alzando tutte e due le ginocchia.
 - id: 10206
-  source: 'c92ec33d'
+  source: '4c96697b'
   title: Un cucchiaio dolce, uno aspro
   needs: Sta a sedere con la schiena dritta e mangia già entrambi i cibi
   why: Due sapori vicini si distinguono meglio di due sapori a un giorno di distanza.
@@ -78,7 +78,7 @@
   easier: Mettine un po’ sulle sue dita, da succhiare.
   harder: Metti i due sapori sullo stesso cucchiaio e guarda come ci ragiona.
 - id: 10207
-  source: 'e564fb95'
+  source: '057ff46d'
   title: Un pavimento, due stoffe
   needs: Si appoggia sugli avambracci a pancia in giù
   why: Con una superficie diversa sotto ogni mano, il bebè sente due cose insieme.
@@ -91,7 +91,7 @@
   easier: Fallo sedere in grembo, con una stoffa su ogni ginocchio.
   harder: Giralo dall’altra parte, così le mani si scambiano le stoffe.
 - id: 10208
-  source: '5ad5ab59'
+  source: '4d9262b2'
   title: Il meteo dalla porta di casa
   why: Basta varcare una soglia perché aria, luce e suoni cambino in un secondo.
   steps:
@@ -103,7 +103,7 @@
   easier: Restate dentro e socchiudi la porta.
   harder: Gira l’angolo, dove il vento arriva da un’altra parte.
 - id: 10209
-  source: '6a8ee36e'
+  source: '5a02c24b'
   title: Mento, capelli, manica
   why: Hai più superfici diverse di qualsiasi giocattolo, e sei sempre a portata di mano.
   steps:
@@ -115,7 +115,7 @@
   easier: Fai scivolare la guancia sotto il suo palmo.
   harder: Offri insieme un braccio nudo e uno con la manica.
 - id: 10210
-  source: '286bb398'
+  source: '50b259fe'
   title: La nuvola che gocciola
   needs: Sta a sedere con un sostegno
   why: Un filo d’acqua sembra una cosa da afferrare, e il bebè scopre che non è così.
@@ -128,7 +128,7 @@
   easier: Fai cadere le gocce sul dorso della sua mano.
   harder: Sposta la nuvola di lato mentre piove.
 - id: 10211
-  source: '6a23e97b'
+  source: 'bec3a266'
   title: Si scende, piano terra
   needs: Regge bene la testa
   why: Il bebè sente l’inizio e la fine di una discesa, e ogni volta ha un panorama nuovo.
@@ -141,7 +141,7 @@
   easier: Parti in ginocchio e scendi solo fino ai talloni.
   harder: Scendi a metà, poi cambia idea.
 - id: 10212
-  source: 'ce0779c6'
+  source: '23ba59e2'
   title: Cucchiaio fresco, cucchiaio tiepido
   needs: Sta a sedere con un sostegno
   why: Due cucchiai uguali alla vista possono sorprendere la pelle.
@@ -154,7 +154,7 @@
   easier: Usa solo il cucchiaio tiepido, su mani e piedi.
   harder: Tocca un piede mentre guarda altrove, e vedi se trova il punto.
 - id: 10214
-  source: '187d2def'
+  source: '35400ab1'
   title: Il raviolo di spugna
   why: Le strette regolari attraverso l’asciugamano fanno sentire braccia e gambe una per una.
   steps:
@@ -167,7 +167,7 @@
   easier: Fallo tenendolo in grembo, solo con le gambe.
   harder: Stringi un piede nascosto e aspetta che lo tiri fuori con un calcio.
 - id: 10215
-  source: '7b704cc0'
+  source: '421dc520'
   title: Che cos’ho sul ginocchio?
   needs: Sta a sedere con sicurezza
   why: Sentire un tocco è una cosa, capire dove succede è un’altra.
@@ -180,7 +180,7 @@
   easier: Lascia che veda atterrare il calzino.
   harder: Posalo sui capelli, dove solo una mano può trovarlo.
 - id: 10217
-  source: 'be7730c5'
+  source: '26b2b131'
   title: La caduta più lenta
   needs: Sta a sedere con un sostegno
   why: Quasi tutto cade troppo in fretta per gli occhi di un bebè, ma una stoffa sottile se la prende comoda.
@@ -193,7 +193,7 @@
   easier: Tienila per un angolo e abbassala piano.
   harder: Falla cadere un po’ di lato, così deve girare la testa.
 - id: 10218
-  source: 'bfa1343e'
+  source: 'ee825c69'
   title: Piedini in atterraggio
   needs: Regge bene la testa
   why: Due piedi che non hanno mai camminato scoprono com’è fatto il suolo.
@@ -219,7 +219,7 @@
   easier: Guardate soltanto, con il coperchio proprio davanti.
   harder: Fallo partire di lato, dove non si vede, così lo trovano prima le orecchie.
 - id: 10220
-  source: '7b19d946'
+  source: '1f2292f1'
   title: Prima il naso
   needs: Sta a sedere con la schiena dritta e ha iniziato lo svezzamento
   why: Un odore che arriva subito prima di un sapore diventa un indizio di quello che sta per succedere.
@@ -232,7 +232,7 @@
   easier: Ferma un attimo ogni cucchiaio pieno sotto il suo naso.
   harder: Copri la ciotola con la mano, così l’unico indizio è l’odore.
 - id: 10221
-  source: 'daf98334'
+  source: 'd1e3f559'
   title: Corteccia, mattone, ringhiera
   needs: Allunga le mani quando è in braccio
   why: Le cose grandi che di solito il bebè vede solo passare sono tutte diverse da toccare.
@@ -245,7 +245,7 @@
   easier: Lascia che la sua mano viaggi sopra la tua.
   harder: Mettiti tra due superfici e vai da quella verso cui si allunga.
 - id: 10224
-  source: '1d68af24'
+  source: '75c8c551'
   title: Arriva, arriva... se ne va
   needs: Sta a sedere con un sostegno
   why: Per non perdere di vista una cosa che si avvicina, passa e rimpicciolisce, occhi e testa devono collaborare.

@@ -12,7 +12,7 @@
   easier: Tieni tu il tubo e usa la tua mano.
   harder: Si fa scorrere il buco dal palmo a un dito, e ci si inquadra la tua faccia.
 - id: 10802
-  source: 'e0f60791'
+  source: 'f6f96517'
   title: L’acqua indecisa
   why: La pelle segnala i cambiamenti più che le temperature, e così due mani possono litigare in buona fede.
   steps:
@@ -25,7 +25,7 @@
   easier: Una mano sola passa dalla fredda alla media, poi dalla tiepida alla media.
   harder: Metti a mollo le tue mani e fagli prevedere che cosa dirà ciascuna.
 - id: 10803
-  source: '06276947'
+  source: '3084e737'
   title: Fermata al gomito
   why: Un tocco lento sembra più avanti di dov’è, e ci cascano quasi tutti.
   steps:
@@ -38,7 +38,7 @@
   easier: Tocca la stazione subito prima di partire.
   harder: Scendi dalla spalla, oppure vai veloce, e vedete che cosa è più facile da valutare.
 - id: 10804
-  source: 'fee2cc38'
+  source: '9ccb9293'
   title: La mappa dei suoni
   why: Per dare a ogni suono un posto sul foglio, il bambino deve ascoltare direzione e distanza.
   steps:
@@ -77,7 +77,7 @@
   easier: Tieni tu le sue dita incrociate.
   harder: Tocca le punte incrociate con un dito o con due, e fai indovinare.
 - id: 10808
-  source: '056eef5b'
+  source: '84c1a485'
   title: Il braccio che si accorcia
   why: Una spalla può spostarsi senza farsi sentire, e il bambino va a caccia del movimento che gli è sfuggito.
   steps:
@@ -168,7 +168,7 @@
   easier: Si aggancia un dito al palmo dell’altra mano.
   harder: Tu parcheggi un’astronave in un posto strano e dici a quale dito agganciarsi.
 - id: 10821
-  source: 'ff828e8a'
+  source: 'd7a77d25'
   title: Il profumo che sparisce
   why: Il naso smette di segnalare un odore che resta, e il bambino può sentirlo svanire.
   steps:
@@ -181,7 +181,7 @@
   easier: 'Chiedi solo: «Più forte o più debole di prima?»'
   harder: Trovate la pausa più breve che fa tornare tutto il profumo.
 - id: 10822
-  source: '5f087f4f'
+  source: '8d1ed397'
   title: La sonda degli abissi
   why: Con un po’ di pratica, il tatto sembra uscire dalla mano e spostarsi sulla punta dell’attrezzo.
   steps:
@@ -233,7 +233,7 @@
   easier: Confrontate un lampione e una nuvola.
   harder: Usate lo scorrimento per capire quale di due palazzi lontani è più vicino.
 - id: 10827
-  source: '9211a6ab'
+  source: '62ea0ae5'
   title: Occhi fermi, mondo mosso
   why: Quando la testa gira gli occhi restano sul bersaglio, perché il corpo sente il movimento e lo corregge.
   steps:
@@ -245,7 +245,7 @@
   easier: Guardatevi solo gli occhi durante un «no» lento.
   harder: Prevedete se funziona anche facendo sì, poi provate.
 - id: 10828
-  source: '9b2d409e'
+  source: '0be6afe8'
   title: Critica gastronomica
   why: Un boccone ha un inizio, un centro e un retrogusto, se si rallenta abbastanza da trovarli.
   steps:
@@ -258,7 +258,7 @@
   easier: Proponi delle coppie tra cui scegliere, come aspro o dolce.
   harder: Chiedi una modifica alla ricetta, e recensite quella.
 - id: 10829
-  source: '973b32fc'
+  source: '108f0f7c'
   title: Sprofondare nel pavimento
   why: Se le gambe scendono abbastanza piano, il pavimento non è più dove il bambino l’aveva lasciato.
   steps:
@@ -271,7 +271,7 @@
   easier: Provate con un avambraccio, con il gomito appoggiato a terra.
   harder: Fermati a metà e fatti mostrare con le mani quanto manca.
 - id: 10831
-  source: '1880a4cc'
+  source: '61353bfa'
   title: Niente è solo bianco
   why: Vista da una finestrella, una cosa bianca si rivela spesso color panna, grigia o azzurra.
   steps:
@@ -284,7 +284,7 @@
   easier: 'Appoggia il foglio a ogni cosa e chiedi: «Uguale o diverso?»'
   harder: Indagate sulle cose che dicono di essere nere.
 - id: 10833
-  source: 'eca56d6b'
+  source: 'b3fdb85a'
   title: Dove finiscono i calzini?
   why: Il corpo è sempre toccato da cose che ha smesso di segnalare, e il bambino può risintonizzarsi.
   steps:
@@ -310,7 +310,7 @@
   easier: Immaginate il suo piatto preferito che arriva in tavola.
   harder: Trovate un cibo immaginario che faccia sentire la bocca secca o fredda.
 - id: 10836
-  source: '83978ad4'
+  source: 'abf8b56a'
   title: Quando le righe si sciolgono
   why: Il bambino trova la distanza esatta a cui i suoi occhi rinunciano ai dettagli e cominciano a mescolare.
   steps:
@@ -323,7 +323,7 @@
   easier: Disegna tu le righe, e allontanati tu.
   harder: Aggiungete un quadrato tutto arancione e vedete da che distanza li distingue.
 - id: 10837
-  source: '068d3018'
+  source: 'e65ab3be'
   title: La mosca sparita
   why: In ogni occhio c’è un piccolo punto che non vede niente, e il bambino può nasconderci una mosca.
   steps:
@@ -336,7 +336,7 @@
   easier: Fai la mosca più piccola e muoviti più piano.
   harder: Capovolgete il foglio e provate con l’altro occhio.
 - id: 10838
-  source: '9ecc406d'
+  source: '32230824'
   title: Cartoline da annusare
   why: Anche gli odori leggeri e comuni possono riportare in un posto preciso.
   steps:
@@ -362,7 +362,7 @@
   easier: Metti le mani sotto le sue per tenerle pari.
   harder: Si fa a occhi chiusi, dicendo quale dito si muove.
 - id: 10840
-  source: '2e1dcc1e'
+  source: '17e18031'
   title: Orecchie da pipistrello
   why: Un libro è muto, eppure il bambino può sentirlo da come rimbalza la voce.
   steps:

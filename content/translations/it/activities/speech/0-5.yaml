@@ -1,5 +1,5 @@
 - id: 30101
-  source: '8c8f9479'
+  source: 'fde1190b'
   title: Ma non mi dire!
   why: Quando ogni gorgoglio riceve una risposta, il bebè scopre per la prima volta com’è essere ascoltati.
   steps:
@@ -11,7 +11,7 @@
   easier: Prendi per notizia un battito di ciglia o una stiracchiata.
   harder: A un suono breve dai una risposta breve, a uno lungo una lunga.
 - id: 30102
-  source: 'bf836834'
+  source: 'fc42ce6c'
   title: La u più lenta che c’è
   why: Un solo suono, molto rallentato, dà al bebè il tempo di vedere da dove escono le voci.
   steps:
@@ -23,7 +23,7 @@
   easier: Fai solo la forma, senza il suono.
   harder: Sciogli la «uuu» in una larga «aaa» e guarda se si allargano anche i suoi occhi.
 - id: 30103
-  source: '5f254e37'
+  source: '8a3f3af7'
   title: Ospite d’onore
   why: È lo sguardo del bebè a scegliere l’argomento, così le parole che sente corrispondono a ciò che vede.
   steps:
@@ -36,7 +36,7 @@
   easier: Resta a sedere e presenta le tue due mani.
   harder: Torna da una cosa preferita e dinne il nome subito prima che compaia.
 - id: 30104
-  source: '3a2e3a32'
+  source: 'dbd40f63'
   title: Pronti, si va... su!
   why: Le stesse parole prima di ogni sollevamento fanno capire al bebè che cosa sta per succedere.
   steps:
@@ -49,7 +49,7 @@
   easier: Togli la pausa e abbina solo le parole al gesto.
   harder: Di’ le parole tenendo le mani dietro la schiena.
 - id: 30105
-  source: '94f062d5'
+  source: '1372108f'
   title: Un calcio, uno schiocco
   needs: Scalcia stando sulla schiena
   why: Un calcetto che riceve risposta diventa, a poco a poco, un modo di chiedere.
@@ -62,7 +62,7 @@
   easier: Schiocca anche quando agita le braccia.
   harder: Alla gamba sinistra dai uno schiocco, alla destra un «pop».
 - id: 30106
-  source: 'a920813e'
+  source: 'dd311935'
   title: Un versetto con la coda
   needs: Ha cominciato a vocalizzare
   why: Il bebè sente tornare il proprio suono, con una piccola sorpresa in fondo.
@@ -75,7 +75,7 @@
   easier: Manda copie semplici, senza coda.
   harder: Quando si aspetta che la coda salga, falla scendere.
 - id: 30107
-  source: 'd3831468'
+  source: '452eb9fa'
   title: Cronaca del risveglio
   why: Un neonato nota facilmente le parole che durano quanto un movimento.
   steps:
@@ -88,7 +88,7 @@
   easier: Commenta solo le stiracchiate.
   harder: Dopo stiracchiati anche tu, con la stessa identica parola.
 - id: 30108
-  source: '76eb6b94'
+  source: 'c584c5d9'
   title: Parole tra le dita
   needs: Apre le mani
   why: Nelle parole ci sono soffi e vibrazioni, e una manina può acchiapparli.
@@ -101,7 +101,7 @@
   easier: Parla contro il dorso del pugno chiuso.
   harder: Resta appena fuori portata, così si allunga verso il prossimo suono.
 - id: 30110
-  source: '04e07ada'
+  source: 'e61cf65e'
   title: La mucca viene in visita
   why: Il richiamo lungo e aperto della mucca somiglia ai suoni che il bebè comincia a fare.
   steps:
@@ -114,7 +114,7 @@
   easier: Fai venire solo la mucca.
   harder: Resta sulla «mmm» finché il bebè non fa un verso.
 - id: 30111
-  source: '498bcb60'
+  source: '99e671e8'
   title: Sospiri della sera
   why: Anche gli sbuffetti di un bebè stanco possono essere metà di una conversazione.
   steps:

@@ -1,5 +1,5 @@
 - id: 30301
-  source: '825cb4de'
+  source: '77a4d84c'
   title: Pronti, partenza...
   needs: Sta a sedere con sicurezza
   why: La rincorsa è così familiare che l’ultima parola viene quasi da sé.
@@ -12,7 +12,7 @@
   easier: Per dare il via basta un’occhiata al tuo viso.
   harder: Di’ solo «Pronti...» e lascia il resto al bambino.
 - id: 30302
-  source: 'f1cb7538'
+  source: '434b374f'
   title: È per te
   needs: Tiene in mano gli oggetti e fa le prime sillabe
   why: Una telefonata per finta ha tutta la forma di una conversazione, e non servono parole vere.
@@ -26,7 +26,7 @@
   easier: Tieni tu il cubo e scambiatevi solo dei «Pronto?»
   harder: Lascia che risponda da sé e decida quando passartelo.
 - id: 30303
-  source: '46e6774c'
+  source: 'd83fb746'
   title: Chi abita nella scatola?
   needs: Imita qualche suono
   why: I versi degli animali sono spesso più facili dei nomi, e per chiamare qualcuno vanno altrettanto bene.
@@ -40,7 +40,7 @@
   easier: Usa un solo animale, che continua a scappare dentro.
   harder: Lascia che chiami prima il bambino, e fai uscire l’animale giusto.
 - id: 30304
-  source: '8c2045cb'
+  source: '87641aef'
   title: Il taxi va dove indichi
   needs: Si allunga verso le cose o le indica
   why: Un ditino riesce a guidare un adulto intero.
@@ -54,7 +54,7 @@
   easier: Vai dove sta guardando.
   harder: 'Fermati tra due cose e chiedi: «Orologio o giacche?»'
 - id: 30305
-  source: '9eaaf07f'
+  source: 'f5476e62'
   title: Addio, flotta del bagnetto
   needs: Sta a sedere con sicurezza
   why: Consegnare ogni giocattolo e salutarlo dà alla fine del bagno la sua cerimonia.
@@ -68,7 +68,7 @@
   easier: Raccogli tu i giocattoli e lascia al bambino solo i saluti.
   harder: Aspetta che al gesto si aggiunga un «ciao».
 - id: 30306
-  source: '58332b4a'
+  source: 'c0576223'
   title: Chiamami e salto su
   needs: Dice sillabe come «mamma» o «papà»
   why: Il tuo nome si rivela una parola dall’effetto spettacolare.
@@ -82,7 +82,7 @@
   easier: Salta su a qualsiasi verso.
   harder: Appassisci dall’altra parte della stanza, così deve chiamare forte.
 - id: 30307
-  source: '468ebbc8'
+  source: 'a0613ab2'
   title: No, no, orsetto!
   why: È più facile fare conoscenza con la parola «no» quando è rivolta a qualcun altro.
   steps:
@@ -95,7 +95,7 @@
   easier: Fermalo tu, mentre il bambino guarda.
   harder: L’orsetto ha anche buone idee, come un abbraccio, che si meritano un «sì».
 - id: 30308
-  source: 'd9549813'
+  source: 'e35db462'
   title: Il coperchio non si apre
   needs: Ti porge gli oggetti
   why: Chiedere aiuto dà un risultato rapido e divertente.
@@ -109,7 +109,7 @@
   easier: 'Tendi la mano e proponi: «Aiuto?»'
   harder: Prendi il contenitore, poi aspetta che ti mostri o ti dica che cosa farne.
 - id: 30309
-  source: 'e1003e69'
+  source: '604860de'
   title: Scarpa, dove sei?
   why: Al bambino basta girare la testa per mostrarti quali parole conosce.
   steps:
@@ -122,7 +122,7 @@
   easier: Metti fuori una cosa sola e falla muovere un po’.
   harder: Lascia il cappello alle sue spalle, così deve girarsi del tutto.
 - id: 30310
-  source: '7c9c35a0'
+  source: 'b6f4bd87'
   title: Vieni, vieni... alt!
   needs: Attraversa una stanza gattonando o camminando
   why: Con due gesti chiari, il bambino può sia seguire le indicazioni sia darle.
@@ -135,7 +135,7 @@
   easier: Usa solo il «vieni».
   harder: Aggiungi un colpetto per terra che vuol dire «siediti».
 - id: 30311
-  source: 'ad2e53ee'
+  source: '7eab8318'
   title: Ssst... sveglia!
   needs: Imita gesti semplici
   why: Un gesto mantiene la pace, un grido la rovina, e il bambino comanda tutti e due.
@@ -149,7 +149,7 @@
   easier: Per svegliare il peluche va bene anche un colpetto.
   harder: Il peluche resta sveglio finché qualcuno non gli dice «nanna».
 - id: 30312
-  source: 'fcf9adbe'
+  source: '627c4972'
   title: Quanto sei grande?
   needs: Sta a sedere con sicurezza, con le mani libere
   why: A questa domanda il bambino può dare una risposta completa con le braccia.
@@ -163,7 +163,7 @@
   easier: Tieni i palmi sopra la sua testa, da raggiungere.
   harder: Chiedi di un autobus, di una briciola e di un elefante, e lascia che risponda prima di te.
 - id: 30313
-  source: 'e0bfe31e'
+  source: 'a699a1b7'
   title: Il discorso di fine pasto
   needs: Fa lunghe sequenze di sillabe
   why: Con le lunghe chiacchierate senza senso i piccoli provano i saliscendi del parlare vero.
@@ -177,7 +177,7 @@
   easier: Apri tu con una frase senza senso.
   harder: Fai una domanda dal pubblico e aspetta la risposta.
 - id: 30314
-  source: '7d59fb49'
+  source: '75e5edef'
   title: Toc toc, apri!
   why: Il bambino prova a dire «apri», una parola che gli servirà tutto il giorno.
   steps:
@@ -190,7 +190,7 @@
   easier: Apri appena bussa.
   harder: Oggi fermati un attimo davanti a porte e coperchi veri, nel caso la parola salti fuori.
 - id: 30316
-  source: '6e7ba1c9'
+  source: 'b3135f3b'
   title: Mandami un bacio
   needs: Imita gesti semplici
   why: Un bacio mandato è un messaggio intero, spedito a distanza con una mano e uno «mmuà».
@@ -204,7 +204,7 @@
   easier: Vai tu a prendere il bacio dal suo palmo.
   harder: Nomina qualcun altro, o qualcosa nella stanza, a cui mandarlo.
 - id: 30318
-  source: 'fc85ddea'
+  source: 'c8cfb076'
   title: Meraviglie alla finestra
   needs: Si allunga verso le cose o le indica
   why: Spesso un dito puntato vuol dire «parlami di quello», e qui riceve sempre risposta.
@@ -218,7 +218,7 @@
   easier: Nomina tutto ciò che segue con gli occhi.
   harder: Di’ «Vedo un cane» e lascia che lo trovi.
 - id: 30319
-  source: '08c40ddb'
+  source: '182bcd78'
   title: Boh! Dov’è?
   needs: Indica o si allunga verso le cose
   why: 'Un’alzata di spalle per chiedere, un dito per rispondere: ecco un dialogo intero fatto a gesti.'
@@ -232,7 +232,7 @@
   easier: Lascialo penzolare su un sopracciglio e accetta una risata come indizio.
   harder: Nascondilo del tutto e guarda se alza le spalle per chiedere a te.
 - id: 30320
-  source: '33c4e979'
+  source: 'fe5517d0'
   title: Su, giù, pluf
   needs: Sta a sedere con sicurezza
   why: Con due paroline il bambino fa salire un panno gocciolante e lo fa ricadere.
@@ -246,7 +246,7 @@
   easier: Al «su» pensa tu, e aspetta solo in cima.
   harder: Sali di una tacca a ogni «su», così decide quanto sarà grande il pluf.
 - id: 30321
-  source: '7d28f5e3'
+  source: 'fcd7ddf7'
   title: Ciao, albero
   why: Alberi e panchine non mettono fretta a chi saluta, e non lo fissano.
   steps:
@@ -259,7 +259,7 @@
   easier: Parla tu e lascia il gesto al bambino.
   harder: Arrivate e non dire niente. L’albero parla solo se gli si rivolge la parola.
 - id: 30322
-  source: 'e1e31cd0'
+  source: '4fc8f2ff'
   title: Il campanello sulla pancia
   needs: Tocca le cose con un dito
   why: Chi trova la parte del corpo che nomini vince un rumore ridicolo.
@@ -273,7 +273,7 @@
   easier: Lascia che suoni i tuoi, che si vedono meglio.
   harder: Chiedi senza indicare, e collega anche ginocchia e orecchie.
 - id: 30326
-  source: '4f0c0c83'
+  source: '8ca90cb0'
   title: La stessa storia piccina
   why: Tre frasi su una cosa successa davvero sono una storia che il bambino può aiutarti a raccontare.
   steps:

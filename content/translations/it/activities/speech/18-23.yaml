@@ -1,5 +1,5 @@
 - id: 30401
-  source: '79cb07a9'
+  source: '7d660998'
   title: È una banana?
   why: Poche cose fanno uscire una parola più in fretta di un adulto che la sbaglia.
   steps:
@@ -12,7 +12,7 @@
   easier: 'Basta che scuota la testa: il nome giusto lo trovi tu.'
   harder: Sbaglia di poco, per esempio chiamando calzino la scarpa.
 - id: 30402
-  source: 'da36fb80'
+  source: '3b00d830'
   title: Comanda le mie gambe
   why: Vale la pena dire un verbo, se due lunghe gambe obbediscono all’istante.
   steps:
@@ -24,7 +24,7 @@
   easier: Se molleggia sulle ginocchia, è l’ordine di saltare.
   harder: Aspetta che dica anche chi deve farlo, come «Papà salta» o «Mamma salta».
 - id: 30403
-  source: '532499ae'
+  source: '81ea77f9'
   title: Carica l’asino
   why: Un asino non ha dita per indicare, quindi il bambino deve basarsi solo sulle parole.
   steps:
@@ -36,7 +36,7 @@
   easier: Metti solo due cose, vicine.
   harder: Chiedine due insieme, o una dall’altra parte della stanza.
 - id: 30404
-  source: 'eac94699'
+  source: '7ea347c7'
   title: La lavetta si è persa
   why: Dando indicazioni a una lavetta smarrita, il bambino ripassa i nomi del suo corpo.
   steps:
@@ -49,7 +49,7 @@
   easier: Mentre chiedi, resta vicino al punto giusto.
   harder: La lavetta chiede «E adesso dove?» e va solo dove le viene detto.
 - id: 30405
-  source: '66c37a63'
+  source: '6c358169'
   title: Aggiungi un vagone
   why: Due pugni che si toccano mostrano come una parola può agganciarsi a un’altra.
   steps:
@@ -62,7 +62,7 @@
   easier: Metti la stessa parola nei due pugni.
   harder: Alza il secondo pugno vuoto e lascia che scelga che cosa metterci.
 - id: 30406
-  source: '3643b030'
+  source: '45f7881c'
   title: Dillo e salta
   why: Ogni cosa salta quando sente il suo nome, e nominare sembra un potere magico.
   steps:
@@ -75,7 +75,7 @@
   easier: 'Basta che indichi: il nome lo dici tu.'
   harder: Aggiungi un secondo calzino, così serve «calzino grande» o «calzino mio».
 - id: 30407
-  source: '36f365e5'
+  source: '5849fea6'
   title: Metti, togli il cappello
   why: Basta cambiare una parolina per cambiare quello che fai, tutte le volte che il bambino vuole.
   steps:
@@ -88,7 +88,7 @@
   easier: Si tocca la testa per «metti» e indica lontano per «togli».
   harder: Lascia che dica dove va, come «metti piede» o «metti a me».
 - id: 30408
-  source: 'f9d9d43a'
+  source: 'd1f9d155'
   title: Il topolino si è perso
   why: Indicare una figura diventa una gentilezza, se qualcuno di piccolo deve arrivarci.
   steps:
@@ -101,7 +101,7 @@
   easier: Chiedi la cosa più grande della pagina.
   harder: Chiedi qualcosa di minuscolo sullo sfondo, o «un posto bagnato».
 - id: 30409
-  source: '94c6c24e'
+  source: '375fbfa9'
   title: Il pappagallo sul ginocchio
   why: Se prima gli fai eco tu, fare eco a te diventa parte dello scherzo.
   steps:
@@ -114,7 +114,7 @@
   easier: Scambiatevi versi come «uiii» e «pop».
   harder: Proponi due parole insieme, come «ciao, piedi».
 - id: 30411
-  source: '0620bf6d'
+  source: 'f5f14576'
   title: Bacia, accarezza, schiaccia
   why: Il cuscino è sempre lo stesso, quindi l’unica cosa da ascoltare è il verbo.
   steps:
@@ -127,7 +127,7 @@
   easier: Usa solo «accarezza» e «schiaccia».
   harder: Prendi tu il cuscino e chiedi che cosa devi fargli.
 - id: 30412
-  source: '545e56ef'
+  source: 'f9ac2730'
   title: Nanna, ginocchia
   why: Una parola che il bambino ha già si può unire a tante altre, e ogni volta un pezzo di te si addormenta.
   steps:
@@ -140,7 +140,7 @@
   easier: Il bambino tocca la parte e le parole le dici tu.
   harder: Aggiungi gomiti, pollici e sopracciglia.
 - id: 30413
-  source: 'e6765dfa'
+  source: '2e4a41b4'
   title: Chi c’è sotto la mano?
   why: Ai piccoli si fanno domande tutto il giorno. In questo gioco le fanno loro.
   steps:
@@ -153,7 +153,7 @@
   easier: Apri quando ti tocca la mano.
   harder: Fai scappare la bestiola dietro la schiena, così serve «Dov’è?»
 - id: 30415
-  source: 'e3d5979c'
+  source: '5cd1a32e'
   title: Cronaca di una caduta
   why: Dirti una cosa che ti è sfuggita è l’inizio del raccontare.
   steps:
@@ -166,7 +166,7 @@
   easier: 'Chiedi: «È caduto l’orsetto?»'
   harder: Continua con «Chi è stato?» e «Dov’è finito?»
 - id: 30416
-  source: 'cdf003d7'
+  source: 'a650c368'
   title: Coda no!
   why: Il bambino adora già la parola «no», e con un’altra accanto può dire che cosa manca.
   steps:
@@ -179,7 +179,7 @@
   easier: Il bambino scuote la testa e le parole le dici tu.
   harder: Chiedi chi non ha la coda, per risposte come «palla coda no».
 - id: 30417
-  source: '85a0f0c3'
+  source: '0f498edf'
   title: Il gran ballo del carrello
   why: La spesa è una sfilata di cose con un nome, e qualcuno deve annunciarle.
   steps:
@@ -192,7 +192,7 @@
   easier: Annunciate solo tre o quattro cose che conosce bene.
   harder: Mostra un acquisto abituale senza suggerire.
 - id: 30419
-  source: '00de3103'
+  source: '09b64b92'
   title: Yogurt senza cucchiaio
   why: Un piccolo buco in una routine nota dà al bambino qualcosa che va proprio detto.
   steps:
@@ -205,7 +205,7 @@
   easier: Tieni il cucchiaio bene in vista, così può indicarlo.
   harder: Porta il cucchiaio, ma tienilo per te.
 - id: 30420
-  source: '323da649'
+  source: 'c4946622'
   title: Ma pensa un po’!
   why: Saper ascoltare è metà di una chiacchierata, e al bambino basta una parola presa in prestito.
   steps:
@@ -218,7 +218,7 @@
   easier: Un sussulto con le mani sulle guance è una risposta completa.
   harder: Finisci con due parole di cui stupirsi, come «calzini bagnati».
 - id: 30421
-  source: '16ea0fc1'
+  source: '8b81f7cc'
   title: Pian piano spunta la figura
   why: Con la suspense, il nome scappa fuori senza che nessuno lo chieda.
   steps:
@@ -230,7 +230,7 @@
   easier: Scopri quasi tutto e suggerisci il primo suono della parola.
   harder: Comincia dai piedi.
 - id: 30423
-  source: '782614fe'
+  source: 'f93a4439'
   title: Reparto effetti sonori
   why: Per mettere il rumore giusto, il bambino deve seguire a che punto è la storia.
   steps:
@@ -243,7 +243,7 @@
   easier: Fai prima tu ogni suono e lascia che si unisca.
   harder: Fai tu un verso e chiedi chi è arrivato.
 - id: 30424
-  source: 'cef32d50'
+  source: 'b302900d'
   title: Ancora che cosa?
   why: Quando le cose belle sono due, «ancora» ha bisogno di un’altra parola accanto.
   steps:
@@ -256,7 +256,7 @@
   easier: «Ancora» più un saltello o un soffio vale come frase intera.
   harder: Offri una terza delizia, come un abbraccio stretto.
 - id: 30426
-  source: 'b120a628'
+  source: 'bab32371'
   title: Calzino mio!
   why: I piccoli tengono molto a ciò che è loro, e qui dirlo funziona ogni volta.
   steps:

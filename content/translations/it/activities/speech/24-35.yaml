@@ -1,5 +1,5 @@
 - id: 30501
-  source: 'a945c3ff'
+  source: '17ae33f1'
   title: L’orsetto sbaglia sedia
   why: Un orso che non sa sedersi ha bisogno di sentirsi dire «sopra» e «sotto» un sacco di volte.
   steps:
@@ -12,7 +12,7 @@
   easier: Usa solo sopra e sotto, e lascia che glielo mostri.
   harder: L’orsetto non vede i gesti e si muove solo con le parole.
 - id: 30502
-  source: '77d6af58'
+  source: '4b31645d'
   title: Chi c’è in questa foto?
   why: Una foto della sua vita dà al bambino qualcosa da raccontare di cui sa tutto.
   steps:
@@ -25,7 +25,7 @@
   easier: Chiedi di indicare ogni persona che nomini.
   harder: Mettetevi nella stessa posa e chiedi che cosa stava dicendo ognuno.
 - id: 30503
-  source: '9bca84fc'
+  source: '483c13bf'
   title: Io! Io! Io!
   why: Prima di farsi avanti, il bambino deve ascoltare ogni offerta fino in fondo.
   steps:
@@ -38,7 +38,7 @@
   easier: Fai capire dalla faccia quali offerte sono disgustose.
   harder: Usate risposte più lunghe, come «Lo voglio io» e «Tienilo tu».
 - id: 30504
-  source: '8fdb0d5d'
+  source: 'edd44dc3'
   title: Fai ballare il cavallo
   why: Con due artisti in attesa, il bambino deve dire sia chi sia che cosa.
   steps:
@@ -51,7 +51,7 @@
   easier: Comincia con un solo animale e due numeri tra cui scegliere.
   harder: Aggiungete il dove, come «Maiale salta sul ginocchio».
 - id: 30505
-  source: '9c3aeb69'
+  source: '06442ea6'
   title: Non so più leggere
   why: La storia di stasera è fatta di quello che il bambino sa dirti delle figure.
   steps:
@@ -64,7 +64,7 @@
   easier: Dimentica una sola cosa per pagina.
   harder: Chiedi che cosa fa l’orso e che cosa dice.
 - id: 30506
-  source: '14536b5f'
+  source: '2e7f41e9'
   title: Gara di dita sul libro
   why: Sentire una parola e trovarne la figura diventa uno sport, e i pronostici sono tutti per il bambino.
   steps:
@@ -77,7 +77,7 @@
   easier: Scegli una pagina con tre o quattro cose.
   harder: Correte verso «una cosa che si mangia» o «qualcuno che dorme».
 - id: 30507
-  source: '4550d2b7'
+  source: '1e31d629'
   title: Colazione senza voce
   why: Per qualche minuto parlano solo cenni, pollici e carezze sulla pancia.
   steps:
@@ -90,7 +90,7 @@
   easier: Tieniti i mugolii, così «mmm» e «m-m» possono aiutare.
   harder: Anche il bambino mette la voce in tasca e ti chiede qualcosa.
 - id: 30508
-  source: '441ac9d3'
+  source: '7c8357fb'
   title: I pesci portano gli stivali?
   why: Il bambino immagina una cosa solo dalle parole, poi ti spiega come stanno davvero le cose.
   steps:
@@ -102,7 +102,7 @@
   easier: Chiedi dei versi, per esempio se il gatto fa muu.
   harder: Comincia con «Le mucche...» e lascia che finisca la domanda.
 - id: 30509
-  source: 'a4460c24'
+  source: '089c0980'
   title: Ciao gigante, ciao piccino
   why: Gli aggettivi si capiscono al volo, quando ognuno cambia lo stesso saluto.
   steps:
@@ -115,7 +115,7 @@
   easier: Proponi solo gigante o piccino.
   harder: Saluta senza dire come, e fattelo dire.
 - id: 30512
-  source: 'f548119c'
+  source: 'f219eaac'
   title: C’eri una volta tu
   why: Pian piano il bambino capisce di chi parla la storia, e allora può aiutarti a raccontarla.
   steps:
@@ -128,7 +128,7 @@
   easier: Usa il suo nome fin dall’inizio e lascia un solo buco da riempire.
   harder: Chiedi la storia di una persona altissima che ti somiglia.
 - id: 30513
-  source: '535aa59b'
+  source: '61519196'
   title: Io vedo, tu vedi
   why: Guardando in direzioni opposte, ognuno ha notizie che l’altro non può vedere.
   steps:
@@ -141,7 +141,7 @@
   easier: Tienilo in braccio, mentre guarda oltre la tua spalla.
   harder: Prima di voltarti, chiedi di che colore è o che cosa sta facendo.
 - id: 30514
-  source: '892898fa'
+  source: 'fe065341'
   title: Che cosa sto facendo?
   why: Le prime parole sono quasi tutte nomi di cose. Qui servono i verbi.
   steps:
@@ -154,7 +154,7 @@
   easier: Aggiungi i rumori e proponi due risposte tra cui scegliere.
   harder: Deve dire anche che cosa stai mangiando o lavando.
 - id: 30516
-  source: '3a238a75'
+  source: 'ea9c209c'
   title: Piacere, signor Nocca
   why: È divertente esercitarsi a dire chi si è, quando a chiederlo è solo un pugno.
   steps:
@@ -167,7 +167,7 @@
   easier: Fai indovinare il nome al signor Nocca, così basta un cenno.
   harder: Manda un cugino timido, che tace finché non comincia il bambino.
 - id: 30517
-  source: 'ec974c28'
+  source: '47318c4a'
   title: Rifacciamo la scena
   why: È più facile raccontare che cosa è successo mentre il corpo lo rifà.
   steps:
@@ -180,7 +180,7 @@
   easier: Racconti tu mentre recitate, e il bambino mette la parola più bella.
   harder: Chiedi che cosa è successo subito prima e unite le due scene.
 - id: 30518
-  source: '29dbc9bb'
+  source: 'd82666ba'
   title: Dillo al piccione
   why: Un uccello fa una cosa chiara dopo l’altra, e ognuna sta in due parole.
   steps:
@@ -193,7 +193,7 @@
   easier: Gridate insieme solo il verbo.
   harder: 'Ditegli dove andare: sotto la panchina o sull’albero.'
 - id: 30519
-  source: 'eaca0b7d'
+  source: 'ad1eb1cd'
   title: Io so farlo, e tu?
   why: Per vantarsi c’è una frase già pronta, con posto per un finale sempre nuovo.
   steps:
@@ -206,7 +206,7 @@
   easier: 'A ogni tua vanteria risponde: «Anch’io!»'
   harder: 'Aggiungete come o dove: «Io so correre fino all’albero.»'
 - id: 30521
-  source: '517d03b8'
+  source: 'fdb0ff6d'
   title: Una mano, l’altra, nessuna
   why: Paroline come «altra» e «tutte e due» dicono al bambino come prendere la prossima cascata.
   steps:
@@ -219,7 +219,7 @@
   easier: Usa solo «una» e «tutte e due», mostrandole mentre lo dici.
   harder: Prova «Una tua e una mia».
 - id: 30522
-  source: 'c47e829a'
+  source: '0d72861b'
   title: Disegna quello che dico
   why: Ogni parola del bambino compare sul foglio un secondo dopo.
   steps:
@@ -232,7 +232,7 @@
   easier: Toccati il naso o l’orecchio per suggerire.
   harder: 'Chiedi che cos’altro serve al gatto: un letto, la cena, un amico.'
 - id: 30523
-  source: 'c1d874b6'
+  source: 'd21ac56f'
   title: Racconta il piano alle scarpe
   why: Due parole come «andiamo parco» sono una notizia emozionante per una scarpa rimasta in casa tutta la notte.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Proponi due scelte: «Andiamo al negozio o al parco?»'
   harder: Quando le toglie, chiedi di ricordare alle scarpe che cosa hanno fatto.
 - id: 30524
-  source: '378cf80f'
+  source: 'ae701aa3'
   title: La tasca delle parole
   why: Da una passeggiata non si può portare a casa una ruspa, ma il suo nome sì.
   steps:
@@ -258,7 +258,7 @@
   easier: Portate una parola sola e sbirciatela spesso lungo la strada.
   harder: Raccoglietele a coppie, come «cane sporco».
 - id: 30525
-  source: '2eba4992'
+  source: 'df69600a'
   title: Finisci la mia frase
   why: Il bambino usa l’inizio di una frase per capire come finisce.
   steps:
@@ -270,7 +270,7 @@
   easier: Bloccati indicando la risposta.
   harder: Fermati prima, dopo «Al parco noi...», così per farti ripartire servono più parole.
 - id: 30528
-  source: 'bf54827d'
+  source: 'b0340884'
   title: Fa muu e mangia l’erba
   why: Il bambino si costruisce un’immagine con le tue parole e trova il nome giusto.
   steps:
@@ -282,7 +282,7 @@
   easier: Lascia gli animali in vista, da indicare.
   harder: Lascia che ne nasconda uno e ti dica una sola cosa su di lui.
 - id: 30529
-  source: '114c24a2'
+  source: '3714ac6d'
   title: Il Mostro della E
   why: Una parolina ingorda fa dire al bambino la frase più lunga della sua vita.
   steps:
@@ -295,7 +295,7 @@
   easier: Il mostro è sazio dopo due cose.
   harder: Si allarga solo se la «e» la dice il bambino.
 - id: 30531
-  source: '89daf463'
+  source: '3e118ac2'
   title: Chi bussa alla fattoria?
   why: Chi bussa non si vede, quindi l’unico modo per sapere qualcosa è chiedere.
   steps:
@@ -308,7 +308,7 @@
   easier: Per entrare basta un «Chi è?»
   harder: Scambiatevi di lato, così fa parlare gli animali.
 - id: 30532
-  source: 'd97fca5d'
+  source: '1b4fd7cb'
   title: Dove va quel furgone?
   why: Fantasticare su chi passa porta la chiacchierata un passo oltre quello che avete davanti.
   steps:
@@ -321,7 +321,7 @@
   easier: Decidete solo se ognuno va veloce o piano.
   harder: Chiedi che cosa succederà quando arriva.
 - id: 30533
-  source: '89747517'
+  source: '4b4341a6'
   title: E poi? E poi?
   why: 'Il bambino impara il mestiere di chi ascolta: far andare avanti una storia.'
   steps:
@@ -334,7 +334,7 @@
   easier: Per la frase successiva basta un colpetto sul ginocchio.
   harder: Lascia dei buchi che chiamino «chi?», «che cosa?» o «dove?»
 - id: 30534
-  source: '1fd500df'
+  source: '94cba117'
   title: Un messaggio per la porta
   why: Il bambino porta qualche parola nella testa attraverso la stanza e la consegna a voce.
   steps:
@@ -347,7 +347,7 @@
   easier: Manda una parola sola e fai tu la voce della porta.
   harder: Manda una domanda, per esempio che cosa vuole per cena il pavimento.
 - id: 30535
-  source: '63c9da8c'
+  source: '80c807b3'
   title: Chiedilo al libro
   why: La figura che il bambino nomina diventa la risposta, e di solito è ridicola.
   steps:
@@ -360,7 +360,7 @@
   easier: Usa un libro con una sola cosa nota per pagina.
   harder: Chiedi com’è, così avrai un trattore grande o uno infangato.
 - id: 30537
-  source: '75563101'
+  source: 'f4248415'
   title: Un calzino, tanti calzini
   why: Parole come «uno», «un altro» e «tutti» decidono quanto bucato ti cade addosso.
   steps:
@@ -373,7 +373,7 @@
   easier: Alza un dito per «uno» e allarga le braccia per «tutti».
   harder: Infilaci «due», «qualche» e «gli altri».
 - id: 30538
-  source: 'a60eb2b3'
+  source: '0266ea54'
   title: Che cosa ha fatto l’orsetto?
   why: Il bambino vede una cosa che tu non vedi, e deve trovare le parole per convincerti.
   steps:
@@ -386,7 +386,7 @@
   easier: Chiedi di mostrartelo, e la parola dilla tu.
   harder: Fagli fare due cose di fila.
 - id: 30539
-  source: '2fa6e92f'
+  source: '92feb23f'
   title: Non un calzino qualsiasi
   why: Quando sono tutti calzini, per avere quello giusto serve un’altra parola.
   steps:
@@ -399,7 +399,7 @@
   easier: 'Offrine uno tuo e uno suo: grande o piccolo.'
   harder: Mettine due a righe.
 - id: 30541
-  source: 'f24e103a'
+  source: '90fe818e'
   title: Ti leggo la mano
   why: Su questo argomento l’unica autorità è il bambino, quindi dovrai fartelo dire.
   steps:

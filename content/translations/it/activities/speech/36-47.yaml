@@ -1,5 +1,5 @@
 - id: 30601
-  source: 'a3524a19'
+  source: '2f83d5d5'
   title: Vedo una cosa che...
   why: 'Per questo indovinello non servono le lettere: basta ascoltare che cosa fa una cosa e com’è fatta.'
   steps:
@@ -11,7 +11,7 @@
   easier: Scegliete fra tre cose che avete davanti.
   harder: Scegli una cosa alle sue spalle, da indovinare senza girarsi.
 - id: 30602
-  source: '7fb0576b'
+  source: 'e65bb2a9'
   title: La lista degli invitati
   why: Per entrare a una festa elegantissima, il bambino dice il suo nome e qualcosa di sé.
   steps:
@@ -24,7 +24,7 @@
   easier: Proponi due nomi della lista, uno dei quali è il suo.
   harder: Chiedi anche il cognome, e come ti chiami tu.
 - id: 30604
-  source: '675b5a7b'
+  source: 'f0cab4fd'
   title: Il pappagallo bastian contrario
   why: Ecco il permesso di contraddirti su tutto, purché il bambino trovi il contrario.
   steps:
@@ -37,7 +37,7 @@
   easier: Mima ogni parola, così può fare il contrario prima di dirlo.
   harder: Usa frasi intere, come «Il signore alto è felice».
 - id: 30605
-  source: 'ff0735d4'
+  source: '57566458'
   title: Il libro girato
   why: La pagina non la vedi davvero, quindi hai solo le parole del bambino.
   steps:
@@ -50,7 +50,7 @@
   easier: 'Chiedi: «Corre o dorme?»'
   harder: Chiedi anche della faccia e delle mani.
 - id: 30606
-  source: '5e5efd7f'
+  source: '461bf3aa'
   title: Guidami al mio cappello
   why: Senza un dito per indicare, «là» deve diventare «dietro la porta».
   steps:
@@ -63,7 +63,7 @@
   easier: Fai domande che propongono due posti.
   harder: Deve portarti lì senza nominare il mobile più vicino.
 - id: 30607
-  source: '0dcc3022'
+  source: '767c85b1'
   title: Chiedilo al cane dei vicini
   why: I bambini avrebbero tante cose da chiedere a un animale, se solo rispondesse.
   steps:
@@ -76,7 +76,7 @@
   easier: Suggerisci un inizio, come «Dove vai a...»
   harder: Provate a chiedere un chi, un dove e un perché prima che l’animale se ne vada.
 - id: 30608
-  source: 'c2f4534f'
+  source: '5527e18e'
   title: La catena dei perché
   why: La domanda che senti tutto il giorno diventa una gara, e tocca anche al bambino rispondere.
   steps:
@@ -89,7 +89,7 @@
   easier: Chiedi un solo perché, e crolla di ammirazione alla risposta.
   harder: Un «perché» da solo non ha effetto. Serve la domanda intera.
 - id: 30609
-  source: 'de397b3a'
+  source: '5376a58c'
   title: Il bozzo parlante
   why: 'È vietato sbirciare e toccare: restano le domande.'
   steps:
@@ -102,7 +102,7 @@
   easier: Mostra prima tre oggetti, poi nascondine uno.
   harder: Il bambino nasconde qualcosa e risponde facendo il bozzo.
 - id: 30610
-  source: '404521c1'
+  source: 'bfb465ee'
   title: Missione sottovoce
   why: Un sussurro si fa ascoltare più di qualsiasi voce alta.
   steps:
@@ -115,7 +115,7 @@
   easier: Resta su missioni normali, come toccare la porta.
   harder: Sussurra ogni volta da un passo più lontano.
 - id: 30613
-  source: '89c50aa0'
+  source: '6a201715'
   title: Vedetta, a rapporto!
   why: Il bambino vede una cosa in un posto e la racconta in un altro.
   steps:
@@ -128,7 +128,7 @@
   easier: Affida una domanda da sì o no, per esempio se ci sono foglie.
   harder: Chiedi tre cose in un solo viaggio.
 - id: 30614
-  source: 'ab614085'
+  source: 'c4966633'
   title: Ufficio oggetti smarriti
   why: Allo sportello nessuno conosce i peluche del bambino, e un nome senza descrizione non serve.
   steps:
@@ -141,7 +141,7 @@
   easier: Fai domande con due scelte, come orecchie lunghe o tonde.
   harder: Presentati tu allo sportello e dai risposte vaghe, così deve farti le domande.
 - id: 30615
-  source: '7c831eb8'
+  source: '6068f543'
   title: Il mimo degli animali
   why: Ogni risposta ha due metà, chi è e che cosa fa, e così vengono fuori frasi intere.
   steps:
@@ -154,7 +154,7 @@
   easier: Valgono i versi, e si indovina solo l’animale.
   harder: Aggiungi una terza cosa da notare, per esempio che l’elefante è arrabbiato.
 - id: 30616
-  source: '05de7103'
+  source: 'aa4f35fe'
   title: Ce l’ho anch’io!
   why: Un orso e un neonato possono fare coppia, se il bambino sa dire che cosa stanno facendo tutti e due.
   steps:
@@ -167,7 +167,7 @@
   easier: Apri il suo libro a una pagina in cui la coppia si vede.
   harder: Dopo ogni coppia, dice una differenza tra le due figure.
 - id: 30618
-  source: '29fb3f19'
+  source: '533d2c5c'
   title: Metti in posa la statua
   why: Il bambino deve dire che cosa va dove, perché le opere non si toccano.
   steps:
@@ -180,7 +180,7 @@
   easier: Prima metti in posa il bambino, così sente diversi ordini.
   harder: Il bambino si mette in posa alle tue spalle e ti guida a parole a fare lo stesso.
 - id: 30619
-  source: 'af301974'
+  source: 'b48c72c2'
   title: Ferma lo scarabeo
   why: Il bambino cerca, tra le parole che conosce, quelle che vanno insieme.
   steps:
@@ -193,7 +193,7 @@
   easier: Chiedine due, tra le cose che vede.
   harder: 'Lo scarabeo ormai è abituato a cani e gatti: servono animali che non ha mai sentito.'
 - id: 30620
-  source: '5e308015'
+  source: '72eb6510'
   title: Anch’io, io no
   why: 'Dire qualcosa di sé e ascoltare l’altro: le chiacchiere sono fatte di questo.'
   steps:
@@ -206,7 +206,7 @@
   easier: Restate sull’argomento cibo.
   harder: Cominciate ogni turno con «Una volta io...» e raccontate una cosa che avete fatto.
 - id: 30621
-  source: '5e7a2358'
+  source: '34c7de71'
   title: La giornata dell’orsetto
   why: Un bambino che non racconta la sua giornata può avere voglia di scambiare notizie con un orso.
   steps:
@@ -219,7 +219,7 @@
   easier: Suggerisci sottovoce le domande da riferire.
   harder: Domani il bambino fa la voce dell’orsetto e tu indaghi.
 - id: 30622
-  source: 'ea88eabd'
+  source: '40a094e3'
   title: Il coso
   why: Il bambino risale da quello a cui serve una cosa a come si chiama.
   steps:
@@ -232,7 +232,7 @@
   easier: Mentre parli, mima come si usa.
   harder: Perdi anche i verbi. «Dobbiamo cosare l’autobus.»
 - id: 30624
-  source: 'a9d7f7ee'
+  source: '411c7c94'
   title: Oh no, non ho visto!
   why: Un’acrobazia finita si può raccontare solo al passato.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Chiedi: «Hai saltato o hai girato?»'
   harder: Perditi un numero di tre mosse e chiedi quale veniva prima.
 - id: 30625
-  source: '39fa4241'
+  source: '3cfbaae5'
   title: Sapevo che l’avresti detto
   why: Per ingannarti, il bambino deve progettare una frase e tenerne segreto il finale.
   steps:
@@ -258,7 +258,7 @@
   easier: Tenete sempre lo stesso inizio breve, come «Mi piace...»
   harder: Il bambino inventa la frase intera, con una sorpresa in mezzo oltre che alla fine.
 - id: 30627
-  source: 'e96b7386'
+  source: '1e611bc9'
   title: Solo se hai i calzini
   why: Il bambino controlla la prima metà di una frase prima di eseguire la seconda.
   steps:
@@ -271,7 +271,7 @@
   easier: Prima fai la domanda, poi di’ l’azione.
   harder: Usa «Se non hai...» oppure cedi il comando.
 - id: 30629
-  source: '6301a988'
+  source: '4e92a069'
   title: Ogni macchia ha una storia
   why: I segni sui vestiti a fine giornata ricordano cose che vale la pena raccontare.
   steps:
@@ -284,7 +284,7 @@
   easier: Scegli una macchia che hai visto nascere, e raccontatela insieme.
   harder: Mettete tre macchie in ordine di arrivo.
 - id: 30630
-  source: 'c35ab8bf'
+  source: 'c9f6ede8'
   title: La torre delle chiacchiere
   why: È più facile restare su un argomento per più turni, se si vedono i turni che si impilano.
   steps:
@@ -297,7 +297,7 @@
   easier: Puntate a quattro pugni.
   harder: Scegliete l’argomento a turno, così deve parlare anche del tuo.
 - id: 30631
-  source: '1046b2d3'
+  source: '760e4f72'
   title: Il grande viaggio della formica
   why: Una tavola apparecchiata è piena di posti da scavalcare, aggirare e attraversare.
   steps:
@@ -310,7 +310,7 @@
   easier: Il suo dito fa strada e le parole le dici tu.
   harder: Aggiungi «in mezzo», «lungo» e «tutto intorno».
 - id: 30632
-  source: '1a5fd16c'
+  source: '5dd389bd'
   title: Chi l’ha detto?
   why: Il bambino capisce chi parla solo dal tipo di cose che dice.
   steps:
@@ -323,7 +323,7 @@
   easier: Fai anche la voce e proponi due persone tra cui scegliere.
   harder: Chiedi a chi è stata detta, e che cosa ha risposto.
 - id: 30633
-  source: '15364fba'
+  source: '5d32567c'
   title: Maestà, quanti passi?
   why: Per attraversare il prato servono ogni volta una domanda completa e un po’ di trattativa.
   steps:
@@ -336,7 +336,7 @@
   easier: A palazzo basta un «Posso saltare?»
   harder: Sua Maestà vuole sapere anche perché.
 - id: 30635
-  source: 'efa50b89'
+  source: 'b5927b35'
   title: Fermo, orso, perché...
   why: Quest’orso non bada ai «no», ma ascolta sempre un buon motivo.
   steps:
@@ -349,7 +349,7 @@
   easier: 'Fagli chiedere: «Si bagnano?»'
   harder: L’orso aggira il primo motivo, così ne serve un secondo.
 - id: 30637
-  source: 'b29f74f5'
+  source: 'f62dd038'
   title: I nostri segnali segreti
   why: Il bambino scopre che qualsiasi gesto può avere un significato, se in due ci si mette d’accordo.
   steps:
@@ -362,7 +362,7 @@
   easier: Usate un solo segnale, da mandare e ricambiare.
   harder: Unite due segnali per fare un messaggio più lungo.
 - id: 30639
-  source: '18f38865'
+  source: '9502e24e'
   title: Ci vediamo in sogno
   why: Per darsi appuntamento serve un vero botta e risposta, anche se è per il cuore della notte.
   steps:
@@ -375,7 +375,7 @@
   easier: Proponi due posti che conosce bene.
   harder: Fatti ripetere gli accordi, per non perderti.
 - id: 30640
-  source: '07de4b01'
+  source: 'b6d184e8'
   title: Scriva, prego
   why: Sentendo rileggere le sue parole esatte, il bambino nota che cosa ha detto e che cosa ha tralasciato.
   steps:
@@ -388,7 +388,7 @@
   easier: Suggerisci degli inizi da completare, come «Oggi ho...»
   harder: Aggiungete una domanda per chi legge, e consegnate la lettera per avere risposta.
 - id: 30641
-  source: '8a7c7750'
+  source: '533a5c92'
   title: Chi dei due sono io?
   why: Per toglierti dalla confusione, il bambino deve mettere in parole le differenze.
   steps:
@@ -401,7 +401,7 @@
   easier: Affiancate le mani e chiedi quale è più grande.
   harder: Chiedi differenze che lo specchio non può mostrare.
 - id: 30642
-  source: '6773b77d'
+  source: 'c0d6155f'
   title: Assurdo o sensato?
   why: Il bambino valuta una frase intera, poi la ricostruisce perché abbia senso.
   steps:
@@ -414,7 +414,7 @@
   easier: Metti la parola assurda in fondo.
   harder: Chiedi due modi diversi di aggiustare la stessa frase.
 - id: 30643
-  source: '0275512d'
+  source: '92e795b9'
   title: La papera non sa la storia
   why: Il bambino racconta una storia che conosce bene ad attori che non l’hanno mai sentita.
   steps:

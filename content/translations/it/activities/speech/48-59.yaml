@@ -1,5 +1,5 @@
 - id: 30701
-  source: 'f348de19'
+  source: '077a282c'
   title: Simone dice, ma imbroglia
   why: Quando il tuo corpo dice una cosa e la voce un’altra, il bambino deve fidarsi delle parole.
   steps:
@@ -12,7 +12,7 @@
   easier: Comincia ogni ordine con «Simone dice» e tieni solo i gesti sbagliati.
   harder: Metti due azioni in ogni ordine, e sbagliane una sola.
 - id: 30702
-  source: '237b7b6c'
+  source: 'd2b7ba84'
   title: Che cosa preferiresti?
   why: Non c’è una risposta giusta, quindi tutto il bello sta nel motivo.
   steps:
@@ -25,7 +25,7 @@
   easier: Scegliete tra cose vere, come lo scivolo e la sabbiera.
   harder: Deve prevedere che cosa sceglierebbe un altro familiare, e dire perché.
 - id: 30703
-  source: 'f99a55e2'
+  source: 'c2b9b674'
   title: In visita dalla Luna
   why: In ogni spiegazione c’è un’altra parola che l’ospite non ha mai sentito.
   steps:
@@ -38,7 +38,7 @@
   easier: Lascia che mostri, oltre a spiegare.
   harder: Chiedi di cose che non si possono indicare, come i compleanni o il martedì.
 - id: 30704
-  source: '571a0345'
+  source: 'dae78426'
   title: Il cucchiaio delle storie
   why: Nessuno dei due può fare piani, quindi ognuno deve ascoltare quello che l’altro ha appena aggiunto.
   steps:
@@ -64,7 +64,7 @@
   easier: Giocate con una vera e una finta.
   harder: L’invenzione dev’essere una cosa che poteva succedere.
 - id: 30706
-  source: 'a30c4e07'
+  source: 'c33f2914'
   title: Costruzioni dietro il libro
   why: Alzando il muro si vede subito se le parole hanno fatto il loro lavoro.
   steps:
@@ -77,7 +77,7 @@
   easier: Usate solo il bicchiere e un cubo.
   harder: Chi ascolta non può fare domande.
 - id: 30707
-  source: '33cc4ebd'
+  source: '02e0a4dd'
   title: Indovinelli a tre indizi
   why: Tre dita danno al bambino la ricetta per inventare i suoi indovinelli.
   steps:
@@ -89,7 +89,7 @@
   easier: Fai tu le tre domande ad alta voce.
   harder: Cercate indizi che vadano bene per tante cose, fino all’ultimo.
 - id: 30708
-  source: '25d85f68'
+  source: '53299337'
   title: C’era una porta nella tua giornata?
   why: Una giornata intera è troppo grande da raccontare, ma una parola a caso può farne tornare un pezzo.
   steps:
@@ -102,7 +102,7 @@
   easier: Nomina cose che sai che c’erano, come una giacca o una canzone.
   harder: 'Prova con cose che non si toccano: una sorpresa, un errore, una lunga attesa.'
 - id: 30709
-  source: 'de543b82'
+  source: '2aa2f6b9'
   title: La frase che si allunga
   why: Il bambino può misurare una frase a passi e vederla crescere.
   steps:
@@ -115,7 +115,7 @@
   easier: Ditela insieme, a passi lunghi.
   harder: Andate tacco-punta.
 - id: 30710
-  source: '320619a6'
+  source: '4189f764'
   title: Tutte scuse
   why: Per spiegare l’impossibile servono un «perché» e parecchia fantasia.
   steps:
@@ -141,7 +141,7 @@
   easier: Usa marciare, strisciare e pestare.
   harder: Chiedi la differenza tra due parole vicine, come sgattaiolare e aggirarsi.
 - id: 30713
-  source: 'ba967434'
+  source: 'c455269d'
   title: Quando avevi quattro anni
   why: Il bambino conduce un’intervista in TV, e l’ospite sei tu alla sua età.
   steps:
@@ -154,7 +154,7 @@
   easier: Fate a turno, così può riusare la domanda che hai appena fatto tu.
   harder: Per chiudere la puntata, il bambino racconta al pubblico tre cose sull’ospite.
 - id: 30715
-  source: '4fdc04c0'
+  source: 'ca4177fb'
   title: Cercasi mostro
   why: Il mostro esiste solo nella testa del bambino, e l’unico modo per farlo uscire sono le parole.
   steps:
@@ -167,7 +167,7 @@
   easier: Lascia che guardi mentre disegni.
   harder: Non fare domande, tranne «C’è altro?»
 - id: 30716
-  source: 'e21d047b'
+  source: '1c3e2bfa'
   title: Missione in tre parti
   why: Il bambino si allena a ripetere le istruzioni, e a farsi sentire quando ne manca un pezzo.
   steps:
@@ -180,7 +180,7 @@
   easier: Trasmetti due parti, senza interferenze.
   harder: A metà missione comunica un cambio di programma.
 - id: 30718
-  source: '7cdd0f32'
+  source: '49964338'
   title: Lento come che cosa?
   why: Brontolare diventa una caccia al paragone che rende meglio l’idea.
   steps:
@@ -193,7 +193,7 @@
   easier: Chiedi «Che cosa va pianissimo?» e componi tu la frase.
   harder: Dite solo il paragone, e l’altro indovina la parola che manca.
 - id: 30719
-  source: '37bdad79'
+  source: 'ca06c1cc'
   title: Vietato dire sì
   why: Senza la risposta più facile, il bambino deve trovare modi più lunghi per essere d’accordo.
   steps:
@@ -205,7 +205,7 @@
   easier: Chiedi lentamente e fermati dopo cinque domande, così vince.
   harder: Vieta anche il «no» e i cenni della testa.
 - id: 30721
-  source: '64c3c14f'
+  source: 'e196f40e'
   title: Convinci il piede
   why: Il bambino prende la parte che di solito è tua, e deve rispondere a ogni obiezione.
   steps:
@@ -218,7 +218,7 @@
   easier: Il piede cede al primo motivo.
   harder: L’altro piede ha già sentito tutto e vuole argomenti nuovi.
 - id: 30722
-  source: '7cfd0700'
+  source: 'ef2f78eb'
   title: Ma dove mi trovo?
   why: Il bambino ricostruisce un luogo da pochi dettagli, poi ne descrive uno a te.
   steps:
@@ -244,7 +244,7 @@
   easier: Mima bisogni semplici, come bere o dormire.
   harder: Tieni ferme le mani, così gli indizi vengono solo dalla voce.
 - id: 30724
-  source: 'e9744b4d'
+  source: '4da125b7'
   title: Riavvolgi la giornata
   why: Partendo da adesso e chiedendo «e prima?» tornano pezzi di giornata che erano scivolati via.
   steps:
@@ -257,7 +257,7 @@
   easier: Riavvolgete solo fino all’ultimo pasto.
   harder: Rimandate avanti un pezzo a tutta velocità, nell’ordine giusto.
 - id: 30725
-  source: 'ec9b1729'
+  source: '8ed8ed39'
   title: Una storia su tre cuscini
   why: Tre posti danno alla storia le sue tre parti, e il bambino sente a quale è arrivato.
   steps:
@@ -269,7 +269,7 @@
   easier: Usate una cosa che gli è successa davvero.
   harder: Aggiungete un secondo Oh No, in cui il primo piano fallisce.
 - id: 30727
-  source: '98794507'
+  source: '7239ddf4'
   title: Stasera tu sei me
   why: Per fare bene la tua parte, il bambino deve prima scoprire che cosa hai fatto tutto il giorno.
   steps:
@@ -282,7 +282,7 @@
   easier: Imparate una sola notizia a testa.
   harder: Chiedi una cosa che ha dimenticato di scoprire. Prima di rispondere deve domandarla sottovoce a te, fuori dal gioco.
 - id: 30729
-  source: 'f15f22c5'
+  source: '58ef46b3'
   title: Chi ha i denti ma non mangia?
   why: Il bambino scopre che gli oggetti hanno preso in prestito i nomi delle parti del corpo.
   steps:
@@ -295,7 +295,7 @@
   easier: 'Mostra un oggetto e chiedi: «Dove ha i denti?»'
   harder: Il bambino nomina una parte, come il naso della porta, e tu devi trovarla.
 - id: 30731
-  source: 'dc1de7fe'
+  source: '97ff6347'
   title: Povero foglio
   why: A questo foglio il bambino può fare quasi tutto, purché trovi la parola per dirlo.
   steps:
@@ -308,7 +308,7 @@
   easier: Tu dici la parola e il bambino esegue.
   harder: Chiedi di mostrare la differenza tra due parole vicine, come spiegazzare e appallottolare.
 - id: 30732
-  source: '8ed3115a'
+  source: 'b92fbe71'
   title: Chi la spara più grossa
   why: Per una bella vanteria serve una frase lunga, e per batterla una più lunga ancora.
   steps:
@@ -321,7 +321,7 @@
   easier: Di’ tu ogni volta la prima metà.
   harder: 'Vantatevi di piccolezza, silenzio o lentezza: bisogna pensarci di più.'
 - id: 30733
-  source: '87d88a47'
+  source: 'fd100d0c'
   title: Fallo svogliatamente
   why: Questo vecchio gioco da salotto è tutto sulle parole che dicono come si fa una cosa.
   steps:
@@ -334,7 +334,7 @@
   easier: Scegliete tra lentamente, velocemente e stancamente.
   harder: Combinatene due, come educatamente e furiosamente.
 - id: 30734
-  source: 'b8751fa0'
+  source: 'b3681cf8'
   title: In cucina dalla vasca
   why: Chi conduce deve dire ogni passaggio ad alta voce, in ordine, per il pubblico a casa.
   steps:
@@ -347,7 +347,7 @@
   easier: 'Fai da spalla e continua a chiedere: «E ora che cosa ci va?»'
   harder: Dopo cucina tu, seguendo la sua ricetta a voce.
 - id: 30736
-  source: '929db5c6'
+  source: '685f9504'
   title: Chi legge si addormenta
   why: Aggiornarti è un motivo vero per raccontare la storia fin qui.
   steps:
@@ -360,7 +360,7 @@
   easier: Sfogliate all’indietro le figure mentre spiega.
   harder: Provate con un libro che non conosce.
 - id: 30738
-  source: 'be5ab957'
+  source: '1bac4b6e'
   title: La parola che fa bip
   why: Capire una parola da quelle intorno è ciò che i bambini fanno ogni volta che ne incontrano una nuova.
   steps:
@@ -373,7 +373,7 @@
   easier: Comincia dalla frase che svela di più.
   harder: Rompi un verbo, così stavi bippando e hai bippato.
 - id: 30739
-  source: '7e10f2bf'
+  source: '3adc16cc'
   title: Il coso sul coso
   why: Il bambino nota che cosa manca in una richiesta e chiede proprio quello.
   steps:
@@ -399,7 +399,7 @@
   easier: Saltate la spiegazione e passate alle domande.
   harder: Ripresentati nei panni di un bimbo piccolissimo, a cui va spiegato in un altro modo.
 - id: 30741
-  source: '11f3aeea'
+  source: 'f2a7aa6a'
   title: Mi presti i gomiti?
   why: Per tenersi orecchie e ginocchia, il bambino deve dire a che cosa servono.
   steps:

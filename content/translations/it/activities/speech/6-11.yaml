@@ -1,5 +1,5 @@
 - id: 30201
-  source: 'bdd4ae55'
+  source: '40afaa68'
   title: Un ba per un ba
   why: Essere imitati è una gioia, e dà al bebè un motivo per ridirlo.
   steps:
@@ -12,7 +12,7 @@
   easier: Imita gridolini e semplici vocali.
   harder: Proponi due volte un suono diverso e guarda se lo prende in prestito.
 - id: 30202
-  source: 'd92c7547'
+  source: '1fb7ff1f'
   title: Dialogo di pernacchie
   why: Per un rumore davvero maleducato, labbra, lingua e fiato devono lavorare insieme.
   steps:
@@ -24,7 +24,7 @@
   easier: Una lingua di fuori o una bollicina valgono come risposta completa.
   harder: Fanne due veloci e ascolta quante ne tornano.
 - id: 30203
-  source: 'c302c4b2'
+  source: '2f863108'
   title: Il vento che aspetta
   why: Una cosa bella si interrompe, e il bebè scopre che può chiedere di riaverla.
   steps:
@@ -37,7 +37,7 @@
   easier: Ricomincia appena guarda il cartone.
   harder: Tienilo di lato, così deve spostare lo sguardo dal cartone a te.
 - id: 30204
-  source: 'd6cc703f'
+  source: '476d8e0a'
   title: Questo o quello?
   needs: Si allunga verso i giocattoli
   why: Uno sguardo o una mano tesa diventano un messaggio, se qualcuno li prende sul serio.
@@ -51,7 +51,7 @@
   easier: Offri un giocattolo e una mano vuota.
   harder: Allontanati un po’, così la mano tesa comincia a somigliare a un dito che indica.
 - id: 30205
-  source: 'aab8fe04'
+  source: 'dd7dc391'
   title: Braccia in su, si vola
   needs: Sta a sedere con sicurezza
   why: Le braccia alzate sono uno dei primi segni di un bebè, e qui servono a prenotare un volo.
@@ -65,7 +65,7 @@
   easier: 'Sfioragli i fianchi: spesso le braccia salgono da sole.'
   harder: Chiedi tenendo le mani sulle ginocchia.
 - id: 30206
-  source: 'f5bf2673'
+  source: '061df048'
   title: La ciotola che rimbomba
   needs: Sta a sedere con un sostegno
   why: Se le sillabe tornano indietro più grandi, vale la pena ripeterle.
@@ -79,7 +79,7 @@
   easier: Fai rimbombare tutto tu e lascia che batta sulla ciotola.
   harder: Avvicina e allontana la ciotola durante una lunga lallazione, così la sente cambiare.
 - id: 30207
-  source: '7ab18ac7'
+  source: '91db65d2'
   title: La voce che traballa
   why: Per questo trucco bisogna essere in due, e al bebè tocca tenere accesa la voce.
   steps:
@@ -91,7 +91,7 @@
   easier: Muovi la sua mano contro la tua bocca mentre canti.
   harder: Guida il dorso della sua mano a far traballare la voce.
 - id: 30208
-  source: '8cd66f8e'
+  source: '7df99b17'
   title: Il motoscafo nella vasca
   needs: Sta a sedere con un sostegno
   why: Le labbra bagnate spernacchiano facilmente, e qui una pernacchia fa partire qualcosa.
@@ -104,7 +104,7 @@
   easier: Il motore parte con qualsiasi verso o schizzo.
   harder: Muovi il giocattolo solo finché dura il suo suono.
 - id: 30209
-  source: '82159dd5'
+  source: '45a24512'
   title: Non c’è più!
   needs: Sta a sedere con sicurezza e mangia cibi morbidi con le mani
   why: Un vassoio vuoto è una gran notizia, e due mani aperte sono un modo per darla.
@@ -118,7 +118,7 @@
   easier: Lascia che batta sui tuoi palmi vuoti.
   harder: Chiedi «Dov’è la banana?» e tieni giù le mani.
 - id: 30210
-  source: 'c52a721e'
+  source: '6599d6b3'
   title: Ciao ciao, piede
   needs: Sta a sedere con un sostegno
   why: I saluti veri finiscono troppo in fretta per partecipare, ma un piede può andarsene venti volte.
@@ -132,7 +132,7 @@
   easier: Il piede se ne va a qualsiasi movimento delle braccia.
   harder: Di’ le parole senza il gesto, e guarda chi saluta per primo.
 - id: 30211
-  source: 'ff7b228e'
+  source: 'f140a3ac'
   title: Dov’è la luce?
   why: Il bebè può rispondere con gli occhi, molto prima di saper dire la parola.
   steps:
@@ -145,7 +145,7 @@
   easier: Mentre chiedi, girati con tutto il corpo verso la luce.
   harder: Prova la domanda in un’altra stanza, con un’altra luce.
 - id: 30212
-  source: '17578adf'
+  source: 'c4bf522e'
   title: Il cappello fa etciù
   why: Uno starnuto che si blocca lascia un buco grande giusto quanto la voce di un bebè.
   steps:
@@ -158,7 +158,7 @@
   easier: Per liberarlo basta che si dimeni tutto contento.
   harder: Scambiatevi un «e» a testa, più volte, prima che il cappello cada.
 - id: 30213
-  source: '8c34e931'
+  source: '2465b43c'
   title: Oh-oh, è caduto
   needs: Sta a sedere con sicurezza
   why: 'Due note facili e un significato chiaro: «oh-oh» è un’ottima prima parola.'
@@ -172,7 +172,7 @@
   easier: Godetevi solo lo sguardo che vi scambiate dopo ogni caduta.
   harder: Più tardi fai cadere il peluche come per caso e guarda se commenta.
 - id: 30214
-  source: '7bdf478e'
+  source: 'c1a389b0'
   title: Un verso per ogni manica
   why: Con suoni sempre uguali per gli stessi gesti, il bebè segue la trama del vestirsi.
   steps:
@@ -184,7 +184,7 @@
   easier: Comincia dalle maniche e aggiungi il resto un’altra settimana.
   harder: Infila una manica in silenzio e guarda se aggiunge quello che manca.
 - id: 30215
-  source: '8873ac06'
+  source: '0411eec4'
   title: Chiamami e arrivo
   why: Il bebè ti tira a sé usando solo la voce.
   steps:
@@ -197,7 +197,7 @@
   easier: Arriva fino in fondo al primo verso.
   harder: Arriva in picchiata a ogni suono che somiglia al tuo nome.
 - id: 30216
-  source: '147796b4'
+  source: '0d4b9f6b'
   title: Il cane ha fatto bau
   why: Trasformi i rumori del parco in suoni che anche una bocca piccola può provare.
   steps:
@@ -210,7 +210,7 @@
   easier: Fermatevi vicino a un rumore che si ripete e restate con quello.
   harder: Vicino a casa ripassa i rumori incontrati e guarda quale strappa un sorriso.
 - id: 30217
-  source: 'e58f993a'
+  source: '45fcfe94'
   title: Una parola in cinque modi
   why: 'Il copione di questo spettacolino ha una parola sola: impossibile perdersela.'
   steps:
@@ -223,7 +223,7 @@
   easier: Tienila sempre in vista.
   harder: Posala di lato, aspetta un po’, poi di’ la parola e segui i suoi occhi.
 - id: 30218
-  source: '8c1f4787'
+  source: '9d001da3'
   title: Il segno che chiama la pappa
   needs: Sta a sedere con la schiena dritta e ha iniziato lo svezzamento
   why: Il bebè vede che un piccolo gesto può voler dire qualcosa, e che lo capisce perfino un cucchiaio.
@@ -237,7 +237,7 @@
   easier: Tieni il cucchiaio in vista mentre fai il segno.
   harder: Chiedi «Pappa?» e lascia che a chiamare il cucchiaio sia qualsiasi mano portata verso la bocca.
 - id: 30219
-  source: 'a0b9278e'
+  source: '418ba32f'
   title: Segui il mio dito
   needs: Sta a sedere con sicurezza
   why: All’inizio i bebè guardano il dito che indica. Così scoprono che parla di qualcosa più in là.
@@ -251,7 +251,7 @@
   easier: Atterra ogni volta.
   harder: Indica qualcosa dall’altra parte della stanza.
 - id: 30223
-  source: '2c3f217b'
+  source: 'e4cefa0f'
   title: Ne ho preso uno!
   needs: Sta a sedere in braccio a te
   why: Se i suoi versi si possono acchiappare al volo, il bebè ha un motivo per lanciarne altri.
@@ -265,7 +265,7 @@
   easier: Libera subito il suono.
   harder: Prendi due suoni diversi e liberali mescolati.
 - id: 30226
-  source: '4f00ee7b'
+  source: '422a6d1a'
   title: Tre buonanotte
   why: Tre nomi, ogni sera nello stesso ordine, diventano parole che il bebè sa aspettarsi.
   steps:

@@ -1,5 +1,5 @@
 - id: 30801
-  source: 'ca06d77c'
+  source: 'ee35d74e'
   title: Dieci dita, dieci domande
   why: Con solo dieci domande da spendere, ognuna deve partire da quello che si sa già.
   steps:
@@ -12,7 +12,7 @@
   easier: Scegliete tra cose che vedete tutti e due.
   harder: Può essere qualsiasi cosa al mondo.
 - id: 30802
-  source: '5939ab28'
+  source: '318edc05'
   title: Per fortuna, purtroppo
   why: Ogni frase deve rispondere alla precedente, e così la storia ha per forza una trama.
   steps:
@@ -38,7 +38,7 @@
   easier: Si possono usare le mani.
   harder: Vietate anche i colori, o concedete solo cinque parole per figura.
 - id: 30804
-  source: '6add3405'
+  source: '20fc97e7'
   title: La versione del lupo
   why: I fatti sono gli stessi, ma il bambino deve raccontarli come li ha visti qualcun altro.
   steps:
@@ -51,7 +51,7 @@
   easier: Fai tu il lupo, e lascia che noti quello che stai tacendo.
   harder: Poi chiama un testimone, come il signore che ha venduto i mattoni.
 - id: 30805
-  source: '236fa380'
+  source: '45f55c9e'
   title: Una parola, due mestieri
   why: Scoprire che una parola può avere due significati è la chiave di metà delle barzellette che il bambino sentirà.
   steps:
@@ -64,7 +64,7 @@
   easier: Mima tu i due significati e lascia che trovi la parola.
   harder: Per tutto il giorno il bambino tiene le orecchie aperte, in cerca di una parola nuova con cui metterti in difficoltà.
 - id: 30806
-  source: 'bb0fdef5'
+  source: '97aef3dc'
   title: Cucchiai contro forchette
   why: Il bambino si allena a dissentire con garbo su una cosa che non ha la minima importanza.
   steps:
@@ -77,7 +77,7 @@
   easier: Raccogliete insieme motivi per le due parti.
   harder: Passate a bagno contro doccia, o estate contro inverno.
 - id: 30807
-  source: '0971e922'
+  source: '5da725a5'
   title: Ecco la risposta
   why: In un quiz al contrario, il bambino costruisce le domande su misura.
   steps:
@@ -90,7 +90,7 @@
   easier: Usa nomi di persone e animali che conosce.
   harder: Trovate tre domande molto diverse per la stessa risposta.
 - id: 30808
-  source: 'dd5fd4a5'
+  source: '70cf8757'
   title: Braccia in prestito
   why: 'Uno ha la voce e l’altro le mani: parole e gesti vanno messi d’accordo.'
   steps:
@@ -103,7 +103,7 @@
   easier: Cominciate con frasi singole, come «Ciao», «Alt!» e «Non ne ho idea».
   harder: Comandano sempre le mani, e chi parla deve spiegare ogni mossa.
 - id: 30810
-  source: 'd4be212a'
+  source: 'd1c84108'
   title: Interroga i grandi
   why: Per fare le domande bisogna ascoltare meglio che per rispondere, ed è molto più divertente.
   steps:
@@ -116,7 +116,7 @@
   easier: Fermatevi per una domanda dopo ogni pagina.
   harder: Le domande devono riguardare cose che le figure non mostrano.
 - id: 30812
-  source: 'b3012d46'
+  source: 'd7c7526f'
   title: Due teste, una voce
   why: Dicendo una parola sì e una no, il bambino sente che tipo di parola deve venire dopo.
   steps:
@@ -129,7 +129,7 @@
   easier: Al tuo turno di’ più parole, e lascia che ne aggiunga una.
   harder: Date in questo modo una ricetta intera o delle indicazioni stradali.
 - id: 30813
-  source: '47b2d9ff'
+  source: '0b248562'
   title: Il caso del cuscino spostato
   why: Chi indaga ascolta ogni risposta e ne ricava la domanda successiva.
   steps:
@@ -142,7 +142,7 @@
   easier: Usa due sospetti, di cui uno pessimo bugiardo.
   harder: Le voci le fa il bambino, che deve tenere in piedi tre versioni.
 - id: 30815
-  source: '479b2ef3'
+  source: '625f88e7'
   title: Che differenza c’è?
   why: Per salvare una parola dal cestino, il bambino deve dire che cos’ha in più rispetto alla sua vicina.
   steps:
@@ -168,7 +168,7 @@
   easier: Fate un’isola sola.
   harder: Lungo la rotta, imbarcate un passeggero da ogni isola.
 - id: 30817
-  source: '3bb2d968'
+  source: '363c58d0'
   title: Se, allora, allora
   why: Ogni frase riprende la fine della precedente, e un piccolo fatto rotola lontanissimo.
   steps:
@@ -194,7 +194,7 @@
   easier: Prima di cominciare, di’ che cosa piace a ogni vicino.
   harder: 'Non dire chi sei: deve capirlo dal tuo saluto.'
 - id: 30820
-  source: '93619bbe'
+  source: '3502cb2e'
   title: Ping-pong di domande
   why: Rispondere e poi chiedere a propria volta è il colpo che tiene in gioco una conversazione.
   steps:
@@ -207,7 +207,7 @@
   easier: Concedilo ogni volta.
   harder: Ogni domanda deve usare una parola della risposta appena data.
 - id: 30821
-  source: '962dc074'
+  source: 'b1b13d04'
   title: Vendimi questo calzino
   why: Per convincere chi non vuole comprare, bisogna scoprire che cosa gli sta a cuore.
   steps:
@@ -220,7 +220,7 @@
   easier: Chiedi tre pregi del calzino e compralo subito.
   harder: Ripassa nei panni di un pesce, che di piedi non ne ha.
 - id: 30824
-  source: '1baa9677'
+  source: '0e1814b7'
   title: Da un finestrino all’altro
   why: Un messaggio intero va diviso in pezzi che le mani sappiano mostrare.
   steps:
@@ -233,7 +233,7 @@
   easier: Manda messaggi in due parti, come «Ho freddo».
   harder: Mima una domanda, e ottieni una risposta a gesti prima che i treni ripartano.
 - id: 30825
-  source: 'd80669c0'
+  source: 'f914f3f1'
   title: Pronto, consigli?
   why: Un buon consiglio comincia da tante domande, per capire qual è davvero il problema.
   steps:
@@ -246,7 +246,7 @@
   easier: Spiega tutto il problema e chiedi solo che cosa fare.
   harder: Prima di consigliare deve riassumere il problema finché ti sta bene.
 - id: 30826
-  source: '1f7c3020'
+  source: 'fe3139c1'
   title: La parola consumata
   why: Il bambino sente una storia noiosa prendere vita, sostituendo una parola stanca con altre migliori.
   steps:
@@ -259,7 +259,7 @@
   easier: A ogni buco proponi due parole tra cui scegliere.
   harder: Fate riposare la parola per un pasto intero, e coglietevi in fallo a vicenda.
 - id: 30827
-  source: '49782182'
+  source: '8988168d'
   title: Qualcosa non torna
   why: 'Ogni frase, da sola, fila: per coglierti in fallo il bambino deve ricordare le precedenti.'
   steps:
@@ -272,7 +272,7 @@
   easier: Metti le due parti che stonano una accanto all’altra.
   harder: Piazza la prima proprio all’inizio e la seconda verso la fine.
 - id: 30828
-  source: 'dc2efd0d'
+  source: '50913dec'
   title: Gialli in due righe
   why: La parte più interessante di queste storie è quella che nessuno dice.
   steps:
@@ -285,7 +285,7 @@
   easier: Aggiungi una terza frase che quasi svela tutto.
   harder: Trovate una seconda spiegazione, in cui il cane è innocente.
 - id: 30830
-  source: '4b467f8a'
+  source: 'cd8d4503'
   title: Il genio dispettoso
   why: Per chiudere ogni scappatoia servono alcune delle frasi più lunghe che si possano dire a cinque anni.
   steps:
@@ -311,7 +311,7 @@
   easier: Siediti accanto, a condurre in due, e chiedi che cosa è successo dopo.
   harder: Passagli sottovoce una notizia dell’ultima ora, da dare con parole sue.
 - id: 30832
-  source: 'e4be646b'
+  source: '6023644b'
   title: La minestra è una bevanda?
   why: Le parole di tutti i giorni hanno confini sfumati, e tocca al bambino stabilire dove passano.
   steps:
@@ -324,7 +324,7 @@
   easier: Comincia da casi chiari, per esempio se un gatto è una persona.
   harder: Proponi una tua regola e fagli trovare il caso che la smonta.
 - id: 30833
-  source: 'e737d559'
+  source: '9d97149b'
   title: Officina delle barzellette
   why: Per raccontare una barzelletta servono le parole esatte, una pausa e un occhio a chi ascolta.
   steps:
@@ -337,7 +337,7 @@
   easier: Tu fai la domanda e il bambino dice il finale.
   harder: Partite dal verso di un altro animale, come «cra» o «qua», e cercate le parole che lo nascondono.
 - id: 30835
-  source: 'a5aa6aad'
+  source: '1aecb84c'
   title: Un tremolio di budini
   why: Per dare un nome a un gruppo intero, il bambino cerca la parola che lo riassume.
   steps:
@@ -350,7 +350,7 @@
   easier: Ricavate ogni nome da un verso, come un qua qua di papere.
   harder: Di’ solo la parola nuova, come «uno sbavìo», e fai indovinare il gruppo.
 - id: 30836
-  source: 'f230deb2'
+  source: 'c0738f10'
   title: È libero questo posto?
   why: Nei panni di un altro, il bambino prova ad aprire, portare avanti e chiudere una chiacchierata.
   steps:
@@ -363,7 +363,7 @@
   easier: Il bambino resta com’è, e solo tu sei una persona nuova.
   harder: Dopo, tornati voi stessi, raccontatevi che strana persona avete incontrato.
 - id: 30838
-  source: 'cccf78a5'
+  source: 'e8c1034c'
   title: In giro per casa, a parole
   why: Il bambino segue un percorso, e poi ne indica uno, in un posto che è solo nelle vostre teste.
   steps:

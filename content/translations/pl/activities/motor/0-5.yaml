@@ -1,5 +1,5 @@
 - id: 20101
-  source: '76cf7e4a'
+  source: 'f9293f6b'
   title: Punkt widokowy
   why: Twoja twarz to dla maleństwa najlepszy powód, żeby dźwignąć ciężką główkę.
   steps:
@@ -12,7 +12,7 @@
   easier: Usiądź prawie prosto, będzie mniej do dźwigania.
   harder: Połóż się płasko na podłodze, trzymaj dziecko obiema rękami i wsuń mu łokcie pod barki.
 - id: 20102
-  source: '1786b1b9'
+  source: '33fd57ff'
   title: Rowerkiem po bułki
   why: Na krótkiej przejażdżce z twoją pomocą dziecko czuje, jak każda nóżka zgina się i prostuje, a potem próbuje po swojemu.
   steps:
@@ -25,7 +25,7 @@
   easier: Podłóż dłonie pod stópki i podążaj za ich ruchem.
   harder: Stań w połowie górki i poczekaj, aż kopnięcie znów wprawi rower w ruch.
 - id: 20103
-  source: '8cd2502d'
+  source: '633c6a2b'
   title: Co masz w piąstce?
   why: Rączki maleństwa są prawie cały dzień zaciśnięte, a lekki dotyk zachęca paluszki, żeby się rozchyliły.
   steps:
@@ -38,7 +38,7 @@
   easier: Głaszcz całą rękę z góry na dół i po prostu obserwuj dłoń.
   harder: Zanim dłoń się zamknie, przesuń nią po swoim policzku.
 - id: 20104
-  source: 'd1220da0'
+  source: '3be2ac86'
   title: Peryskop w górę
   why: W pionie, w twoich objęciach, najłagodniej ćwiczy się trzymanie chwiejnej główki.
   steps:
@@ -51,7 +51,7 @@
   easier: Odchyl się lekko i przez cały czas w pełni podtrzymuj główkę.
   harder: Gdy dziecko trzyma już główkę pewnie, powoli obracaj ramiona, żeby zmienić widok.
 - id: 20106
-  source: 'a420cc5b'
+  source: 'f03ec726'
   title: Rączko, poznaj rączkę
   why: Na boku obie rączki się spotykają, a stamtąd już bardzo blisko do buzi.
   steps:
@@ -64,7 +64,7 @@
   easier: Ułóż dziecko w ramionach tak, żeby jego barki się zaokrągliły, a dłonie spotkały na piersi.
   harder: Zacznij na plecach i poczekaj, aż rączki same się odnajdą.
 - id: 20107
-  source: 'a7bdb6ce'
+  source: '56608c11'
   title: Szeleszczące kopniaki
   why: Gdy tuż za paluszkami coś szeleści, zwykłe wiercenie się zmienia w długie, mocne kopnięcia.
   steps:
@@ -76,7 +76,7 @@
   easier: Na początek muśnij papierem pięty.
   harder: Trzymaj arkusz trochę wyżej, żeby nóżki musiały się unieść.
 - id: 20108
-  source: '7ccab9f7'
+  source: '03b5ca3b'
   title: Pac w misia
   why: Zanim dziecko zacznie celnie sięgać, macha na oślep, a ten miś docenia każde trafienie.
   steps:
@@ -88,7 +88,7 @@
   easier: Opuść misia tak, żeby łapką muskał piąstkę.
   harder: Niech miś zawiśnie bliżej rączki, której dziecko rzadziej używa.
 - id: 20110
-  source: '6efdba96'
+  source: '5b09e4e0'
   title: Bar Pod Łokciem
   needs: unosi głowę, leżąc na brzuchu
   why: Podparte na przedramionach dziecko więcej widzi, a z czasem zyskuje też wolną rękę.
@@ -102,7 +102,7 @@
   easier: Wsuń dziecku przedramię pod klatkę piersiową.
   harder: Podawaj z boku, żeby oparło się na jednym łokciu.
 - id: 20111
-  source: '94d43ea5'
+  source: 'e16e6344'
   title: Dzień dobry, stópki
   needs: unosi nogi, leżąc na plecach
   why: Żeby złapać stopę, trzeba się jednocześnie zwinąć i sięgnąć.
@@ -116,7 +116,7 @@
   easier: Niech woła kolanko, bo kolana dają się złapać najwcześniej.
   harder: Zabierz dłoń i zobacz, czy dziecko złapie obie stopy naraz.
 - id: 20112
-  source: 'c2f2bd20'
+  source: 'f4b77c1c'
   title: Leniwy naleśnik
   needs: podpiera się na przedramionach
   why: Obrót zaczyna się od spojrzenia przez ramię, a reszta ciała idzie za wzrokiem.

@@ -1,5 +1,5 @@
 - id: 20301
-  source: '139d1358'
+  source: '18240d74'
   title: Pociąg wzdłuż kanapy
   needs: stoi, trzymając się czegoś
   why: Pasażerowie czekający tuż poza zasięgiem ręki to dobry powód, żeby ruszyć bokiem.
@@ -13,7 +13,7 @@
   easier: Ustaw pierwszą stację tak blisko, żeby wystarczyło się wychylić.
   harder: Przedłuż trasę za bok kanapy.
 - id: 20302
-  source: 'e3f374fe'
+  source: '0c9b9346'
   title: Przesiadka na prom
   needs: chodzi przy meblach
   why: Między jednym oparciem a drugim jest odważna chwila, gdy nie trzyma się prawie niczego.
@@ -27,7 +27,7 @@
   easier: Uklęknij tak blisko, żeby nie trzeba było robić kroku.
   harder: Zostaw odstęp odrobinę większy niż jego rozłożone ręce.
 - id: 20303
-  source: 'fb0eb6a8'
+  source: '70e62327'
   title: Trzy kroki do przytulasa
   needs: stoi przez chwilę bez trzymania
   why: 'Ściana z tyłu, ty z przodu: bardzo krótki spacer z bardzo dobrym zakończeniem.'
@@ -41,7 +41,7 @@
   easier: Uklęknij tak blisko, żeby mogło od razu wpaść ci w ramiona.
   harder: Następnym razem zacznijcie z odległości pięciu kroków.
 - id: 20304
-  source: '23a5a844'
+  source: '92e3c72e'
   title: Bez trzymanki
   needs: stoi, trzymając się jedną ręką
   why: Dzieci często po raz pierwszy stoją same wtedy, gdy ręce mają zbyt zajęte, żeby się trzymać.
@@ -55,7 +55,7 @@
   easier: Niech opiera się plecami o twoją rękę.
   harder: Puść piłkę całkiem i licz, jak długo ustoi.
 - id: 20305
-  source: '58476fe1'
+  source: '624636fe'
   title: Autobus z kosza
   needs: chodzi, trzymając się czegoś
   why: Kierowca autobusu musi umieć i ruszyć, i stanąć, a to drugie jest trudniejsze.
@@ -69,7 +69,7 @@
   easier: Można prowadzić na kolanach.
   harder: Ustaw jeden przystanek za zakrętem.
 - id: 20306
-  source: 'd725a5be'
+  source: '6a4d73e7'
   title: Pudełku się odbiło
   needs: siedzi stabilnie
   why: Płaska rzecz wejdzie w szczelinę tylko wtedy, gdy nadgarstek dobrze ją obróci.
@@ -83,7 +83,7 @@
   easier: Otwórz buzię na szerokość trzech palców.
   harder: Między kęsami ustawiaj szparę pod nowym kątem.
 - id: 20308
-  source: 'e184941d'
+  source: '783c02bf'
   title: Dotknij chmurki
   needs: stoi, mając jedną rękę wolną
   why: Gdy dziecko patrzy w górę i się wyciąga, ciężar ciała przechodzi na palce stóp.
@@ -97,7 +97,7 @@
   easier: Niech chmurka płynie na wysokości czoła.
   harder: Unieś ją tak, żeby pięty musiały oderwać się od podłogi.
 - id: 20309
-  source: '08c6c42e'
+  source: '1e5f7b19'
   title: Ciężarówka cofa
   needs: wchodzi na czworakach na niskie rzeczy
   why: Schodzenie tyłem to przydatny nawyk, a najlepiej ćwiczyć go tam, gdzie nie ma skąd spaść.
@@ -111,7 +111,7 @@
   easier: Niech zjeżdża tyłem z twoich kolan, a ty kieruj biodrami.
   harder: Powiedz tylko hasło i zobacz, czy samo się obróci.
 - id: 20310
-  source: '2d09bf9c'
+  source: '615836e0'
   title: Plask o wannę
   needs: siedzi stabilnie
   why: Mokrą myjkę łatwo chwycić, a głośny plask od razu mówi, że udało się ją puścić w dobrej chwili.
@@ -125,7 +125,7 @@
   easier: Myjka upuszczona z wysoka do wody też pięknie pluska.
   harder: Przyłóż do wanny otwartą dłoń jako cel.
 - id: 20312
-  source: '91691f82'
+  source: 'e57ebf00'
   title: Sklejone piąstki
   needs: siedzi stabilnie
   why: Ręce dziecka najpierw ciągną w przeciwne strony, a potem pchają ku sobie.
@@ -153,7 +153,7 @@
   easier: Zostaw wystający łebek.
   harder: Zrób jajko z dwóch warstw.
 - id: 20315
-  source: 'af79875a'
+  source: '0ef58ea4'
   title: Goście w kartonie
   needs: stoi i stawia kroki, trzymając się czegoś
   why: Żeby przejść przez niską ściankę, trzeba stanąć na jednej nodze i nie zapomnieć o drugiej.
@@ -167,7 +167,7 @@
   easier: Dociśnij jedną ściankę do podłogi, będą drzwi.
   harder: Zaproś do wejścia bez poręczy, trzymając rękę w pobliżu.
 - id: 20316
-  source: 'cec98504'
+  source: '3944581e'
   title: Ryby za burtę
   needs: siedzi stabilnie
   why: Choć raz wyrzucanie wszystkiego jest dokładnie tym, o co chodzi.
@@ -181,7 +181,7 @@
   easier: Trzymaj dłoń tuż za burtą, żeby dziecko upuszczało na nią ryby.
   harder: Poproś, żeby celowało rybami w twój brzuch.
 - id: 20317
-  source: 'e53a5e01'
+  source: '6188879f'
   title: Kulig dla misia
   needs: chodzi bez pomocy
   why: Kto coś ciągnie, idzie w jedną stronę, a jego ręka i połowa uwagi zostają z tyłu.
@@ -195,7 +195,7 @@
   easier: Weźcie po jednym rogu i ciągnijcie razem.
   harder: Posadź misia prosto. Utrzyma się tylko przy płynnej jeździe.
 - id: 20319
-  source: '66394f6b'
+  source: '36ed139c'
   title: A kuku do góry nogami
   needs: stoi bez pomocy
   why: Złożyć się wpół i znów wyprostować to wielka próba równowagi z bardzo śmiesznym widokiem.
@@ -223,7 +223,7 @@
   easier: Ugnij kolano, żeby krzesełko było wyższe.
   harder: Zabierz poręcz.
 - id: 20322
-  source: '9a4c1646'
+  source: '3486adba'
   title: Strąć śpiewaczkę
   needs: siedzi stabilnie
   why: Żeby trafić rolką, trzeba ocenić zasięg ręki, która nagle urosła.
@@ -237,7 +237,7 @@
   easier: Niech dziecko strąca ręką.
   harder: Ustaw kubek tam, gdzie sięga tylko koniec rolki, i niech dziecko samo odkłada piłkę.
 - id: 20324
-  source: '802369af'
+  source: '143b7525'
   title: Rękaw bez końca
   needs: siedzi stabilnie
   why: Zaczyna się od maleńkiego szczypnięcia, a kończy na ciągnięciu raz jedną, raz drugą ręką.
@@ -251,7 +251,7 @@
   easier: Zostaw na wierzchu porządną garść materiału.
   harder: Skieruj mankiet ku podłodze, żeby trzeba było ciągnąć w dół.
 - id: 20325
-  source: '05b885d2'
+  source: '1a66a727'
   title: Butelko, wstawaj!
   needs: siedzi stabilnie
   why: Żeby lekka rzecz ustała, ręka musi być powolna, a palce muszą otworzyć się delikatnie.
@@ -265,7 +265,7 @@
   easier: Otocz dno butelki dłonią jak podstawką.
   harder: Pokaż, jak podnieść ją za szyjkę kciukiem i jednym palcem.
 - id: 20326
-  source: '511b1dfd'
+  source: '271ce88f'
   title: Piłka prowadzi
   needs: stawia samo kilka kroków
   why: 'Rzut, dreptanie, skłon i znowu rzut: z krótkich odcinków robi się cały spacer.'
@@ -279,7 +279,7 @@
   easier: Można za nią raczkować.
   harder: 'Teraz twoja kolej: poślij piłkę na bardziej nierówny teren.'
 - id: 20327
-  source: 'd76b982e'
+  source: 'e6a8cf0c'
   title: Stuku-puku przez nogi
   needs: chodzi trochę bez pomocy
   why: Twoje nogi to miękkie płotki, na których dziecko uczy się wysoko podnosić stopy.
@@ -293,7 +293,7 @@
   easier: Niech przechodzi na czworakach.
   harder: Zsuń nogi tak, żeby między nimi mieścił się tylko jeden krok.
 - id: 20329
-  source: 'b32cef8f'
+  source: 'f750d573'
   title: Przewróć mnie
   needs: stoi bez pomocy
   why: Żeby porządnie pchnąć, trzeba mocno stać, a gdy przeszkoda ustąpi, szybko złapać równowagę.
@@ -307,7 +307,7 @@
   easier: Padaj od jednego klepnięcia, a dziecko niech klęczy.
   harder: Wytrzymaj, aż naprawdę zaprze się nogami.
 - id: 20330
-  source: 'fb7aa3c9'
+  source: '075602f2'
   title: W kółko wokół krzesła
   needs: raczkuje albo chodzi przy meblach
   why: Zakręty i zawracanie są trudniejsze niż droga prosto, a ta gonitwa to same zakręty.
@@ -321,7 +321,7 @@
   easier: Idź tylko do następnego boku krzesła.
   harder: Zmień kierunek dwa razy w jednym okrążeniu.
 - id: 20332
-  source: 'e7d6ff50'
+  source: 'fb252df1'
   title: Burza w garnku
   needs: siedzi stabilnie
   why: Ruch w kółko to nowość dla ręki, która dotąd głównie waliła.
@@ -335,7 +335,7 @@
   easier: Szuranie tam i z powrotem też daje niezłe grzmoty.
   harder: Poproś o burzę, która kręci się w drugą stronę.
 - id: 20333
-  source: 'd9d0c805'
+  source: 'cbc2fd3c'
   title: Rośnij, kwiatku
   needs: stoi przez chwilę bez trzymania
   why: Kto umie wstać bez podciągania, może ruszyć dalej z każdego miejsca, w którym klapnie.
@@ -349,7 +349,7 @@
   easier: Wyciągnij przed dzieckiem nogę, żeby miało się od czego odepchnąć.
   harder: Niech kwiatek sam podejdzie do wąchania.
 - id: 20334
-  source: '3ec6822b'
+  source: '216313e6'
   title: Pięć małych klawiszy
   why: Do małego celu potrzebny jest jeden wyciągnięty palec, a potem palec i kciuk.
   steps:

@@ -1,5 +1,5 @@
 - id: 20401
-  source: '9719f35c'
+  source: '818b3708'
   title: Uwolnij zwierzątka
   why: Przy odklejaniu trzeba mocno ścisnąć palce i nie puścić aż do końca.
   steps:
@@ -12,7 +12,7 @@
   easier: Przyklej tylko jedną stronę.
   harder: Skrzyżuj dwa paski, żeby najpierw trzeba było zdjąć górny.
 - id: 20402
-  source: '598ae82f'
+  source: '4a07f833'
   title: Bańkowy patrol
   why: Bańki skręcają, wznoszą się i opadają, a dziecko musi robić to samo.
   steps:
@@ -25,7 +25,7 @@
   easier: Złap bańkę na kółeczko i podsuń ją dziecku.
   harder: Poproś o przebijanie łokciem albo kolanem.
 - id: 20403
-  source: '287a7b36'
+  source: '68ea5119'
   title: Papierowy śnieg
   why: Papier drze się tylko wtedy, gdy dwie ręce zgodzą się pójść w różne strony.
   steps:
@@ -38,7 +38,7 @@
   easier: Ty trzymasz jedną stronę, a dziecko ciągnie drugą.
   harder: Daj całą kartkę, bez naddarcia.
 - id: 20404
-  source: '9754ae38'
+  source: 'a60b7af3'
   title: Idzie, idzie guzdrała
   why: Gdy goni ktoś zupełnie nieporadny, szybki marsz sam zmienia się w bieg.
   steps:
@@ -51,7 +51,7 @@
   easier: Goń na kolanach.
   harder: Zachodź od przodu, żeby musiało zawrócić.
 - id: 20405
-  source: '7f9844a4'
+  source: 'a3144b9f'
   title: Przepraszam, piłko
   why: Pierwsze kopnięcie to zwykle zwyczajny krok, któremu piłka weszła w drogę.
   steps:
@@ -64,7 +64,7 @@
   easier: Idź obok i podaj palec do trzymania.
   harder: Niech zatrzyma się przed piłką i machnie jedną nogą.
 - id: 20406
-  source: '54a66d6a'
+  source: 'af3dad0e'
   title: Królewski tron
   why: Wejść, obrócić się i usiąść to trzy ruchy, a kolejność ma znaczenie.
   steps:
@@ -77,7 +77,7 @@
   easier: Weź cieńszą poduszkę.
   harder: Połóż dwie, jedną na drugiej, i mocno je przytrzymuj.
 - id: 20407
-  source: 'c01a47ef'
+  source: '7d4d568a'
   title: Przez śpiącego wieloryba
   why: Dziecko ćwiczy wchodzenie i schodzenie po drugiej stronie, a ty możesz poleżeć.
   steps:
@@ -103,7 +103,7 @@
   easier: Podstawiaj kosz pod każdy rzut.
   harder: Postaw kosz prosto, dwa kroki dalej.
 - id: 20410
-  source: '8d9fc1f1'
+  source: '34762804'
   title: Rozdepcz kretowiska
   why: W każdym celnym tupnięciu jest chwila stania na jednej nodze.
   steps:
@@ -116,7 +116,7 @@
   easier: Niech przy tupaniu trzyma się twojej nogi.
   harder: Połóż dwa obok siebie, po jednym dla każdej stopy.
 - id: 20411
-  source: '905e845f'
+  source: '1c5685e9'
   title: Tyłem w objęcia
   why: Idąc do tyłu, trzeba zaufać stopom, że znajdą podłogę, której nie widać.
   steps:
@@ -129,7 +129,7 @@
   easier: Trzymaj dłonie na jego biodrach.
   harder: Zacznijcie z odległości pięciu kroków.
 - id: 20412
-  source: '0e5ad3bc'
+  source: '7a3644b0'
   title: Pod szlabanem
   why: Żeby iść i jednocześnie się schylać, trzeba dobrze wiedzieć, gdzie ma się czubek głowy.
   steps:
@@ -142,7 +142,7 @@
   easier: Trzymaj rękę tak, żeby tylko muskała włosy.
   harder: Zejdź tak nisko, żeby lepiej było przejść górą.
 - id: 20416
-  source: '408a5e98'
+  source: 'd71e52a9'
   title: Ptaszek w trzepaczce
   why: Między drucikami mieszczą się tylko czubki palców, więc jest po co ćwiczyć chwyt.
   steps:
@@ -155,7 +155,7 @@
   easier: Zostaw wystający ogonek i potrzymaj trzepaczkę.
   harder: Wsadź do klatki dwa ptaszki naraz.
 - id: 20418
-  source: '73c2b27f'
+  source: '219bfa04'
   title: Szybko, pod daszek!
   why: Deszcz na niby zmienia spacerek w zwrot, bieg i zatrzymanie.
   steps:
@@ -168,7 +168,7 @@
   easier: Zrób daszek dwa kroki od dziecka, dokładnie przed nim.
   harder: Niech wiatr powoli spycha daszek w bok. Żeby nie zmoknąć, trzeba za nim nadążać.
 - id: 20419
-  source: '0f2ce715'
+  source: '5e75a124'
   title: Buziak dla drzewa
   why: W biegu tam i z powrotem jest start, zatrzymanie i zwrot, a na mecie zawsze jesteś ty.
   steps:
@@ -181,7 +181,7 @@
   easier: Idźcie razem, a z powrotem biegnij tuż przed dzieckiem.
   harder: 'Załaduj obie rączki: dwa drzewa za jednym kursem.'
 - id: 20421
-  source: '317aee4a'
+  source: '867ecc99'
   title: Pajacyk z pudełka
   why: Głęboki przysiad i szybki wyprost to zaczątek skoku, na długo zanim stopy oderwą się od ziemi.
   steps:
@@ -194,7 +194,7 @@
   easier: Kucajcie tylko do połowy, a dziecko niech trzyma ręce na twoich kolanach.
   harder: Wyskakujcie aż na palce i zostańcie tak przez chwilę.
 - id: 20422
-  source: 'b8e75e91'
+  source: '014543ea'
   title: Heeej, rup!
   why: Żeby dźwignąć piłkę nad głowę, a potem ustać, musi pracować całe ciało.
   steps:
@@ -207,7 +207,7 @@
   easier: Połóż nogi płasko.
   harder: Podwyższ mur, trzymając rękę nad kolanami.
 - id: 20423
-  source: '9333cfb4'
+  source: '83f06c50'
   title: Na chybotliwej kłodzie
   why: Dalekie wychylenie i powrót do środka to praca dla brzucha i boków.
   steps:
@@ -220,7 +220,7 @@
   easier: Niech rzeka będzie spokojna, a ryba pływa na wysokości kolan.
   harder: Niech ryba wynurza się trochę z tyłu.
 - id: 20425
-  source: 'af8c0090'
+  source: 'bec9dee7'
   title: Naciągnij i pstryk
   why: Obie ręce muszą mocno trzymać, a potem otworzyć się w tej samej chwili.
   steps:
@@ -233,7 +233,7 @@
   easier: Dziecko tylko trzyma, a ty się odchylasz, aż skarpetka wyśliźnie mu się z palców.
   harder: Poproś o malutkie naciągnięcie i malutki pstryk, a potem o ogromny.
 - id: 20426
-  source: '60903512'
+  source: 'ecf67788'
   title: Piątka stopą
   why: Uniesienie stopy do celu wymaga tej samej równowagi co wkładanie spodni.
   steps:
@@ -246,7 +246,7 @@
   easier: Niech dziecko siedzi na podłodze.
   harder: Spróbujcie szybkiej piątki bez trzymania.
 - id: 20428
-  source: '33e501d8'
+  source: '91e83d9c'
   title: Wąski przesmyk
   why: Gdy przejście robi się za ciasne, dziecko odkrywa, że można iść bokiem.
   steps:
@@ -259,7 +259,7 @@
   easier: Poprzestań na szerokości jego barków.
   harder: Usiądź z nogami wzdłuż ściany, a przesmyk będzie dużo dłuższy.
 - id: 20429
-  source: 'aeb6cf4e'
+  source: '1dd07484'
   title: W daleką drogę
   why: Prowadząc koła po linii, dziecko płynnie przechodzi z czworaków do kucania, a potem wyciąga się w górę.
   steps:
@@ -272,7 +272,7 @@
   easier: Niech cała droga biegnie po podłodze.
   harder: Dodaj ostry zakręt i boczną drogę wzdłuż ściany.
 - id: 20430
-  source: 'd4546515'
+  source: '85a3b7f1'
   title: Ubijamy pianę
   why: Powolne mieszanie nic nie daje, więc dziecko odkrywa, jak szybko potrafi machać nadgarstek.
   steps:
@@ -311,7 +311,7 @@
   easier: Można odpychać się rękami jak wiosłami.
   harder: Przenieś port na bok, żeby statek musiał skręcić.
 - id: 20434
-  source: '96785fba'
+  source: 'c8b6855c'
   title: Chusteczka z nieba
   why: Chusteczka spada tak wolno, że małe ręce zdążą na czas.
   steps:

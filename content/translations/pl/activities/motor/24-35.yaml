@@ -1,5 +1,5 @@
 - id: 20501
-  source: 'a76852b7'
+  source: '43cf05bc'
   title: Gadająca bramka
   why: Gdy bramka się odzywa, wiadomo, w którą stronę kopać.
   steps:
@@ -12,7 +12,7 @@
   easier: Podrepcz tam, dokąd leci piłka.
   harder: Stań dalej i poproś o strzał drugą nogą.
 - id: 20502
-  source: '5e84d283'
+  source: '3f1c5719'
   title: Kręgle z butelek
   why: Do zbicia kręgli potrzeba mocnego pchnięcia, a do ich ustawienia bardzo lekkiej ręki.
   steps:
@@ -25,7 +25,7 @@
   easier: Weźcie największą piłkę i turlajcie z odległości jednego kroku.
   harder: Rozstaw butelki szerzej i pytaj, w którą dziecko celuje.
 - id: 20503
-  source: 'dce0f74f'
+  source: '48cd179a'
   title: Obiad w zoo
   why: Każde zwierzę inaczej dźwiga swoje ciało, a dziecko może wypróbować wszystkie sposoby.
   steps:
@@ -38,7 +38,7 @@
   easier: Zostańcie przy jednym zwierzęciu i idźcie razem.
   harder: Zmień zwierzę w połowie drogi.
 - id: 20504
-  source: '738cc17e'
+  source: '85efb6da'
   title: Cyrkowa lina
   why: Gdy idzie się po linii, szeroko stawiane kroki malucha robią się coraz węższe.
   steps:
@@ -51,7 +51,7 @@
   easier: Przyklej dwie linie i idźcie między nimi.
   harder: W połowie drogi trzeba stanąć, dotknąć podłogi i iść dalej.
 - id: 20505
-  source: '830fd716'
+  source: '4420c591'
   title: Górą, dołem, dookoła
   why: Cały tor przeszkód to ty, więc dziecko na zmianę przekracza, czworakuje i biegnie.
   steps:
@@ -64,7 +64,7 @@
   easier: Jedna przeszkoda na jedno okrążenie.
   harder: Ustaw się bez słowa i niech dziecko samo wymyśli, jak cię pokonać.
 - id: 20506
-  source: 'f77bfed9'
+  source: 'a2d91238'
   title: Grzanka gotowa!
   why: Łatwiej odbić się z obu nóg naraz, gdy jest się czego przytrzymać.
   steps:
@@ -77,7 +77,7 @@
   easier: Obejmij dziecko na wysokości żeber i odrobinę je unieś.
   harder: Niech wyskakuje bez trzymania się tostera.
 - id: 20507
-  source: '83864fb0'
+  source: 'a34f8779'
   title: Myszki pod piętami
   why: Ustać na palcach jest trudniej, niż się na nie wspiąć, a myszki dają powód, żeby wytrzymać.
   steps:
@@ -103,7 +103,7 @@
   easier: Otwieraj po jednym obrocie.
   harder: Potrzebne są dwa obroty w jedną stronę i dwa w drugą.
 - id: 20509
-  source: 'e82819c3'
+  source: 'ef24a82d'
   title: Wyżymamy chmurę
   why: Wykręcanie wydobywa wodę, która zostaje po samym ściskaniu.
   steps:
@@ -129,7 +129,7 @@
   easier: Weź książeczkę z tekturowymi stronami.
   harder: Wybierz książkę z cienkimi kartkami i niech dziecko trzyma ją na własnych kolanach.
 - id: 20511
-  source: '9c83d211'
+  source: '46c2f30e'
   title: Co strona, to ruch
   why: Dziecko na zmianę rusza całym ciałem i ostrożnie pracuje palcami.
   steps:
@@ -142,7 +142,7 @@
   easier: Ruszajcie się w miejscu, a każdą kartkę lekko dziecku unieś.
   harder: Niech samo wybierze postać i wymyśli, jak ona się rusza.
 - id: 20512
-  source: '0bc60c7c'
+  source: '75244f85'
   title: O dwa stopnie wyżej
   why: Na każdym stopniu jedna noga dźwiga całe ciało, a w nagrodę można cię przerosnąć.
   steps:
@@ -181,7 +181,7 @@
   easier: Zróbcie gniazda cztery kroki od siebie.
   harder: Co jakiś czas podbierz jedno z powrotem, żeby musiało przyspieszyć.
 - id: 20516
-  source: 'a53011d4'
+  source: '4de779c4'
   title: Koszyczek z rąk
   why: Pierwszy chwyt to tak naprawdę przytulenie w dobrej chwili.
   steps:
@@ -194,7 +194,7 @@
   easier: Bawcie się na siedząco. Czego nie złapią ręce, złapią kolana.
   harder: Rzucaj niskim łukiem z odległości dużego kroku.
 - id: 20518
-  source: '2fd04a78'
+  source: '105a49ee'
   title: Kukurydza z grilla
   why: Przy turlaniu z wyprostowanym ciałem barki i biodra uczą się ruszać razem.
   steps:
@@ -207,7 +207,7 @@
   easier: Pomóż dłonią przetoczyć biodro.
   harder: Poproś, żeby zatrzymało się na boku, bo brzeg też musi się upiec.
 - id: 20519
-  source: 'bbe9a85c'
+  source: 'fad71c51'
   title: Śnieżkami przez mur
   why: Cel, który pojawia się i znika, zachęca do szybkich rzutów znad ramienia.
   steps:
@@ -220,7 +220,7 @@
   easier: Nie chowaj się i przysuń się bliżej.
   harder: Policz powoli do trzech i się schowaj.
 - id: 20522
-  source: '2021594c'
+  source: '28d06994'
   title: Nadepnij mój cień
   why: W pogoni za kształtem na ziemi bieg miesza się z nagłymi susami.
   steps:
@@ -233,7 +233,7 @@
   easier: Stój w miejscu i pozwól skakać po całym cieniu.
   harder: Kucnij w ostatniej chwili, żeby cień się skurczył.
 - id: 20523
-  source: '4ce6571a'
+  source: '5f64cf20'
   title: Skok, od którego drży ziemia
   needs: zaczyna podskakiwać
   why: Dziecko próbuje małych i dużych skoków, żeby zobaczyć, co się wtedy z tobą dzieje.
@@ -247,7 +247,7 @@
   easier: Tupnięcie albo ugięcie kolan trzęsie tobą tak samo.
   harder: Ziemia drży tylko po lądowaniu na obu nogach naraz.
 - id: 20525
-  source: '4b0cfcb6'
+  source: '9bad2eac'
   title: Samolot tankuje
   why: Dziecko pochyla się na zakrętach i ćwiczy zwalnianie przed celem.
   steps:
@@ -260,7 +260,7 @@
   easier: Niech leci prosto, tam i z powrotem.
   harder: Poproś, żeby na zakrętach nisko opuszczało jedno skrzydło.
 - id: 20527
-  source: '6f128157'
+  source: '783b536a'
   title: Most zwodzony
   why: Uniesienie bioder i utrzymanie ich w górze to solidna praca dla nóg i pleców.
   steps:
@@ -286,7 +286,7 @@
   easier: Niech jego stopy wspinają się po twoich dłoniach.
   harder: Poproś o kroki tak ciche, żeby nie było ich słychać.
 - id: 20532
-  source: 'e84dcfdc'
+  source: 'ede47474'
   title: Deszcz dla kwiatków
   why: Dziecko rysuje linię, która zaczyna się w jednym miejscu, a kończy w drugim.
   steps:
@@ -312,7 +312,7 @@
   easier: Od czasu do czasu wolno użyć łapy.
   harder: Najpierw trzeba przetoczyć piłkę dookoła ciebie.
 - id: 20536
-  source: '00694570'
+  source: 'd58dee50'
   title: Drzewko na wietrze
   why: Dziecko sprawdza, jak daleko może się wychylić, nie ruszając stóp.
   steps:
@@ -325,7 +325,7 @@
   easier: Kołysz się razem z dzieckiem, trzymając je w pasie.
   harder: Posadź drzewko ze złączonymi stopami.
 - id: 20537
-  source: '0923a886'
+  source: 'b621c10c'
   title: Żółw w skorupie
   why: Gdy ładunek może spaść, warto iść na czworakach wolno i równo.
   steps:
@@ -338,7 +338,7 @@
   easier: Przytrzymuj skorupę jednym palcem.
   harder: Niech następna sałata wyrośnie z tyłu, żeby żółw musiał zawrócić.
 - id: 20539
-  source: 'e8e1e467'
+  source: '69cd20b5'
   title: Krokodyl kłapie
   needs: podskakuje obunóż
   why: Stopy muszą zmienić ustawienie w tej krótkiej chwili, gdy są w powietrzu.
@@ -352,7 +352,7 @@
   easier: Niech dziecko przytrzyma się ściany.
   harder: Niech kłapnie trzy razy bez przerwy.
 - id: 20540
-  source: 'cbd02e59'
+  source: '73330894'
   title: Piłka pod górkę
   why: Zbocze oddaje każde kopnięcie, i to na tyle wolno, że można spróbować trafić w toczącą się piłkę.
   steps:
@@ -365,7 +365,7 @@
   easier: Przed każdym kopnięciem zatrzymaj piłkę stopą.
   harder: Stań wyżej na zboczu i zobacz, czy piłka do ciebie dotrze.
 - id: 20542
-  source: 'e2d410b1'
+  source: '73aca38c'
   title: Kciuk mówi dzień dobry
   why: Gdy kciuk dotyka po kolei opuszek, palce uczą się ruszać osobno.
   steps:
@@ -378,7 +378,7 @@
   easier: Odwiedzajcie tylko dwa pierwsze palce.
   harder: Przejdźcie cały rządek tam i z powrotem.
 - id: 20543
-  source: 'ff8d60a7'
+  source: '5e57ab1b'
   title: Piłka całuśnica
   why: Żeby zejść piłce z drogi, trzeba odgadnąć, dokąd się toczy.
   steps:
@@ -391,7 +391,7 @@
   easier: Pokazuj, w którą stronę się odsunąć.
   harder: Turlaj z mniejszej odległości i z krótszym ostrzeżeniem.
 - id: 20544
-  source: '5a39a62f'
+  source: '667d8ba2'
   title: Winda ze stóp
   why: Obie stopy muszą się ścisnąć, a podnoszeniem zajmuje się brzuch.
   steps:
@@ -430,7 +430,7 @@
   easier: Niech opuści robaka tak, żeby ogonek był już w środku.
   harder: Przed każdym karmieniem trzeba oblecieć pokój i zatrzymać się nad dziobem.
 - id: 20547
-  source: '01e218bd'
+  source: '81798499'
   title: Ciągnij do brzegu
   why: Najlepiej ciągnie się wtedy, gdy jedna ręka trzyma, a druga sięga dalej.
   steps:
@@ -443,7 +443,7 @@
   easier: Złóż prześcieradło, żeby było o połowę krótsze.
   harder: Lekko przytrzymuj dalszy koniec. To silny prąd.
 - id: 20548
-  source: '1ae2d692'
+  source: 'c61c25cd'
   title: Kartka, która lubi biegać
   needs: pewnie biega
   why: Ta sztuczka działa tylko w pędzie, więc dziecko ma powód, żeby biec dalej.

@@ -12,7 +12,7 @@
   easier: Trzymaj sznurek pionowo, a dziecko niech nasuwa rurki z góry.
   harder: Weź węższy makaron.
 - id: 20602
-  source: 'ffece287'
+  source: '677a3b0a'
   title: Szaszłyk z liści
   why: Żeby przebić liść i go nie podrzeć, trzeba wiedzieć, kiedy przestać naciskać.
   steps:
@@ -38,7 +38,7 @@
   easier: Przypnij wszystkie kraby z przodu.
   harder: Wolno używać tylko kciuka i jednego palca.
 - id: 20605
-  source: '3a954b16'
+  source: 'dde1d21e'
   title: Papierowy fryzjer
   why: Wąski pasek odpada po jednym ciachnięciu, a od tego zaczyna się nauka cięcia.
   steps:
@@ -51,7 +51,7 @@
   easier: Napinaj każdy kosmyk, trzymając palce daleko od nożyczek.
   harder: Dziecko samo trzyma klienta i tnie wszystko równo.
 - id: 20606
-  source: '4e2a6cc7'
+  source: 'ec4b1daa'
   title: Podłoga to lawa
   why: Długie kroki między miękkimi wyspami wymagają planu i pewnego lądowania.
   steps:
@@ -64,7 +64,7 @@
   easier: Niech wyspy się stykają.
   harder: Niech stanie na środkowej wyspie i utrzyma się chwilę na jednej nodze.
 - id: 20607
-  source: 'ffadb117'
+  source: '7e22978f'
   title: Czerwone, zielone
   why: Żeby zatrzymać się w biegu, trzeba ugiąć kolana i mieć na to chwilę.
   steps:
@@ -116,7 +116,7 @@
   easier: Jedno skrzydło może opierać się o ścianę.
   harder: Niech ryba się waha, aż doliczysz do sześciu.
 - id: 20611
-  source: '03ef3a83'
+  source: '623e2371'
   title: Rzeka wzbiera
   why: Coraz szersza przeszkoda pokazuje dziecku, ile dają w skoku ręce i kolana.
   steps:
@@ -129,7 +129,7 @@
   easier: Poszerzaj rzekę o dwa palce naraz.
   harder: Trzeba wylądować bez podpierania się rękami.
 - id: 20613
-  source: 'e21feb1e'
+  source: 'ee150e5a'
   title: Uciekający stolik
   why: Chodzenie na rękach i nogach brzuchem do góry to czworaki wywrócone na lewą stronę.
   steps:
@@ -142,7 +142,7 @@
   easier: Stolik może przysiadać między krokami.
   harder: Niech ucieka bokiem i nie zgubi talerza.
 - id: 20614
-  source: '349b396a'
+  source: 'cb074817'
   title: Jajko zwiedza świat
   why: Łyżka musi zostać poziomo, choć cała reszta się wyciąga, kuca i skręca.
   steps:
@@ -155,7 +155,7 @@
   easier: Niech trzyma łyżkę oburącz, blisko jajka.
   harder: Niech przełoży łyżkę z jajkiem do drugiej ręki.
 - id: 20615
-  source: '77f3cefb'
+  source: '6cf25bdf'
   title: Galopem do stajni
   why: W galopie jedna noga zawsze prowadzi, a to nadaje biegowi nowy, nierówny rytm.
   steps:
@@ -194,7 +194,7 @@
   easier: Zacznijcie od dłoni przyklejonej do brzucha.
   harder: Przyklej dłoń do stopy.
 - id: 20618
-  source: '77965e8e'
+  source: '2f252432'
   title: Zupa z powietrza
   why: Nie trzeba nic chwytać, więc dziecko może myśleć tylko o tym, żeby podstawić miskę.
   steps:
@@ -246,7 +246,7 @@
   easier: Narysuj szeroką drogę z jednym łagodnym zakrętem.
   harder: Dodaj wąski most i pętlę.
 - id: 20627
-  source: '0a7066cf'
+  source: '844b4b5f'
   title: Żywa tyczka
   why: Dziecko zmienia kierunek w pełnym biegu, na znak, którego musi wypatrywać.
   steps:
@@ -259,7 +259,7 @@
   easier: Pokaż stronę jeszcze przed startem.
   harder: Dawaj znak później i niech obiega cię dookoła.
 - id: 20629
-  source: '30da467d'
+  source: 'bb9252c3'
   title: Jaszczurka i jastrząb
   why: Przy czołganiu każdy łokieć pracuje w parze z przeciwnym kolanem.
   steps:
@@ -272,7 +272,7 @@
   easier: Przenieś kamień na odległość dwóch długości ciała.
   harder: Do domu trzeba pełznąć ogonem naprzód.
 - id: 20630
-  source: '85abb757'
+  source: 'ec566f28'
   title: Skok do dzwonu
   why: Żeby sięgnąć w najwyższym punkcie skoku, ręka musi zgrać się z nogami.
   steps:
@@ -285,7 +285,7 @@
   easier: Zawieś dzwon tak, żeby prawie wystarczało stanąć na palcach.
   harder: Niech uderza obiema rękami naraz.
 - id: 20631
-  source: '53c458ad'
+  source: '28926496'
   title: W torbie kangura
   why: Pasażer między kolanami sprawia, że obie nogi skaczą jak jedna.
   steps:
@@ -298,7 +298,7 @@
   easier: Wolno dreptać.
   harder: Niech spróbuje dotrzeć mniejszą liczbą dłuższych skoków.
 - id: 20634
-  source: '4ccffc50'
+  source: '3a00642c'
   title: Stopa na piłce
   why: Zatrzymanie piłki podeszwą to stanie na jednej nodze, i to na czas.
   steps:
@@ -311,7 +311,7 @@
   easier: Pięta zostaje na ziemi, a piłka wtacza się pod uniesione palce.
   harder: Guzdraj się z aparatem, żeby poza musiała potrwać.
 - id: 20635
-  source: 'efcef92f'
+  source: '6f3640bf'
   title: Górki i studnie
   why: Podbiec, kucnąć i zgrabnie odwrócić kubek wcale nie jest łatwo w pośpiechu.
   steps:
@@ -324,7 +324,7 @@
   easier: Przy dziesięciu przestań odwracać swoje.
   harder: Używajcie tylko jednej ręki i rozstawcie kubki szerzej.
 - id: 20636
-  source: '922bba0d'
+  source: '9631c63a'
   title: Bzycząca obręcz
   why: Żeby przejść bez dotknięcia, trzeba pilnować rąk i nóg, nawet tych z tyłu.
   steps:
@@ -350,7 +350,7 @@
   easier: Pół kubka, trzymanego oburącz.
   harder: Po jednym kubku w każdej ręce.
 - id: 20639
-  source: '724deb08'
+  source: '30a0f314'
   title: Gąsienica z listem
   why: Jeden koniec ciała musi czekać, gdy drugi się rusza.
   steps:
@@ -376,7 +376,7 @@
   easier: Ucinaj sobie długie drzemki, stojąc tyłem.
   harder: Niech spróbuje odwiedzić wszystkie trzy bazy bez odpoczynku.
 - id: 20642
-  source: '5dccde31'
+  source: 'f4e62466'
   title: Piłka do nieba
   why: Dziecko odkrywa, że im mocniej rzuci w dół, tym wyżej piłka poleci.
   steps:
@@ -402,7 +402,7 @@
   easier: Rób przerwy między klepnięciami.
   harder: Kozłuj do tyłu i za róg.
 - id: 20645
-  source: '57b36467'
+  source: '637a40b3'
   title: Strąć górny kubek
   why: Cel na wysokości piersi zachęca do prawdziwego rzutu znad ramienia, z wykrokiem.
   steps:
@@ -415,7 +415,7 @@
   easier: Ustawcie sześć kubków, cel będzie szerszy.
   harder: Przy rzucie niech zrobi tą nogą krok do przodu.
 - id: 20647
-  source: 'f460180b'
+  source: '4937f886'
   title: Gałąź czy fala?
   why: 'Dziecko ma sekundę, żeby wybrać: w górę czy w dół.'
   steps:
@@ -441,7 +441,7 @@
   easier: Niech idą wszystkie palce, jako pająk cyrkowiec.
   harder: Cały układ tyłem albo drugą ręką.
 - id: 20650
-  source: '8a51c0ec'
+  source: 'ef6f57a4'
   title: Tandem stopa w stopę
   why: Jedna noga pcha, a druga ustępuje, jak na prawdziwych pedałach.
   steps:
@@ -467,7 +467,7 @@
   easier: Niech lecą same ręce.
   harder: Niech przechyli się na bok, żeby ominąć wieżę.
 - id: 20653
-  source: 'c7c8b881'
+  source: '0e119a21'
   title: Na orbicie brzucha
   why: Ręce muszą się odnaleźć tam, gdzie oczy nie pomogą.
   steps:
@@ -506,7 +506,7 @@
   easier: Złóż ręcznik w płaską deskę.
   harder: Niech zawróci na środku i odniesie zwierzątka na start.
 - id: 20656
-  source: 'f10a434b'
+  source: '03b6d588'
   title: Kręgle tyłem
   why: Gdy celuje się spomiędzy własnych kolan, zwykłe turlanie znów jest nowością.
   steps:

@@ -1,5 +1,5 @@
 - id: 20701
-  source: '0f08159a'
+  source: '36b7d930'
   title: Wańka-wstańka
   why: Wrócić kołyską do siadu da się tylko wtedy, gdy ciało zostaje zwinięte w kulkę.
   steps:
@@ -12,7 +12,7 @@
   easier: Niech trzyma się pod udami i pomaga sobie wymachem stóp do przodu.
   harder: Niech utrzyma równowagę na górze i pomacha ci obiema rękami.
 - id: 20702
-  source: '8b5bdaab'
+  source: '331f6758'
   title: Gorący ziemniak
   why: Łapanie i rzucanie zaczynają się łączyć w jeden ruch.
   steps:
@@ -51,7 +51,7 @@
   easier: Po drodze mogą być dwa odbicia.
   harder: Narysuj w środku mniejszy znaczek, na priorytety.
 - id: 20705
-  source: 'ea8544c9'
+  source: 'e1e3bd83'
   title: Łapacz na końcu stołu
   why: Dziecko przewiduje tor kulki i w porę podstawia kubek we właściwe miejsce.
   steps:
@@ -103,7 +103,7 @@
   easier: Zacznij od pięciu skał, daleko od siebie.
   harder: W każdym locie trzeba okrążyć jedną skałę.
 - id: 20711
-  source: '22184e1d'
+  source: '7dc906fb'
   title: Skarpetkowe bule
   why: Wygrywa ten, kto jest najbliżej, więc dziecko musi wyczuć siłę rzutu.
   steps:
@@ -116,7 +116,7 @@
   easier: Dziecko rzuca z miejsca o dwa kroki bliżej niż ty.
   harder: W jednej rundzie połóżcie wieczko bardzo blisko, a w następnej bardzo daleko.
 - id: 20714
-  source: '4c699087'
+  source: '5bc69540'
   title: Skaczący kompas
   why: Do obrotu w powietrzu potrzebny jest zamach, a do zatrzymania pewne lądowanie.
   steps:
@@ -169,7 +169,7 @@
   easier: Dziecko może przez całą drogę opierać się na twoim przedramieniu.
   harder: Prąd znosi but trochę dalej.
 - id: 20718
-  source: '2616b4d3'
+  source: '36ed9bb2'
   title: Trzy punkty podparcia
   why: Dziecko samo wymyśla pozy pasujące do liczby.
   steps:
@@ -195,7 +195,7 @@
   easier: Ogon może dotykać ziemi jednym palcem.
   harder: Trzy łyki bez stawiania nogi.
 - id: 20720
-  source: '6e21d28c'
+  source: '229a5854'
   title: Sklep z niewidzialnymi krzesłami
   why: Siedzenie na niczym to niezła sztuczka i wymaga bardzo pewnych nóg.
   steps:
@@ -221,7 +221,7 @@
   easier: Nie odrywaj jednej stopy od podłogi.
   harder: Liczy się tylko tył twojego kolana.
 - id: 20722
-  source: 'c814e45d'
+  source: 'd923e9af'
   title: Na bramce
   why: Krokiem dostawnym dziecko przesuwa się w bok, nie tracąc piłki z oczu.
   steps:
@@ -338,7 +338,7 @@
   easier: Foka nadstawia głowę do oparcia.
   harder: Stojąc na krze, trzeba złapać i połknąć rybę na niby.
 - id: 20737
-  source: '76473e60'
+  source: 'b948b12d'
   title: Finisz w zwolnionym tempie
   why: Bardzo wolny krok to głównie stanie na jednej nodze.
   steps:
@@ -377,7 +377,7 @@
   easier: Rozrzuć słomki luźniej i przymykaj oko na małe drgnięcia.
   harder: Zdejmujcie je inną słomką.
 - id: 20740
-  source: 'b2d72607'
+  source: '2103f8e3'
   title: Pająk zjada serwetkę
   why: Całe zagarnianie robią palce, a nadgarstek zostaje na miejscu.
   steps:
@@ -403,7 +403,7 @@
   easier: Kolana zostają na podłodze.
   harder: Każda ręka gra na klawiszu po przeciwnej stronie.
 - id: 20744
-  source: '6dd98792'
+  source: '2f1577d9'
   title: Stopy w karmelu
   why: Przenosząc ciężar z pięt na palce, dziecko wędruje, nie robiąc ani kroku.
   steps:

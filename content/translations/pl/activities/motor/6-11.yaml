@@ -1,5 +1,5 @@
 - id: 20201
-  source: '9d14e337'
+  source: '3f7b4bdc'
   title: Zegar na brzuszku
   needs: podpiera się, leżąc na brzuchu
   why: Kręcenie się w miejscu to często pierwszy sposób, w jaki dziecko dokądkolwiek dociera.
@@ -13,7 +13,7 @@
   easier: Przesuń ją tylko o szerokość dłoni.
   harder: Niech zegar wybije dopiero po połowie obrotu.
 - id: 20202
-  source: 'c28d2a1e'
+  source: '2be6908d'
   title: Pokaz fok
   needs: opiera się na przedramionach, leżąc na brzuchu
   why: Podążając w górę za twoją twarzą, dziecko przechodzi z łokci na proste ręce.
@@ -27,7 +27,7 @@
   easier: Potrzyjcie się nosami, opierając się na łokciach.
   harder: Na górze podaj płetwę, żeby dziecko klepnęło ją jedną ręką.
 - id: 20203
-  source: 'e8a6a175'
+  source: 'd2e0b69b'
   title: Turlaj się do mnie
   needs: zaczyna się obracać
   why: Gdy na mecie czekasz ty, turlanie staje się sposobem podróżowania.
@@ -55,7 +55,7 @@
   easier: Niech dziecko podeprze się na twojej nodze, która jest wyżej niż podłoga.
   harder: Przysuń gwiazdę tak blisko, żeby dało się ją klepnąć jedną ręką.
 - id: 20205
-  source: '32addfe9'
+  source: 'c71109dd'
   title: Żabka, start!
   needs: unosi klatkę piersiową, leżąc na brzuchu
   why: Dziecko odkrywa, że gdy stopy pchają do tyłu, cała reszta jedzie do przodu.
@@ -69,7 +69,7 @@
   easier: Niech dziecko tylko naciska i czuje twoje dłonie, nie ruszając z miejsca.
   harder: Podstawiaj ściankę raz jednej, raz drugiej stopie.
 - id: 20206
-  source: '20a25184'
+  source: 'd5e6846e'
   title: Grzechotkom wjazd wzbroniony
   needs: trzyma zabawkę i łączy obie dłonie
   why: Pełna piąstka nie zmieści się w rękawie, więc dziecko ma prawdziwy powód, żeby zmienić rękę.
@@ -83,7 +83,7 @@
   easier: Lekko zbliż łokcie dziecka do siebie, aż obie dłonie znajdą się na grzechotce.
   harder: Zacznij od zajętej ręki, żeby grzechotka musiała się przesiąść dwa razy.
 - id: 20207
-  source: '2b964626'
+  source: 'c473b0cb'
   title: Przeciąganie myjki
   why: Trzymając coś, co lekko się opiera, dziecko czuje, jak mocny potrafi być jego chwyt.
   steps:
@@ -96,7 +96,7 @@
   easier: Zwiń myjkę w wałek, który wypełni piąstkę.
   harder: Poruszaj swoim końcem, żeby potrzebne były obie ręce.
 - id: 20208
-  source: 'ea00902a'
+  source: '0ef2e12f'
   title: Skarpetkowe drzewo
   needs: siedzi z pomocą
   why: Każda skarpetka wisi gdzie indziej, więc za każdym razem trzeba wycelować od nowa.
@@ -110,7 +110,7 @@
   easier: Niech dziecko oprze się o ciebie i używa obu rąk.
   harder: Niech skarpetki rosną z boku, na wysokości ramienia.
 - id: 20210
-  source: 'f70e9f2e'
+  source: 'ff9242f9'
   title: Śliski połów
   needs: siedzi z pomocą
   why: Pływająca piłka ucieka spod jednej ręki, więc dziecko musi ją osaczyć dwiema.
@@ -123,7 +123,7 @@
   easier: Przytrzymaj piłkę od spodu.
   harder: Niech piłka powoli nadpływa z boku.
 - id: 20211
-  source: '126f4c5e'
+  source: '36f79bd6'
   title: Czapki z głów
   needs: siedzi z pomocą
   why: Sięgając wyżej niż barki, dziecko prostuje plecy.
@@ -137,7 +137,7 @@
   easier: Ukłoń się aż do jego rąk.
   harder: Za każdym razem pochylaj się trochę mniej.
 - id: 20212
-  source: '56086f34'
+  source: '43266b29'
   title: Olbrzym na kolanach
   needs: trzyma pewnie głowę i odpycha się stopami
   why: Prostując nóżki, dziecko może choć raz popatrzeć na ciebie z góry.
@@ -164,7 +164,7 @@
   easier: Nie ruszaj kłodą. Niech dziecko tylko patrzy na żuczka.
   harder: Odsuń żuczka dalej i pomóż dziecku przegramolić się na drugą stronę.
 - id: 20215
-  source: '8eb739f9'
+  source: '6539ac9a'
   title: Złap spacerowicza
   needs: siedzi z pomocą
   why: Żeby chwycić coś, co się rusza, trzeba nie tylko wycelować, ale i wyczuć moment.
@@ -178,7 +178,7 @@
   easier: Niech spacerowicz przystanie i tupie nóżką.
   harder: Przebiegnij truchtem, bez zatrzymywania.
 - id: 20217
-  source: '8f66276a'
+  source: 'b66ecca6'
   title: Kurier od podwórka
   needs: siedzi stabilnie
   why: Obrócić się i nie przewrócić to następna przygoda po spokojnym siedzeniu.
@@ -191,7 +191,7 @@
   easier: Pukaj obok kolana.
   harder: Dostarczaj paczki trochę dalej za plecami albo na wysokości ramienia.
 - id: 20218
-  source: '29e930d6'
+  source: '4c64dae6'
   title: Boczkiem do góry
   needs: siedzi przez chwilę i podpiera się na dłoniach
   why: Dzieci siadają przez bok, a każde przewijanie to okazja, żeby przećwiczyć tę drogę.
@@ -205,7 +205,7 @@
   easier: Zacznijcie od połowy drogi, gdy dziecko opiera się bokiem o twoje udo.
   harder: Przytrzymaj tylko biodro, a resztę zostaw dziecku.
 - id: 20219
-  source: '7718eeda'
+  source: 'daf4f77d'
   title: Myszka na parterze, myszka na piętrze
   needs: siedzi stabilnie i pochyla się, opierając na dłoniach
   why: Śledząc zabawkę z dołu do góry, dziecko wychodzi z siadu i do niego wraca.
@@ -219,7 +219,7 @@
   easier: Gdy się podnosi, poprowadź jego biodro z powrotem ku podłodze.
   harder: Zacznij, gdy dziecko leży, a myszka jest już na piętrze.
 - id: 20220
-  source: 'e56e14cc'
+  source: '74fe6e70'
   title: Ucieczka w ślimaczym tempie
   needs: raczkuje albo pełza
   why: Pościg, którego nie da się przegrać, zachęca, żeby poraczkować jeszcze kawałek.
@@ -261,7 +261,7 @@
   easier: Zacznijcie od jednej płaskiej poduszki.
   harder: Ułóż pasmo z trzech poduszek, z doliną pomiędzy.
 - id: 20223
-  source: '35bc747f'
+  source: 'a5fcbaf2'
   title: Brzdęk!
   needs: siedzi stabilnie
   why: Puścić jest trudniej niż złapać, ale dla porządnego hałasu warto się postarać.
@@ -275,7 +275,7 @@
   easier: Unieś garnek tak, żeby klocek dotknął dna.
   harder: Odsuń garnek w bok, żeby dziecko puszczało klocek z wyprostowanej ręki.
 - id: 20224
-  source: 'f5abdb89'
+  source: 'c9216060'
   title: Paluszek w norce
   why: Dziurka za mała na całą dłoń zachęca jeden palec do samodzielnej pracy.
   steps:
@@ -288,7 +288,7 @@
   easier: Poszerz otwór, żeby weszło kilka palców.
   harder: Obróć otwór w bok.
 - id: 20228
-  source: '4b738955'
+  source: '7fc5e0da'
   title: Wspinaczka po rodzicu
   needs: zaczyna podciągać się do stania
   why: Masz lepsze uchwyty niż każdy mebel, a do tego umiesz łapać.
@@ -302,7 +302,7 @@
   easier: Zacznij, gdy dziecko siedzi ci na udzie ze stopami płasko na podłodze.
   harder: Klęknij wysoko, żeby nie dało się podeprzeć na twoich udach.
 - id: 20229
-  source: 'c9b72ff6'
+  source: '562fdc08'
   title: Gol na siedząco
   needs: siedzi z pomocą
   why: Siedząc, dziecko wreszcie widzi, co wyprawiają te wierzgające stópki.
@@ -316,7 +316,7 @@
   easier: Trzymaj piłkę tak, żeby lekko naciskała na podeszwy.
   harder: Zostaw mały odstęp między palcami a piłką.
 - id: 20232
-  source: 'e1885676'
+  source: '0b0c11cc'
   title: Kto zabrał babeczkę?
   needs: siedzi z niewielką pomocą
   why: Żeby wydobyć coś z ciasnego dołka, trzeba zgiąć palce i podłubać.

@@ -38,7 +38,7 @@
   easier: Nadstawiaj dłoń, żeby każde unoszone kolano w nią stukało.
   harder: Biegnijcie w podskokach po ósemce.
 - id: 20804
-  source: 'fa2d663c'
+  source: '28ea6aa3'
   title: Tip-topki
   why: Czekanie na swoją kolej ze stopą tuż przed stopą to już samo w sobie ćwiczenie równowagi.
   steps:
@@ -77,7 +77,7 @@
   easier: Na każdym etapie piłka może odbić się od ziemi.
   harder: Całość jeszcze raz, o krok dalej od ściany.
 - id: 20807
-  source: '1200dd0e'
+  source: '6135aea9'
   title: Nie daj piłce zasnąć
   why: Kozłowanie to spotkanie wznoszącej się piłki i odepchnięcie jej z powrotem w dół.
   steps:
@@ -129,7 +129,7 @@
   easier: Niech piłka się odbije, a dziecko kopnie ją, gdy będzie opadać.
   harder: Niech pośle ją miękko prosto w twoje ręce.
 - id: 20814
-  source: '57a057a0'
+  source: '69025ff4'
   title: Pierwsza żonglerka
   why: Chusteczki spowalniają prawdziwe żonglowanie do tempa, w którym dziecko zdąży pomyśleć.
   steps:
@@ -207,7 +207,7 @@
   easier: Oprzyj drugi koniec ołówka na swoim palcu.
   harder: Na górze niech obróci ołówek jak skrzydło wiatraka.
 - id: 20825
-  source: 'ad936526'
+  source: 'e912b654'
   title: Klep i głaszcz
   why: Każda ręka próbuje naśladować drugą, a walka z tym jest przekomiczna.
   steps:
@@ -233,7 +233,7 @@
   easier: Dziecko staje w rozkroku, a ty tylko stawiasz opór.
   harder: Dziecko stoi stopa za stopą.
 - id: 20827
-  source: '5486743f'
+  source: 'cb498f0d'
   title: Trójskok
   why: Trzy różne odbicia muszą płynnie przejść jedno w drugie.
   steps:
@@ -272,7 +272,7 @@
   easier: Przy zrywaniu można stać na obu nogach.
   harder: Niech ostatni grzyb wyrośnie w najdalszym kącie.
 - id: 20830
-  source: '1f2b8088'
+  source: '4d3cea5a'
   title: Klaśnij, skocz, pokaż nogę
   why: W tej prostej wersji ampe, podwórkowej gry z Ghany, dziecko wybiera lądowanie jeszcze w powietrzu.
   steps:
@@ -285,7 +285,7 @@
   easier: Najpierw lądujcie obunóż, a potem wysuwajcie stopę.
   harder: Wpadnij w schemat, na przykład lewa, lewa, prawa, i zobacz, czy nogi dziecka to wykorzystają.
 - id: 20831
-  source: 'e480bb5e'
+  source: 'c7ad03e4'
   title: Szpiegowska przeplatanka
   why: Żeby krzyżować nogi i się nie zaplątać, biodra muszą trochę pokombinować.
   steps:
@@ -311,7 +311,7 @@
   easier: Zanim ruszysz w pogoń, obróć się raz dookoła.
   harder: Niech obie bazy będą równie daleko.
 - id: 20834
-  source: 'c64962ff'
+  source: '43eabe9f'
   title: Załoga na pokład!
   why: Dziecko jak najszybciej przechodzi z leżenia do pełnego wyprostu i z powrotem.
   steps:
@@ -324,7 +324,7 @@
   easier: Płyńcie tylko z dwiema komendami.
   harder: Dodaj bieg na tę burtę, którą wskażesz.
 - id: 20836
-  source: '9d4692bf'
+  source: 'e60affc8'
   title: Korkociąg
   why: Dzięki tej sztuczce tancerzy dziecko obraca się, nie robiąc ani kroku.
   steps:
@@ -350,7 +350,7 @@
   easier: Niech zrobi to, leżąc na plecach.
   harder: W połowie niech zostanie na jednej nodze, aż doliczysz do trzech.
 - id: 20838
-  source: '60efdb0a'
+  source: 'b998b8f5'
   title: Dwie piłki naraz
   why: Ręce muszą natychmiast przestawić się z rzucania na łapanie.
   steps:
@@ -363,7 +363,7 @@
   easier: Jedną piłkę turlajcie po ziemi, a drugą rzucajcie.
   harder: Przestańcie odliczać i trzymajcie rytm.
 - id: 20842
-  source: 'c1f12357'
+  source: '3e5c7d81'
   title: Sztafeta
   why: W sztafecie trzeba ruszyć, zrównać tempo z drugą osobą, a potem wyrwać do przodu.
   steps:
@@ -467,7 +467,7 @@
   easier: Niech samo wybiera, którą ręką czy nogą ruszyć.
   harder: Znajdź ruch, który obróci je brzuchem do góry.
 - id: 20853
-  source: '86de5d9f'
+  source: '6144b21f'
   title: Szkoła kaskaderów
   why: Dziecko robi sztuczkę w powietrzu i musi jeszcze zdążyć wylądować na nogach.
   steps:

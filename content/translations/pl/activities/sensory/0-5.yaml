@@ -11,7 +11,7 @@
   easier: Trzymaj skarpetkę całkiem nieruchomo na tle gładkiej ściany.
   harder: Pokaż obok gołą dłoń i zobacz, na co dziecko patrzy dłużej.
 - id: 10102
-  source: '68de0980'
+  source: '075c3ab9'
   title: Od uda po paluszki
   why: Dzięki jednemu niespiesznemu, powtarzanemu ruchowi dziecko czuje, dokąd sięgają jego nóżki.
   steps:
@@ -49,7 +49,7 @@
   easier: Zostań przy skrobaniu i ciszy.
   harder: Nowy dźwięk wydaj z drugiej strony dziecka.
 - id: 10105
-  source: 'e8ffcc4f'
+  source: '86ec2744'
   title: Pod dachem z liści
   why: Ciemne gałęzie na jasnym niebie to ogromny obraz, który powoli się zmienia.
   steps:
@@ -61,7 +61,7 @@
   easier: Stań przy żywopłocie, gdzie światło mniej razi.
   harder: Przejdź pod inne drzewo i zobacz, na które dziecko patrzy dłużej.
 - id: 10106
-  source: 'f9090fc1'
+  source: '00fb1a96'
   title: Ja też to słyszę
   why: Zwykłe domowe stuki i bulgoty to same nowości, a najlepiej poznawać je w twoich ramionach.
   steps:
@@ -73,7 +73,7 @@
   easier: Usiądź w jednym miejscu i niech dźwięki same do was przyjdą.
   harder: Zanim się obrócisz, zobacz, czy dziecko zacznie szukać wzrokiem.
 - id: 10107
-  source: '5e77c1d7'
+  source: '25b9a5c0'
   title: Ciepły deszczyk na stópki
   why: Strużka wody wskazuje dziecku za każdym razem jeden mały kawałek skóry.
   steps:
@@ -85,7 +85,7 @@
   easier: Niech pada tylko na stópki.
   harder: Zatrzymaj pełną dłoń i zobacz, czy dziecko upomni się kopnięciem.
 - id: 10108
-  source: 'd39c2a5e'
+  source: '8f7e0ed9'
   title: Recenzja dziąsłami
   needs: podnosi rączki do buzi
   why: Usta i dziąsła mówią niemowlęciu o fakturze więcej, niż na razie potrafią palce.
@@ -99,7 +99,7 @@
   easier: Przytrzymuj każdą rzecz, gdy dziecko ma ją w rączce.
   harder: Podsuń myjkę i grzechotkę naraz, do wyboru.
 - id: 10109
-  source: '7acd598e'
+  source: '4094ef93'
   title: Kłębuszek i rozgwiazda
   why: Otulane i puszczane, dziecko poznaje różnicę między zwinięciem a wyciągnięciem.
   steps:
@@ -111,7 +111,7 @@
   easier: Obejmij tylko stópki.
   harder: Zostaw dłoń tuż za paluszkami, żeby nóżki znalazły ją przy przeciąganiu.
 - id: 10111
-  source: '0067d36b'
+  source: 'f3af2e85'
   title: Maleńki wietrzyk
   why: Powiew to dotyk, którego nie widać, i dlatego jest taki ciekawy.
   steps:

@@ -1,5 +1,5 @@
 - id: 10301
-  source: '340cff76'
+  source: 'bb5158ef'
   title: Ścieżka bosych stóp
   needs: stawia kroki z podtrzymaniem
   why: Co parę kroków na bose stopy czeka niespodzianka.
@@ -12,7 +12,7 @@
   easier: Niech przejdzie ścieżkę na czworakach, czując ją dłońmi i kolanami.
   harder: Zmień kolejność, gdy dziecko patrzy w drugą stronę.
 - id: 10302
-  source: '7e091d34'
+  source: '8dde5670'
   title: Lepki dźwig
   needs: siedzi prosto i je już owsiankę
   why: Lepkość to dziwne odkrycie, bo własne palce trzymają, choć nikt ich o to nie prosił.
@@ -26,7 +26,7 @@
   easier: Sklejajcie całe dłonie.
   harder: Wytrzyj tylko jedną rękę i niech dziecko sprawdzi, która jeszcze się lepi.
 - id: 10303
-  source: '3a4b8f88'
+  source: '879e5c4a'
   title: Ulewa z durszlaka
   needs: siedzi stabilnie
   why: Jeden gruby strumień i sto cienkich czuje się zupełnie inaczej, choć woda jest ta sama.
@@ -90,7 +90,7 @@
   easier: Przesuwaj koc tylko o długość dłoni, tam i z powrotem.
   harder: Weź szeroki, powolny zakręt.
 - id: 10308
-  source: '80a4b203'
+  source: '1328f351'
   title: Miękkie czy twarde?
   needs: dotyka przedmiotów jednym palcem
   why: Wystarczy jeden palec, żeby podzielić świat na to, co się ugina, i to, co nie.
@@ -116,7 +116,7 @@
   easier: Puść całą garść, żeby było co łapać.
   harder: Podpowiedz, żeby czekało z palcem na dole.
 - id: 10310
-  source: '974c9b72'
+  source: '2f37c283'
   title: W kółko i z powrotem
   why: Dziecko czuje, jak obrót się zaczyna i kończy, i samo decyduje, czy będzie następny.
   steps:
@@ -129,7 +129,7 @@
   easier: Skręcaj się w pasie, nie ruszając stóp.
   harder: Uginaj po drodze kolana, żeby koło opadało i się wznosiło.
 - id: 10312
-  source: '08b87df4'
+  source: 'df33b613'
   title: Dom mruczy
   why: Każde buczenie w tle skądś się bierze, a niektóre można nie tylko usłyszeć, ale i poczuć.
   steps:
@@ -142,7 +142,7 @@
   easier: Odwiedźcie jedno mruczenie i przy nim zostańcie.
   harder: Niech dziecko prowadzi cię do dźwięku, wskazując palcem.
 - id: 10313
-  source: 'cde51fd3'
+  source: '250c5f84'
   title: Mydlana ucieczka
   needs: siedzi stabilnie
   why: Dziecko czuje, jak chwyt znika i wraca po jednym opłukaniu.
@@ -155,7 +155,7 @@
   easier: Niech dziecko tylko pogłaszcze twoje namydlone palce.
   harder: Namydl jeden palec, a kciuk zostaw czysty. Niech dziecko wypróbuje oba.
 - id: 10314
-  source: '01081e8d'
+  source: '35cbf582'
   title: Kręgi na wodzie
   needs: siedzi stabilnie
   why: Na spokojnej wodzie najlżejszy dotyk posyła kręgi aż do brzegu.
@@ -169,7 +169,7 @@
   easier: Spuszczaj krople z palca, a dziecko niech patrzy.
   harder: Dotknijcie wody na przeciwnych końcach i zobaczcie, jak kręgi się spotykają.
 - id: 10315
-  source: '5fd1c499'
+  source: '9af8720d'
   title: Zjeżdżalnia z nóg
   needs: siedzi stabilnie
   why: Ten sam krótki zjazd czuje się całkiem inaczej, gdy jest gładki, wyboisty albo bardzo wolny.
@@ -183,7 +183,7 @@
   easier: Opuść kolana tak, żeby prawie nie było spadku.
   harder: Zatrzymaj się w połowie i rusz dopiero, gdy dziecko zacznie się wiercić.
 - id: 10316
-  source: '3f9d2ef0'
+  source: '9136070d'
   title: Mrucząca góra
   why: Leżąc na tobie, dziecko czuje oddech i głos jako ruch.
   steps:
@@ -196,7 +196,7 @@
   easier: Usiądź, odchylając się do tyłu, z dzieckiem przytulonym pionowo.
   harder: Niech mrucząca góra przechyla się lekko na boki.
 - id: 10317
-  source: 'e43af867'
+  source: '377f9a3c'
   title: Policzek wybiera
   why: Policzki wyczuwają drobne różnice w miękkości, które zajęte ręce pomijają.
   steps:
@@ -208,7 +208,7 @@
   easier: Użyj wierzchu dłoni dziecka i tylko dwóch rzeczy.
   harder: Porównajcie lewą i prawą stronę tego samego rękawa.
 - id: 10318
-  source: '63b302a7'
+  source: '0a189162'
   title: Kto leci po niebie?
   why: Na pustym niebie widać nawet daleki, ruchomy punkcik.
   steps:
@@ -220,7 +220,7 @@
   easier: Patrzcie na gołębie, które zrywają się z ziemi w pobliżu.
   harder: Gdy usłyszycie silnik, poszukajcie razem samolotu.
 - id: 10319
-  source: '613b9ba0'
+  source: '846e281b'
   title: Chrup i cicho sza
   needs: gryzie jedzenie podawane do rączki
   why: Jedzenie ma nie tylko smak, ale i dźwięk, a dziecko słyszy go od środka.
@@ -233,7 +233,7 @@
   easier: Łam jedzenie w palcach i słuchajcie tego.
   harder: 'Zapytaj: „Gdzie jest to, co chrupie?”.'
 - id: 10320
-  source: '93912f19'
+  source: '7b0f63a8'
   title: W jednej skarpetce
   needs: siedzi stabilnie
   why: Połowa ubierania to idealny moment, żeby sprawdzić, ile skarpetka ukrywa przed stopą.
@@ -246,7 +246,7 @@
   easier: Zostań przy dmuchaniu.
   harder: Zapytaj, która stopa chce teraz, i poczekaj, aż któraś się wysunie.
 - id: 10321
-  source: '4897488f'
+  source: '369fac51'
   title: Butelka robi gul, gul
   needs: siedzi stabilnie
   why: Każde „gul” w tej samej chwili słychać, widać i czuć.
@@ -259,7 +259,7 @@
   easier: Ty zatapiasz butelkę, a dziecko łapie bąbelki.
   harder: Pokaż, że dłoń na otworze ucisza gulgotanie.
 - id: 10322
-  source: '44171316'
+  source: 'db2811f5'
   title: Kanapka z nóżkami
   why: Wiele maluchów samo szuka szerokiego, równego docisku.
   steps:
@@ -284,7 +284,7 @@
   easier: Zaciągnij zasłony tylko do połowy.
   harder: Porusz zasłoną, żeby pasek się przesuwał, i zobacz, czy dziecko to zauważy.
 - id: 10324
-  source: '1639a2bc'
+  source: 'c3b79009'
   title: Pachnące łapki
   needs: klaszcze albo klepie
   why: Zapach potrafi przejść z listka na dłoń i zostać tam, gdy listka już nie ma.

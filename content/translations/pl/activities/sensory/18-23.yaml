@@ -1,5 +1,5 @@
 - id: 10401
-  source: 'b6f6720a'
+  source: '5e960a81'
   title: Śledzimy jedną bańkę
   why: Nie spuścić z oka czegoś prawie niewidzialnego aż do końca to prawdziwy wyczyn.
   steps:
@@ -24,7 +24,7 @@
   easier: Niech dziecko wyciska wodę, przyciskając gąbkę płaską dłonią.
   harder: Podaj dwie gąbki i zapytaj, która się napiła.
 - id: 10403
-  source: 'cc74e6ce'
+  source: '7513b066'
   title: Uff czy hop?
   why: Oczy nie poznają, które pudełko jest ciężkie, więc muszą to zrobić ręce.
   steps:
@@ -37,7 +37,7 @@
   easier: Zamiast podnosić, pchajcie pudełka po podłodze.
   harder: Nic nie mów i niech dziecko powie, który odgłos pasuje.
 - id: 10405
-  source: '7326bdc9'
+  source: 'e751dba2'
   title: Która skarpetka zmokła?
   why: Wilgoć trudno zobaczyć, a łatwo poczuć, więc ekspertami są tu ręce.
   steps:
@@ -49,7 +49,7 @@
   easier: Weź jedną ociekającą skarpetkę i jedną suchą.
   harder: Zmocz tylko czubek, żeby trzeba było obmacać całą.
 - id: 10406
-  source: 'c3c511f0'
+  source: '7a26296a'
   title: Luneta z rolki
   why: Rolka odcina resztę pokoju i zostawia do oglądania tylko jedną rzecz.
   steps:
@@ -62,7 +62,7 @@
   easier: Patrzcie na siebie z dwóch końców.
   harder: Skradaj się w bok, żeby luneta musiała iść za tobą.
 - id: 10407
-  source: '83266fd3'
+  source: '2de74c0c'
   title: W słońcu i w cieniu
   why: Brzeg cienia to linia, którą dziecko może i zobaczyć, i poczuć.
   steps:
@@ -74,7 +74,7 @@
   easier: Usiądźcie na linii, z jedną ręką po każdej stronie.
   harder: Znajdźcie ławkę albo drzewo z ciepłą i chłodną stroną.
 - id: 10408
-  source: '3a3903cf'
+  source: '0d74905b'
   title: Uszy idą na spacer
   why: Gdy cichną kroki, wychodzą wszystkie dźwięki, które się za nimi chowały.
   steps:
@@ -87,7 +87,7 @@
   easier: Wybieraj dźwięki, których źródło dobrze widać.
   harder: Wytropcie, na którym drzewie siedzi ukryty ptak.
 - id: 10409
-  source: 'c59ce108'
+  source: '3bec090b'
   title: Zawijamy naleśnik
   why: Dziecko dostaje uścisk ze wszystkich stron, a potem powoli się z niego wyturluje.
   steps:
@@ -99,7 +99,7 @@
   easier: Tylko zawiń koc na nóżkach, bez turlania.
   harder: Przytrzymaj luźny koniec i niech dziecko samo się odwinie.
 - id: 10410
-  source: 'c0d500f4'
+  source: 'a0e7abdc'
   title: Niewidzialna farba
   why: Powolne ruchy kierują uwagę dziecka po kolei na każdą część ciała.
   steps:
@@ -111,7 +111,7 @@
   easier: Pomaluj najpierw swoją dłoń, a potem rączkę dziecka.
   harder: 'Powiedz: „Teraz kolana” i poczekaj, aż pokaże, gdzie są.'
 - id: 10411
-  source: 'e65caa9d'
+  source: '6dc5e66e'
   title: Który liść chrupie?
   why: Jedne liście krzyczą, inne milczą, a dziecko zaczyna je odróżniać na oko i w dotyku.
   steps:
@@ -124,7 +124,7 @@
   easier: Zgniećcie razem całą garść suchych.
   harder: Poproś, żeby wskazało chrupiący liść, zanim go dotknie.
 - id: 10413
-  source: '17911494'
+  source: '2f4a0635'
   title: Cytrynowa mina
   why: Dziecko może mieć własne zdanie o zapachach, niekoniecznie takie jak ty.
   steps:
@@ -137,7 +137,7 @@
   easier: Użyj samej cytryny, z bliska i z daleka.
   harder: Zrób jedną z min dziecka i zapytaj, od którego była zapachu.
 - id: 10415
-  source: 'b9ed4055'
+  source: '767c4783'
   title: Mrówczy patrol
   why: Ziemia, która wygląda na pustą, zaczyna się ruszać, gdy chwilę się w nią wpatrzyć.
   steps:
@@ -149,7 +149,7 @@
   easier: Zacznijcie od ślimaka. Jest większy i poczeka.
   harder: Przeszukajcie pień, na którym wszystko jest tak samo brązowe.
 - id: 10416
-  source: '0e080d92'
+  source: '8560a668'
   title: Leżak z zapadką
   why: Odchylanie się do tyłu to dziwne uczucie, a tu dziecko samo decyduje, ile go chce.
   steps:
@@ -162,7 +162,7 @@
   easier: Bądź leżakiem, który ma tylko dwa ząbki.
   harder: Niech leżak przechyla się też lekko na boki, tam, dokąd wychyla się dziecko.
 - id: 10417
-  source: 'b2929321'
+  source: 'e542ba70'
   title: Kto mieszka w klamce?
   why: Dziecko uczy się poznawać powierzchnie, z których ktoś na nie spojrzy.
   steps:
@@ -174,7 +174,7 @@
   easier: Pomachaj palcami przy klamce, bo ruch zauważa się najpierw.
   harder: 'Zapytaj: „Jest tam ktoś?”, zanim podejdziecie na tyle, żeby zobaczyć.'
 - id: 10418
-  source: '97968883'
+  source: '06dea463'
   title: Umocz, umocz, obliż
   why: Dziecko robi z dwóch smaków trzeci i doprawia go po swojemu.
   steps:
@@ -186,7 +186,7 @@
   easier: Nałóż po jednym smaku na każdy palec wskazujący dziecka.
   harder: Zapytaj, czy dodać słodkiego, czy kwaśnego, i dołóż to, co wskaże.
 - id: 10419
-  source: '368c45a7'
+  source: '67fa922e'
   title: Trawa między palcami
   why: Ta sama trawa łaskocze, gdy ją musnąć, a robi się chłodna i płaska, gdy ją przydepnąć.
   steps:
@@ -199,7 +199,7 @@
   easier: Niech dziecko zasypuje twoje stopy.
   harder: Chwyćcie kilka źdźbeł palcami stóp i pociągnijcie.
 - id: 10421
-  source: 'bad2d87d'
+  source: '34194bd6'
   title: Galaretka
   why: Gdy drżenie powoli zamiera, dziecko musi się wczuć, żeby złapać jego ostatnią odrobinę.
   steps:
@@ -212,7 +212,7 @@
   easier: Przytul dziecko i trzęście się razem.
   harder: 'Dopasuj drżenie do szturchnięcia: po malutkim malutkie.'
 - id: 10422
-  source: '93dbcef8'
+  source: 'd9b5dab9'
   title: Zimny nos, ciepły brzuch
   why: Tuż po spacerze na jednym małym ciele można odkryć kilka temperatur.
   steps:
@@ -225,7 +225,7 @@
   easier: Porównajcie tylko palce dziecka i twoją szyję.
   harder: 'Sprawdźcie, kto ma zimniejsze uszy: ty czy dziecko.'
 - id: 10423
-  source: '25140e3e'
+  source: 'e48a6dca'
   title: Co zrobi brzdęk?
   why: Dziecko zaczyna przewidywać dźwięk po tym, jaka rzecz jest w dotyku.
   steps:
@@ -237,7 +237,7 @@
   easier: Użyj tylko klocka i skarpetki, na zmianę.
   harder: Włóż klocek do skarpetki i posłuchajcie, co powie teraz.
 - id: 10424
-  source: '0f0f8858'
+  source: 'e6d995a9'
   title: Niewidzialna rybka
   why: Poruszona woda potrafi trącić nogę, choć nic jej nie dotknęło.
   steps:
@@ -250,7 +250,7 @@
   easier: Machaj blisko, tam, gdzie dziecko widzi twoją dłoń.
   harder: Wyślij rybkę z drugiego końca wanny i poczekajcie, aż dopłynie.
 - id: 10425
-  source: 'cce81b9b'
+  source: '11576d0d'
   title: Odpływ
   why: Gdy woda opada, dziecko czuje, jak po skórze wędruje granica ciepła i chłodu.
   steps:
@@ -263,7 +263,7 @@
   easier: Nie wyjmuj korka, tylko unoś i opuszczaj jedno kolano dziecka.
   harder: Niech trzyma czubek palca na linii opadającej wody.
 - id: 10428
-  source: '672539cb'
+  source: '6fc5a9f6'
   title: Myjka się przytula
   why: Lekka, luźna myjka po jednym zanurzeniu robi się ciężka, ciepła i przylepna.
   steps:

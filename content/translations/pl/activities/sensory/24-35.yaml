@@ -1,5 +1,5 @@
 - id: 10501
-  source: '3c62bdb7'
+  source: '2eb975f0'
   title: Znajdź po omacku
   why: Palce poznają starego znajomego bez pomocy oczu.
   steps:
@@ -24,7 +24,7 @@
   easier: Niech siedzi, dopóki nie dotrze do niej rączka.
   harder: Wyląduj w dwóch miejscach, zanim zapytasz.
 - id: 10503
-  source: '267a5bbf'
+  source: 'c2d82f79'
   title: Skarpetka szuka przyjaciół
   why: Przykładając kolor do koloru, dziecko umie je dobrać na długo, zanim je nazwie.
   steps:
@@ -37,7 +37,7 @@
   easier: Stańcie przed dwiema rzeczami, z których jedna pasuje.
   harder: Zostawcie skarpetkę na podłodze i szukajcie z pamięci.
 - id: 10504
-  source: 'bba1bb9f'
+  source: '9c07be98'
   title: Co to za dźwięk?
   why: Sam dźwięk potrafi przywołać rzecz, która go wydała.
   steps:
@@ -50,7 +50,7 @@
   easier: Użyj tylko papieru i kubka.
   harder: Zrób dwa odgłosy, jeden po drugim.
 - id: 10505
-  source: 'bff7daf5'
+  source: '2adc6626'
   title: Detektyw Nos
   why: Tu węch odpowiada na pytanie, z którym wzrok sobie nie radzi.
   steps:
@@ -76,7 +76,7 @@
   easier: Zrób małą pizzę na dłoni, gdzie dziecko może patrzeć.
   harder: Dołóż coś bez słowa i zapytaj, co to było.
 - id: 10508
-  source: '7235270d'
+  source: '1127794f'
   title: Wielbłąd, łabędź czy krab?
   why: Trzy sposoby noszenia to trzy różne wrażenia do wyboru.
   steps:
@@ -89,7 +89,7 @@
   easier: Daj do wyboru tylko „po wybojach” albo „gładko”.
   harder: Dziecko wtula buzię w twoje ramię i zgaduje, co to za zwierzę.
 - id: 10510
-  source: '841938da'
+  source: '4640fbef'
   title: Cień się przykleił
   why: Najszybciej poznaje się cień, próbując się go pozbyć.
   steps:
@@ -102,7 +102,7 @@
   easier: Stójcie w miejscu, machajcie i patrzcie, jak cień odmachuje.
   harder: Poproś, żeby schowało cały swój cień w twoim.
 - id: 10511
-  source: '17a4cb0f'
+  source: '3c4bbe6c'
   title: Takie samo w dotyku
   why: Dziecko pamięta fakturę, gdy jego ręka szuka jej gdzie indziej.
   steps:
@@ -114,7 +114,7 @@
   easier: Zanieś dziecko do dwóch bardzo różnych powierzchni i niech wybierze.
   harder: Zacznijcie od czegoś prążkowanego albo guzkowatego. Trudniej znaleźć parę.
 - id: 10512
-  source: '99b538d9'
+  source: 'a80e6605'
   title: Motylek czy niedźwiedź?
   why: Gdy dziecko poczuje lekki i mocny dotyk jeden po drugim, umie o każdy poprosić.
   steps:
@@ -126,7 +126,7 @@
   easier: Odwiedzasz tylko ty, a dziecko wybiera.
   harder: Dodaj kota, który jest gdzieś pośrodku.
 - id: 10513
-  source: 'bf3938d6'
+  source: 'a155b3b8'
   title: Puk, puk we wszystko
   why: Drzwi, ściany i podłogi odpowiadają na pukanie, każde swoim głosem.
   steps:
@@ -139,7 +139,7 @@
   easier: Klepcie płaską dłonią.
   harder: Zapukaj w coś, gdy dziecko nie patrzy, i niech znajdzie, co to było.
 - id: 10514
-  source: 'c8298a5b'
+  source: '7b11ccc0'
   title: Trzy mysie porcje
   why: Przy porcjach w sam raz dla myszki jedzenie zmienia się w odkrywanie.
   steps:
@@ -152,7 +152,7 @@
   easier: Próbujcie i nazywajcie każdy smak, bez szukania.
   harder: Weź dwa różne owoce i ustalcie, który jest słodszy.
 - id: 10517
-  source: 'd0d7a17a'
+  source: 'f7c3911b'
   title: Ciepła miska, chłodna miska
   why: Dwie miski z wodą wyglądają tak samo, więc wybrać może tylko zanurzony palec.
   steps:
@@ -164,7 +164,7 @@
   easier: Włóż mu po jednej ręce do każdej miski naraz.
   harder: Niech dotyka misek tylko od zewnątrz.
 - id: 10518
-  source: 'd90f74f7'
+  source: '22c73e62'
   title: Ranek pod powiekami
   why: Dla większości dzieci to nowość, że zamknięte oczy wciąż odróżniają światło od ciemności.
   steps:
@@ -176,7 +176,7 @@
   easier: Zostańcie przy zakrywaniu i odkrywaniu oczu rączkami.
   harder: Zapytaj, jaki kolor ma tam w środku ranek.
 - id: 10519
-  source: 'c9212358'
+  source: '85e63ab7'
   title: Dobranoc, dźwięki
   why: Nocne odgłosy są milszym towarzystwem, gdy dziecko wie, co to takiego.
   steps:
@@ -189,7 +189,7 @@
   easier: 'Ty nazywasz dźwięki, a dziecko mówi: „Pa, pa”.'
   harder: Ustalajcie, czy dźwięk jest w domu, czy na zewnątrz.
 - id: 10520
-  source: '28e26f69'
+  source: '70086604'
   title: Leci kropelka
   why: Czekając na jedną kroplę, dziecko skupia całą uwagę na jednym punkcie skóry.
   steps:
@@ -215,7 +215,7 @@
   easier: Idźcie do jednego wyraźnego zapachu, na przykład pieczywa albo skoszonej trawy.
   harder: Złapcie zapach w powietrzu i ustalcie, skąd dolatuje.
 - id: 10523
-  source: '6f9fdef4'
+  source: '16672f43'
   title: Misia swędzą plecy
   why: Plecy też umieją porównywać powierzchnie, a dziecko samo decyduje, jak mocno się oprzeć.
   steps:
@@ -240,7 +240,7 @@
   easier: Zacznij od swojego głosu, bo ta stacja nadaje zawsze.
   harder: Poproś, żeby stukało cię w rękę w rytm uderzeń serca.
 - id: 10525
-  source: '10b36af4'
+  source: 'c16d217a'
   title: Przesuwamy ścianę
   why: Dzięki wielkiemu wysiłkowi i ciszy tuż po nim dziecko czuje, jak mięśnie się włączają i wyłączają.
   steps:
@@ -266,7 +266,7 @@
   easier: Weź dziecko na ręce i obracaj się z nim.
   harder: Poproś, żeby wybrało kryjówkę, do której wiatr nie dotrze.
 - id: 10528
-  source: '666128d9'
+  source: 'ead538c7'
   title: Coś uwiera pod kocem
   why: Dziecko bada podłogę całymi plecami, żeby znaleźć jedną małą górkę.
   steps:
@@ -279,7 +279,7 @@
   easier: Włóż duże zawiniątko tam, gdzie będzie pupa.
   harder: Schowaj dwie górki albo jedną cienką skarpetkę.
 - id: 10530
-  source: '0e6d7ba5'
+  source: '8dae7794'
   title: Paluszkowy tramwaj
   why: Sunąca dłoń wyczuwa dokładnie, gdzie jedna powierzchnia przechodzi w drugą.
   steps:
@@ -304,7 +304,7 @@
   easier: Włóż grubą zwiniętą parę, na którą stopa szybko trafi.
   harder: Czasem włóż skarpetki do obu butów albo do żadnego.
 - id: 10534
-  source: 'b88b49e1'
+  source: 'f09570dd'
   title: Dołek, który zostaje
   why: 'Miękkie rzeczy nie są jednakowe: jedne wracają do kształtu, a inne zostają wgniecione.'
   steps:
@@ -317,7 +317,7 @@
   easier: Niech naciska całą pięścią, tylko gąbkę i ciastolinę.
   harder: Niech naciśnie z zamkniętymi oczami i powie, czy to wróci.
 - id: 10535
-  source: 'bab9f1d5'
+  source: '81b04f58'
   title: Śnieg na śpiącym lisku
   why: Żeby zauważyć, że zniknął mały ciężar, ciało musi być bardzo spokojne.
   steps:
@@ -330,7 +330,7 @@
   easier: Zsuwaj śnieg tak, żeby trochę się ocierał.
   harder: Niech stopnieje na dwóch łapkach naraz.
 - id: 10536
-  source: 'daa276d0'
+  source: 'aea88420'
   title: Pszczółka blisko, pszczółka daleko
   why: Dźwięk, który rośnie, to dźwięk, który się zbliża, a dziecko umie to ocenić bez patrzenia.
   steps:
@@ -343,7 +343,7 @@
   easier: Leć prosto, bez kluczenia.
   harder: Bzycz krótkimi seriami, a przemieszczaj się w przerwach.
 - id: 10537
-  source: '53899f3d'
+  source: '74e29a01'
   title: Rączki, nóżki, fruniemy
   why: Jako deska bardzo niskiej huśtawki dziecko czuje, jak jego ciężar wędruje z jednego końca na drugi.
   steps:
@@ -356,7 +356,7 @@
   easier: Niech dziecko leży luźno, a ty kołysz je lekko i równo.
   harder: Ruszaj się bardzo powoli, a dziecko niech zawoła, gdy poczuje, że leży równo.
 - id: 10539
-  source: '5efd5532'
+  source: '460c8bd8'
   title: Obrazek w kałuży
   why: Trzeba inaczej spojrzeć, żeby zamiast kałuży zobaczyć to, co się w niej odbija.
   steps:
@@ -369,7 +369,7 @@
   easier: Pomachaj, żeby dziecko znalazło rękę, która odmachuje.
   harder: Wypatrzcie coś w wodzie, a potem wskażcie to naprawdę.
 - id: 10540
-  source: '00ecfc9e'
+  source: '276bac34'
   title: Rękawiczka nic nie wie
   why: Gdy zakryje się jedną dłoń, widać, ile przez cały czas czuła druga.
   steps:
@@ -382,7 +382,7 @@
   easier: 'Podsuń słowa: „Gładkie czy kłujące?”.'
   harder: Czy z zamkniętymi oczami dziecko odróżni przez rękawiczkę grzebień od łyżki?
 - id: 10541
-  source: '2757a61d'
+  source: 'aa68c770'
   title: Uszy otwarte, uszy zamknięte
   why: Dziecko odkrywa, że ma własne pokrętło głośności.
   steps:

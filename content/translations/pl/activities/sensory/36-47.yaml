@@ -1,5 +1,5 @@
 - id: 10601
-  source: 'b5ae4920'
+  source: 'acf952c5'
   title: Stopy zgadują
   why: Stopy są wolniejsze od palców rąk, więc dziecko zdąży zauważyć każdą wskazówkę.
   steps:
@@ -38,7 +38,7 @@
   easier: Cykaj, dopóki palec cię nie znajdzie.
   harder: Cykaj w ruchu, a palec niech cię śledzi.
 - id: 10604
-  source: 'd5f69b1e'
+  source: '16b5502e'
   title: Tajemniczy kęs
   why: Gdy nie można spojrzeć, znane jedzenie musi rozpoznać sama buzia.
   steps:
@@ -51,7 +51,7 @@
   easier: 'Weź dwie rzeczy i pytaj: „Banan czy jogurt?”.'
   harder: Za zgodą dziecka nabierz dwie rzeczy na jedną łyżeczkę.
 - id: 10605
-  source: 'd6807df1'
+  source: '01c3d7d3'
   title: Deszcz, wąż czy słońce?
   why: Dziecko zamienia to, co czuje na plecach, w obraz w głowie.
   steps:
@@ -76,7 +76,7 @@
   easier: Wybieraj zawodników wyraźnie gładkich albo wyraźnie szorstkich.
   harder: Urządźcie zawody w gładkości. Tam różnice są drobniejsze.
 - id: 10607
-  source: 'd49b3aba'
+  source: 'df6c1563'
   title: Żywa waga
   why: Przechył w stronę cięższej ręki zmienia ledwo wyczuwalne wrażenie w coś dużego i widocznego.
   steps:
@@ -89,7 +89,7 @@
   easier: Najpierw ty bądź wagą i przechylaj się z przesadą.
   harder: Posadź wagę na podłodze i obciążaj ją, gdy ma zamknięte oczy.
 - id: 10608
-  source: '1383b4f6'
+  source: 'c966e448'
   title: Znajdź swój bębenek
   why: Bicie serca łatwo przeoczyć, dopóki dziecko specjalnie go nie podgłośni.
   steps:
@@ -102,7 +102,7 @@
   easier: Znajdź bicie serca i wsuń dłoń dziecka pod swoją.
   harder: Niech dziecko dotknie naraz swojej i twojej klatki piersiowej i powie, czyje serce bije szybciej.
 - id: 10609
-  source: '79458a4e'
+  source: '5e660ad5'
   title: Obrazek przez dziurkę
   why: Dziecko składa cały obrazek z kolejnych małych kawałków.
   steps:
@@ -127,7 +127,7 @@
   easier: Zostaw drzwi otwarte do połowy i cały czas przytulaj dziecko.
   harder: Pokaż w półmroku kilka palców i niech dziecko pokaże tyle samo.
 - id: 10612
-  source: '0f7391bc'
+  source: '5feb8052'
   title: Jazda z zamkniętymi oczami
   why: Ciało wie, kiedy pojazd zwalnia albo skręca, bez wyglądania przez okno.
   steps:
@@ -189,7 +189,7 @@
   easier: Szuraj nogami i głośno oddychaj.
   harder: Skradaj się na palcach, za każdym razem z innej strony.
 - id: 10622
-  source: 'e60fdd4a'
+  source: 'cc6951d3'
   title: Patykiem po płocie
   why: Nierówności wędrują po patyku i docierają do dłoni jako drżenie.
   steps:
@@ -201,7 +201,7 @@
   easier: Trzymajcie patyk razem i prowadźcie go powoli.
   harder: Dziecko zamyka oczy, a ty przykładasz koniec patyka do powierzchni, którą ma odgadnąć.
 - id: 10623
-  source: '4566195e'
+  source: '5d54d122'
   title: Buzia w łyżce
   why: Krzywe odbicie jest jednocześnie znajome i dziwne, więc chce się przyjrzeć bliżej.
   steps:
@@ -214,7 +214,7 @@
   easier: Wystawcie język, żeby było widać, gdzie góra, a gdzie dół.
   harder: Pomachajcie jedną ręką i ustalcie, która strona odmachuje.
 - id: 10624
-  source: '9b58e683'
+  source: '2f465f63'
   title: Najlżejszy dotyk świata
   why: Dziecko odkrywa, jak niewiele trzeba, żeby skóra coś poczuła.
   steps:
@@ -227,7 +227,7 @@
   easier: Głaszcz, zamiast tylko dotykać.
   harder: Muskaj same włoski, nie dotykając skóry.
 - id: 10625
-  source: 'c4ba66fb'
+  source: '5ed1f9d5'
   title: Turla się, sunie czy milczy?
   why: To, jak rzecz porusza się w pudełku, sporo mówi o jej kształcie.
   steps:
@@ -240,7 +240,7 @@
   easier: Pomiń łyżkę.
   harder: Włóż dwóch pasażerów naraz.
 - id: 10626
-  source: '6b0e9664'
+  source: '8883b4df'
   title: Pokój kręci się dalej
   why: Przez kilka sekund po obrocie dziecko czuje ruch, którego już nie ma.
   steps:
@@ -253,7 +253,7 @@
   easier: Niech obraca się, siedząc na podłodze.
   harder: Sprawdźcie, czy pokój staje szybciej, gdy dziecko wpatruje się w swój kciuk.
 - id: 10628
-  source: '64953eb1'
+  source: '1950a2a5'
   title: Podchody z nosem
   why: Dziecko odkrywa, że jedne rzeczy nos wyczuwa z daleka, a inne nie.
   steps:
@@ -279,7 +279,7 @@
   easier: Poszukajcie jednej rzeczy twardej i jednej miękkiej.
   harder: Dotknij policzka dziecka, a język niech znajdzie twój palec od środka.
 - id: 10631
-  source: 'f95edfae'
+  source: '91a757fd'
   title: Wodorosty plecy w plecy
   why: Dziecko cię nie widzi, więc kierunek i tempo musi wyczuć plecami.
   steps:
@@ -292,7 +292,7 @@
   easier: Kołyszcie się równo z boku na bok.
   harder: Kołyszcie się tak lekko, żeby nikt z boku tego nie zauważył.
 - id: 10632
-  source: '717aebe5'
+  source: 'fa2140a8'
   title: Najgłośniejszy kęs
   why: Gdy zatka się uszy, większość dźwięków cichnie, ale jeden robi się dużo głośniejszy.
   steps:
@@ -305,7 +305,7 @@
   easier: Zamiast jeść, delikatnie postukajcie zębami.
   harder: Porównajcie skórkę ze środkiem.
 - id: 10633
-  source: 'f95fc53c'
+  source: '9e8e2e90'
   title: Czy się zmieszczę?
   why: Rosnące dzieci tylko z grubsza wiedzą, jakie są duże, a sprawdzanie tego jest zabawne.
   steps:
@@ -344,7 +344,7 @@
   easier: Niech czubek zwisa na tle innego koloru.
   harder: Wypuść trzy kameleony naraz.
 - id: 10637
-  source: '3b4c35d2'
+  source: 'e85d6615'
   title: Łowcy echa
   why: Ten sam głos w jednym miejscu wraca wielki, a w innym malutki.
   steps:
@@ -357,7 +357,7 @@
   easier: Porównajcie tylko łazienkę i kurtki.
   harder: Przed każdym okrzykiem niech dziecko zgadnie, czy echo będzie w domu.
 - id: 10639
-  source: '87268a04'
+  source: '49f44e25'
   title: Ryba bierze
   why: Drobne szarpnięcia ściereczki mówią ręce dziecka, co dzieje się na drugim końcu.
   steps:
@@ -369,7 +369,7 @@
   easier: Pomiń skubanie. Każde szarpnięcie to połów.
   harder: Zapytaj, ile było skubnięć przed braniem.
 - id: 10641
-  source: 'c1098c2c'
+  source: '6cb03e0d'
   title: Który to kawałek mnie?
   why: Ktoś, kogo dziecko zna na pamięć, staje się zagadką, gdy poznaje się go czubkiem jednego palca.
   steps:
@@ -381,7 +381,7 @@
   easier: Pozwól użyć całej dłoni.
   harder: Dziecko odpowiada, znajdując tę samą część u siebie, wciąż z zamkniętymi oczami.
 - id: 10642
-  source: '1e421abe'
+  source: '80c47d61'
   title: Co mam pod butami?
   why: Nawet przez podeszwy czuć, czy ziemia jest miękka, sypka, czy pochyła.
   steps:
@@ -394,7 +394,7 @@
   easier: 'Pytaj tylko: „Twardo czy miękko?”.'
   harder: Znajdź lekki spadek i zapytaj, czy idziecie w górę, czy w dół.
 - id: 10644
-  source: '3fa12751'
+  source: 'a7b87b1a'
   title: Paski po skarpetkach
   why: Skóra zachowuje wzór tego, co ją uciskało, akurat tak długo, żeby zdążyć go wyczuć.
   steps:

@@ -12,7 +12,7 @@
   easier: Niech popycha ją po misce, bez podnoszenia.
   harder: Niech wytopi dołek samym kciukiem, po kilka sekund naraz.
 - id: 10703
-  source: '700558d1'
+  source: '3ca05453'
   title: Zapachowe pary
   why: Dziecko porównuje każdy zapach ze wspomnieniem poprzedniego i nie musi ich nazywać.
   steps:
@@ -49,7 +49,7 @@
   easier: Wysyłaj pojedyncze znaki, na przykład krzyżyk albo trzy kropki.
   harder: Niech zgadnie, co to, zanim dotrze ostatnia linia.
 - id: 10707
-  source: '9d96afb5'
+  source: '202fa6f9'
   title: Ręko, zapamiętaj
   why: Mięśnie potrafią zapamiętać pozycję, której oczy nigdy nie widziały.
   steps:
@@ -61,7 +61,7 @@
   easier: Wybierz rękę prosto w górę albo w bok i pomiń wytrząsanie.
   harder: Poproś, żeby tę pozę powtórzyła druga ręka.
 - id: 10708
-  source: 'dab8ea10'
+  source: '65744922'
   title: Żywy kompas
   why: Dziecko orientuje się w pokoju, wyczuwając, o ile się obróciło.
   steps:
@@ -74,7 +74,7 @@
   easier: Róbcie tylko ćwierć obrotu.
   harder: Obróć dziecko w jedną stronę, a potem trochę z powrotem.
 - id: 10709
-  source: 'ec585035'
+  source: '53f6ab76'
   title: Nos wyłączony, nos włączony
   why: Duża część smaku to tak naprawdę zapach, a dziecko może złapać chwilę, w której się pojawia.
   steps:
@@ -100,7 +100,7 @@
   easier: Ty zasłaniasz dziecku oczy na zmianę, a ono pilnuje kciuka.
   harder: Niech kciuk przeskoczy dokładnie z jednego dalekiego okna na sąsiednie.
 - id: 10712
-  source: 'b565f3ae'
+  source: 'f82fb815'
   title: Poznaj swój kamień
   why: Kamienie wydają się podobne, dopóki palce dobrze nie poznają jednego z nich.
   steps:
@@ -113,7 +113,7 @@
   easier: Weźcie dwa kamienie o całkiem różnych kształtach.
   harder: Raz podaj wszystkie oprócz tego właściwego.
 - id: 10713
-  source: '25fd4be9'
+  source: '2fa2e5db'
   title: Stop, bo się przeleje
   why: Napełniana butelka śpiewa coraz wyżej, więc uszy poznają, dokąd sięga woda.
   steps:
@@ -126,7 +126,7 @@
   easier: Oczy zostają otwarte, a ty zasłaniasz dłonią górę butelki.
   harder: Poproś o dokładnie pół butelki.
 - id: 10714
-  source: 'ed11c8ec'
+  source: '7c404548'
   title: Ile ptaszków usiadło?
   why: Dziecko się przekona, że niektóre kawałki skóry umieją liczyć, a inne tylko zgadują.
   steps:
@@ -139,7 +139,7 @@
   easier: Sadzaj jednego ptaszka albo dwa, daleko od siebie.
   harder: Sprawdźcie rękę, łydkę i podeszwę. Która liczy najlepiej?
 - id: 10716
-  source: '614c9b4d'
+  source: 'da725a0a'
   title: Kątem oka
   why: Dziecko widzi dużo szerzej niż tylko tam, gdzie patrzy.
   steps:
@@ -152,7 +152,7 @@
   easier: Machaj całą dłonią.
   harder: Podchodź, aż dziecko powie, ile uszu sterczy.
 - id: 10717
-  source: '6528ae14'
+  source: '72ea6c06'
   title: Ręce same fruną
   why: Po długim pchaniu mięśnie pracują dalej same, a od środka wygląda to na czary.
   steps:
@@ -165,7 +165,7 @@
   easier: Niech pcha do piętnastu i tylko zauważy, jakie lekkie są ręce.
   harder: Niech pcha tylko jedną ręką i porówna obie.
 - id: 10718
-  source: 'ba8461ad'
+  source: '292f5f64'
   title: Sarnie uszy
   why: Dzięki złożonym dłoniom dziecko może kierować słuchem tak jak wzrokiem.
   steps:
@@ -177,7 +177,7 @@
   easier: Pożycz swoje dłonie, będą z nich większe uszy.
   harder: Znajdźcie dźwięk tak cichy, że słyszą go tylko sarnie uszy.
 - id: 10719
-  source: '8582f9ec'
+  source: '22c10150'
   title: Żywy aparat
   why: Na widok, który trwa tylko trzy sekundy, patrzy się wyjątkowo uważnie.
   steps:
@@ -216,7 +216,7 @@
   easier: Niech patrzy w dół i obserwuje, jak palce chwytają podłogę.
   harder: Niech uniesie jedną stopę i poczuje, jak cała ekipa wpada w popłoch.
 - id: 10723
-  source: '85c2cd68'
+  source: 'f9caa154'
   title: Uścisk od jednego do pięciu
   why: Między „lekko” a „mocno” jest kilka stopni i dziecko może poznać każdy z nich.
   steps:
@@ -229,7 +229,7 @@
   easier: 'Ustalcie tylko trzy stopnie: mały, średni i duży.'
   harder: Poproś, żeby oddało uścisk dokładnie o jeden mocniejszy.
 - id: 10725
-  source: '1ebf900d'
+  source: '644b938f'
   title: Telefon ze stołu
   why: Dźwięk za cichy, żeby przebyć powietrze, potrafi zadudnić w drewnie.
   steps:
@@ -255,7 +255,7 @@
   easier: Zostańcie przy spadkach, które widać.
   harder: Poszukajcie miejsca tak równego, że woda nie może się zdecydować.
 - id: 10728
-  source: '0bf0b613'
+  source: 'fdc9485a'
   title: Tropiciel kroków
   why: Z kilku skrzypnięć i szurnięć dziecko odtwarza całą trasę.
   steps:
@@ -268,7 +268,7 @@
   easier: Zostań na miejscu, aż dziecko cię wskaże.
   harder: Przed powrotem odwiedź trzy miejsca.
 - id: 10730
-  source: '5ab87d84'
+  source: 'c739ec49'
   title: Poplątane palce
   why: Gdy dłonie są skrzyżowane, oczom mylą się palce, ale dotykowi nie.
   steps:
@@ -294,7 +294,7 @@
   easier: Niech zasłania rzeczy całą dłonią.
   harder: Niech ustawi płaską dłoń tak, żeby ktoś w oddali zdawał się po niej iść.
 - id: 10733
-  source: '61e29a6c'
+  source: '0edafa78'
   title: Dłonie nie do pary
   why: Dziecko zmienia odcień własnej dłoni, a potem uważnie patrzy, jak kolor wraca.
   steps:
@@ -307,7 +307,7 @@
   easier: Niech naciśnie twój paznokieć, puści i zobaczy, jak wraca kolor.
   harder: Patrzcie na wierzch dłoni i sprawdźcie, na której schowały się żyły.
 - id: 10735
-  source: '60ebb0c5'
+  source: '98f8b3fd'
   title: Morze w kubku
   why: Puste rzeczy, tak jak muszla, zbierają cichy szum pokoju, a każda brzmi trochę inaczej.
   steps:
@@ -320,7 +320,7 @@
   easier: Użyj tylko kubka i potrzymaj go dziecku.
   harder: Daj kubek do jednego ucha, a pojemnik do drugiego i zapytaj, po której stronie dźwięk jest wyższy.
 - id: 10737
-  source: '314ae2eb'
+  source: '92a227b2'
   title: Czapka widmo
   why: Skóra dalej czuje czapkę, której już nie ma, a przestaje czuć tę, która została.
   steps:
@@ -333,7 +333,7 @@
   easier: Zdejmuj czapkę wyraźnie, bez poklepywania.
   harder: Zapytaj, czy czapka jest zsunięta do przodu, do tyłu, czy na bok.
 - id: 10739
-  source: '227566be'
+  source: 'c81427eb'
   title: Nocny lot
   why: Dziecko wyczuwa tor ruchu samym barkiem i łokciem.
   steps:
@@ -346,7 +346,7 @@
   easier: Lataj tylko w górę i w dół albo na boki.
   harder: Zabierz obie dłonie dziecka, każdą inną trasą.
 - id: 10740
-  source: '23d4b99d'
+  source: '650067f6'
   title: Mapa brzęczenia
   why: Głos wprawia w drżenie różne części ciała, a opuszki mogą go śledzić.
   steps:
@@ -359,7 +359,7 @@
   easier: Ty wydajesz dźwięki, a dziecko dotyka.
   harder: Przejdźcie od niskiego dźwięku do wysokiego i śledźcie brzęczenie dłonią.
 - id: 10741
-  source: '6a545791'
+  source: '9cc0ce55'
   title: Cienie dotykają się pierwsze
   why: Cienie mają miękkie brzegi, a dziecko może przyłapać dwa, jak się ku sobie wyciągają.
   steps:
@@ -372,7 +372,7 @@
   easier: Pięść dziecka się nie rusza, a skrada się twoja.
   harder: Znajdźcie najostrzejszą i najbardziej puchatą część cienia drzewa i ustalcie, co którą rzuca.
 - id: 10742
-  source: '713d72af'
+  source: '349edd09'
   title: Nogi ziemskie, nogi księżycowe
   why: Ciało szybko przywyka do ciężaru, a gdy ten znika, czuje się dziwnie lekkie.
   steps:

@@ -38,7 +38,7 @@
   easier: Stukaj na samym skraju jego pola widzenia.
   harder: Zastukaj dwa razy z tej samej strony, trochę bardziej z tyłu.
 - id: 10204
-  source: 'c95d62a8'
+  source: '7d5affb2'
   title: Kałuża na tacce
   needs: siedzi prosto w krzesełku do karmienia
   why: Dobrze znana powierzchnia nagle jest całkiem inna w dotyku i inaczej brzmi.
@@ -51,7 +51,7 @@
   easier: Doprowadź strużkę wody do jego leżących palców.
   harder: Zrób kałużę w dalekim rogu, żeby musiało wycelować.
 - id: 10205
-  source: 'b2e833ec'
+  source: 'efc522b3'
   title: Łódka na kolanach
   needs: trzyma pewnie głowę
   why: Przy powolnych przechyłach dziecko czuje, kiedy „prosto” zmienia się w „na bok”.
@@ -65,7 +65,7 @@
   easier: Przytul dziecko do piersi i przechylajcie się razem.
   harder: Dodaj falę od dziobu, unosząc oba kolana.
 - id: 10206
-  source: 'c92ec33d'
+  source: '4c96697b'
   title: Słodka łyżeczka, kwaśna łyżeczka
   needs: siedzi prosto i je już oba te produkty
   why: Dwa smaki łatwiej odróżnić, gdy są tuż po sobie, niż gdy dzieli je cały dzień.
@@ -78,7 +78,7 @@
   easier: Nałóż odrobinę na paluszki dziecka, do oblizania.
   harder: Połącz oba smaki na jednej łyżeczce i patrz, jak się nad tym głowi.
 - id: 10207
-  source: 'e564fb95'
+  source: '057ff46d'
   title: Podłoga w łaty
   needs: podpiera się na przedramionach, leżąc na brzuchu
   why: Mając pod każdą ręką co innego, dziecko czuje dwie rzeczy naraz.
@@ -91,7 +91,7 @@
   easier: Posadź sobie dziecko na kolanach i przykryj każde kolano innym materiałem.
   harder: Obróć dziecko w przeciwną stronę, żeby ręce zamieniły się powierzchniami.
 - id: 10208
-  source: '5ad5ab59'
+  source: '4d9262b2'
   title: Pogoda zza progu
   why: Jeden krok za próg i w sekundę zmieniają się powietrze, światło i dźwięki.
   steps:
@@ -103,7 +103,7 @@
   easier: Zostańcie w środku i tylko uchyl drzwi.
   harder: Pójdźcie za róg, gdzie wieje z innej strony.
 - id: 10209
-  source: '6a8ee36e'
+  source: '5a02c24b'
   title: Broda, włosy, rękaw
   why: Masz więcej faktur niż każda zabawka i zawsze jesteś pod ręką.
   steps:
@@ -115,7 +115,7 @@
   easier: Wsuń policzek pod leżącą dłoń dziecka.
   harder: Podsuń naraz jedną rękę gołą, a drugą w rękawie.
 - id: 10210
-  source: '286bb398'
+  source: '50b259fe'
   title: Kapiąca chmurka
   needs: siedzi z podparciem
   why: Strużka wody wygląda tak, jakby dało się ją złapać, a dziecko odkrywa, że jednak nie.
@@ -128,7 +128,7 @@
   easier: Celuj kroplami w wierzch jego dłoni.
   harder: Niech padająca chmurka płynie w bok.
 - id: 10211
-  source: '6a23e97b'
+  source: 'bec3a266'
   title: Windą na parter
   needs: trzyma pewnie głowę
   why: Dziecko czuje, jak zjazd się zaczyna i kończy, i za każdym razem ma nowy widok.
@@ -141,7 +141,7 @@
   easier: Zacznij na klęczkach i opuszczaj się tylko na pięty.
   harder: Zjedź do połowy i zmień zdanie.
 - id: 10212
-  source: 'ce0779c6'
+  source: '23ba59e2'
   title: Chłodna łyżka, ciepła łyżka
   needs: siedzi z podparciem
   why: Dwie łyżki mogą wyglądać tak samo, a jednak zaskoczyć skórę.
@@ -154,7 +154,7 @@
   easier: Użyj tylko ciepłej łyżki, na rączkach i stópkach.
   harder: Dotknij stopy, gdy dziecko patrzy gdzie indziej, i zobacz, czy znajdzie to miejsce.
 - id: 10214
-  source: '187d2def'
+  source: '35400ab1'
   title: Pierożek z ręcznika
   why: Spokojne uściski przez ręcznik pokazują dziecku po kolei każdą rączkę i nóżkę.
   steps:
@@ -167,7 +167,7 @@
   easier: Zrób to na kolanach, tylko z nóżkami.
   harder: Ściśnij schowaną stópkę i poczekaj, aż sama się wykopie.
 - id: 10215
-  source: '7b704cc0'
+  source: '421dc520'
   title: Co mam na kolanie?
   needs: siedzi stabilnie
   why: Poczuć dotyk to jedno, a ustalić, gdzie on jest, to drugie.
@@ -180,7 +180,7 @@
   easier: Niech widzi, jak skarpetka ląduje.
   harder: Połóż ją na czubku głowy, gdzie znajdzie ją tylko ręka.
 - id: 10217
-  source: 'be7730c5'
+  source: '26b2b131'
   title: Leci, leci pieluszka
   needs: siedzi z podparciem
   why: Większość rzeczy spada za szybko dla oczu niemowlęcia, ale cienka tkanina się nie spieszy.
@@ -193,7 +193,7 @@
   easier: Trzymaj ją za róg i powoli opuszczaj.
   harder: Upuść ją trochę z boku, żeby dziecko musiało obrócić głowę.
 - id: 10218
-  source: 'bfa1343e'
+  source: 'ee825c69'
   title: Stópki lądują
   needs: trzyma pewnie głowę
   why: Stopy, które jeszcze nigdzie nie chodziły, mogą sprawdzić, jaka jest ziemia.
@@ -219,7 +219,7 @@
   easier: Tylko patrzcie, z wieczkiem na wprost.
   harder: Zakręć nim z boku, poza polem widzenia, żeby najpierw znalazły je uszy.
 - id: 10220
-  source: '7b19d946'
+  source: '1f2292f1'
   title: Najpierw nosek
   needs: siedzi prosto i je już pierwsze stałe pokarmy
   why: Zapach, który pojawia się tuż przed smakiem, zaczyna podpowiadać, co zaraz będzie.
@@ -232,7 +232,7 @@
   easier: Każdą pełną łyżeczkę zatrzymaj na chwilę pod noskiem.
   harder: Zasłoń miskę dłonią, żeby jedyną podpowiedzią był zapach.
 - id: 10221
-  source: 'daf98334'
+  source: 'd1e3f559'
   title: Kora, mur, poręcz
   needs: wyciąga ręce do przedmiotów, gdy je nosisz
   why: Okazuje się, że duże rzeczy, które zwykle tylko mijacie, też są jakieś w dotyku.
@@ -245,7 +245,7 @@
   easier: Niech jego dłoń jedzie na twojej.
   harder: Stań między dwiema powierzchniami i podejdź do tej, do której dziecko sięga.
 - id: 10224
-  source: '1d68af24'
+  source: '75c8c551'
   title: Już blisko, już daleko
   needs: siedzi z podparciem
   why: Żeby nie zgubić czegoś, co się zbliża, mija nas i maleje, oczy i głowa muszą pracować razem.

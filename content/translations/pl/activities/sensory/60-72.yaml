@@ -12,7 +12,7 @@
   easier: Potrzymaj dziecku rurkę i przyłóż własną dłoń.
   harder: Niech przesunie dziurę ze środka dłoni na palec i złapie w nią twoją twarz.
 - id: 10802
-  source: 'e0f60791'
+  source: 'f6f96517'
   title: Niezdecydowana woda
   why: Skóra mówi raczej o zmianie niż o temperaturze, więc dwie ręce mogą się szczerze nie zgadzać.
   steps:
@@ -25,7 +25,7 @@
   easier: Niech przełoży jedną rękę z zimnej do środkowej, a potem z ciepłej do środkowej.
   harder: Zamocz własne ręce i niech dziecko przewidzi, co powie każda z nich.
 - id: 10803
-  source: '06276947'
+  source: '3084e737'
   title: Stacja Łokieć
   why: Powolny dotyk zdaje się wyprzedzać sam siebie i prawie każdy daje się nabrać.
   steps:
@@ -38,7 +38,7 @@
   easier: Tuż przed odjazdem stuknij w stację.
   harder: Jedź od ramienia albo szybko i sprawdźcie, co łatwiej ocenić.
 - id: 10804
-  source: 'fee2cc38'
+  source: '9ccb9293'
   title: Mapa dźwięków
   why: Żeby znaleźć każdemu dźwiękowi miejsce na kartce, dziecko musi usłyszeć kierunek i odległość.
   steps:
@@ -77,7 +77,7 @@
   easier: Przytrzymaj dziecku skrzyżowane palce.
   harder: Dotykaj skrzyżowanych opuszek jednym albo dwoma palcami i niech dziecko zgaduje.
 - id: 10808
-  source: '056eef5b'
+  source: '84c1a485'
   title: Ręka się skurczyła
   why: Bark potrafi przesunąć się niepostrzeżenie, a dziecko może wytropić ten przeoczony ruch.
   steps:
@@ -168,7 +168,7 @@
   easier: Niech dokuje palcem do wnętrza drugiej dłoni.
   harder: Zaparkuj jeden statek w dziwnym miejscu i powiedz, do którego palca dokować.
 - id: 10821
-  source: 'ff828e8a'
+  source: 'd7a77d25'
   title: Znikający zapach
   why: Nos przestaje wspominać o zapachu, który trwa, a dziecko może zauważyć, jak ten słabnie.
   steps:
@@ -181,7 +181,7 @@
   easier: 'Pytaj tylko: „Mocniej czy słabiej niż przedtem?”.'
   harder: Znajdźcie najkrótszą przerwę, po której wraca cały zapach.
 - id: 10822
-  source: '5f087f4f'
+  source: '8d1ed397'
   title: Sonda głębinowa
   why: Z czasem czucie jakby przenosi się z dłoni na koniec narzędzia.
   steps:
@@ -233,7 +233,7 @@
   easier: Porównajcie jedną latarnię z jedną chmurą.
   harder: Po tym przesuwaniu ustalcie, który z dwóch dalekich budynków jest bliżej.
 - id: 10827
-  source: '9211a6ab'
+  source: '62ea0ae5'
   title: Głowa się kręci, oczy stoją
   why: Oczy trzymają się celu, gdy głowa się obraca, bo ciało czuje ten obrót i go wyrównuje.
   steps:
@@ -245,7 +245,7 @@
   easier: Po prostu patrzcie sobie w oczy przy powolnym „nie”.
   harder: Zgadnijcie, czy z kiwaniem na „tak” będzie tak samo, i sprawdźcie.
 - id: 10828
-  source: '9b2d409e'
+  source: '0be6afe8'
   title: Krytyk kulinarny
   why: Kęs ma początek, środek i posmak, jeśli tylko dziecko zwolni na tyle, żeby je znaleźć.
   steps:
@@ -258,7 +258,7 @@
   easier: Podsuwaj pary do wyboru, na przykład kwaśne czy słodkie.
   harder: Poproś o jedną zmianę w przepisie i o nową recenzję.
 - id: 10829
-  source: '973b32fc'
+  source: '108f0f7c'
   title: Nogi pod podłogą
   why: Gdy nogi opadają bardzo wolno, podłogi jakby nie ma tam, gdzie dziecko ją zostawiło.
   steps:
@@ -271,7 +271,7 @@
   easier: Spróbujcie z jednym przedramieniem, z łokciem opartym o podłogę.
   harder: Zatrzymaj się po drodze i niech dziecko pokaże rękami, ile jeszcze zostało.
 - id: 10831
-  source: '1880a4cc'
+  source: '61353bfa'
   title: Białe nie takie białe
   why: Oglądana przez małe okienko biała rzecz często okazuje się kremowa, szara albo niebieska.
   steps:
@@ -284,7 +284,7 @@
   easier: 'Przykładaj kartkę do każdej rzeczy i pytaj: „Takie samo czy inne?”.'
   harder: Zbadajcie rzeczy, które podają się za czarne.
 - id: 10833
-  source: 'eca56d6b'
+  source: 'b3fdb85a'
   title: Gdzie kończą się skarpetki?
   why: Ciała stale dotykają rzeczy, o których przestało już donosić, a dziecko może znów się w nie wsłuchać.
   steps:
@@ -310,7 +310,7 @@
   easier: Wyobraźcie sobie, że na stół wjeżdża jego ulubiony obiad.
   harder: Znajdźcie wymyślone jedzenie, od którego w ustach robi się sucho albo zimno.
 - id: 10836
-  source: '83978ad4'
+  source: 'abf8b56a'
   title: Kiedy paski się zlewają
   why: Dziecko znajduje odległość, z której jego oczy gubią szczegóły i zaczynają mieszać kolory.
   steps:
@@ -323,7 +323,7 @@
   easier: Narysuj paski za dziecko i to ty się oddalaj.
   harder: Dodajcie gładki pomarańczowy kwadrat i sprawdźcie, z jak daleka dziecko je odróżni.
 - id: 10837
-  source: '068d3018'
+  source: 'e65ab3be'
   title: Znikająca mucha
   why: Każde oko ma jedno małe miejsce, w którym nic nie widzi, i dziecko może schować tam muchę.
   steps:
@@ -336,7 +336,7 @@
   easier: Narysuj mniejszą muchę i przesuwaj kartkę wolniej.
   harder: Obróćcie kartkę do góry nogami i spróbujcie drugim okiem.
 - id: 10838
-  source: '9ecc406d'
+  source: '32230824'
   title: Pachnące pocztówki
   why: Nawet słabe, zwyczajne zapachy potrafią przywołać konkretne miejsce.
   steps:
@@ -362,7 +362,7 @@
   easier: Podłóż dłonie pod ręce dziecka, żeby trzymało je równo.
   harder: Niech zrobi to z zamkniętymi oczami i mówi, który palec sunie.
 - id: 10840
-  source: '2e1dcc1e'
+  source: '17e18031'
   title: Usłysz ścianę jak nietoperz
   why: Książka milczy, a jednak dziecko może ją usłyszeć po tym, jak odbija się jego głos.
   steps:

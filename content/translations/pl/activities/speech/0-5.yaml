@@ -1,5 +1,5 @@
 - id: 30101
-  source: '8c8f9479'
+  source: 'fde1190b'
   title: Co ty powiesz!
   why: Gdy każde gruchnięcie dostaje odpowiedź, dziecko po raz pierwszy czuje, że ktoś go słucha.
   steps:
@@ -11,7 +11,7 @@
   easier: Uznaj za nowinę mrugnięcie albo przeciągnięcie się.
   harder: Na krótki dźwięk odpowiadaj krótko, a na długi długo.
 - id: 30102
-  source: 'bf836834'
+  source: 'fc42ce6c'
   title: Najwolniejsze „uuu”
   why: Gdy jeden dźwięk bardzo zwolni, dziecko ma czas zobaczyć, skąd bierze się głos.
   steps:
@@ -23,7 +23,7 @@
   easier: Pokaż sam kształt ust, bez dźwięku.
   harder: Przejdź płynnie od „uuu” do szerokiego „aaa” i zobacz, czy oczy dziecka też się otworzą szerzej.
 - id: 30103
-  source: '5f254e37'
+  source: '8a3f3af7'
   title: Gość honorowy
   why: Temat wybiera wzrok dziecka, więc słowa, które słyszy, pasują do tego, co widzi.
   steps:
@@ -36,7 +36,7 @@
   easier: Nie wstawaj i przedstaw swoje dwie dłonie.
   harder: Wróć do ulubionej rzeczy i nazwij ją tuż przed tym, jak się pokaże.
 - id: 30104
-  source: '3a2e3a32'
+  source: 'dbd40f63'
   title: Uwaga, do góry!
   why: Te same słowa przed każdym podniesieniem mówią dziecku, co się zaraz stanie.
   steps:
@@ -49,7 +49,7 @@
   easier: Pomiń pauzę i po prostu mów te słowa przy podnoszeniu.
   harder: Powiedz je, trzymając ręce za plecami.
 - id: 30105
-  source: '94f062d5'
+  source: '1372108f'
   title: Ty kopiesz, ja kląskam
   needs: kopie nóżkami, leżąc na plecach
   why: Kopnięcie, na które ktoś odpowiada, powoli staje się prośbą.
@@ -62,7 +62,7 @@
   easier: Kląskaj też, gdy machają rączki.
   harder: Lewej nóżce odpowiadaj kląśnięciem, a prawej cmoknięciem.
 - id: 30106
-  source: 'a920813e'
+  source: 'dd311935'
   title: Gruchanie z ogonkiem
   needs: zaczyna głużyć
   why: Dziecko słyszy, jak jego własny dźwięk wraca z małą niespodzianką na końcu.
@@ -75,7 +75,7 @@
   easier: Powtarzaj dźwięki bez ogonka.
   harder: Gdy dziecko spodziewa się, że ogonek pójdzie w górę, poprowadź go w dół.
 - id: 30107
-  source: 'd3831468'
+  source: '452eb9fa'
   title: Poranne przeciąganie na żywo
   why: Noworodek łatwo zauważa słowa, które trwają dokładnie tyle, co ruch.
   steps:
@@ -88,7 +88,7 @@
   easier: Relacjonuj tylko przeciąganie.
   harder: Potem przeciągnij się i ty, z tymi samymi słowami.
 - id: 30108
-  source: '76eb6b94'
+  source: 'c584c5d9'
   title: Mówię do paluszków
   needs: otwiera dłonie
   why: W mowie są podmuchy i drgania, a mała dłoń potrafi je złapać.
@@ -101,7 +101,7 @@
   easier: Mów do wierzchu zamkniętej piąstki.
   harder: Zatrzymaj się tuż poza zasięgiem, żeby dziecko sięgnęło po następny dźwięk.
 - id: 30110
-  source: '04e07ada'
+  source: 'e61cf65e'
   title: Krowa z wizytą
   why: Długie, otwarte muczenie przypomina dźwięki, które dziecko właśnie zaczyna wydawać.
   steps:
@@ -114,7 +114,7 @@
   easier: Niech krowa przyjdzie sama.
   harder: Ciągnij „mmm”, aż dziecko się odezwie.
 - id: 30111
-  source: '498bcb60'
+  source: '99e671e8'
   title: Westchnienia o zmierzchu
   why: Nawet posapywanie zmęczonego maleństwa może być połową rozmowy.
   steps:

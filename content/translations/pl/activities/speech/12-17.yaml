@@ -1,5 +1,5 @@
 - id: 30301
-  source: '825cb4de'
+  source: '77a4d84c'
   title: Raz, dwa i…
   needs: siedzi stabilnie
   why: Początek jest tak dobrze znany, że ostatnie słowo prawie samo się mówi.
@@ -12,7 +12,7 @@
   easier: Do startu wystarczy spojrzenie na twoją twarz.
   harder: Powiedz tylko „Raz…”, a resztę zostaw dziecku.
 - id: 30302
-  source: 'f1cb7538'
+  source: '434b374f'
   title: Halo, to do ciebie
   needs: trzyma przedmioty i gaworzy
   why: Telefon na niby przebiega jak prawdziwa rozmowa, a nie potrzeba do niego prawdziwych słów.
@@ -26,7 +26,7 @@
   easier: Potrzymaj dziecku klocek i mówcie sobie tylko „halo”.
   harder: Niech dziecko odbierze pierwsze i samo zdecyduje, kiedy ci podać telefon.
 - id: 30303
-  source: '46e6774c'
+  source: 'd83fb746'
   title: Kto mieszka w pudełku?
   needs: naśladuje niektóre dźwięki
   why: Odgłosy zwierząt są często łatwiejsze niż ich nazwy, a równie dobrze nadają się do wołania.
@@ -40,7 +40,7 @@
   easier: Weź jedno zwierzątko, które ciągle ucieka z powrotem.
   harder: Niech dziecko zawoła pierwsze, a ty wypuść pasujące zwierzątko.
 - id: 30304
-  source: '8c2045cb'
+  source: '87641aef'
   title: Taksówka na paluszek
   needs: sięga w stronę przedmiotów albo je wskazuje
   why: Jeden mały palec kieruje całym dorosłym.
@@ -54,7 +54,7 @@
   easier: Jedź tam, gdzie dziecko patrzy.
   harder: 'Stań między dwiema rzeczami i zapytaj: „Zegar czy kurtki?”.'
 - id: 30305
-  source: '9eaaf07f'
+  source: 'f5476e62'
   title: Pożegnanie floty
   needs: siedzi stabilnie
   why: Gdy dziecko oddaje po kolei zabawki i macha im na pożegnanie, koniec kąpieli staje się uroczystością.
@@ -68,7 +68,7 @@
   easier: Pozbieraj zabawki, a dziecku zostaw tylko machanie.
   harder: Poczekaj, aż do machania dołączy „pa, pa”.
 - id: 30306
-  source: '58332b4a'
+  source: 'c0576223'
   title: Zawołaj, a wyskoczę
   needs: gaworzy, na przykład „mama” albo „tata”
   why: Okazuje się, że słowo, którym dziecko cię woła, ma niezwykłą moc.
@@ -82,7 +82,7 @@
   easier: Wyskakuj na każdy dźwięk.
   harder: Zwiędnij po drugiej stronie pokoju, żeby trzeba było naprawdę zawołać.
 - id: 30307
-  source: '468ebbc8'
+  source: 'a0613ab2'
   title: Nie, nie, misiu!
   why: Słowo „nie” łatwiej poznać, gdy jest skierowane do kogoś innego.
   steps:
@@ -95,7 +95,7 @@
   easier: Zatrzymuj misia ty, a dziecko niech patrzy.
   harder: Niech miś ma też dobre pomysły, na przykład przytulanie. Na nie mówi się „tak”.
 - id: 30308
-  source: 'd9549813'
+  source: 'e35db462'
   title: Uparte wieczko
   needs: podaje ci przedmioty
   why: Prośba o pomoc daje szybki i zabawny skutek.
@@ -109,7 +109,7 @@
   easier: 'Wyciągnij rękę i zaproponuj: „Pomóc?”.'
   harder: Weź pojemnik i poczekaj, aż dziecko pokaże albo powie, co z nim zrobić.
 - id: 30309
-  source: 'e1003e69'
+  source: '604860de'
   title: Bucie, gdzie jesteś?
   why: Wystarczy obrót głowy i już wiesz, które słowa dziecko zna.
   steps:
@@ -122,7 +122,7 @@
   easier: Połóż tylko jedną rzecz i lekko nią porusz.
   harder: Połóż czapkę za dzieckiem, żeby musiało się całkiem obrócić.
 - id: 30310
-  source: '7c9c35a0'
+  source: 'b6f4bd87'
   title: Chodź tu i stop
   needs: przemierza pokój na czworakach albo na nogach
   why: Dzięki dwóm wyraźnym gestom dziecko może i słuchać poleceń, i je wydawać.
@@ -135,7 +135,7 @@
   easier: Używaj tylko przywoływania.
   harder: Dodaj klepnięcie w podłogę, które znaczy „siadaj”.
 - id: 30311
-  source: 'ad2e53ee'
+  source: '7eab8318'
   title: Ciii… Pobudka!
   needs: naśladuje proste czynności
   why: Jeden gest pilnuje ciszy, jeden okrzyk ją burzy, a o obu decyduje dziecko.
@@ -149,7 +149,7 @@
   easier: Klepnięcie też budzi pluszaka.
   harder: Pluszak nie zaśnie, dopóki ktoś nie powie mu „aaa, aaa”.
 - id: 30312
-  source: 'fcf9adbe'
+  source: '627c4972'
   title: Taaakie duże!
   needs: siedzi stabilnie, mając obie ręce wolne
   why: Na to pytanie dziecko może wyczerpująco odpowiedzieć rękami.
@@ -163,7 +163,7 @@
   easier: Trzymaj dłonie nad jego głową, żeby miało do czego sięgać.
   harder: Pytaj o autobus, okruszek i słonia i niech dziecko odpowiada pierwsze.
 - id: 30313
-  source: 'e0bfe31e'
+  source: 'a699a1b7'
   title: Przemówienie po obiedzie
   needs: gaworzy długimi ciągami
   why: Długo gadając po swojemu, maluchy ćwiczą melodię prawdziwej mowy.
@@ -177,7 +177,7 @@
   easier: Zacznij od własnego zdania w języku dziecka.
   harder: Zadaj pytanie z sali i poczekaj na odpowiedź.
 - id: 30314
-  source: '7d59fb49'
+  source: '75e5edef'
   title: Puk, puk, otwórz
   why: Dziecko wypróbowuje słowo „otwórz”, które przyda mu się przez cały dzień.
   steps:
@@ -190,7 +190,7 @@
   easier: Otwieraj na samo pukanie.
   harder: Zatrzymuj się dziś przy prawdziwych drzwiach i wieczkach. Może to słowo się pojawi.
 - id: 30316
-  source: '6e7ba1c9'
+  source: 'b3135f3b'
   title: Poślij mi buziaka
   needs: naśladuje proste czynności
   why: Posłany buziak to cała wiadomość, nadana na odległość ręką i jednym „mua”.
@@ -204,7 +204,7 @@
   easier: Zabierz buziaka prosto z dłoni dziecka.
   harder: Powiedz, komu albo czemu w pokoju posłać następnego.
 - id: 30318
-  source: 'fc85ddea'
+  source: 'c8cfb076'
   title: Ooo, za oknem!
   needs: sięga w stronę przedmiotów albo je wskazuje
   why: Wskazanie często znaczy „opowiedz mi o tym”, a tutaj zawsze dostaje odpowiedź.
@@ -218,7 +218,7 @@
   easier: Nazywaj to, za czym wodzi wzrokiem.
   harder: 'Powiedz: „Widzę psa” i niech go znajdzie.'
 - id: 30319
-  source: '08c40ddb'
+  source: '182bcd78'
   title: Gdzież ta skarpetka?
   needs: wskazuje albo sięga
   why: Rozłożone ręce pytają, palec odpowiada i już macie całą rozmowę na migi.
@@ -232,7 +232,7 @@
   easier: Niech skarpetka zwisa ci nad brwią, a za podpowiedź uznaj śmiech.
   harder: Schowaj ją całkiem i zobacz, czy dziecko zapyta, rozkładając ręce.
 - id: 30320
-  source: '33c4e979'
+  source: 'fe5517d0'
   title: Góra, dół, plum
   needs: siedzi stabilnie
   why: Dwoma krótkimi słowami dziecko może podnieść ociekającą myjkę i znów ją upuścić.
@@ -246,7 +246,7 @@
   easier: „Górę” obsługuj ty, a czekaj tylko na szczycie.
   harder: Po każdym „góra” podnoś myjkę o jeden stopień, żeby dziecko decydowało o wielkości plusku.
 - id: 30321
-  source: '7d28f5e3'
+  source: 'fcd7ddf7'
   title: Cześć, drzewo
   why: Drzewa i ławki nigdy nie poganiają przy powitaniu ani się w nikogo nie wpatrują.
   steps:
@@ -259,7 +259,7 @@
   easier: Ty mówisz, a dziecko tylko macha.
   harder: Podejdź i nic nie mów. Drzewo odzywa się tylko zagadnięte.
 - id: 30322
-  source: 'e1e31cd0'
+  source: '4fc8f2ff'
   title: Dzwonek w brzuszku
   needs: dotyka przedmiotów jednym palcem
   why: 'Za znalezienie nazwanej części ciała jest nagroda: przezabawny dźwięk.'
@@ -273,7 +273,7 @@
   easier: Niech dzwoni twoimi dzwonkami, bo lepiej je widać.
   harder: Proś bez wskazywania i podłącz jeszcze kolana i uszy.
 - id: 30326
-  source: '4f0c0c83'
+  source: '8ca90cb0'
   title: Ta sama maleńka bajka
   why: Trzy zdania o tym, co zdarzyło się naprawdę, to historia, którą dziecko może opowiadać razem z tobą.
   steps:

@@ -1,5 +1,5 @@
 - id: 30401
-  source: '79cb07a9'
+  source: '7d660998'
   title: Czy to banan?
   why: Mało co wydobywa słowo szybciej niż pomyłka dorosłego.
   steps:
@@ -12,7 +12,7 @@
   easier: Niech wystarczy pokręcenie głową, a właściwą nazwę znajdź ty.
   harder: Myl się tylko trochę, na przykład nazwij but skarpetką.
 - id: 30402
-  source: 'da36fb80'
+  source: '3b00d830'
   title: Rządzisz moimi nogami
   why: Warto nazywać czynności, gdy para długich nóg natychmiast je wykonuje.
   steps:
@@ -24,7 +24,7 @@
   easier: Uznaj ugięcie kolan za rozkaz skakania.
   harder: Poczekaj, aż dziecko powie też, kto ma to zrobić, na przykład „mama hop” albo „tata hop”.
 - id: 30403
-  source: '532499ae'
+  source: '81ea77f9'
   title: Objuczony osiołek
   why: Osiołek nie ma palców do pokazywania, więc dziecko kieruje się samymi słowami.
   steps:
@@ -36,7 +36,7 @@
   easier: Połóż tylko dwie rzeczy, blisko.
   harder: Zamów dwie naraz albo coś z drugiego końca pokoju.
 - id: 30404
-  source: 'eac94699'
+  source: '7ea347c7'
   title: Myjka pyta o drogę
   why: Pokazując drogę zagubionej myjce, dziecko powtarza nazwy części swojego ciała.
   steps:
@@ -49,7 +49,7 @@
   easier: Pytając, krąż blisko właściwego miejsca.
   harder: 'Niech myjka pyta: „Dokąd teraz?” i płynie tylko tam, gdzie jej powiedzą.'
 - id: 30405
-  source: '66c37a63'
+  source: '6c358169'
   title: Doczep wagonik
   why: Dwie zderzające się pięści pokazują dziecku, jak jedno słowo doczepia się do drugiego.
   steps:
@@ -62,7 +62,7 @@
   easier: Włóż do obu pięści to samo słowo.
   harder: Unieś drugą pięść pustą i niech dziecko wybierze, co do niej włożyć.
 - id: 30406
-  source: '3643b030'
+  source: '45f7881c'
   title: Powiedz, a skoczy
   why: Każda rzecz skacze, gdy usłyszy swoją nazwę, więc nazywanie staje się magiczną mocą.
   steps:
@@ -75,7 +75,7 @@
   easier: Niech wystarczy wskazanie, a nazwę podaj ty.
   harder: Dodaj drugą skarpetkę, żeby trzeba było powiedzieć „duża skarpetka” albo „moja skarpetka”.
 - id: 30407
-  source: '36f365e5'
+  source: '5849fea6'
   title: Włóż czapkę, zdejmij czapkę
   why: Zmiana jednego słowa zmienia to, co robisz, i to tyle razy, ile dziecko zechce.
   steps:
@@ -88,7 +88,7 @@
   easier: Dziecko klepie się po głowie na „włóż” i wskazuje w bok na „zdejmij”.
   harder: Niech powie, gdzie ma trafić czapka, na przykład „na nogę” albo „na mnie”.
 - id: 30408
-  source: 'f9d9d43a'
+  source: 'd1f9d155'
   title: Myszka szuka noclegu
   why: Wskazanie obrazka to dobry uczynek, gdy ktoś mały musi tam trafić.
   steps:
@@ -101,7 +101,7 @@
   easier: Pytaj o największą rzecz na stronie.
   harder: Pytaj o coś maleńkiego w tle albo o miejsce, „gdzie jest mokro”.
 - id: 30409
-  source: '94c6c24e'
+  source: '375fbfa9'
   title: Papuga na kolanie
   why: Gdy najpierw ktoś powtarza po dziecku, powtarzanie po tobie staje się częścią żartu.
   steps:
@@ -114,7 +114,7 @@
   easier: Wymieniajcie się odgłosami, takimi jak „ziuu” i „pyk”.
   harder: Podsuń dwa słowa naraz, na przykład „cześć, nogo”.
 - id: 30411
-  source: '0620bf6d'
+  source: 'f5f14576'
   title: Klep, całuj, zgnieć
   why: Poduszka jest wciąż ta sama, więc trzeba słuchać tylko nazwy czynności.
   steps:
@@ -127,7 +127,7 @@
   easier: Używaj tylko „poklep” i „zgnieć”.
   harder: Weź poduszkę i zapytaj, co masz z nią zrobić.
 - id: 30412
-  source: '545e56ef'
+  source: 'f9ac2730'
   title: Lulu, kolana
   why: Słowo, które dziecko już zna, można łączyć z kolejnymi, a każda para usypia kawałek ciebie.
   steps:
@@ -140,7 +140,7 @@
   easier: Dziecko klepie część ciała, a słowa mówisz ty.
   harder: Dodaj łokcie, kciuki i brwi.
 - id: 30413
-  source: 'e6765dfa'
+  source: '2e4a41b4'
   title: Kto tam siedzi?
   why: Maluchy cały dzień słyszą pytania. W tej zabawie to one pytają.
   steps:
@@ -153,7 +153,7 @@
   easier: Odsłaniaj, gdy dziecko stuknie w twoją dłoń.
   harder: Niech stworzonko ucieknie ci za plecy, żeby potrzebne było „Gdzie?”.
 - id: 30415
-  source: 'e3d5979c'
+  source: '5cd1a32e'
   title: Relacja z wypadku
   why: Opowiadanie zaczyna się od przekazania ci czegoś, co cię ominęło.
   steps:
@@ -166,7 +166,7 @@
   easier: 'Zapytaj: „Miś spadł?”.'
   harder: 'Dopytaj: „Kto to zrobił?” i „Gdzie spadł?”.'
 - id: 30416
-  source: 'cdf003d7'
+  source: 'a650c368'
   title: Nie ma ogona!
   why: Dziecko już uwielbia „nie ma”, a z jednym słowem więcej może powiedzieć, czego brakuje.
   steps:
@@ -179,7 +179,7 @@
   easier: Dziecko kręci głową, a słowa mówisz ty.
   harder: Zapytaj, kto nie ma ogona, żeby usłyszeć na przykład „piłka nie ma”.
 - id: 30417
-  source: '85a0f0c3'
+  source: '0f498edf'
   title: Bal w sklepowym wózku
   why: Zakupy to parada rzeczy, które mają nazwy, i ktoś musi je zapowiadać.
   steps:
@@ -192,7 +192,7 @@
   easier: Zapowiadajcie tylko trzy, cztery dobrze znane rzeczy.
   harder: Pokaż coś, co często kupujecie, i nie podpowiadaj.
 - id: 30419
-  source: '00de3103'
+  source: '09b64b92'
   title: Jogurt bez łyżki
   why: Mała luka w dobrze znanym rytuale daje dziecku coś, co naprawdę trzeba powiedzieć.
   steps:
@@ -205,7 +205,7 @@
   easier: Zostaw łyżkę na widoku, żeby dziecko mogło ją wskazać.
   harder: Przynieś łyżkę, ale daj ją sobie.
 - id: 30420
-  source: '323da649'
+  source: 'c4946622'
   title: Coś podobnego!
   why: Dobre słuchanie to połowa rozmowy, a dziecku wystarczy do tego jedno pożyczone słowo.
   steps:
@@ -218,7 +218,7 @@
   easier: Westchnienie z dłońmi na policzkach to pełna odpowiedź.
   harder: Kończ dwoma słowami do podziwiania, na przykład „mokre buty”.
 - id: 30421
-  source: '16ea0fc1'
+  source: '8b81f7cc'
   title: Obrazek po kawałku
   why: W napięciu nazwa sama się wyrywa i nikt nie musi o nią prosić.
   steps:
@@ -230,7 +230,7 @@
   easier: Odsłoń prawie wszystko i podpowiedz początek słowa.
   harder: Zacznij od nóg.
 - id: 30423
-  source: '782614fe'
+  source: 'f93a4439'
   title: Efekty dźwiękowe
   why: Żeby wstawić właściwy odgłos, dziecko musi śledzić, co dzieje się w opowieści.
   steps:
@@ -243,7 +243,7 @@
   easier: Każdy odgłos zrób najpierw ty, a dziecko niech dołączy.
   harder: Wydaj odgłos i zapytaj, kto przyszedł.
 - id: 30424
-  source: 'cef32d50'
+  source: 'b302900d'
   title: Jeszcze, ale co?
   why: Gdy do wyboru są dwie przyjemności, „jeszcze” potrzebuje drugiego słowa.
   steps:
@@ -256,7 +256,7 @@
   easier: Uznaj „jeszcze” z podskokiem albo dmuchnięciem za całe zdanie.
   harder: Dodaj trzecią przyjemność do wyboru, na przykład „tuli”.
 - id: 30426
-  source: 'b120a628'
+  source: 'bab32371'
   title: Moja skarpetka!
   why: Maluchy bardzo pilnują tego, co ich, a tutaj wystarczy to powiedzieć i zawsze działa.
   steps:

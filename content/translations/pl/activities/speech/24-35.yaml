@@ -1,5 +1,5 @@
 - id: 30501
-  source: 'a945c3ff'
+  source: '17ae33f1'
   title: Miś nie trafia na krzesło
   why: Miś, który nie umie porządnie usiąść, musi wiele razy usłyszeć „na” i „pod”.
   steps:
@@ -12,7 +12,7 @@
   easier: Zostańcie przy „na” i „pod”, a dziecko niech misiowi pokazuje.
   harder: Miś nie widzi pokazywania i słucha tylko słów.
 - id: 30502
-  source: '77d6af58'
+  source: '4b31645d'
   title: Kto jest na zdjęciu?
   why: Zdjęcie z własnego życia daje dziecku temat, o którym wie wszystko.
   steps:
@@ -25,7 +25,7 @@
   easier: Poproś, żeby wskazywało osoby, które wymieniasz.
   harder: Ustawcie się jak na zdjęciu i zapytaj, co kto wtedy mówił.
 - id: 30503
-  source: '9bca84fc'
+  source: '483c13bf'
   title: Ja! Ja! Ja!
   why: Dziecko musi wysłuchać każdej propozycji do końca, zanim się zgłosi.
   steps:
@@ -38,7 +38,7 @@
   easier: Pokazuj miną, które propozycje są okropne.
   harder: Odpowiadajcie dłużej, na przykład „Ja to chcę” i „Ty to weź”.
 - id: 30504
-  source: '8fdb0d5d'
+  source: 'edd44dc3'
   title: Tańcz, koniku
   why: Gdy czeka dwoje artystów, dziecko musi powiedzieć i kto, i co ma zrobić.
   steps:
@@ -51,7 +51,7 @@
   easier: Zacznij od jednego zwierzątka i dwóch sztuczek do wyboru.
   harder: Dodajcie miejsce, na przykład „Świnka skacze na kolano”.
 - id: 30505
-  source: '9c3aeb69'
+  source: '06442ea6'
   title: Nie pamiętam tej bajki
   why: Dzisiejsza bajka powstaje z tego, co dziecko powie ci o obrazkach.
   steps:
@@ -64,7 +64,7 @@
   easier: Zapominaj tylko o jednej rzeczy na każdej stronie.
   harder: Zapytaj, co miś robi i co mówi.
 - id: 30506
-  source: '14536b5f'
+  source: '2e7f41e9'
   title: Wyścig po obrazku
   why: Szukanie obrazka do usłyszanego słowa staje się sportem, a faworytem jest dziecko.
   steps:
@@ -77,7 +77,7 @@
   easier: Wybierz stronę z trzema, czterema rzeczami.
   harder: Ścigajcie się do „czegoś do jedzenia” albo „kogoś, kto śpi”.
 - id: 30507
-  source: '4550d2b7'
+  source: '1e31d629'
   title: Śniadanie na migi
   why: Przez kilka minut całą rozmowę muszą prowadzić skinienia, kciuki i głaskanie się po brzuchu.
   steps:
@@ -90,7 +90,7 @@
   easier: Zostaw sobie mruczenie, żeby pomagać sobie „mmm” i „e-e”.
   harder: Dziecko też chowa głos i o coś cię prosi.
 - id: 30508
-  source: '441ac9d3'
+  source: '7c8357fb'
   title: Czy ryba nosi kalosze?
   why: Dziecko wyobraża sobie coś na podstawie samych słów, a potem mówi ci, jak jest naprawdę.
   steps:
@@ -102,7 +102,7 @@
   easier: Pytaj o odgłosy, na przykład czy kot robi „muu”.
   harder: 'Zacznij: „Czy krowa…” i niech dziecko dokończy pytanie.'
 - id: 30509
-  source: 'a4460c24'
+  source: '089c0980'
   title: Wielkie cześć, malutkie cześć
   why: Określenia łatwo zrozumieć, gdy każde zmienia to samo machanie.
   steps:
@@ -115,7 +115,7 @@
   easier: Daj do wyboru tylko wielkie albo malutkie.
   harder: Pomachaj, nie mówiąc jak, i niech dziecko powie, jakie to było.
 - id: 30512
-  source: 'f548119c'
+  source: 'f219eaac'
   title: Bajka o tobie
   why: Dziecko powoli domyśla się, o kim jest ta bajka, a wtedy może pomóc ją opowiadać.
   steps:
@@ -128,7 +128,7 @@
   easier: Od początku używaj imienia dziecka i zostaw jedną lukę.
   harder: Poproś o bajkę o kimś bardzo wysokim, kto wygląda jak ty.
 - id: 30513
-  source: '535aa59b'
+  source: '61519196'
   title: Ja widzę, ty widzisz
   why: Gdy patrzycie w przeciwne strony, każde z was ma wieści, których drugie nie widzi.
   steps:
@@ -141,7 +141,7 @@
   easier: Weź dziecko na kolana, tak żeby patrzyło ci przez ramię.
   harder: Zanim się obrócisz, zapytaj, jaki to ma kolor albo co robi.
 - id: 30514
-  source: '892898fa'
+  source: 'fe065341'
   title: Co ja robię?
   why: Pierwsze słowa to głównie nazwy rzeczy. W tej zabawie potrzebne są nazwy czynności.
   steps:
@@ -154,7 +154,7 @@
   easier: Dodaj odgłosy i podaj dwie odpowiedzi do wyboru.
   harder: Dziecko musi też powiedzieć, co jesz albo co myjesz.
 - id: 30516
-  source: '3a238a75'
+  source: 'ea9c209c'
   title: Bardzo mi miło, panie Piąstko
   why: Przedstawianie się ćwiczy się wesoło, gdy pyta tylko pięść.
   steps:
@@ -167,7 +167,7 @@
   easier: Niech pan Piąstka zgaduje imię, żeby wystarczyło skinienie.
   harder: Przyślij nieśmiałego kuzyna, który milczy, dopóki dziecko nie zacznie.
 - id: 30517
-  source: 'ec974c28'
+  source: '47318c4a'
   title: Powtórka akcji
   why: Łatwiej opowiedzieć, co się stało, gdy ciało robi to wszystko jeszcze raz.
   steps:
@@ -180,7 +180,7 @@
   easier: Gracie razem, ty opowiadasz, a dziecko dodaje najważniejsze słowo.
   harder: Zapytaj, co było tuż przedtem, i połączcie obie sceny.
 - id: 30518
-  source: '29dbc9bb'
+  source: 'd82666ba'
   title: Powiedz gołębiowi
   why: Ptak robi jedną wyraźną rzecz po drugiej, a każda mieści się w dwóch słowach.
   steps:
@@ -193,7 +193,7 @@
   easier: Wołajcie razem samą nazwę czynności.
   harder: Mówcie mu, dokąd ma iść, na przykład pod ławkę albo na drzewo.
 - id: 30519
-  source: 'eaca0b7d'
+  source: 'ad1eb1cd'
   title: Ja umiem, a ty?
   why: Do popisów jest gotowe zdanie, w którym za każdym razem mieści się nowe zakończenie.
   steps:
@@ -206,7 +206,7 @@
   easier: 'Dziecko na każde twoje zdanie odpowiada: „Umiem!”.'
   harder: Dodajcie, jak albo dokąd, na przykład „Umiem biec do drzewa”.
 - id: 30521
-  source: '517d03b8'
+  source: 'fdb0ff6d'
   title: Jedna ręka, druga ręka, bez rąk
   why: Słówka takie jak „druga” i „obie” mówią dziecku, jak złapać następny wodospad.
   steps:
@@ -219,7 +219,7 @@
   easier: Używaj tylko „jedna” i „obie” i od razu pokazuj.
   harder: 'Spróbuj: „Jedna twoja i jedna moja”.'
 - id: 30522
-  source: 'c47e829a'
+  source: '0d72861b'
   title: Rysuję, co powiesz
   why: Każde słowo dziecka sekundę później pojawia się na kartce.
   steps:
@@ -232,7 +232,7 @@
   easier: Dla podpowiedzi dotknij własnego nosa albo ucha.
   harder: 'Zapytaj, czego kot jeszcze potrzebuje: może łóżka, obiadu albo przyjaciela.'
 - id: 30523
-  source: 'c1d874b6'
+  source: 'd21ac56f'
   title: Powiedz butom, dokąd idziemy
   why: Dwa słowa, takie jak „do parku”, to porywająca wiadomość dla buta, który całą noc siedział w domu.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Daj dwie rzeczy do wyboru, na przykład: „Do sklepu czy do parku?”.'
   harder: Przy zdejmowaniu butów poproś dziecko, żeby przypomniało im, co robiły.
 - id: 30524
-  source: '378cf80f'
+  source: 'ae701aa3'
   title: Kieszeń pełna słów
   why: Koparki nie da się przynieść ze spaceru do domu, ale jej nazwę już tak.
   steps:
@@ -258,7 +258,7 @@
   easier: Nieście jedno słowo i często do niego po drodze zaglądajcie.
   harder: Zbierajcie słowa parami, na przykład „brudny pies”.
 - id: 30525
-  source: '2eba4992'
+  source: 'df69600a'
   title: Dokończ za mnie
   why: Z początku zdania dziecko odgaduje, jak ono się kończy.
   steps:
@@ -270,7 +270,7 @@
   easier: Zastygając, wskazuj odpowiedź.
   harder: Urwij wcześniej, na „W parku lubimy…”, żeby do uruchomienia cię trzeba było kilku słów.
 - id: 30528
-  source: 'bf54827d'
+  source: 'b0340884'
   title: Robi muu i je trawę
   why: Dziecko składa obraz z tego, co mówisz, i znajduje pasującą nazwę.
   steps:
@@ -282,7 +282,7 @@
   easier: Zostaw zwierzątka na widoku, żeby można było wskazać.
   harder: Niech dziecko schowa jedno i powie ci o nim jedną rzecz.
 - id: 30529
-  source: '114c24a2'
+  source: '3714ac6d'
   title: Potwór I-co-jeszcze
   why: Dzięki jednemu łakomemu słówku dziecko ułoży najdłuższe zdanie w życiu.
   steps:
@@ -295,7 +295,7 @@
   easier: Potwór jest najedzony po dwóch rzeczach.
   harder: Paszcza otwiera się szerzej tylko wtedy, gdy dziecko samo powie „i”.
 - id: 30531
-  source: '89daf463'
+  source: '3e118ac2'
   title: Kto puka do zagrody?
   why: Gościa nie widać, więc czegokolwiek można się dowiedzieć tylko przez pytanie.
   steps:
@@ -308,7 +308,7 @@
   easier: Żeby wejść, wystarczy jedno „Kto?”.
   harder: Zamieńcie się stronami, żeby to dziecko mówiło za zwierzątka.
 - id: 30532
-  source: 'd97fca5d'
+  source: '1b4fd7cb'
   title: Dokąd jedzie ta ciężarówka?
   why: Zastanawiając się nad tymi, którzy was mijają, wychodzicie w rozmowie o krok poza to, co widać.
   steps:
@@ -321,7 +321,7 @@
   easier: Ustalajcie tylko, czy coś jedzie szybko, czy wolno.
   harder: Zapytaj, co będzie, gdy dojedzie.
 - id: 30533
-  source: '89747517'
+  source: '4b4341a6'
   title: I co dalej?
   why: Dziecko uczy się, że zadaniem słuchacza jest podtrzymywać opowieść.
   steps:
@@ -334,7 +334,7 @@
   easier: Na następne zdanie wystarczy klepnięcie w kolano.
   harder: Zostawiaj luki, które proszą się o „kto?”, „co?” albo „gdzie?”.
 - id: 30534
-  source: '1fd500df'
+  source: '94cba117'
   title: Wiadomość dla drzwi
   why: Dziecko niesie w głowie kilka słów przez cały pokój i przekazuje je na głos.
   steps:
@@ -347,7 +347,7 @@
   easier: Wyślij jedno słowo i odpowiedz głosem drzwi.
   harder: Wyślij pytanie, na przykład co podłoga chce na kolację.
 - id: 30535
-  source: '63c9da8c'
+  source: '80c807b3'
   title: Zapytaj książeczkę
   why: Odpowiedzią jest ten obrazek, który dziecko nazwie, i zwykle wychodzi coś przezabawnego.
   steps:
@@ -360,7 +360,7 @@
   easier: Weź książeczkę z jedną znaną rzeczą na każdej stronie.
   harder: Dopytaj, jaki on jest, żeby dostać duży traktor albo ubłocony.
 - id: 30537
-  source: '75563101'
+  source: 'f4248415'
   title: Jedna skarpetka, góra skarpetek
   why: Od słów „jedna”, „jeszcze jedna” i „wszystkie” zależy, ile prania na tobie wyląduje.
   steps:
@@ -373,7 +373,7 @@
   easier: Przy „jedna” pokaż palec, a przy „wszystkie” rozłóż ręce.
   harder: Wpleć „dwie”, „kilka” i „reszta”.
 - id: 30538
-  source: 'a60eb2b3'
+  source: '0266ea54'
   title: Co zrobił miś?
   why: Dziecko widzi coś, czego ty nie widzisz, i musi znaleźć słowa, żeby cię przekonać.
   steps:
@@ -386,7 +386,7 @@
   easier: Poproś, żeby pokazało, a nazwę podaj ty.
   harder: Niech miś zrobi dwie rzeczy po kolei.
 - id: 30539
-  source: '2fa6e92f'
+  source: '92feb23f'
   title: Nie byle jaka skarpetka
   why: Gdy do wyboru są same skarpetki, potrzeba jeszcze jednego słowa, żeby dostać właściwą.
   steps:
@@ -399,7 +399,7 @@
   easier: 'Daj do wyboru swoją i dziecięcą: dużą albo małą.'
   harder: Niech dwie będą w paski.
 - id: 30541
-  source: 'f24e103a'
+  source: '90fe818e'
   title: Zgadnę, co lubisz
   why: W tej dziedzinie jedynym autorytetem jest dziecko, więc musi ci wszystko powiedzieć.
   steps:

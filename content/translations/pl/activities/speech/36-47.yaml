@@ -1,5 +1,5 @@
 - id: 30601
-  source: 'a3524a19'
+  source: '2f83d5d5'
   title: Widzę coś, co…
   why: W tej zgadywance nie trzeba znać liter. Wystarczy słuchać, co dana rzecz robi i jak wygląda.
   steps:
@@ -11,7 +11,7 @@
   easier: Wybierajcie spośród trzech rzeczy leżących przed wami.
   harder: Wybierz coś za plecami dziecka. Ma zgadnąć bez odwracania się.
 - id: 30602
-  source: '7fb0576b'
+  source: 'e65bb2a9'
   title: Roztargniony odźwierny
   why: Dziecko podaje imię i mówi coś o sobie, żeby wejść na wielki bal.
   steps:
@@ -24,7 +24,7 @@
   easier: Podaj jego prawdziwe imię jako jedno z dwóch na liście.
   harder: Zapytaj też o nazwisko i o to, jak ty masz na imię.
 - id: 30604
-  source: '675b5a7b'
+  source: 'f0cab4fd'
   title: Przekorna papuga
   why: Wolno zaprzeczać wszystkiemu, co mówisz, o ile dziecko znajdzie przeciwieństwo.
   steps:
@@ -37,7 +37,7 @@
   easier: Pokazuj każde słowo, żeby dziecko mogło najpierw pokazać przeciwieństwo.
   harder: Dawaj całe zdania, na przykład „Wysoki pan jest wesoły”.
 - id: 30605
-  source: 'ff0735d4'
+  source: '57566458'
   title: Książeczka tyłem do mnie
   why: Naprawdę nie widzisz strony, więc masz tylko słowa dziecka.
   steps:
@@ -50,7 +50,7 @@
   easier: 'Zapytaj: „Biegnie czy śpi?”.'
   harder: Pytaj też o minę i o ręce.
 - id: 30606
-  source: '5e5efd7f'
+  source: '461bf3aa'
   title: Zaprowadź mnie do czapki
   why: Gdy nie można pokazać palcem, „tam” musi zmienić się w „za drzwiami”.
   steps:
@@ -63,7 +63,7 @@
   easier: Zadawaj pytania z dwoma miejscami do wyboru.
   harder: Dziecko musi cię doprowadzić, nie nazywając najbliższego mebla.
 - id: 30607
-  source: '0dcc3022'
+  source: '767c85b1'
   title: Zapytaj psa sąsiadów
   why: Dzieci miałyby do zwierząt mnóstwo pytań, gdyby tylko te odpowiadały.
   steps:
@@ -76,7 +76,7 @@
   easier: Podsuń początek, na przykład „Gdzie ty…”.
   harder: Zanim zwierzę odejdzie, spróbujcie zapytać „kto”, „gdzie” i „dlaczego”.
 - id: 30608
-  source: 'c2f4534f'
+  source: '5527e18e'
   title: A dlaczego?
   why: Pytanie, które słyszysz cały dzień, zmienia się w zawody, a dziecko może spróbować na nie odpowiadać.
   steps:
@@ -89,7 +89,7 @@
   easier: Zapytaj „dlaczego” tylko raz i padnij z podziwu dla odpowiedzi.
   harder: Samo „dlaczego” nie działa. Potrzebne jest całe pytanie.
 - id: 30609
-  source: 'de397b3a'
+  source: '5376a58c'
   title: Gadająca górka
   why: Nie wolno podglądać ani macać, więc zostają pytania.
   steps:
@@ -102,7 +102,7 @@
   easier: Najpierw pokaż trzy rzeczy, a potem schowaj jedną z nich.
   harder: Dziecko coś chowa i odpowiada jako górka.
 - id: 30610
-  source: '404521c1'
+  source: 'bfb465ee'
   title: Zadanie na ucho
   why: Szeptu dzieci słuchają uważniej niż jakiegokolwiek podniesionego głosu.
   steps:
@@ -115,7 +115,7 @@
   easier: Dawaj zwyczajne zadania, na przykład dotknięcie drzwi.
   harder: Za każdym razem szepcz z miejsca o krok dalej.
 - id: 30613
-  source: '89c50aa0'
+  source: '6a201715'
   title: Zwiad melduje
   why: Dziecko widzi coś w jednym miejscu, a opowiada o tym w innym.
   steps:
@@ -128,7 +128,7 @@
   easier: Wyślij zwiad z pytaniem na „tak” lub „nie”, na przykład czy są tam liście.
   harder: Poproś o trzy rzeczy z jednej wyprawy.
 - id: 30614
-  source: 'ab614085'
+  source: 'c4966633'
   title: Biuro rzeczy znalezionych
   why: W okienku nikt nie zna zabawek dziecka, więc samo imię bez opisu nic nie da.
   steps:
@@ -141,7 +141,7 @@
   easier: Zadawaj pytania z wyborem, na przykład czy uszy są długie, czy okrągłe.
   harder: Zostań klientem i odpowiadaj mgliście, żeby dziecko w okienku musiało cię wypytać.
 - id: 30615
-  source: '7c831eb8'
+  source: '6068f543'
   title: Zwierzęce kalambury
   why: Każda odpowiedź ma dwie części, kto i co robi, więc ze zgadywania wychodzą całe zdania.
   steps:
@@ -154,7 +154,7 @@
   easier: Pozwól na odgłosy i zgadujcie tylko zwierzę.
   harder: Dodaj trzecią rzecz do odgadnięcia, na przykład że słoń się przy tym złości.
 - id: 30616
-  source: '05de7103'
+  source: 'aa4f35fe'
   title: Para z dwóch książeczek
   why: Miś i dzidziuś mogą być parą, o ile dziecko powie, co obaj robią.
   steps:
@@ -167,7 +167,7 @@
   easier: Otwórz jego książeczkę na stronie, na której widać parę.
   harder: Po każdej parze dziecko mówi, czym te dwa obrazki się różnią.
 - id: 30618
-  source: '29fb3f19'
+  source: '533d2c5c'
   title: Ustaw pomnik
   why: Dziecko musi powiedzieć, co gdzie ma być, bo eksponatów nie wolno dotykać.
   steps:
@@ -180,7 +180,7 @@
   easier: Najpierw ty ustaw dziecko, żeby usłyszało kilka poleceń.
   harder: Dziecko przybiera pozę za twoimi plecami i słowami ustawia cię tak samo.
 - id: 30619
-  source: 'af301974'
+  source: 'b48c72c2'
   title: Zdąż przed żukiem
   why: Dziecko szuka wśród znanych słów takich, które do siebie pasują.
   steps:
@@ -193,7 +193,7 @@
   easier: Poproś o dwie rzeczy spośród tych, które dziecko widzi.
   harder: Żuk przywykł już do kotów i psów. Potrzeba zwierząt, o których nigdy nie słyszał.
 - id: 30620
-  source: '5e308015'
+  source: '72eb6510'
   title: Ja też, a ja nie
   why: Rozmowa polega właśnie na tym, że mówi się coś o sobie i słucha drugiej osoby.
   steps:
@@ -206,7 +206,7 @@
   easier: Trzymajcie się tematu jedzenia.
   harder: Zaczynajcie od „Kiedyś…” i mówcie o czymś, co wam się zdarzyło.
 - id: 30621
-  source: '5e7a2358'
+  source: '34c7de71'
   title: Miś sam w domu
   why: Dziecko, które nie chce powiedzieć, co dziś robiło, może chętnie wymienić się nowinami z misiem.
   steps:
@@ -219,7 +219,7 @@
   easier: Podpowiadaj szeptem pytania do przekazania.
   harder: Jutro dziecko mówi za misia, a ty prowadzisz śledztwo.
 - id: 30622
-  source: 'ea88eabd'
+  source: '40a094e3'
   title: Ten, no… wihajster
   why: Dziecko dochodzi od tego, do czego rzecz służy, do tego, jak się nazywa.
   steps:
@@ -232,7 +232,7 @@
   easier: Mówiąc, pokazuj, jak się tego używa.
   harder: 'Gub też czasowniki: „Musimy zwihajstrować na autobus”.'
 - id: 30624
-  source: 'a9d7f7ee'
+  source: '411c7c94'
   title: Jedno mrugnięcie i po wszystkim
   why: O wyczynie, który już się skończył, da się opowiedzieć tylko w czasie przeszłym.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Zapytaj: „To był skok czy turlanie?”.'
   harder: Przegap układ z trzech ruchów i zapytaj, co było najpierw.
 - id: 30625
-  source: '39fa4241'
+  source: '3cfbaae5'
   title: Z ust mi to wyjmujesz
   why: Żeby cię nabrać, dziecko musi zaplanować zdanie i nie zdradzić końcówki.
   steps:
@@ -258,7 +258,7 @@
   easier: Za każdym razem zaczynajcie tak samo krótko, na przykład „Lubię…”.
   harder: Dziecko wymyśla całe zdanie, z niespodzianką i w środku, i na końcu.
 - id: 30627
-  source: 'e96b7386'
+  source: '1e611bc9'
   title: Tylko jeśli masz skarpetki
   why: Dziecko sprawdza pierwszą połowę zdania, zanim wykona drugą.
   steps:
@@ -271,7 +271,7 @@
   easier: Najpierw zadaj pytanie, a potem podaj czynność.
   harder: Używaj „Jeśli nie masz…” albo oddaj dziecku prowadzenie.
 - id: 30629
-  source: '6301a988'
+  source: '4e92a069'
   title: Każda plama ma swoją historię
   why: Ślady na ubraniu przypominają o tym, co warto opowiedzieć z całego dnia.
   steps:
@@ -284,7 +284,7 @@
   easier: Wybierz plamę, która powstała na twoich oczach, i opowiedzcie o niej razem.
   harder: Ułóżcie trzy plamy w kolejności, w jakiej się pojawiły.
 - id: 30630
-  source: 'c35ab8bf'
+  source: 'c9f6ede8'
   title: Wieża z rozmowy
   why: Łatwiej trzymać się jednego tematu, gdy widać, jak przybywa wypowiedzi.
   steps:
@@ -297,7 +297,7 @@
   easier: Spróbujcie dojść do czterech pięści.
   harder: Wybierajcie temat na zmianę, żeby dziecko musiało mówić też o twoim.
 - id: 30631
-  source: '1046b2d3'
+  source: '760e4f72'
   title: Wielka wyprawa mrówki
   why: Na nakrytym stole jest mnóstwo rzeczy, które można przejść górą, obejść albo minąć środkiem.
   steps:
@@ -310,7 +310,7 @@
   easier: Niech prowadzi palec dziecka, a ty mów słowa.
   harder: Wprowadź „między”, „wzdłuż” i „dookoła”.
 - id: 30632
-  source: '1a5fd16c'
+  source: '5dd389bd'
   title: Kto to powiedział?
   why: Dziecko odgaduje, kto mówi, tylko po tym, co ten ktoś mówi.
   steps:
@@ -323,7 +323,7 @@
   easier: Naśladuj też głos i podaj dwie osoby do wyboru.
   harder: Zapytaj, do kogo to było i co ta osoba odpowiedziała.
 - id: 30633
-  source: '15364fba'
+  source: '5d32567c'
   title: Czy mogę, Wasza Wysokość?
   why: Żeby przejść przez trawnik, trzeba za każdym razem zadać całe pytanie i trochę się potargować.
   steps:
@@ -336,7 +336,7 @@
   easier: W pałacu wystarczy „Mogę skoczyć?”.
   harder: Wasza Wysokość chce też wiedzieć dlaczego.
 - id: 30635
-  source: 'efa50b89'
+  source: 'b5927b35'
   title: Stój, misiu, bo…
   why: Ten miś nie zwraca uwagi na „nie”, ale zawsze wysłucha powodu.
   steps:
@@ -349,7 +349,7 @@
   easier: 'Niech miś zapyta: „Czy one się zmoczą?”.'
   harder: Miś znajduje sposób na pierwszy powód, więc potrzebny jest drugi.
 - id: 30637
-  source: 'b29f74f5'
+  source: 'f62dd038'
   title: Nasze tajne znaki
   why: Dziecko odkrywa, że każdy ruch może coś znaczyć, jeśli dwie osoby tak się umówią.
   steps:
@@ -362,7 +362,7 @@
   easier: Miejcie jeden znak, który sobie posyłacie i odsyłacie.
   harder: Połączcie dwa znaki w dłuższą wiadomość.
 - id: 30639
-  source: '18f38865'
+  source: '9502e24e'
   title: Spotkajmy się we śnie
   why: Żeby się umówić, trzeba naprawdę porozmawiać, nawet jeśli chodzi o środek nocy.
   steps:
@@ -375,7 +375,7 @@
   easier: Daj do wyboru dwa miejsca, które dziecko dobrze zna.
   harder: Niech powtórzy wszystkie ustalenia, bo inaczej zabłądzisz.
 - id: 30640
-  source: '07de4b01'
+  source: 'b6d184e8'
   title: Proszę pisać
   why: Słysząc własne słowa odczytane co do joty, dziecko zauważa, co powiedziało, a co pominęło.
   steps:
@@ -388,7 +388,7 @@
   easier: Podawaj początki do dokończenia, na przykład „Dzisiaj…”.
   harder: Dopiszcie pytanie do adresata i doręczcie list, żeby dostać odpowiedź.
 - id: 30641
-  source: '8a7c7750'
+  source: '533a5c92'
   title: Które z nas to ja?
   why: Żeby wybawić cię z kłopotu, dziecko musi ująć różnice w słowa.
   steps:
@@ -401,7 +401,7 @@
   easier: Połóżcie dłonie obok siebie i zapytaj, czyja jest większa.
   harder: Zapytaj o różnice, których w lustrze nie widać.
 - id: 30642
-  source: '6773b77d'
+  source: 'c0d6155f'
   title: Bzdura czy prawda?
   why: Dziecko ocenia całe zdanie, a potem przebudowuje je tak, żeby miało sens.
   steps:
@@ -414,7 +414,7 @@
   easier: Bzdurne słowo dawaj na sam koniec.
   harder: Poproś o dwa różne sposoby naprawienia tego samego zdania.
 - id: 30643
-  source: '0275512d'
+  source: '92e795b9'
   title: Kaczka nie zna bajki
   why: Dziecko opowiada dobrze znaną bajkę aktorom, którzy nigdy jej nie słyszeli.
   steps:

@@ -1,5 +1,5 @@
 - id: 30701
-  source: 'f348de19'
+  source: '077a282c'
   title: Szymon mówi i oszukuje
   why: Gdy ciało mówi jedno, a głos drugie, dziecko musi zaufać słowom.
   steps:
@@ -12,7 +12,7 @@
   easier: Każde polecenie zaczynaj od „Szymon mówi” i zostaw tylko mylące ruchy.
   harder: Dawaj po dwie czynności w poleceniu i tylko jedną pokazuj źle.
 - id: 30702
-  source: '237b7b6c'
+  source: 'd2b7ba84'
   title: Co wolisz?
   why: Każda odpowiedź jest dobra, więc najciekawsze jest uzasadnienie.
   steps:
@@ -25,7 +25,7 @@
   easier: Wybierajcie między prawdziwymi rzeczami, na przykład zjeżdżalnią a piaskownicą.
   harder: Dziecko zgaduje, co wybrałby ktoś inny z rodziny, i mówi dlaczego.
 - id: 30703
-  source: 'f99a55e2'
+  source: 'c2b9b674'
   title: Gość z Księżyca
   why: W każdym wyjaśnieniu jest kolejne słowo, którego gość nigdy nie słyszał.
   steps:
@@ -38,7 +38,7 @@
   easier: Niech nie tylko mówi, ale i pokazuje.
   harder: Pytaj o rzeczy, których nie da się wskazać, na przykład o urodziny albo wtorek.
 - id: 30704
-  source: '571a0345'
+  source: 'dae78426'
   title: Łyżka do mieszania bajek
   why: Nikt nie może planować naprzód, więc trzeba słuchać, co właśnie dodała druga osoba.
   steps:
@@ -64,7 +64,7 @@
   easier: Grajcie z jedną prawdą i jedną bujdą.
   harder: Zmyślenie musi być czymś, co mogło się zdarzyć.
 - id: 30706
-  source: 'a30c4e07'
+  source: 'c33f2914'
   title: Budowa za książką
   why: Gdy podniesie się ściankę, od razu widać, jak spisały się słowa.
   steps:
@@ -77,7 +77,7 @@
   easier: Użyjcie tylko kubka i jednego klocka.
   harder: Słuchającemu nie wolno o nic pytać.
 - id: 30707
-  source: '33cc4ebd'
+  source: '02e0a4dd'
   title: Zagadki na trzy palce
   why: Trzy palce to dla dziecka przepis na własne zagadki.
   steps:
@@ -89,7 +89,7 @@
   easier: Zadawaj te trzy pytania na głos, a dziecko niech odpowiada.
   harder: Szukajcie wskazówek, które aż do ostatniej pasują do wielu rzeczy.
 - id: 30708
-  source: '25d85f68'
+  source: '53299337'
   title: Czy w twoim dniu były drzwi?
   why: Cały dzień jest za duży, żeby go opowiedzieć, ale jedno przypadkowe słowo potrafi przywołać kawałek.
   steps:
@@ -102,7 +102,7 @@
   easier: Wymieniaj rzeczy, o których wiesz, że były, na przykład kurtkę albo piosenkę.
   harder: 'Spróbujcie z tym, czego nie da się dotknąć: niespodzianką, pomyłką albo długim czekaniem.'
 - id: 30709
-  source: 'de543b82'
+  source: '2aa2f6b9'
   title: Zdanie z gumy
   why: Dziecko może zmierzyć zdanie krokami i zobaczyć, jak rośnie.
   steps:
@@ -115,7 +115,7 @@
   easier: Mów razem z dzieckiem i stawiajcie długie kroki.
   harder: Idźcie stopa za stopą.
 - id: 30710
-  source: '320619a6'
+  source: '4189f764'
   title: Same wymówki
   why: Żeby wytłumaczyć coś niemożliwego, potrzeba słowa „bo” i sporo wyobraźni.
   steps:
@@ -141,7 +141,7 @@
   easier: Maszerujcie, skradajcie się i tupcie.
   harder: Zapytaj, czym różnią się dwa bliskie słowa, na przykład „człapać” i „wlec się”.
 - id: 30713
-  source: 'ba967434'
+  source: 'c455269d'
   title: Znów mam cztery lata
   why: Dziecko prowadzi program, a gościem jesteś ty, w jego wieku.
   steps:
@@ -154,7 +154,7 @@
   easier: Pytajcie na zmianę, żeby mogło powtórzyć pytanie, które właśnie usłyszało.
   harder: Niech na koniec programu powie widzom trzy rzeczy o gościu.
 - id: 30715
-  source: '4fdc04c0'
+  source: 'ca4177fb'
   title: Zaginął potwór
   why: Potwór istnieje tylko w głowie dziecka i można go stamtąd wydobyć jedynie słowami.
   steps:
@@ -167,7 +167,7 @@
   easier: Niech dziecko patrzy, jak rysujesz.
   harder: Nie zadawaj żadnych pytań poza „Coś jeszcze?”.
 - id: 30716
-  source: 'e21d047b'
+  source: '1c3e2bfa'
   title: Misja w trzech częściach
   why: Dziecko ćwiczy powtarzanie poleceń i dopytywanie, gdy jakaś część umknie.
   steps:
@@ -180,7 +180,7 @@
   easier: Nadaj dwie części, bez zakłóceń.
   harder: W połowie misji nadaj zmianę planu.
 - id: 30718
-  source: '7cdd0f32'
+  source: '49964338'
   title: Wolno jak co?
   why: Narzekanie zmienia się w szukanie najtrafniejszego porównania.
   steps:
@@ -193,7 +193,7 @@
   easier: 'Zapytaj: „Co jest bardzo powolne?” i ułóż zdanie za dziecko.'
   harder: Podawajcie samo porównanie, a druga osoba zgaduje brakujące słowo.
 - id: 30719
-  source: '37bdad79'
+  source: 'ca06c1cc'
   title: Zakazane „tak”
   why: Gdy najłatwiejsza odpowiedź jest zabroniona, dziecko musi przytakiwać na dłuższe sposoby.
   steps:
@@ -205,7 +205,7 @@
   easier: Pytaj powoli i skończ po pięciu pytaniach, żeby dziecko wygrało.
   harder: Zakaż też „nie” i kiwania głową.
 - id: 30721
-  source: '64c3c14f'
+  source: 'e196f40e'
   title: Przekonaj stopę
   why: Dziecko przejmuje w sporze twoją zwykłą rolę i musi odpowiedzieć na każde „ale”.
   steps:
@@ -218,7 +218,7 @@
   easier: Stopa ustępuje po pierwszym argumencie.
   harder: Druga stopa już to wszystko słyszała i potrzebuje nowych argumentów.
 - id: 30722
-  source: '7cfd0700'
+  source: 'ef2f78eb'
   title: Gdzie ja jestem?
   why: Dziecko składa miejsce ze strzępków opisu, a potem samo jakieś ci opisuje.
   steps:
@@ -244,7 +244,7 @@
   easier: Pokazuj proste potrzeby, na przykład picie albo sen.
   harder: Nie ruszaj rękami, żeby podpowiadał tylko głos.
 - id: 30724
-  source: 'e9744b4d'
+  source: '4da125b7'
   title: Przewijamy dzień
   why: Gdy zacznie się od teraz i pyta, co było przedtem, wracają kawałki dnia, które już umknęły.
   steps:
@@ -257,7 +257,7 @@
   easier: Przewińcie tylko do ostatniego posiłku.
   harder: Puśćcie jeden kawałek znów do przodu, na przyspieszeniu i we właściwej kolejności.
 - id: 30725
-  source: 'ec9b1729'
+  source: '8ed8ed39'
   title: Bajka na trzech poduszkach
   why: Trzy miejsca to trzy części opowieści, a dziecko czuje, przy której właśnie jest.
   steps:
@@ -269,7 +269,7 @@
   easier: Weźcie coś, co naprawdę przydarzyło się dziecku.
   harder: Dodajcie drugie Ojej, na którym pierwszy plan zawodzi.
 - id: 30727
-  source: '98794507'
+  source: '7239ddf4'
   title: Dziś ty jesteś mną
   why: Żeby dobrze cię zagrać, dziecko musi się najpierw dowiedzieć, jak minął ci dzień.
   steps:
@@ -282,7 +282,7 @@
   easier: Nauczcie się tylko po jednej nowinie.
   harder: Zapytaj o coś, czego dziecko wcześniej nie ustaliło. Zanim odpowie, musi szeptem zapytać o to ciebie.
 - id: 30729
-  source: 'f15f22c5'
+  source: '58ef46b3'
   title: Czyj język nic nie mówi?
   why: Dziecko odkrywa, że zwykłe przedmioty pożyczyły sobie nazwy części ciała.
   steps:
@@ -295,7 +295,7 @@
   easier: 'Podnieś jedną rzecz i zapytaj: „Gdzie to ma zęby?”.'
   harder: Dziecko samo nazywa jakąś część, na przykład nos drzwi, a ty musisz ją znaleźć.
 - id: 30731
-  source: 'dc1de7fe'
+  source: '97ff6347'
   title: Biedna kartka
   why: Dziecko może zrobić z tą kartką prawie wszystko, o ile znajdzie na to słowo.
   steps:
@@ -308,7 +308,7 @@
   easier: Ty mówisz słowo, a dziecko to robi.
   harder: Poproś, żeby pokazało różnicę między bliskimi słowami, na przykład „zagiąć” i „zgnieść”.
 - id: 30732
-  source: '8ed3115a'
+  source: 'b92fbe71'
   title: Turniej przechwałek
   why: Dobra przechwałka wymaga długiego zdania, a żeby ją przebić, potrzeba jeszcze dłuższego.
   steps:
@@ -321,7 +321,7 @@
   easier: Za każdym razem mów za dziecko pierwszą połowę zdania.
   harder: Przechwalajcie się, kto jest mniejszy, cichszy albo wolniejszy. To wymaga więcej namysłu.
 - id: 30733
-  source: '87d88a47'
+  source: 'fd100d0c'
   title: Zrób to zrzędliwie
   why: W tej starej grze towarzyskiej chodzi o słowa, które mówią, jak się coś robi.
   steps:
@@ -334,7 +334,7 @@
   easier: Wybierajcie spośród „wolno”, „szybko” i „sennie”.
   harder: Połącz dwa, na przykład „uprzejmie” i „wściekle”.
 - id: 30734
-  source: 'b8751fa0'
+  source: 'b3681cf8'
   title: Gotowanie w wannie, na żywo
   why: Kto prowadzi program, musi opisywać widzom każdy krok, głośno i po kolei.
   steps:
@@ -347,7 +347,7 @@
   easier: 'Prowadź program razem z dzieckiem i pytaj: „Co teraz dodajemy?”.'
   harder: Na koniec ugotuj to danie według przepisu, który dziecko ci poda.
 - id: 30736
-  source: '929db5c6'
+  source: '685f9504'
   title: Drzemka nad książką
   why: Skoro trzeba cię wprowadzić w akcję, jest prawdziwy powód, żeby streścić bajkę.
   steps:
@@ -360,7 +360,7 @@
   easier: Gdy dziecko tłumaczy, przeglądajcie poprzednie obrazki.
   harder: Spróbujcie z książką, której dziecko jeszcze nie zna.
 - id: 30738
-  source: 'be5ab957'
+  source: '1bac4b6e'
   title: Zepsute słowo
   why: 'Przy każdym nowym słowie dzieci robią właśnie to: odgadują je z tych, które stoją obok.'
   steps:
@@ -373,7 +373,7 @@
   easier: Zacznij od zdania, które najwięcej zdradza.
   harder: 'Zepsuj czasownik: dziś biipasz, a jutro też trzeba będzie biipać.'
 - id: 30739
-  source: '7e10f2bf'
+  source: '3adc16cc'
   title: Połóż to na tym
   why: Dziecko zauważa, czego brakuje w prośbie, i właśnie o to pyta.
   steps:
@@ -399,7 +399,7 @@
   easier: Pomińcie opowieść i przejdźcie od razu do pytań.
   harder: Przyjdź drugi raz jako bardzo małe dziecko, któremu trzeba to wytłumaczyć inaczej.
 - id: 30741
-  source: '11f3aeea'
+  source: 'f2a7aa6a'
   title: Pożyczysz mi łokcie?
   why: Żeby zachować własne uszy i kolana, dziecko musi powiedzieć, do czego służą.
   steps:

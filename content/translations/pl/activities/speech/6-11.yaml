@@ -1,5 +1,5 @@
 - id: 30201
-  source: 'bdd4ae55'
+  source: '40afaa68'
   title: Ba za ba
   why: Dziecko uwielbia, gdy ktoś po nim powtarza, i ma wtedy powód, żeby odezwać się znowu.
   steps:
@@ -12,7 +12,7 @@
   easier: Powtarzaj piski i same samogłoski.
   harder: Podsuń dwa razy inny dźwięk i zobacz, czy dziecko go pożyczy.
 - id: 30202
-  source: 'd92c7547'
+  source: '1fb7ff1f'
   title: Parskane pogaduszki
   why: Żeby wydać naprawdę nieelegancki dźwięk, wargi, język i oddech muszą współpracować.
   steps:
@@ -24,7 +24,7 @@
   easier: Uznaj wystawiony język albo bańkę ze śliny za pełną odpowiedź.
   harder: Parsknij szybko dwa razy i posłuchaj, ile parsknięć wróci.
 - id: 30203
-  source: 'c302c4b2'
+  source: '2f863108'
   title: Wietrzyk czeka
   why: Coś miłego się kończy, a dziecko odkrywa, że może poprosić o jeszcze.
   steps:
@@ -37,7 +37,7 @@
   easier: Zaczynaj od nowa, gdy tylko spojrzy na tekturę.
   harder: Trzymaj tekturę z boku, żeby musiało przenieść wzrok z niej na ciebie.
 - id: 30204
-  source: 'd6cc703f'
+  source: '476d8e0a'
   title: To czy to?
   needs: sięga po zabawki
   why: Spojrzenie albo wyciągnięta ręka stają się wiadomością, gdy ktoś na nie odpowiada.
@@ -51,7 +51,7 @@
   easier: Podsuń jedną zabawkę i jedną pustą dłoń.
   harder: Odsuń się dalej, żeby sięganie zaczęło przypominać wskazywanie.
 - id: 30205
-  source: 'aab8fe04'
+  source: 'dd7dc391'
   title: Linie lotnicze Opa
   needs: siedzi stabilnie
   why: Uniesione ręce to jeden z pierwszych gestów dziecka, a tutaj rezerwują lot.
@@ -65,7 +65,7 @@
   easier: Dotknij lekko boków dziecka. Ręce często same się wtedy unoszą.
   harder: Zapytaj, trzymając dłonie na kolanach.
 - id: 30206
-  source: 'f5bf2673'
+  source: '061df048'
   title: Dudniąca miska
   needs: siedzi z podparciem
   why: Gaworzenie, które wraca potężniejsze, warto powtarzać bez końca.
@@ -79,7 +79,7 @@
   easier: Dudnij tylko ty, a dziecko niech klepie miskę.
   harder: Przysuwaj i odsuwaj miskę w trakcie długiego gaworzenia, żeby usłyszało zmianę.
 - id: 30207
-  source: '7ab18ac7'
+  source: '91db65d2'
   title: Głos na sprężynce
   why: Do tej sztuczki potrzeba dwóch osób, a zadaniem dziecka jest nie przerywać dźwięku.
   steps:
@@ -91,7 +91,7 @@
   easier: Śpiewaj i poklepuj swoje usta rączką dziecka.
   harder: Poprowadź wierzch jego własnej dłoni, żeby to ona trącała wargę.
 - id: 30208
-  source: '8cd66f8e'
+  source: '7df99b17'
   title: Motorówka w wannie
   needs: siedzi z podparciem
   why: Mokrymi ustami łatwo się parska, a tutaj parskanie wprawia coś w ruch.
@@ -104,7 +104,7 @@
   easier: Silnik zapala od każdego dźwięku albo chlapnięcia.
   harder: Zabawka płynie tylko tak długo, jak trwa dźwięk dziecka.
 - id: 30209
-  source: '82159dd5'
+  source: '45a24512'
   title: Nie ma!
   needs: siedzi stabilnie i je rączką miękkie kawałki
   why: Pusta tacka to wielka nowina, a można ją przekazać dwiema rozłożonymi rękami.
@@ -118,7 +118,7 @@
   easier: Niech dziecko poklepie twoje puste dłonie.
   harder: 'Zapytaj: „Gdzie banan?” i nie rozkładaj rąk.'
 - id: 30210
-  source: 'c52a721e'
+  source: '6599d6b3'
   title: Pa, pa, stopo
   needs: siedzi z podparciem
   why: Prawdziwe pożegnania mijają za szybko, żeby się włączyć, a stopa może odchodzić i dwadzieścia razy.
@@ -132,7 +132,7 @@
   easier: Niech stopa odchodzi po każdym ruchu rączek.
   harder: Powiedz „pa, pa” bez machania i zobacz, kto pomacha pierwszy.
 - id: 30211
-  source: 'ff7b228e'
+  source: 'f140a3ac'
   title: Gdzie jest lampa?
   why: Na to pytanie dziecko umie odpowiedzieć oczami na długo, zanim wymówi słowo.
   steps:
@@ -145,7 +145,7 @@
   easier: Pytając, obróć się całym ciałem w stronę lampy.
   harder: Zapytaj w innym pokoju, o inną lampę.
 - id: 30212
-  source: '17578adf'
+  source: 'c4bf522e'
   title: Kichająca czapka
   why: Kichnięcie, które utknęło, zostawia lukę akurat na głos dziecka.
   steps:
@@ -158,7 +158,7 @@
   easier: Niech wystarczy radosne wiercenie się.
   harder: Zanim czapka spadnie, wymieńcie się kilka razy swoim „a”.
 - id: 30213
-  source: '8c34e931'
+  source: '2465b43c'
   title: O-o! Miś spadł
   needs: siedzi stabilnie
   why: 'Dwie łatwe nuty i jasne znaczenie: „o-o” świetnie się nadaje na jedno z pierwszych słów.'
@@ -172,7 +172,7 @@
   easier: Po prostu cieszcie się spojrzeniem, które wymieniacie po każdym upadku.
   harder: Później upuść zabawkę od niechcenia i zobacz, czy dziecko to skomentuje.
 - id: 30214
-  source: '7bdf478e'
+  source: 'c1a389b0'
   title: Każdy rękaw ma swój dźwięk
   why: Gdy tym samym ruchom zawsze towarzyszą te same dźwięki, dziecko nadąża za fabułą ubierania.
   steps:
@@ -184,7 +184,7 @@
   easier: Zacznij od rękawów, a resztę dodaj w innym tygodniu.
   harder: Włóż jeden rękaw w ciszy i zobacz, czy dziecko doda to, czego brakuje.
 - id: 30215
-  source: '8873ac06'
+  source: '0411eec4'
   title: Przywołaj mnie
   why: Dziecko przyciąga cię do siebie samym głosem.
   steps:
@@ -197,7 +197,7 @@
   easier: Przybywaj już po pierwszym dźwięku.
   harder: Przylatuj od razu, gdy usłyszysz coś podobnego do „mama” albo „tata”.
 - id: 30216
-  source: '147796b4'
+  source: '0d4b9f6b'
   title: Piesek robi hau
   why: Zamieniasz odgłosy parku na takie, których może spróbować mała buzia.
   steps:
@@ -210,7 +210,7 @@
   easier: Stańcie przy jednym pewnym odgłosie i przy nim zostańcie.
   harder: Blisko domu powtórz napotkane odgłosy i zobacz, który wywoła uśmiech.
 - id: 30217
-  source: 'e58f993a'
+  source: '45fcfe94'
   title: Jedno słowo na pięć sposobów
   why: W tym przedstawieniu cały tekst to jedno słowo, więc trudno je przegapić.
   steps:
@@ -223,7 +223,7 @@
   easier: Niech piłka cały czas będzie na widoku.
   harder: Połóż ją z boku, odczekaj chwilę, powiedz „piłka” i śledź wzrok dziecka.
 - id: 30218
-  source: '8c1f4787'
+  source: '9d001da3'
   title: Śniadanie na znak
   needs: siedzi prosto i je już pierwsze stałe pokarmy
   why: Dziecko widzi, że mały ruch ręki może coś znaczyć i że rozumie go nawet łyżeczka.
@@ -237,7 +237,7 @@
   easier: Gdy robisz znak, trzymaj łyżeczkę na widoku.
   harder: 'Zapytaj: „Am?” i niech łyżeczkę przywołuje każda rączka uniesiona w stronę buzi.'
 - id: 30219
-  source: 'a0b9278e'
+  source: '418ba32f'
   title: Patrz, gdzie leci palec
   needs: siedzi stabilnie
   why: Na początku dzieci patrzą na sam wskazujący palec. Tu odkrywają, że chodzi o coś, co jest dalej.
@@ -251,7 +251,7 @@
   easier: Ląduj za każdym razem.
   harder: Wskaż coś po drugiej stronie pokoju.
 - id: 30223
-  source: '2c3f217b'
+  source: 'e4cefa0f'
   title: Łapię dźwięki
   needs: siedzi ci na kolanach
   why: Skoro dźwięki da się łapać w powietrzu, dziecko ma powód wypuszczać następne.
@@ -265,7 +265,7 @@
   easier: Od razu wypuszczaj dźwięk z powrotem.
   harder: Złap dwa różne dźwięki i wypuść je pomieszane.
 - id: 30226
-  source: '4f00ee7b'
+  source: '422a6d1a'
   title: Trzy razy dobranoc
   why: Trzy nazwy, co wieczór w tej samej kolejności, stają się słowami, których dziecko się spodziewa.
   steps:

@@ -1,5 +1,5 @@
 - id: 30801
-  source: 'ca06d77c'
+  source: 'ee35d74e'
   title: Dziesięć palców, dziesięć pytań
   why: Gdy pytań jest tylko dziesięć, każde musi wynikać z tego, co już wiadomo.
   steps:
@@ -12,7 +12,7 @@
   easier: Wybierajcie spośród rzeczy, które widzicie.
   harder: To może być cokolwiek na świecie.
 - id: 30802
-  source: '5939ab28'
+  source: '318edc05'
   title: Na szczęście, niestety
   why: Każde zdanie musi odpowiadać na poprzednie, więc fabuła układa się sama.
   steps:
@@ -38,7 +38,7 @@
   easier: Pozwól używać rąk.
   harder: Zakaż też kolorów albo pozwól tylko na pięć słów o każdym obrazku.
 - id: 30804
-  source: '6add3405'
+  source: '20fc97e7'
   title: Wersja wilka
   why: Wydarzenia zostają te same, ale dziecko musi je opowiedzieć tak, jak widział je ktoś inny.
   steps:
@@ -51,7 +51,7 @@
   easier: Ty bądź wilkiem, a dziecko niech wytyka, co przemilczasz.
   harder: Wezwij potem świadka, na przykład sprzedawcę cegieł.
 - id: 30805
-  source: '236fa380'
+  source: '45f55c9e'
   title: Słowo na dwóch etatach
   why: Odkrycie, że jedno słowo może znaczyć dwie rzeczy, to klucz do połowy dowcipów, które dziecko usłyszy.
   steps:
@@ -64,7 +64,7 @@
   easier: Pokaż oba znaczenia, a dziecko niech znajdzie słowo.
   harder: Niech przez cały dzień nasłuchuje nowego słowa, którym cię zagnie.
 - id: 30806
-  source: 'bb0fdef5'
+  source: '97aef3dc'
   title: Wielka debata o łyżkach
   why: Dziecko ćwiczy uprzejmy spór o coś, co nie ma najmniejszego znaczenia.
   steps:
@@ -77,7 +77,7 @@
   easier: Zbierajcie razem argumenty dla obu stron.
   harder: Przejdźcie do sporu wanny z prysznicem albo lata z zimą.
 - id: 30807
-  source: '0971e922'
+  source: '5da725a5'
   title: Oto odpowiedź
   why: W teleturnieju na opak dziecko układa pytania, które pasują do odpowiedzi.
   steps:
@@ -90,7 +90,7 @@
   easier: Używaj imion osób i nazw zwierząt, które dziecko zna.
   harder: Znajdźcie trzy całkiem różne pytania do jednej odpowiedzi.
 - id: 30808
-  source: 'dd5fd4a5'
+  source: '70cf8757'
   title: Ręce do wynajęcia
   why: Jedna osoba ma głos, a druga ręce, więc słowa i gesty trzeba do siebie dopasować.
   steps:
@@ -103,7 +103,7 @@
   easier: Zacznijcie od pojedynczych kwestii, takich jak „Cześć”, „Stop!” i „Nie mam pojęcia”.
   harder: Cały czas prowadzą ręce, a mówca musi wyjaśnić każdy ruch.
 - id: 30810
-  source: 'd4be212a'
+  source: 'd1c84108'
   title: Przepytaj dorosłego
   why: Żeby układać pytania, trzeba słuchać uważniej, niż żeby odpowiadać, a zabawa jest dużo lepsza.
   steps:
@@ -116,7 +116,7 @@
   easier: Po każdej stronie zróbcie przerwę na jedno pytanie.
   harder: Pytania muszą dotyczyć tego, czego nie widać na obrazkach.
 - id: 30812
-  source: 'b3012d46'
+  source: 'd7c7526f'
   title: Dwie głowy, jeden głos
   why: Dodając co drugie słowo, dziecko wyczuwa, jakie słowo musi paść teraz.
   steps:
@@ -129,7 +129,7 @@
   easier: W swojej kolejce mów kilka słów, a dziecko niech dodaje jedno.
   harder: Podajcie w ten sposób cały przepis albo opis drogi.
 - id: 30813
-  source: '47b2d9ff'
+  source: '0b248562'
   title: Sprawa przesuniętej poduszki
   why: Detektyw słucha każdej odpowiedzi i z niej wyprowadza następne pytanie.
   steps:
@@ -142,7 +142,7 @@
   easier: Niech podejrzanych będzie dwóch, a jeden z nich fatalnie kłamie.
   harder: Dziecko podkłada głosy i pilnuje, żeby trzy zeznania się nie pomieszały.
 - id: 30815
-  source: '479b2ef3'
+  source: '625f88e7'
   title: A co za różnica?
   why: Żeby uratować słowo przed koszem, dziecko musi powiedzieć, co ono potrafi, a jego sąsiad nie.
   steps:
@@ -168,7 +168,7 @@
   easier: Narysujcie tylko jedną wyspę.
   harder: Z każdej wyspy trzeba po drodze zabrać pasażera.
 - id: 30817
-  source: '3bb2d968'
+  source: '363c58d0'
   title: Gdyby, to by
   why: Każde zdanie zaczyna się od końca poprzedniego i jedno małe zdarzenie toczy się bardzo daleko.
   steps:
@@ -194,7 +194,7 @@
   easier: Zanim dziecko zacznie, powiedz, co lubi każdy z sąsiadów.
   harder: Nie mów, kim jesteś. Dziecko musi to poznać po twoim powitaniu.
 - id: 30820
-  source: '93619bbe'
+  source: '3502cb2e'
   title: Rozmowa jak ping-pong
   why: 'Odpowiedzieć i od razu o coś zapytać: właśnie to odbicie utrzymuje rozmowę w grze.'
   steps:
@@ -207,7 +207,7 @@
   easier: Pozwól na „A ty?” za każdym razem.
   harder: W każdym pytaniu musi być słowo z ostatniej odpowiedzi.
 - id: 30821
-  source: '962dc074'
+  source: 'b1b13d04'
   title: Sprzedaj mi tę skarpetkę
   why: Żeby przekonać niechętnego klienta, trzeba się dowiedzieć, na czym mu zależy.
   steps:
@@ -220,7 +220,7 @@
   easier: Poproś o trzy zalety skarpetki i od razu ją kup.
   harder: Przyjdź jako ryba, która w ogóle nie ma nóg.
 - id: 30824
-  source: '1baa9677'
+  source: '0e1814b7'
   title: Przez grubą szybę
   why: Całą wiadomość trzeba podzielić na kawałki, które da się pokazać rękami.
   steps:
@@ -233,7 +233,7 @@
   easier: Przekazujcie wiadomości z dwóch części, na przykład „Zimno mi”.
   harder: Pokaż pytanie i odbierz odpowiedź na migi, zanim pociągi odjadą.
 - id: 30825
-  source: 'd80669c0'
+  source: 'f914f3f1'
   title: Telefon dobrych rad
   why: Dobra rada zaczyna się od pytań, dzięki którym wiadomo, w czym naprawdę kłopot.
   steps:
@@ -246,7 +246,7 @@
   easier: Wyjaśnij cały problem i zapytaj tylko, co robić.
   harder: Zanim dziecko doradzi, musi tak podsumować twój problem, żeby wszystko się zgadzało.
 - id: 30826
-  source: '1f7c3020'
+  source: 'fe3139c1'
   title: Zużyte słowo
   why: Dziecko słyszy, jak nudna historia ożywa, gdy jedno wymęczone słowo zastąpi lepszymi.
   steps:
@@ -259,7 +259,7 @@
   easier: Przy każdej luce podaj dwa słowa do wyboru.
   harder: Dajcie słowu odpocząć przez cały posiłek i przyłapujcie się na nim nawzajem.
 - id: 30827
-  source: '49782182'
+  source: '8988168d'
   title: Coś tu się nie zgadza
   why: Każde zdanie z osobna brzmi dobrze, więc żeby cię przyłapać, dziecko musi pamiętać poprzednie.
   steps:
@@ -272,7 +272,7 @@
   easier: Umieść dwie sprzeczne rzeczy tuż obok siebie.
   harder: Pierwszą podaj na samym początku, a drugą pod koniec.
 - id: 30828
-  source: 'dc2efd0d'
+  source: '50913dec'
   title: Zagadki w dwóch zdaniach
   why: Najciekawsze w tych historiach jest to, czego nikt nie mówi.
   steps:
@@ -285,7 +285,7 @@
   easier: Dodaj trzecie zdanie, które prawie wszystko zdradza.
   harder: Znajdźcie drugie wyjaśnienie, w którym pies jest niewinny.
 - id: 30830
-  source: '4b467f8a'
+  source: 'cd8d4503'
   title: Podstępny dżin
   why: Łatając każdą lukę, pięciolatek układa jedne z najdłuższych zdań w swoim życiu.
   steps:
@@ -311,7 +311,7 @@
   easier: Usiądź obok, prowadź wydanie razem z dzieckiem i pytaj, co było dalej.
   harder: Przekaż szeptem wiadomość z ostatniej chwili, do podania własnymi słowami.
 - id: 30832
-  source: 'e4be646b'
+  source: '6023644b'
   title: Czy zupa to napój?
   why: Okazuje się, że zwykłe słowa mają nieostre granice, a dziecko orzeka, gdzie one leżą.
   steps:
@@ -324,7 +324,7 @@
   easier: Zacznij od oczywistych spraw, na przykład czy kot to człowiek.
   harder: Podaj własną zasadę i niech dziecko znajdzie przypadek, który ją obala.
 - id: 30833
-  source: 'e737d559'
+  source: '9d97149b'
   title: Warsztat dowcipów
   why: Do opowiedzenia dowcipu potrzeba dokładnych słów, pauzy i wyczucia słuchacza.
   steps:
@@ -337,7 +337,7 @@
   easier: Ty zadajesz pytanie, a dziecko mówi puentę.
   harder: Weźcie odgłos innego zwierzęcia i poszukajcie słów, w których się chowa, jak „beee-ret” albo „meee-dal”.
 - id: 30835
-  source: 'a5aa6aad'
+  source: '1aecb84c'
   title: Trzęsionka galaretek
   why: Żeby nazwać całą gromadę, dziecko szuka jednego słowa, które najlepiej ją oddaje.
   steps:
@@ -350,7 +350,7 @@
   easier: Każdą nazwę twórzcie od odgłosu, na przykład kwakanina kaczek.
   harder: Podaj samo nowe słowo, na przykład „gruchanina”, i niech dziecko zgadnie, czyja to gromada.
 - id: 30836
-  source: 'f230deb2'
+  source: 'c0738f10'
   title: Czy tu wolne?
   why: Będąc przez chwilę kimś innym, dziecko próbuje zacząć, podtrzymać i zakończyć rozmowę.
   steps:
@@ -363,7 +363,7 @@
   easier: Dziecko zostaje sobą, a kimś nowym jesteś tylko ty.
   harder: Potem, już jako wy, opowiedzcie sobie o dziwnej osobie spotkanej przed chwilą na ławce.
 - id: 30838
-  source: 'cccf78a5'
+  source: 'e8c1034c'
   title: Oprowadź mnie po domu
   why: Dziecko idzie według opisu, a potem samo prowadzi przez miejsce, które jest tylko w waszych głowach.
   steps:

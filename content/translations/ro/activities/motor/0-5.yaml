@@ -1,5 +1,5 @@
 - id: 20101
-  source: '76cf7e4a'
+  source: 'f9293f6b'
   title: Postul de observație
   why: Fața ta e cel mai bun motiv pentru care un nou-născut și-ar ridica un cap atât de greu.
   steps:
@@ -12,7 +12,7 @@
   easier: Stai cu spatele aproape drept, ca să aibă mai puțin de ridicat.
   harder: Întinde-te pe jos, ținându-l cu ambele mâini, și adu-i coatele sub umeri.
 - id: 20102
-  source: '1786b1b9'
+  source: '33fd57ff'
   title: Cu bicicleta la brutărie
   why: Într-o scurtă plimbare condusă de tine, bebelușul simte cum se îndoaie și se întinde fiecare picior, apoi încearcă în felul său.
   steps:
@@ -25,7 +25,7 @@
   easier: Pune-ți palmele sub tălpile bebelușului și urmează-i mișcările.
   harder: Oprește-te la jumătatea dealului și așteaptă să dea din picior ca să pornească bicicleta.
 - id: 20103
-  source: '8cd2502d'
+  source: '633c6a2b'
   title: Pumnișorul se deschide
   why: Mâinile unui nou-născut stau strânse aproape toată ziua, iar o atingere ușoară îmbie degetele să se desfacă.
   steps:
@@ -38,7 +38,7 @@
   easier: Mângâie tot brațul și doar urmărește mâna.
   harder: Trece-i palma deschisă peste obrazul tău înainte să se închidă.
 - id: 20104
-  source: 'd1220da0'
+  source: '3be2ac86'
   title: Sus periscopul!
   why: Ținut drept la pieptul tău, bebelușul învață în cel mai blând fel să-și țină capul care încă se clatină.
   steps:
@@ -51,7 +51,7 @@
   easier: Lasă-te puțin pe spate și sprijină-l complet tot timpul.
   harder: Când își ține bine capul, rotește-ți încet umerii ca să schimbi priveliștea.
 - id: 20106
-  source: 'a420cc5b'
+  source: 'f03ec726'
   title: Mâinile fac cunoștință
   why: Când bebelușul stă pe o parte, mâinile se întâlnesc, iar până la gură mai e doar un pas.
   steps:
@@ -64,7 +64,7 @@
   easier: Ține-l în brațe cu umerii aduși în față, ca mâinile să i se întâlnească pe piept.
   harder: Începe cu bebelușul pe spate și așteaptă ca mâinile să se găsească așa.
 - id: 20107
-  source: 'a7bdb6ce'
+  source: '56608c11'
   title: Picioare foșnitoare
   why: Ceva care foșnește chiar lângă degete preface foiala în lovituri lungi și puternice.
   steps:
@@ -76,7 +76,7 @@
   easier: Atinge-i călcâiele cu hârtia, ca să pornească jocul.
   harder: Ține foaia puțin mai sus, ca să fie nevoie să ridice picioarele.
 - id: 20108
-  source: '7ccab9f7'
+  source: '03b5ca3b'
   title: Hop, ursulețule!
   why: Înainte să apuce cu precizie, bebelușul dă din mâini la nimereală, iar ursulețul răsplătește fiecare încercare.
   steps:
@@ -88,7 +88,7 @@
   easier: Coboar-o până când îi atinge degetele cu lăbuța.
   harder: Ține ursulețul mai aproape de mâna pe care o folosește mai rar.
 - id: 20110
-  source: '6efdba96'
+  source: '5b09e4e0'
   title: Cu coatele pe masă
   needs: Își saltă capul când stă pe burtică
   why: Sprijinit pe antebrațe, bebelușul vede mai de sus și, cu timpul, își eliberează o mână.
@@ -102,7 +102,7 @@
   easier: Strecoară-ți antebrațul sub pieptul său.
   harder: Servește dintr-o parte, ca să se sprijine într-un singur cot.
 - id: 20111
-  source: '94d43ea5'
+  source: 'e16e6344'
   title: Bună, piciorușe!
   needs: Ridică picioarele când stă pe spate
   why: Ca să-și prindă un picior, trebuie să se facă ghem și să întindă mâna în același timp.
@@ -116,7 +116,7 @@
   easier: Lasă un genunchi să strige, căci genunchii sunt prinși primii.
   harder: Ia-ți mâna și vezi dacă își prinde ambele picioare deodată.
 - id: 20112
-  source: 'c2f2bd20'
+  source: 'f4b77c1c'
   title: Clătita la foc mic
   needs: Se ridică pe antebrațe
   why: Rostogolirea începe cu o privire peste umăr, iar restul corpului vine după ea.

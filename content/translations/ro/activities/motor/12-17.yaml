@@ -1,5 +1,5 @@
 - id: 20301
-  source: '139d1358'
+  source: '18240d74'
   title: Trenul de lângă canapea
   needs: Stă în picioare ținându-se de ceva
   why: Călătorii care așteaptă puțin mai încolo dau o țintă pașilor în lateral.
@@ -13,7 +13,7 @@
   easier: Pune prima stație cât să ajungă doar aplecându-se.
   harder: Prelungește linia pe după brațul canapelei.
 - id: 20302
-  source: 'e3f374fe'
+  source: '0c9b9346'
   title: A sosit bacul
   needs: Merge pe lângă mobilă
   why: Între un sprijin și altul e o clipă de curaj în care nu se ține aproape de nimic.
@@ -27,7 +27,7 @@
   easier: Stai atât de aproape încât să nu fie nevoie de niciun pas.
   harder: Lasă o distanță puțin mai mare decât brațele sale întinse.
 - id: 20303
-  source: 'fb0eb6a8'
+  source: '70e62327'
   title: Trei pași până în brațe
   needs: Stă o clipă în picioare fără sprijin
   why: Cu peretele în spate și cu tine în față, drumul e foarte scurt și se termină foarte bine.
@@ -41,7 +41,7 @@
   easier: Stai atât de aproape încât să cadă direct în brațele tale.
   harder: Data viitoare, începe de la cinci pași.
 - id: 20304
-  source: '23a5a844'
+  source: '92e3c72e'
   title: Uite, fără mâini!
   needs: Stă în picioare ținându-se cu o mână
   why: Copiii stau adesea prima oară fără sprijin când au mâinile prea ocupate ca să se țină.
@@ -55,7 +55,7 @@
   easier: Lasă-l să se rezeme cu spatele de brațul tău.
   harder: Dă drumul mingii de tot și numără cât rezistă.
 - id: 20305
-  source: '58476fe1'
+  source: '624636fe'
   title: Coșul-autobuz
   needs: Merge ținându-se de ceva
   why: Un șofer de autobuz trebuie să știe să pornească și să oprească, iar opritul e partea grea.
@@ -69,7 +69,7 @@
   easier: Poate conduce în genunchi.
   harder: Pune o stație după colț.
 - id: 20306
-  source: 'd725a5be'
+  source: '6a4d73e7'
   title: Cutia care râgâie
   needs: Stă bine în fund
   why: Un lucru plat intră pe o fantă doar dacă încheietura îl întoarce cum trebuie.
@@ -83,7 +83,7 @@
   easier: Deschide gura cât trei degete.
   harder: Între îmbucături, rotește fanta în alt unghi.
 - id: 20308
-  source: 'e184941d'
+  source: '783c02bf'
   title: Atinge norul
   needs: Stă în picioare cu o mână liberă
   why: Când privește în sus și se întinde, copilul își mută greutatea spre vârfuri.
@@ -97,7 +97,7 @@
   easier: Ține-l în dreptul frunții.
   harder: Urcă-l până când trebuie să ridice călcâiele.
 - id: 20309
-  source: '08c6c42e'
+  source: '1e5f7b19'
   title: Camionul dă cu spatele
   needs: Se urcă de-a bușilea pe lucruri joase
   why: Coborâtul cu spatele e un obicei folositor, cel mai bine învățat acolo unde nu ai de unde să cazi.
@@ -111,7 +111,7 @@
   easier: Să coboare cu spatele din poala ta, iar tu condu-l de șolduri.
   harder: Spune doar cuvintele și vezi dacă se întoarce.
 - id: 20310
-  source: '2d09bf9c'
+  source: '615836e0'
   title: Pleosc în cadă
   needs: Stă bine în fund
   why: O cârpă udă e ușor de apucat și îi spune copilului, tare și clar, când i-a dat drumul la timp.
@@ -125,7 +125,7 @@
   easier: Lăsat să cadă de sus în apă, face un „bâldâbâc” grozav.
   harder: Pune palma pe cadă, drept țintă.
 - id: 20312
-  source: '91691f82'
+  source: 'e57ebf00'
   title: Pumni lipiți
   needs: Stă bine în fund
   why: Mâinile copilului trag în direcții opuse, apoi împing una spre alta.
@@ -153,7 +153,7 @@
   easier: Lasă capul afară.
   harder: Fă oul din două straturi.
 - id: 20315
-  source: 'af79875a'
+  source: '0ef58ea4'
   title: În vizită în cutie
   needs: Stă în picioare și pășește ținându-se de ceva
   why: Ca să treci peste un zid jos, trebuie să stai într-un picior și să nu-l uiți pe celălalt.
@@ -167,7 +167,7 @@
   easier: Culcă o latură a cutiei, ca să fie ușă.
   harder: Invită-l să intre fără balustradă, cu brațul tău aproape.
 - id: 20316
-  source: 'cec98504'
+  source: '3944581e'
   title: Pești în barcă!
   needs: Stă bine în fund
   why: De data asta, chiar trebuie aruncat totul peste bord.
@@ -181,7 +181,7 @@
   easier: Ține palma chiar lângă margine, să lase peștii în ea.
   harder: Cere-i să arunce peștii spre burta ta.
 - id: 20317
-  source: 'e53a5e01'
+  source: '6188879f'
   title: Sania ursulețului
   needs: Merge fără ajutor
   why: Când tragi ceva după tine, mergi într-o parte, iar un braț și jumătate din atenție rămân în cealaltă.
@@ -195,7 +195,7 @@
   easier: Apucați câte un colț și trageți împreună.
   harder: 'Pune ursulețul în fund: așa rămâne pe sanie doar dacă drumul e lin.'
 - id: 20319
-  source: '66394f6b'
+  source: '36ed139c'
   title: Cucu printre genunchi
   needs: Stă în picioare fără ajutor
   why: Să te îndoi de mijloc și să te ridici la loc cere mult echilibru, iar priveliștea e tare nostimă.
@@ -223,7 +223,7 @@
   easier: Îndoaie genunchiul, ca să înalți scaunul.
   harder: Ia bara.
 - id: 20322
-  source: '9a4c1646'
+  source: '3486adba'
   title: Mingea lăudăroasă
   needs: Stă bine în fund
   why: Ca să lovești cu un tub, trebuie să socotești până unde ajunge un braț care a crescut dintr-odată.
@@ -237,7 +237,7 @@
   easier: Lasă-l s-o lovească cu mâna.
   harder: Pune-o unde ajunge doar vârful tubului și lasă-l pe copil să așeze mingea la loc.
 - id: 20324
-  source: '802369af'
+  source: '143b7525'
   title: Mâneca fără sfârșit
   needs: Stă bine în fund
   why: Începe cu două degete care apucă și se termină cu tras când cu o mână, când cu alta.
@@ -251,7 +251,7 @@
   easier: Lasă afară o bucată bună.
   harder: Îndreaptă mâneca spre podea, ca să tragă în jos.
 - id: 20325
-  source: '05b885d2'
+  source: '1a66a727'
   title: Trezește sticla
   needs: Stă bine în fund
   why: Ca să lași în picioare un lucru ușor, îți trebuie o mână domoală și degete care se desfac încet.
@@ -265,7 +265,7 @@
   easier: Fă mâna inel în jurul bazei, ca suport.
   harder: Arată-i cum s-o ridice de gât, cu două degete.
 - id: 20326
-  source: '511b1dfd'
+  source: '271ce88f'
   title: După minge!
   needs: Face câțiva pași fără ajutor
   why: 'Arunci, mergi, te apleci și arunci iar: din drumuri scurte iese o plimbare întreagă.'
@@ -279,7 +279,7 @@
   easier: Poate merge după ea și de-a bușilea.
   harder: Aruncă și tu o dată, spre un teren mai denivelat.
 - id: 20327
-  source: 'd76b982e'
+  source: 'e6a8cf0c'
   title: Taca-taca peste picioare
   needs: Merge puțin fără ajutor
   why: Picioarele tale sunt obstacole moi, peste care învață să ridice bine fiecare talpă.
@@ -293,7 +293,7 @@
   easier: Lasă-l să treacă de-a bușilea.
   harder: Apropie picioarele, ca între ele să încapă un singur pas.
 - id: 20329
-  source: 'b32cef8f'
+  source: 'f750d573'
   title: Răstoarnă stânca
   needs: Stă în picioare fără ajutor
   why: Ca să împingi bine, trebuie să te proptești în picioare și să-ți revii repede când lucrul cedează.
@@ -307,7 +307,7 @@
   easier: Cazi la prima atingere, cu copilul în genunchi.
   harder: Rezistă până când împinge cu adevărat din picioare.
 - id: 20330
-  source: 'fb7aa3c9'
+  source: '075602f2'
   title: Roată în jurul scaunului
   needs: Merge de-a bușilea sau pe lângă mobilă
   why: Colțurile și întoarcerile sunt mai grele decât mersul drept, iar urmărirea asta e numai colțuri.
@@ -321,7 +321,7 @@
   easier: Mergi doar până la latura următoare.
   harder: Schimbă direcția de două ori într-o tură.
 - id: 20332
-  source: 'e7d6ff50'
+  source: 'fb252df1'
   title: Furtună în cratiță
   needs: Stă bine în fund
   why: Învârtitul e un drum nou pentru un braț obișnuit mai mult să lovească.
@@ -335,7 +335,7 @@
   easier: Și frecatul înainte și înapoi face un tunet bun.
   harder: Cere o furtună care se învârte invers.
 - id: 20333
-  source: 'd9d0c805'
+  source: 'cbc2fd3c'
   title: Crește floarea
   needs: Stă o clipă în picioare fără sprijin
   why: Dacă știe să se ridice fără să se țină de ceva, copilul poate porni iar de oriunde ar cădea.
@@ -349,7 +349,7 @@
   easier: Întinde un picior în fața sa, ca să se împingă în el.
   harder: Lasă floarea să vină la tine ca s-o miroși.
 - id: 20334
-  source: '3ec6822b'
+  source: '216313e6'
   title: Pian cu cinci clape
   why: Țintele mici cer întâi un singur deget, apoi arătătorul și degetul mare împreună.
   steps:

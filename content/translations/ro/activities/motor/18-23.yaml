@@ -1,5 +1,5 @@
 - id: 20401
-  source: '9719f35c'
+  source: '818b3708'
   title: Eliberează animalele
   why: Ca să dezlipești ceva, trebuie să ții strâns cu două degete până la capăt.
   steps:
@@ -12,7 +12,7 @@
   easier: Lipește banda doar într-o parte.
   harder: Pune două benzi în cruce, ca să trebuiască scoasă întâi cea de deasupra.
 - id: 20402
-  source: '598ae82f'
+  source: '4a07f833'
   title: Patrula baloanelor
   why: Baloanele de săpun cotesc, urcă și coboară, iar copilul trebuie să facă la fel.
   steps:
@@ -25,7 +25,7 @@
   easier: Prinde unul pe bețișor și întinde-i-l.
   harder: Cere-i să le spargă cu cotul sau cu genunchiul.
 - id: 20403
-  source: '287a7b36'
+  source: '68ea5119'
   title: Ninge cu hârtie
   why: Hârtia se rupe doar când două mâini se înțeleg s-o ia în direcții diferite.
   steps:
@@ -38,7 +38,7 @@
   easier: Tu ții de o parte, copilul trage de cealaltă.
   harder: Dă-i o foaie întreagă, fără nicio ruptură începută.
 - id: 20404
-  source: '9754ae38'
+  source: 'a60b7af3'
   title: Vin pașii cei greoi
   why: Când te fugărește cineva tare nepriceput, mersul grăbit se preface în alergare.
   steps:
@@ -51,7 +51,7 @@
   easier: Urmărește-l în genunchi.
   harder: Ieși-i în față, ca să trebuiască să cotească.
 - id: 20405
-  source: '7f9844a4'
+  source: 'a3144b9f'
   title: Pardon, minge!
   why: Primul șut e de obicei doar un pas cu o minge în cale.
   steps:
@@ -64,7 +64,7 @@
   easier: Mergi alături și dă-i un deget să se țină.
   harder: Să se oprească în spatele mingii, apoi să-și ia avânt cu un picior.
 - id: 20406
-  source: '54a66d6a'
+  source: 'af3dad0e'
   title: Tronul
   why: Să urci, să te întorci și să te așezi sunt trei mișcări, iar ordinea contează.
   steps:
@@ -77,7 +77,7 @@
   easier: Folosește o pernă mai subțire.
   harder: Pune două una peste alta și ține-le bine.
 - id: 20407
-  source: 'c01a47ef'
+  source: '7d4d568a'
   title: Peste balena adormită
   why: Copilul exersează urcatul și coborâtul pe partea cealaltă, iar tu apuci să te întinzi.
   steps:
@@ -103,7 +103,7 @@
   easier: Prinde tu cu coșul orice aruncă.
   harder: Pune coșul drept, la doi pași.
 - id: 20410
-  source: '8d9fc1f1'
+  source: '34762804'
   title: Turtește mușuroaiele
   why: La fiecare călcătură țintită, stă o clipă într-un picior.
   steps:
@@ -116,7 +116,7 @@
   easier: Lasă-l să se țină de piciorul tău când calcă.
   harder: Pune două alături, câte unul pentru fiecare picior.
 - id: 20411
-  source: '905e845f'
+  source: '1c5685e9'
   title: Cu spatele, până în brațe
   why: Când mergi cu spatele, te bizui pe tălpi să găsească o podea pe care n-o vezi.
   steps:
@@ -129,7 +129,7 @@
   easier: Ține-l de șolduri.
   harder: Porniți de la cinci pași.
 - id: 20412
-  source: '0e5ad3bc'
+  source: '7a3644b0'
   title: Pe sub barieră
   why: Ca să mergi și să te apleci în același timp, trebuie să știi bine unde ți-e creștetul.
   steps:
@@ -142,7 +142,7 @@
   easier: Ține bariera cât să-i atingă doar părul.
   harder: Coboar-o atât încât să fie mai simplu să pășească peste ea.
 - id: 20416
-  source: '408a5e98'
+  source: 'd71e52a9'
   title: Păsărica din tel
   why: Printre sârme încap doar vârfurile degetelor, așa că apucatul fin are aici un rost.
   steps:
@@ -155,7 +155,7 @@
   easier: Lasă coada afară și ține tu telul.
   harder: Pune două păsări deodată.
 - id: 20418
-  source: '73c2b27f'
+  source: '219bfa04'
   title: Repede, la adăpost!
   why: O ploaie închipuită preface plimbarea în întoarcere, fugă și oprire.
   steps:
@@ -168,7 +168,7 @@
   easier: Fă acoperișul la doi pași, drept în fața sa.
   harder: Vântul împinge încet acoperișul într-o parte, iar copilul trebuie să țină pasul ca să nu se ude.
 - id: 20419
-  source: '0f2ce715'
+  source: '5e75a124'
   title: Până la copac și înapoi
   why: O fugă dus-întors are și pornire, și oprire, și întoarcere, iar la capăt ești mereu tu.
   steps:
@@ -181,7 +181,7 @@
   easier: Mergeți împreună, iar la întoarcere aleargă cu puțin înainte.
   harder: Încarcă ambele mâini, pentru doi copaci dintr-un drum.
 - id: 20421
-  source: '317aee4a'
+  source: '867ecc99'
   title: Hopa sus din cutie
   why: Ghemuitul adânc și întinsul rapid pregătesc săritura, cu mult înainte ca tălpile să se desprindă.
   steps:
@@ -194,7 +194,7 @@
   easier: Lăsați-vă doar pe jumătate, cu mâinile copilului pe genunchii tăi.
   harder: Țâșniți până pe vârfuri și rămâneți așa o clipă.
 - id: 20422
-  source: 'b8e75e91'
+  source: '014543ea'
   title: Hei-rup!
   why: Ca să ridici o minge deasupra capului și să rămâi apoi în picioare, lucrează tot corpul.
   steps:
@@ -207,7 +207,7 @@
   easier: Întinde picioarele pe iarbă.
   harder: Ține un braț deasupra genunchilor, ca să înalți zidul.
 - id: 20423
-  source: '9333cfb4'
+  source: '83f06c50'
   title: Călare pe buștean
   why: Aplecatul mult într-o parte și revenirea pun la treabă burta și mijlocul.
   steps:
@@ -220,7 +220,7 @@
   easier: Râul rămâne liniștit, iar peștele, la nivelul genunchiului.
   harder: Peștele apare puțin mai în spate.
 - id: 20425
-  source: 'af8c0090'
+  source: 'bec9dee7'
   title: Întinde și… pac!
   why: Ambele mâini trebuie să țină strâns, apoi să se desfacă în aceeași clipă.
   steps:
@@ -233,7 +233,7 @@
   easier: Copilul doar ține, iar tu te lași pe spate până îi alunecă dintre degete.
   harder: Cere o întindere mică, cu un „pac” mic, apoi una uriașă.
 - id: 20426
-  source: '60903512'
+  source: 'ecf67788'
   title: Bate talpa!
   why: Ridicatul piciorului spre o țintă cere același echilibru ca băgatul lui în pantaloni.
   steps:
@@ -246,7 +246,7 @@
   easier: Jucați-vă cu copilul așezat pe jos.
   harder: Să încerce o atingere rapidă fără să se țină.
 - id: 20428
-  source: '33e501d8'
+  source: '91e83d9c'
   title: Trecătoarea
   why: Când locul devine prea strâmt ca să meargă drept, copilul descoperă mersul într-o parte.
   steps:
@@ -259,7 +259,7 @@
   easier: Oprește-te la lățimea umerilor săi.
   harder: Așază-te cu picioarele de-a lungul peretelui, pentru o trecătoare mult mai lungă.
 - id: 20429
-  source: 'aeb6cf4e'
+  source: '1dd07484'
   title: La drum lung
   why: Ca să țină roțile pe linie, copilul merge de-a bușilea, stă pe vine și se întinde, fără pauză.
   steps:
@@ -272,7 +272,7 @@
   easier: Fă tot drumul pe podea.
   harder: Adaugă o curbă strânsă și un drum lateral pe perete.
 - id: 20430
-  source: 'd4546515'
+  source: '85a3b7f1'
   title: Batem spuma
   why: Amestecatul încet nu face nimic, deci copilul află cât de iute poate merge încheietura.
   steps:
@@ -311,7 +311,7 @@
   easier: Mâinile pot împinge în podea, ca niște vâsle.
   harder: Mută portul într-o parte, ca vaporașul să aibă de cotit.
 - id: 20434
-  source: '96785fba'
+  source: 'c8b6855c'
   title: Șervețelul din cer
   why: Un șervețel cade destul de încet ca mâinile unui copil mic să ajungă la timp.
   steps:

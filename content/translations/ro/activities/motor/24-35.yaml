@@ -1,5 +1,5 @@
 - id: 20501
-  source: 'a76852b7'
+  source: '43cf05bc'
   title: Gol printre picioare
   why: O poartă care vorbește dă o direcție șuturilor.
   steps:
@@ -12,7 +12,7 @@
   easier: Mută-te legănat în calea mingii.
   harder: Stai mai departe și cere un șut cu celălalt picior.
 - id: 20502
-  source: '5e84d283'
+  source: '3f1c5719'
   title: Popice vorbărețe
   why: Ca să dobori popicele, trebuie să împingi tare; ca să le ridici, abia să le atingi.
   steps:
@@ -25,7 +25,7 @@
   easier: Folosiți cea mai mare minge, de la un pas.
   harder: Rărește sticlele și întreabă-l pe care o țintește.
 - id: 20503
-  source: 'dce0f74f'
+  source: '48cd179a'
   title: Ora mesei la zoo
   why: Fiecare animal își poartă altfel greutatea, iar copilul le încearcă pe toate.
   steps:
@@ -38,7 +38,7 @@
   easier: Rămâneți la un singur animal și mergeți împreună.
   harder: Schimbă animalul la jumătatea drumului.
 - id: 20504
-  source: '738cc17e'
+  source: '85efb6da'
   title: Mersul pe sârmă
   why: Urmând o linie, pașii lați ai copilului se strâng pe o cărare mai îngustă.
   steps:
@@ -51,7 +51,7 @@
   easier: Lipește două linii, să meargă printre ele.
   harder: Să se oprească la mijloc, să atingă podeaua și să meargă mai departe.
 - id: 20505
-  source: '830fd716'
+  source: '4420c591'
   title: Peste, pe sub, roată și acasă
   why: Tu ești tot traseul cu obstacole, deci copilul ba pășește, ba se târăște, ba aleargă.
   steps:
@@ -64,7 +64,7 @@
   easier: Un singur obstacol la fiecare drum.
   harder: Ia o formă fără să spui nimic și lasă-l să hotărască pe unde trece.
 - id: 20506
-  source: 'f77bfed9'
+  source: 'a2d91238'
   title: Sare pâinea din prăjitor
   why: E mai ușor să te desprinzi cu ambele picioare deodată când ai de ce să te ții.
   steps:
@@ -77,7 +77,7 @@
   easier: Ține-l de coaste și saltă-l un pic.
   harder: Să sară fără să se țină de prăjitor.
 - id: 20507
-  source: '83864fb0'
+  source: 'a34f8779'
   title: Șoricei sub călcâie
   why: E mai greu să rămâi pe vârfuri decât să te ridici, iar șoriceii sunt un motiv bun să rămâi.
   steps:
@@ -103,7 +103,7 @@
   easier: Deschide după o singură rotire.
   harder: Cifrul e două rotiri într-o parte și două înapoi.
 - id: 20509
-  source: 'e82819c3'
+  source: 'ef24a82d'
   title: Stoarce norul
   why: Răsucitul scoate apa pe care strânsul o lasă înăuntru.
   steps:
@@ -129,7 +129,7 @@
   easier: Folosește o carte cu pagini de carton.
   harder: Alege o carte cu pagini subțiri și lasă-l s-o țină pe genunchi.
 - id: 20511
-  source: '9c83d211'
+  source: '46c2f30e'
   title: O pagină, o mișcare
   why: Copilul trece mereu de la mișcări mari la degete atente și înapoi.
   steps:
@@ -142,7 +142,7 @@
   easier: Faceți mișcările pe loc și ridică tu puțin fiecare pagină.
   harder: Lasă-l să aleagă personajul și să-i găsească mișcarea.
 - id: 20512
-  source: '0bc60c7c'
+  source: '75244f85'
   title: Cu două trepte mai sus
   why: La fiecare treaptă, un singur picior ridică tot corpul, iar premiul e că te întrece în înălțime.
   steps:
@@ -181,7 +181,7 @@
   easier: Pune cuiburile la patru pași unul de altul.
   harder: Mai ia pe furiș câte unul înapoi, ca să trebuiască să se grăbească.
 - id: 20516
-  source: 'a53011d4'
+  source: '4de779c4'
   title: Brațele coșuleț
   why: Prima prindere e, de fapt, o îmbrățișare dată la timp.
   steps:
@@ -194,7 +194,7 @@
   easier: Jucați stând jos, ca poala să prindă ce scapă din brațe.
   harder: Arunc-o ușor, în boltă joasă, de la un pas mare.
 - id: 20518
-  source: '2fd04a78'
+  source: '105a49ee'
   title: Porumb pe grătar
   why: Rostogolitul cu corpul întins face umerii și șoldurile să se miște împreună.
   steps:
@@ -207,7 +207,7 @@
   easier: Ajută-i șoldul cu mâna.
   harder: Cere-i să se oprească în echilibru pe o parte, ca să se coacă și marginea.
 - id: 20519
-  source: 'bbe9a85c'
+  source: 'fad71c51'
   title: Bulgări peste zid
   why: O țintă care apare și dispare cere aruncări iuți, pe deasupra umărului.
   steps:
@@ -220,7 +220,7 @@
   easier: Rămâi la vedere și vino mai aproape.
   harder: Ascunde-te după ce numeri rar până la trei.
 - id: 20522
-  source: '2021594c'
+  source: '28d06994'
   title: Calcă-mi umbra
   why: Când alergi după o formă de pe jos, fuga se amestecă cu salturi neașteptate.
   steps:
@@ -233,7 +233,7 @@
   easier: Stai pe loc și lasă-l să sară pe toată umbra.
   harder: Ghemuiește-te în ultima clipă, ca umbra să se strângă.
 - id: 20523
-  source: '4ce6571a'
+  source: '5f64cf20'
   title: Saltul care zguduie lumea
   needs: Începe să sară
   why: Copilul încearcă sărituri mici și mari, ca să vadă ce pățești tu la fiecare.
@@ -247,7 +247,7 @@
   easier: Te zguduie la fel de bine o bătaie din picior sau o îndoire de genunchi.
   harder: Pământul se mișcă doar la aterizarea pe ambele picioare deodată.
 - id: 20525
-  source: '4b0cfcb6'
+  source: '9bad2eac'
   title: Avionul face plinul
   why: Copilul se înclină în curbe și învață să încetinească înainte să ajungă.
   steps:
@@ -260,7 +260,7 @@
   easier: Să zboare în linie dreaptă, dus-întors.
   harder: Cere-i să coboare o aripă la viraje.
 - id: 20527
-  source: '6f128157'
+  source: '783b536a'
   title: Sus podul, vine vaporul!
   why: Să ridici șoldurile și să le ții sus e muncă serioasă pentru picioare și spate.
   steps:
@@ -286,7 +286,7 @@
   easier: Să urce cu tălpile pe palmele tale.
   harder: Cere pași atât de ușori încât să nu-i auzi.
 - id: 20532
-  source: 'e84dcfdc'
+  source: 'ede47474'
   title: Ploaie pentru flori
   why: Copilul trage o linie care pornește dintr-un loc și se oprește în altul.
   steps:
@@ -312,7 +312,7 @@
   easier: Mai îngăduie câte o labă.
   harder: Să ducă întâi mingea de jur împrejurul tău.
 - id: 20536
-  source: '00694570'
+  source: 'd58dee50'
   title: Copacul în bătaia vântului
   why: Copilul află cât se poate apleca fără să-și miște picioarele.
   steps:
@@ -325,7 +325,7 @@
   easier: Leagănă-te odată cu el, ținându-l de mijloc.
   harder: Sădește-l cu picioarele lipite.
 - id: 20537
-  source: '0923a886'
+  source: 'b621c10c'
   title: Țestoasa și carapacea
   why: Când povara poate aluneca, merită să mergi de-a bușilea încet și drept.
   steps:
@@ -338,7 +338,7 @@
   easier: Ține un deget pe carapace.
   harder: Următoarea salată crește în spate, ca să trebuiască să se întoarcă.
 - id: 20539
-  source: 'e8e1e467'
+  source: '69cd20b5'
   title: Fălci de crocodil
   needs: Sare cu ambele picioare
   why: Picioarele trebuie să-și schimbe locul în puținul timp cât sunt în aer.
@@ -352,7 +352,7 @@
   easier: Lasă-l să se sprijine de perete.
   harder: Să clănțăne de trei ori fără pauză.
 - id: 20540
-  source: 'cbd02e59'
+  source: '73330894'
   title: Șut la deal
   why: Panta întoarce fiecare șut, destul de încet cât să încerce să lovească mingea din mers.
   steps:
@@ -365,7 +365,7 @@
   easier: Oprește mingea cu piciorul înainte de fiecare șut.
   harder: Urcă pe pantă și vezi dacă o poate trimite până la tine.
 - id: 20542
-  source: 'e2d410b1'
+  source: '73aca38c'
   title: Degetul mare dă bună ziua
   why: Când degetul mare atinge fiecare vârf, degetele învață să se miște pe rând.
   steps:
@@ -378,7 +378,7 @@
   easier: Vizitați doar primele două degete.
   harder: Parcurgeți tot șirul, dus și întors.
 - id: 20543
-  source: 'ff8d60a7'
+  source: '5e57ab1b'
   title: Mingea pupăcioasă
   why: Ca să te ferești, trebuie să ghicești încotro se duce mingea.
   steps:
@@ -391,7 +391,7 @@
   easier: Arată-i în ce parte să se ferească.
   harder: Rostogolește-o de mai aproape și mai pe neașteptate.
 - id: 20544
-  source: '5a39a62f'
+  source: '667d8ba2'
   title: Liftul din picioare
   why: Picioarele trebuie să strângă împreună, în timp ce burta ridică.
   steps:
@@ -430,7 +430,7 @@
   easier: Lasă-l să coboare râma până îi intră coada înăuntru.
   harder: Înainte de fiecare râmă, să zboare o dată prin cameră și să se oprească deasupra ciocului.
 - id: 20547
-  source: '01e218bd'
+  source: '81798499'
   title: Trage-ne la mal!
   why: Trasul merge cel mai bine când o mână ține, iar cealaltă se întinde înainte.
   steps:
@@ -443,7 +443,7 @@
   easier: Împăturește cearșaful la jumătate din lungime.
   harder: Apasă ușor pe capătul îndepărtat, ca un curent puternic.
 - id: 20548
-  source: '1ae2d692'
+  source: 'c61c25cd'
   title: Foaia care se ține de tine
   needs: Aleargă bine
   why: Trucul merge doar în viteză, deci copilul are de ce să nu se oprească.

@@ -12,7 +12,7 @@
   easier: Ține tu sfoara în sus, iar copilul lasă pastele să cadă pe ea.
   harder: Folosiți paste mai înguste.
 - id: 20602
-  source: 'ffece287'
+  source: '677a3b0a'
   title: Frigăruie de frunze
   why: Ca să găurești o frunză fără s-o rupi, trebuie să știi când să te oprești din apăsat.
   steps:
@@ -38,7 +38,7 @@
   easier: Pune toți crabii în față.
   harder: Are voie doar cu degetul mare și încă unul.
 - id: 20605
-  source: '3a954b16'
+  source: 'dde1d21e'
   title: Frizeria de hârtie
   why: Fâșiile înguste cad dintr-o singură tăietură, și așa începe decupatul.
   steps:
@@ -51,7 +51,7 @@
   easier: Întinde fiecare șuviță, cu degetele cât mai departe de foarfecă.
   harder: Să țină clientul cu mâna sa și să tundă totul la același nivel.
 - id: 20606
-  source: '4e2a6cc7'
+  source: 'ec4b1daa'
   title: Podeaua e lavă
   why: Pașii lungi între insule moi cer un plan și o aterizare sigură.
   steps:
@@ -64,7 +64,7 @@
   easier: Lipește insulele una de alta.
   harder: Să se oprească pe insula din mijloc și să stea o clipă într-un picior.
 - id: 20607
-  source: 'ffadb117'
+  source: '7e22978f'
   title: Semaforul
   why: Ca să te oprești din fugă, ai nevoie de genunchi îndoiți și de o clipă de răgaz.
   steps:
@@ -116,7 +116,7 @@
   easier: O aripă se poate sprijini de perete.
   harder: Peștele se codește cât numeri până la șase.
 - id: 20611
-  source: '03ef3a83'
+  source: '623e2371'
   title: Râul se umflă
   why: O distanță tot mai mare îi arată copilului cât ajută brațele și genunchii la sărit.
   steps:
@@ -129,7 +129,7 @@
   easier: Lățește râul cu câte două degete.
   harder: Să aterizeze fără să pună mâinile jos.
 - id: 20613
-  source: 'e21feb1e'
+  source: 'ee150e5a'
   title: Masa fugară
   why: Mersul în mâini și picioare cu burta în sus întoarce pe dos mersul de-a bușilea.
   steps:
@@ -142,7 +142,7 @@
   easier: Masa se poate așeza între pași.
   harder: Să meargă într-o parte, fără să piardă farfuria.
 - id: 20614
-  source: '349b396a'
+  source: 'cb074817'
   title: Oul vede lumea
   why: Lingura trebuie să rămână dreaptă în timp ce copilul se întinde, se ghemuiește și se răsucește.
   steps:
@@ -155,7 +155,7 @@
   easier: Să țină lingura aproape de ou, cu ambele mâini.
   harder: Să treacă lingura în cealaltă mână, cu oul în ea.
 - id: 20615
-  source: '77f3cefb'
+  source: '6cf25bdf'
   title: În galop spre grajd
   why: La galop, același picior e mereu în față, iar alergarea capătă un ritm nou, săltat.
   steps:
@@ -194,7 +194,7 @@
   easier: Începe cu o mână lipită de burtă.
   harder: Lipește o mână de o talpă.
 - id: 20618
-  source: '77965e8e'
+  source: '2f252432'
   title: Supa zburătoare
   why: Fără grija apucatului, copilul se poate gândi doar cum să ajungă dedesubt.
   steps:
@@ -246,7 +246,7 @@
   easier: Fă drumul lat, cu o singură curbă lină.
   harder: Adaugă un pod îngust și o buclă.
 - id: 20627
-  source: '0a7066cf'
+  source: '844b4b5f'
   title: Slalom cu surprize
   why: Copilul își schimbă direcția din fugă, la un semn pe care trebuie să-l pândească.
   steps:
@@ -259,7 +259,7 @@
   easier: Arată-i partea înainte să pornească.
   harder: Fă semnul mai târziu și pune-l să te ocolească de tot.
 - id: 20629
-  source: '30da467d'
+  source: 'bb9252c3'
   title: Șopârla și uliul
   why: La târâtul pe burtă, fiecare cot lucrează cu genunchiul opus.
   steps:
@@ -272,7 +272,7 @@
   easier: Adu piatra la două lungimi de corp.
   harder: Să se târască înapoi cu coada înainte.
 - id: 20630
-  source: '85abb757'
+  source: 'ec566f28'
   title: Sari la clopot
   why: Ca să atingi ceva chiar în vârful săriturii, brațul și picioarele trebuie să se potrivească.
   steps:
@@ -285,7 +285,7 @@
   easier: Ține-l unde aproape ajunge de pe vârfuri.
   harder: Să-l atingă cu ambele mâini deodată.
 - id: 20631
-  source: '53c458ad'
+  source: '28926496'
   title: Puiul de cangur
   why: Cu un pasager între genunchi, picioarele sar ca unul singur.
   steps:
@@ -298,7 +298,7 @@
   easier: Are voie să meargă legănat.
   harder: Să ajungă din sărituri mai puține și mai lungi.
 - id: 20634
-  source: '4ccffc50'
+  source: '3a00642c'
   title: Poza de campion
   why: Să oprești mingea cu talpa înseamnă echilibru într-un picior, contra cronometru.
   steps:
@@ -311,7 +311,7 @@
   easier: Să țină călcâiul pe pământ și s-o prindă sub vârful ridicat.
   harder: Încurcă-te cu aparatul, ca poza să dureze.
 - id: 20635
-  source: 'efcef92f'
+  source: '6f3640bf'
   title: Dealuri și fântâni
   why: E greu să alergi, să te ghemuiești și să întorci frumos un pahar, toate în grabă.
   steps:
@@ -324,7 +324,7 @@
   easier: Oprește-te din întors când ajungi la zece.
   harder: Cu o singură mână și cu paharele mai rare.
 - id: 20636
-  source: '922bba0d'
+  source: '9631c63a'
   title: Cercul care bâzâie
   why: Ca să treci fără să atingi, trebuie să știi unde ai fiecare mână și picior, chiar și în spate.
   steps:
@@ -350,7 +350,7 @@
   easier: O jumătate de pahar, ținut cu două mâini.
   harder: Câte un pahar în fiecare mână.
 - id: 20639
-  source: '724deb08'
+  source: '30a0f314'
   title: Omida poștaș
   why: Un capăt al corpului trebuie să aștepte cât se mișcă celălalt.
   steps:
@@ -376,7 +376,7 @@
   easier: Trage câte un pui de somn lung, cu spatele.
   harder: Să treacă pe la toate cele trei insule fără odihnă.
 - id: 20642
-  source: '5dccde31'
+  source: 'f4e62466'
   title: Cât de sus sare?
   why: Copilul descoperă că mingea sare cu atât mai sus cu cât o trântește mai tare.
   steps:
@@ -402,7 +402,7 @@
   easier: Fă pauză între bătăi.
   harder: Driblează-l cu spatele și pe după un colț.
 - id: 20645
-  source: '57b36467'
+  source: '637a40b3'
   title: Doar paharul din vârf
   why: O țintă la înălțimea pieptului cere o aruncare adevărată, pe deasupra umărului, cu pas.
   steps:
@@ -415,7 +415,7 @@
   easier: Faceți piramida din șase pahare, ca ținta să fie mai lată.
   harder: Să pășească înainte cu acel picior chiar când aruncă.
 - id: 20647
-  source: 'f460180b'
+  source: '4937f886'
   title: Creangă sus, val jos
   why: Copilul are o secundă să aleagă dacă sare sau se apleacă.
   steps:
@@ -441,7 +441,7 @@
   easier: Să meargă toate degetele, ca un păianjen de circ.
   harder: Să facă exercițiul cu spatele sau cu cealaltă mână.
 - id: 20650
-  source: '8a51c0ec'
+  source: 'ef6f57a4'
   title: Bicicleta talpă în talpă
   why: Un picior împinge când celălalt cedează, exact ca pe pedale.
   steps:
@@ -467,7 +467,7 @@
   easier: Să zboare doar cu brațele.
   harder: Să se încline într-o parte, ca să ocolească un turn.
 - id: 20653
-  source: 'c7c8b881'
+  source: '0e119a21'
   title: Pe orbită în jurul burții
   why: Mâinile trebuie să se găsească acolo unde ochii nu le pot ajuta.
   steps:
@@ -506,7 +506,7 @@
   easier: Împăturește prosopul ca pe o scândură.
   harder: Să se întoarcă la mijloc și să le aducă la start.
 - id: 20656
-  source: 'f10a434b'
+  source: '03b6d588'
   title: Popice cu spatele
   why: Când țintești printre genunchi, o simplă rostogolire de minge devine ceva nou.
   steps:

@@ -1,5 +1,5 @@
 - id: 20701
-  source: '0f08159a'
+  source: '36b7d930'
   title: Hopa-Mitică
   why: Te poți legăna înapoi în șezut doar cât timp rămâi ghem.
   steps:
@@ -12,7 +12,7 @@
   easier: Să se țină pe sub coapse și să arunce picioarele înainte ca să se ridice.
   harder: Să stea sus în echilibru și să-ți facă cu ambele mâini.
 - id: 20702
-  source: '8b5bdaab'
+  source: '331f6758'
   title: Cartoful fierbinte
   why: Prinsul și aruncatul încep să se lege într-o singură mișcare.
   steps:
@@ -51,7 +51,7 @@
   easier: Mingea poate sări de două ori pe drum.
   harder: Desenează înăuntru un timbru mai mic, pentru livrare rapidă.
 - id: 20705
-  source: 'ea8544c9'
+  source: 'e1e3bd83'
   title: Prinde la marginea mesei
   why: Copilul ghicește drumul unei bile și duce paharul la locul potrivit înaintea ei.
   steps:
@@ -103,7 +103,7 @@
   easier: Începe cu cinci asteroizi, depărtați.
   harder: La fiecare zbor, să dea roată unui asteroid.
 - id: 20711
-  source: '22184e1d'
+  source: '7dc906fb'
   title: Cine aruncă mai aproape?
   why: Câștigă cine ajunge mai aproape, deci copilul trebuie să-și măsoare forța.
   steps:
@@ -116,7 +116,7 @@
   easier: Copilul aruncă de la doi pași mai aproape decât tine.
   harder: Puneți capacul o dată foarte aproape și o dată foarte departe.
 - id: 20714
-  source: '4c699087'
+  source: '5bc69540'
   title: Busola săritoare
   why: Ca să te întorci în aer, îți trebuie avânt, iar ca să te oprești, o aterizare sigură.
   steps:
@@ -169,7 +169,7 @@
   easier: Se poate sprijini de antebrațul tău tot drumul.
   harder: Valurile duc pantoful puțin mai departe.
 - id: 20718
-  source: '2616b4d3'
+  source: '36ed9bb2'
   title: Trei pe podea
   why: Copilul inventează poziții de echilibru potrivite cu un număr.
   steps:
@@ -195,7 +195,7 @@
   easier: Coada poate atinge pământul cu un deget.
   harder: Trei înghițituri fără să pună piciorul jos.
 - id: 20720
-  source: '6e21d28c'
+  source: '229a5854'
   title: Magazinul de scaune invizibile
   why: Să stai pe nimic e un truc grozav și cere picioare foarte sigure.
   steps:
@@ -221,7 +221,7 @@
   easier: Ține un picior lipit de podea.
   harder: Se pune doar spatele genunchiului.
 - id: 20722
-  source: 'c814e45d'
+  source: 'd923e9af'
   title: Portarul
   why: Cu pași laterali, copilul se mută fără să scape mingea din ochi.
   steps:
@@ -338,7 +338,7 @@
   easier: Foca îi oferă capul drept sprijin.
   harder: Să prindă și să înghită un pește închipuit, stând în echilibru.
 - id: 20737
-  source: '76473e60'
+  source: 'b948b12d'
   title: Sosire cu încetinitorul
   why: La un pas foarte lent, stai aproape tot timpul într-un picior.
   steps:
@@ -377,7 +377,7 @@
   easier: Răsfiră grămada și treci cu vederea micile tresăriri.
   harder: Să le ridice cu ajutorul altui pai.
 - id: 20740
-  source: 'b2d72607'
+  source: '2103f8e3'
   title: Păianjenul mănâncă hârtie
   why: Degetele adună totul, iar încheietura stă pe loc.
   steps:
@@ -403,7 +403,7 @@
   easier: Să stea cu genunchii pe podea.
   harder: Fiecare mână apasă clapa din partea opusă.
 - id: 20744
-  source: '6dd98792'
+  source: '2f1577d9'
   title: Cu tălpile în caramel
   why: Mutând greutatea între călcâie și vârfuri, copilul se deplasează fără să facă vreun pas.
   steps:

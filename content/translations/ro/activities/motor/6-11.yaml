@@ -1,5 +1,5 @@
 - id: 20201
-  source: '9d14e337'
+  source: '3f7b4bdc'
   title: Ceasul pe burtică
   needs: Se ridică în mâini când stă pe burtică
   why: Rotitul pe loc e adesea primul fel în care un bebeluș ajunge undeva.
@@ -13,7 +13,7 @@
   easier: Mut-o doar cu o palmă.
   harder: Încercați o jumătate de cerc până să bată ora.
 - id: 20202
-  source: 'c28d2a1e'
+  source: '2be6908d'
   title: Spectacol cu foci
   needs: Se sprijină pe antebrațe când stă pe burtică
   why: Urmărindu-ți fața în sus, bebelușul trece de pe coate pe brațele întinse.
@@ -27,7 +27,7 @@
   easier: Frecați-vă nasurile stând pe coate.
   harder: Sus, întinde-i o înotătoare, s-o atingă cu o mână.
 - id: 20203
-  source: 'e8a6a175'
+  source: 'd2e0b69b'
   title: De-a dura pe covor
   needs: Începe să se rostogolească
   why: Când la capătul drumului ești tu, rostogolitul devine un fel de a călători.
@@ -55,7 +55,7 @@
   easier: Lasă-l să se sprijine pe gamba ta, care e mai sus decât podeaua.
   harder: Adu vedeta destul de aproape ca s-o atingă cu o mână.
 - id: 20205
-  source: '32addfe9'
+  source: 'c71109dd'
   title: Saltul broscuței
   needs: Își ține pieptul ridicat când stă pe burtică
   why: Bebelușul descoperă că, dacă împinge cu tălpile înapoi, tot corpul pleacă înainte.
@@ -69,7 +69,7 @@
   easier: Lasă-l doar să apese și să-ți simtă mâinile, fără să înainteze.
   harder: Oferă peretele unui picior, apoi celuilalt.
 - id: 20206
-  source: '20a25184'
+  source: 'd5e6846e'
   title: Nu încape în tunel
   needs: Ține o jucărie și își apropie mâinile
   why: Un pumn plin nu trece prin mânecă, așa că bebelușul are un motiv adevărat să schimbe mâna.
@@ -83,7 +83,7 @@
   easier: Apropie-i ușor coatele, până ajung ambele mâini pe zornăitoare.
   harder: Începe cu mâna plină, ca zornăitoarea să treacă de două ori.
 - id: 20207
-  source: '2b964626'
+  source: 'c473b0cb'
   title: Cine trage mai tare?
   why: Când ține de ceva care se opune un pic, bebelușul simte câtă putere are în mâini.
   steps:
@@ -96,7 +96,7 @@
   easier: Răsucește prosopelul într-un sul care să-i umple pumnul.
   harder: Mișcă de capătul tău, ca să aibă nevoie de ambele mâini.
 - id: 20208
-  source: 'ea00902a'
+  source: '0ef2e12f'
   title: Pomul cu șosete
   needs: Stă în fund cu ajutor
   why: Fiecare șosetă atârnă în alt loc, așa că de fiecare dată trebuie să țintească din nou.
@@ -110,7 +110,7 @@
   easier: Lasă-l să se rezeme de tine și să folosească ambele mâini.
   harder: Fă șosetele să crească la înălțimea umărului, într-o parte.
 - id: 20210
-  source: 'f70e9f2e'
+  source: 'ff9242f9'
   title: Pescuit alunecos
   needs: Stă în fund cu ajutor
   why: O minge care plutește scapă dintr-o singură mână, așa că bebelușul trebuie s-o prindă cu amândouă.
@@ -123,7 +123,7 @@
   easier: Ține mingea pe loc, de dedesubt.
   harder: Las-o să vină încet dintr-o parte.
 - id: 20211
-  source: '126f4c5e'
+  source: '36f79bd6'
   title: Jos căciula!
   needs: Stă în fund cu ajutor
   why: Când se întinde mai sus de umeri, bebelușul își îndreaptă spatele.
@@ -137,7 +137,7 @@
   easier: Înclină-te până în dreptul mâinilor.
   harder: Înclină-te de fiecare dată mai puțin.
 - id: 20212
-  source: '56086f34'
+  source: '43266b29'
   title: Uriașul din poală
   needs: Își ține bine capul și împinge în picioare
   why: Când își întinde picioarele, bebelușul ajunge, în sfârșit, mai înalt decât tine.
@@ -164,7 +164,7 @@
   easier: Ține bușteanul nemișcat și lasă-l doar să privească gândăcelul.
   harder: Du gândăcelul mai departe și ajută bebelușul să treacă cu totul peste buștean.
 - id: 20215
-  source: '8eb739f9'
+  source: '6539ac9a'
   title: Degete la plimbare
   needs: Stă în fund cu ajutor
   why: 'Ca să prinzi ceva care se mișcă, nu ajunge să țintești: trebuie să alegi și momentul.'
@@ -178,7 +178,7 @@
   easier: Plimbărețul se oprește și bate din picior.
   harder: Treci la trap, fără oprire.
 - id: 20217
-  source: '8f66276a'
+  source: 'b66ecca6'
   title: Colet la ușa din spate
   needs: Stă bine în fund
   why: După statul în fund, următoarea aventură e să se răsucească fără să cadă.
@@ -191,7 +191,7 @@
   easier: Ciocăne lângă genunchi.
   harder: Livrează puțin mai în spate sau la înălțimea umărului.
 - id: 20218
-  source: '29e930d6'
+  source: '4c64dae6'
   title: Sus, pe o parte
   needs: Stă o clipă în fund și se ridică în mâini
   why: Bebelușii se ridică în fund trecând pe o parte, iar fiecare schimbat e un prilej să încerce drumul.
@@ -205,7 +205,7 @@
   easier: Începe de la jumătate, cu bebelușul rezemat într-o parte de coapsa ta.
   harder: Ține-i doar șoldul și lasă-l să facă restul.
 - id: 20219
-  source: '7718eeda'
+  source: 'daf4f77d'
   title: Șoricelul urcă la etaj
   needs: Stă bine în fund și se sprijină în mâini
   why: Urmărind o jucărie de jos în sus, bebelușul se lasă din șezut și se ridică la loc.
@@ -219,7 +219,7 @@
   easier: Condu-i șoldul spre podea în timp ce se împinge în sus.
   harder: Începe cu bebelușul culcat și șoricelul deja la etaj.
 - id: 20220
-  source: 'e56e14cc'
+  source: '74fe6e70'
   title: Fuga melcului
   needs: Merge de-a bușilea sau se târăște
   why: O urmărire pe care o câștigă sigur îl duce puțin mai departe pe cel abia pornit de-a bușilea.
@@ -261,7 +261,7 @@
   easier: Începe cu o singură pernă plată.
   harder: Fă un lanț din trei munți, cu o vale între ei.
 - id: 20223
-  source: '35bc747f'
+  source: 'a5fcbaf2'
   title: Zdrang!
   needs: Stă bine în fund
   why: E mai greu să dai drumul decât să apuci, iar un zgomot pe cinste răsplătește efortul.
@@ -275,7 +275,7 @@
   easier: Ridică cratița până când cubul îi atinge fundul.
   harder: Mut-o într-o parte, ca să dea drumul cubului cu brațul întins.
 - id: 20224
-  source: 'f5abdb89'
+  source: 'c9216060'
   title: Cine stă în vizuină?
   why: O gaură prea mică pentru toată mâna îndeamnă un deget să lucreze singur.
   steps:
@@ -288,7 +288,7 @@
   easier: Lărgește gaura, să încapă mai multe degete.
   harder: Întoarce deschizătura într-o parte.
 - id: 20228
-  source: '4b738955'
+  source: '7fc5e0da'
   title: Cățărare pe om mare
   needs: Începe să se ridice ținându-se de ceva
   why: De tine se ține mai bine decât de orice mobilă, iar tu știi și să prinzi.
@@ -302,7 +302,7 @@
   easier: Începe cu bebelușul așezat pe coapsa ta, cu tălpile pe podea.
   harder: Ridică-te în genunchi, ca să nu se mai ajute de poala ta.
 - id: 20229
-  source: 'c9b72ff6'
+  source: '562fdc08'
   title: Gol din șezut
   needs: Stă în fund cu ajutor
   why: Stând în fund, bebelușul vede în sfârșit ce fac picioarele din care tot dă.
@@ -316,7 +316,7 @@
   easier: Ține mingea așa încât să-i apese ușor tălpile.
   harder: Lasă puțin loc între degete și minge.
 - id: 20232
-  source: 'e1885676'
+  source: '0b0c11cc'
   title: Cine a luat chifla?
   needs: Stă în fund aproape fără ajutor
   why: Ca să scoți ceva dintr-o adâncitură strâmtă, trebuie să scormonești cu degetele îndoite.

@@ -38,7 +38,7 @@
   easier: Ține o palmă în față, s-o atingă cu fiecare genunchi.
   harder: Mergeți săltat în formă de opt.
 - id: 20804
-  source: 'fa2d663c'
+  source: '28ea6aa3'
   title: Țaca, paca
   why: Să-ți aștepți rândul cu un picior lipit în fața celuilalt e deja un exercițiu de echilibru.
   steps:
@@ -77,7 +77,7 @@
   easier: Mingea poate sări o dată la toate probele.
   harder: Să ia totul de la capăt, cu un pas mai în spate.
 - id: 20807
-  source: '1200dd0e'
+  source: '6135aea9'
   title: Nu lăsa mingea să adoarmă
   why: Ca să bați mingea, o întâmpini când urcă și o împingi înapoi.
   steps:
@@ -129,7 +129,7 @@
   easier: S-o lase să sară o dată și s-o lovească la coborâre.
   harder: Să-ți trimită una ușor, drept în brațe.
 - id: 20814
-  source: '57a057a0'
+  source: '69025ff4'
   title: Prima jonglerie
   why: Cu șervețele, jonglatul adevărat merge destul de încet ca să aibă copilul timp să gândească.
   steps:
@@ -207,7 +207,7 @@
   easier: Sprijină celălalt capăt pe degetul tău.
   harder: La capăt, să rotească creionul ca pe o morișcă.
 - id: 20825
-  source: 'ad936526'
+  source: 'e912b654'
   title: Una bate, alta mângâie
   why: Fiecare mână vrea s-o imite pe cealaltă, iar lupta de a o opri e tare caraghioasă.
   steps:
@@ -233,7 +233,7 @@
   easier: Copilul stă cu picioarele depărtate, iar tu doar reziști.
   harder: Copilul stă cu călcâiul lipit de vârful celuilalt picior.
 - id: 20827
-  source: '5486743f'
+  source: 'cb498f0d'
   title: Triplusalt
   why: Trei desprinderi diferite trebuie să curgă una din alta.
   steps:
@@ -272,7 +272,7 @@
   easier: La cules poate sta pe ambele picioare.
   harder: Ultima ciupercă crește în colțul cel mai îndepărtat.
 - id: 20830
-  source: '1f2b8088'
+  source: '4d3cea5a'
   title: Palme, salt, picior în față
   why: În această variantă simplă de ampe, un joc al copiilor din Ghana, copilul alege cum aterizează cât e încă în aer.
   steps:
@@ -285,7 +285,7 @@
   easier: Aterizați întâi pe ambele picioare, apoi scoateți unul.
   harder: Urmează un tipar, de pildă stângul, stângul, dreptul, și vezi dacă profită.
 - id: 20831
-  source: 'e480bb5e'
+  source: 'c7ad03e4'
   title: Pasul spionului
   why: Ca să treci un picior peste celălalt fără să te încurci, șoldurile trebuie să aibă un plan.
   steps:
@@ -311,7 +311,7 @@
   easier: Învârte-te o dată înainte să pornești după copil.
   harder: Puneți casele la aceeași distanță.
 - id: 20834
-  source: 'c64962ff'
+  source: '43eabe9f'
   title: Toată lumea pe punte!
   why: Copilul trece cât poate de repede de la întins pe jos la întins în sus și înapoi.
   steps:
@@ -324,7 +324,7 @@
   easier: Navigați doar cu două comenzi.
   harder: Adaugă o fugă spre partea corăbiei pe care o arăți.
 - id: 20836
-  source: '9d4692bf'
+  source: 'e60affc8'
   title: Tirbușonul
   why: Cu acest truc de dansator, copilul se întoarce cu totul fără să facă vreun pas.
   steps:
@@ -350,7 +350,7 @@
   easier: Să încerce stând pe spate.
   harder: La jumătate, să rămână într-un picior cât numeri până la trei.
 - id: 20838
-  source: '60efdb0a'
+  source: 'b998b8f5'
   title: Două mingi deodată
   why: Mâinile trebuie să treacă imediat de la aruncat la prins.
   steps:
@@ -363,7 +363,7 @@
   easier: Una se rostogolește pe jos, iar cealaltă se aruncă.
   harder: Renunțați la numărat și țineți ritmul.
 - id: 20842
-  source: 'c1f12357'
+  source: '3e5c7d81'
   title: Ștafeta din fugă
   why: La ștafetă trebuie să pornești, să prinzi viteza celuilalt, apoi să țâșnești.
   steps:
@@ -467,7 +467,7 @@
   easier: Lasă-l să aleagă ce mută.
   harder: Găsește o mutare care să-l întoarcă cu burta în sus.
 - id: 20853
-  source: '86de5d9f'
+  source: '6144b21f'
   title: Școala de cascadori
   why: Copilul face o figură în aer și apucă să-și aducă picioarele la loc.
   steps:

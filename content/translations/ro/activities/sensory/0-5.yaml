@@ -11,7 +11,7 @@
   easier: Ține șoseta nemișcată, în fața unui perete simplu.
   harder: Ține alături mâna goală și vezi la care se uită mai mult.
 - id: 10102
-  source: '68de0980'
+  source: '075c3ab9'
   title: Mângâieri lungi, picioare mici
   why: Aceeași mângâiere domoală, repetată, îi arată bebelușului până unde îi țin picioarele.
   steps:
@@ -49,7 +49,7 @@
   easier: Rămâi la zgâriat și liniște.
   harder: Fă sunetul nou din partea cealaltă.
 - id: 10105
-  source: 'e8ffcc4f'
+  source: '86ec2744'
   title: Sub tavanul de frunze
   why: Crengile întunecate pe cerul deschis fac un tablou uriaș, care se schimbă încet.
   steps:
@@ -61,7 +61,7 @@
   easier: Stai lângă un gard viu, unde lumina e mai blândă.
   harder: Mergi la alt fel de copac și vezi la care se uită mai mult.
 - id: 10106
-  source: 'f9090fc1'
+  source: '00fb1a96'
   title: Am auzit și eu
   why: Bufniturile și gâlgâiturile obișnuite ale casei sunt toate noi, iar brațele tale sunt un loc bun să le cunoască.
   steps:
@@ -73,7 +73,7 @@
   easier: Stai jos într-un loc și lasă sunetele să vină la voi.
   harder: Înainte să te întorci, așteaptă să vezi dacă le caută cu ochii.
 - id: 10107
-  source: '5e77c1d7'
+  source: '25b9a5c0'
   title: Ploaie caldă pe degete
   why: Un firicel de apă îi arată bebelușului, pe rând, câte un petic de piele.
   steps:
@@ -85,7 +85,7 @@
   easier: Plouă doar pe tălpi.
   harder: Așteaptă cu palma plină și vezi dacă dă din picioare după ea.
 - id: 10108
-  source: 'd39c2a5e'
+  source: '8f7e0ed9'
   title: Expert în molfăit
   needs: Își duce mâinile la gură
   why: Deocamdată, buzele și gingiile îi spun bebelușului mai multe despre o textură decât degetele.
@@ -99,7 +99,7 @@
   easier: Sprijină fiecare lucru cât îl ține.
   harder: Întinde-i prosopelul și zornăitoarea deodată, să aleagă.
 - id: 10109
-  source: '7acd598e'
+  source: '4094ef93'
   title: Ghemotoc și steluță
   why: Când e cuprins, apoi lăsat liber, bebelușul simte diferența dintre ghemuit și întins.
   steps:
@@ -111,7 +111,7 @@
   easier: Cuprinde-i doar tălpile.
   harder: Lasă-ți palma puțin mai jos de tălpi, s-o găsească atunci când se întinde.
 - id: 10111
-  source: '0067d36b'
+  source: 'f3af2e85'
   title: O adiere mititică
   why: Aerul în mișcare e o atingere care nu se vede, și tocmai de aceea e atât de interesant.
   steps:

@@ -1,5 +1,5 @@
 - id: 10301
-  source: '340cff76'
+  source: 'bb5158ef'
   title: Cărarea tălpilor goale
   needs: Pășește cu sprijin
   why: Tălpile goale dau de o surpriză la fiecare doi pași.
@@ -12,7 +12,7 @@
   easier: Să meargă de-a bușilea, simțind cărarea cu mâinile și genunchii.
   harder: Schimbă ordinea cât stă cu spatele.
 - id: 10302
-  source: '7e091d34'
+  source: '8dde5670'
   title: Macaraua lipicioasă
   needs: Stă drept în fund și mănâncă deja terci
   why: 'Lucrurile lipicioase sunt o descoperire ciudată: degetele parcă se țin de lucruri fără să le ceri.'
@@ -26,7 +26,7 @@
   easier: Lipiți-vă palmele întregi.
   harder: Șterge-i doar o mână și lasă-l să afle care mai lipește.
 - id: 10303
-  source: '3a4b8f88'
+  source: '879e5c4a'
   title: Aversă din strecurătoare
   needs: Stă bine în fund
   why: Un șuvoi gros și o sută de firicele se simt cu totul altfel, deși apa e aceeași.
@@ -90,7 +90,7 @@
   easier: Trage-l doar cât o palmă, înainte și înapoi.
   harder: Ia încet o curbă largă.
 - id: 10308
-  source: '80a4b203'
+  source: '1328f351'
   title: Moale sau tare?
   needs: Împunge cu un deget
   why: Un singur deget ajunge ca să împarți lumea în lucruri care cedează și lucruri care nu.
@@ -116,7 +116,7 @@
   easier: Dă drumul unui pumn de apă, să aibă multe de prins.
   harder: Propune-i să aștepte jos, cu degetul pregătit.
 - id: 10310
-  source: '974c9b72'
+  source: '2f37c283'
   title: Roată și înapoi
   why: Copilul simte cum începe și se termină o rotire și hotărăște dacă mai urmează una.
   steps:
@@ -129,7 +129,7 @@
   easier: Răsucește-te din mijloc, fără să miști picioarele.
   harder: Îndoaie genunchii din mers, ca roata să coboare și să urce.
 - id: 10312
-  source: '08b87df4'
+  source: 'df33b613'
   title: Casa zumzăie
   why: Zumzetele din fundal vin de undeva, iar pe unele le poți și simți, nu doar auzi.
   steps:
@@ -142,7 +142,7 @@
   easier: Vizitați un singur zumzet și rămâneți acolo.
   harder: Mergi spre sunet încotro îți arată.
 - id: 10313
-  source: 'cde51fd3'
+  source: '250c5f84'
   title: Evadarea cu săpun
   needs: Stă bine în fund
   why: Copilul simte cum strânsoarea nu mai ține, apoi ține iar, după o simplă clătire.
@@ -155,7 +155,7 @@
   easier: Lasă-l doar să-ți mângâie degetele săpunite.
   harder: Săpunește un deget și lasă degetul mare curat, apoi dă-i să le încerce pe rând.
 - id: 10314
-  source: '01081e8d'
+  source: '35cbf582'
   title: Cercuri pe apă
   needs: Stă bine în fund
   why: Cea mai mică atingere trimite cercuri până la margine, dacă apa e liniștită.
@@ -169,7 +169,7 @@
   easier: Lasă să-ți cadă picături de pe deget cât se uită.
   harder: Atingeți apa la capete opuse și priviți cum se întâlnesc cercurile.
 - id: 10315
-  source: '5fd1c499'
+  source: '9af8720d'
   title: Toboganul de pe picioare
   needs: Stă bine în fund
   why: Aceeași pantă scurtă se simte altfel când e lină, cu hopuri sau foarte înceată.
@@ -183,7 +183,7 @@
   easier: Coboară genunchii până aproape nu mai e pantă.
   harder: Oprește-te la jumătate și lasă-l să se foiască pentru a porni iar.
 - id: 10316
-  source: '3f9d2ef0'
+  source: '9136070d'
   title: Dealul care mormăie
   why: Întins pe tine, copilul simte respirația și vocea ca pe o mișcare.
   steps:
@@ -196,7 +196,7 @@
   easier: Stai jos, lasă-te puțin pe spate și ține-l drept la piept.
   harder: Înclină dealul puțin într-o parte și în alta cât mormăie.
 - id: 10317
-  source: 'e43af867'
+  source: '377f9a3c'
   title: Obrazul alege
   why: Obrajii simt diferențe fine de moliciune, peste care mâinile grăbite trec.
   steps:
@@ -208,7 +208,7 @@
   easier: Folosește dosul mâinii sale și doar două lucruri.
   harder: Comparați fața și dosul aceleiași mâneci.
 - id: 10318
-  source: '63b302a7'
+  source: '0a189162'
   title: La pândă pe cer
   why: Pe un cer gol se observă până și un punct care se mișcă în depărtare.
   steps:
@@ -220,7 +220,7 @@
   easier: Priviți porumbeii care își iau zborul de aproape.
   harder: Când auziți un motor, căutați împreună avionul.
 - id: 10319
-  source: '613b9ba0'
+  source: '846e281b'
   title: Cranț și șșș
   needs: Mestecă bucăți de mâncare
   why: Mâncarea are și sunet, nu doar gust, iar copilul îl aude pe dinăuntru.
@@ -233,7 +233,7 @@
   easier: Rupe fiecare aliment cu degetele și ascultați cum sună.
   harder: 'Întreabă: „Care face zgomot?”'
 - id: 10320
-  source: '93912f19'
+  source: '7b0f63a8'
   title: Cu o singură șosetă
   needs: Stă bine în fund
   why: La jumătatea îmbrăcatului e momentul perfect să afli câte îi ascunde o șosetă piciorului.
@@ -246,7 +246,7 @@
   easier: Rămâi doar la suflat.
   harder: Întreabă care picior vrea acum și așteaptă să întindă unul.
 - id: 10321
-  source: '4897488f'
+  source: '369fac51'
   title: Sticla face gâl
   needs: Stă bine în fund
   why: Fiecare „gâl” se aude, se vede și se simte în aceeași clipă.
@@ -259,7 +259,7 @@
   easier: Tu scufunzi sticla, iar copilul prinde bulele.
   harder: Arată-i cum se oprește zgomotul când o astupi cu palma.
 - id: 10322
-  source: '44171316'
+  source: 'db2811f5'
   title: Sandviș cu picioare
   why: Mulți copii mici caută anume senzația unei apăsări largi și egale.
   steps:
@@ -284,7 +284,7 @@
   easier: Trage draperiile doar pe jumătate.
   harder: Leagănă draperia, ca să se miște dunga, și vezi dacă observă.
 - id: 10324
-  source: '1639a2bc'
+  source: 'c3b79009'
   title: Palme cu mentă
   needs: Bate din palme sau cu palma
   why: Un miros poate trece de pe o frunză pe mână și rămâne acolo după ce frunza a plecat.

@@ -1,5 +1,5 @@
 - id: 10401
-  source: 'b6f6720a'
+  source: '5e960a81'
   title: Un singur balon
   why: Să urmărești până la capăt un lucru aproape invizibil e o adevărată ispravă a privirii.
   steps:
@@ -24,7 +24,7 @@
   easier: Să-l apese cu palma ca să iasă apa.
   harder: Dă-i doi bureți și întreabă care a băut.
 - id: 10403
-  source: 'cc74e6ce'
+  source: '7513b066'
   title: Uf sau hopa?
   why: Ochii nu știu care cutie e grea, așa că trebuie să afle brațele.
   steps:
@@ -37,7 +37,7 @@
   easier: Împingeți cutiile pe podea.
   harder: Taci și lasă-l să-ți spună ce sunet se potrivește.
 - id: 10405
-  source: '7326bdc9'
+  source: 'e751dba2'
   title: Care șosetă s-a udat?
   why: Umezeala e greu de văzut și ușor de simțit, așa că aici mâinile sunt experte.
   steps:
@@ -49,7 +49,7 @@
   easier: Folosește o șosetă leoarcă și una uscată.
   harder: Udă doar vârful, ca să aibă de pipăit toată șoseta.
 - id: 10406
-  source: 'c3c511f0'
+  source: '7a26296a'
   title: Ocheanul de carton
   why: Un tub ascunde restul camerei și lasă un singur lucru de privit.
   steps:
@@ -62,7 +62,7 @@
   easier: Priviți-vă de la cele două capete.
   harder: Furișează-te într-o parte, ca ocheanul să te urmeze.
 - id: 10407
-  source: '83266fd3'
+  source: '2de74c0c'
   title: La soare, la umbră
   why: Marginea umbrei e o linie pe care copilul o poate și simți, nu doar vedea.
   steps:
@@ -74,7 +74,7 @@
   easier: Stați pe linie, cu câte o mână de fiecare parte.
   harder: Găsiți o bancă sau un copac cu o parte caldă și una rece.
 - id: 10408
-  source: '3a3903cf'
+  source: '0d74905b'
   title: Urechile ies la plimbare
   why: Când pașii se opresc, ies la iveală toate sunetele pe care le acopereau.
   steps:
@@ -87,7 +87,7 @@
   easier: Alege sunete a căror sursă se vede bine.
   harder: Luați urma unei păsări ascunse până la copacul ei.
 - id: 10409
-  source: 'c59ce108'
+  source: '3bec090b'
   title: Rulada
   why: Copilul e strâns din toate părțile, apoi se rostogolește încet afară.
   steps:
@@ -99,7 +99,7 @@
   easier: Pune-i-o doar peste picioare, fără rostogolit.
   harder: Ține capătul liber pe podea și lasă-l să se desfășoare fără ajutor.
 - id: 10410
-  source: 'c0d500f4'
+  source: 'a0e7abdc'
   title: Vopsea invizibilă
   why: Mângâierile lente îi îndreaptă atenția spre câte o parte a corpului.
   steps:
@@ -111,7 +111,7 @@
   easier: Vopsește întâi mâna ta, apoi una de-a sa.
   harder: Spune „Urmează genunchii” și așteaptă să-ți arate unde sunt.
 - id: 10411
-  source: 'e65caa9d'
+  source: '6dc5e66e'
   title: Care frunză foșnește?
   why: Unele frunze strigă, altele tac, iar copilul începe să le deosebească după cum arată și se simt.
   steps:
@@ -124,7 +124,7 @@
   easier: Strângeți împreună un pumn întreg de frunze uscate.
   harder: Roagă-l să-ți arate una care foșnește înainte s-o atingă.
 - id: 10413
-  source: '17911494'
+  source: '2f4a0635'
   title: Mutra de lămâie
   why: Copilul are voie să aibă păreri despre mirosuri, chiar dacă nu se potrivesc cu ale tale.
   steps:
@@ -137,7 +137,7 @@
   easier: Folosește doar lămâia, de aproape și de departe.
   harder: Fă una dintre mutrele sale și întreabă de la ce miros era.
 - id: 10415
-  source: 'b9ed4055'
+  source: '767c4783'
   title: Patrula gâzelor
   why: Un petic de pământ care pare gol începe să miște dacă îl privești o vreme.
   steps:
@@ -149,7 +149,7 @@
   easier: Începeți cu un melc, care e mai mare și vă așteaptă.
   harder: Căutați pe un trunchi de copac, unde totul e la fel de maro.
 - id: 10416
-  source: '0e080d92'
+  source: '8560a668'
   title: Șezlongul face clic
   why: Lăsatul pe spate e o senzație ciudată, iar aici copilul hotărăște cât vrea din ea.
   steps:
@@ -162,7 +162,7 @@
   easier: Fii un scaun cu doar două trepte.
   harder: Șezlongul se înclină puțin și în lături, încotro se lasă copilul.
 - id: 10417
-  source: 'b2929321'
+  source: 'e542ba70'
   title: Cine stă în clanță?
   why: Copilul învață cum arată o suprafață care se uită înapoi la el.
   steps:
@@ -174,7 +174,7 @@
   easier: 'Mișcă-ți degetele lângă clanță: mișcarea se observă prima.'
   harder: Întreabă „O fi cineva acolo?” înainte să ajungă destul de aproape ca să vadă.
 - id: 10418
-  source: '97968883'
+  source: '06dea463'
   title: Înmoaie și gustă
   why: Din două gusturi, copilul face un al treilea și îl potrivește după pofta sa.
   steps:
@@ -186,7 +186,7 @@
   easier: Pune-i câte un gust pe fiecare arătător.
   harder: Întreabă dacă mai trebuie dulce sau acru și adaugă ce îți arată.
 - id: 10419
-  source: '368c45a7'
+  source: '67fa922e'
   title: Iarbă printre degete
   why: Aceeași iarbă gâdilă când o atingi ușor și e răcoroasă și netedă când o apeși.
   steps:
@@ -199,7 +199,7 @@
   easier: Lasă-l să presare iarbă pe picioarele tale, până le îngroapă.
   harder: Apucați câteva fire cu degetele de la picioare și trageți.
 - id: 10421
-  source: 'bad2d87d'
+  source: '34194bd6'
   title: Poala de piftie
   why: Un tremur care se stinge încet îl face pe copil să-l urmărească până la ultima fărâmă.
   steps:
@@ -212,7 +212,7 @@
   easier: Ține-l strâns în brațe și tremurați împreună.
   harder: 'Potrivește tremurul cu împunsătura: mic de tot la una mică.'
 - id: 10422
-  source: '93dbcef8'
+  source: 'd9b5dab9'
   title: Nas rece, burtă caldă
   why: Imediat după plimbare, un corp mic are mai multe temperaturi de descoperit.
   steps:
@@ -225,7 +225,7 @@
   easier: Comparați doar degetele sale și gâtul tău.
   harder: Aflați cine are urechile mai reci.
 - id: 10423
-  source: '25140e3e'
+  source: 'e48a6dca'
   title: Ce face zdrang?
   why: Copilul începe să se aștepte la un sunet după cum se simte lucrul în mână.
   steps:
@@ -237,7 +237,7 @@
   easier: Folosiți doar cubul și șoseta, pe rând.
   harder: Bagă cubul în șosetă și ascultați ce mai zice acum.
 - id: 10424
-  source: '0f0f8858'
+  source: 'e6d995a9'
   title: Peștele invizibil
   why: Apa în mișcare poate înghionti un picior pe care nu l-a atins nimic.
   steps:
@@ -250,7 +250,7 @@
   easier: Mișcă apa de aproape, unde îți poate vedea mâna.
   harder: Trimite-l din celălalt capăt al căzii și așteptați să ajungă.
 - id: 10425
-  source: 'cce81b9b'
+  source: '11576d0d'
   title: Marea se retrage
   why: Pe măsură ce apa scade, copilul simte cum îi coboară pe piele linia dintre cald și rece.
   steps:
@@ -263,7 +263,7 @@
   easier: Nu scoate dopul; doar ridică-i și coboară-i un genunchi.
   harder: Să țină un deget pe linia apei cât coboară.
 - id: 10428
-  source: '672539cb'
+  source: '6fc5a9f6'
   title: Prosopelul iubăreț
   why: O cârpă ușoară și moale devine grea, caldă și lipicioasă dintr-o singură înmuiere.
   steps:

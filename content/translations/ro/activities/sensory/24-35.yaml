@@ -1,5 +1,5 @@
 - id: 10501
-  source: '3c62bdb7'
+  source: '2eb975f0'
   title: Găsește pe pipăite
   why: Degetele recunosc un vechi prieten și fără ajutorul ochilor.
   steps:
@@ -24,7 +24,7 @@
   easier: Las-o să stea pe loc până ajunge mâna copilului.
   harder: Așaz-o în două locuri înainte să întrebi.
 - id: 10503
-  source: '267a5bbf'
+  source: 'c2d82f79'
   title: Șoseta își caută prieteni
   why: Ținând două culori alături, copilul le poate potrivi cu mult înainte să le știe numele.
   steps:
@@ -37,7 +37,7 @@
   easier: Oprește-te în fața a două lucruri, dintre care unul se potrivește.
   harder: Lăsați șoseta pe podea și căutați din memorie.
 - id: 10504
-  source: 'bba1bb9f'
+  source: '9c07be98'
   title: Ce s-a auzit?
   why: Un simplu sunet îți poate aduce în minte lucrul care l-a făcut.
   steps:
@@ -50,7 +50,7 @@
   easier: Folosește doar hârtia și paharul.
   harder: Fă două sunete, unul după altul.
 - id: 10505
-  source: 'bff7daf5'
+  source: '2adc6626'
   title: Nasul detectiv
   why: Aici, nasul răspunde la o întrebare la care ochii nu pot.
   steps:
@@ -76,7 +76,7 @@
   easier: Fă-i una mică în palmă, unde poate privi.
   harder: Pune un ingredient pe tăcute și întreabă ce a fost.
 - id: 10508
-  source: '7235270d'
+  source: '1127794f'
   title: Cămilă, lebădă sau crab?
   why: Trei feluri de a fi dus în brațe înseamnă trei senzații dintre care să aleagă.
   steps:
@@ -89,7 +89,7 @@
   easier: Oferă-i doar „cu hopuri” sau „lin”.
   harder: Să-și ascundă fața în umărul tău și să ghicească animalul.
 - id: 10510
-  source: '841938da'
+  source: '4640fbef'
   title: Umbra se ține de mine
   why: Când încerci să scapi de umbră, afli cel mai repede ce face.
   steps:
@@ -102,7 +102,7 @@
   easier: Stați pe loc, dați din brațe și priviți cum face la fel.
   harder: Cere-i să-și ascundă toată umbra într-a ta.
 - id: 10511
-  source: '17a4cb0f'
+  source: '3c4bbe6c'
   title: Găsește ceva la fel
   why: Copilul ține minte o textură în timp ce mâna o caută în altă parte.
   steps:
@@ -114,7 +114,7 @@
   easier: Du-l la două suprafețe foarte diferite, să aleagă.
   harder: Începeți cu ceva cu dungi sau cu umflături, care e mai greu de potrivit.
 - id: 10512
-  source: '99b538d9'
+  source: 'a80e6605'
   title: Fluture sau urs?
   why: Simțind pe rând o atingere ușoară și una apăsată, copilul învață cum s-o ceară pe fiecare.
   steps:
@@ -126,7 +126,7 @@
   easier: Tu faci toate vizitele, iar copilul alege.
   harder: Adaugă o pisică, undeva la mijloc.
 - id: 10513
-  source: 'bf3938d6'
+  source: 'a155b3b8'
   title: Cioc, cioc, peste tot
   why: Ușile, pereții și podelele răspund la ciocănit fiecare cu vocea sa.
   steps:
@@ -139,7 +139,7 @@
   easier: Să bată cu palma.
   harder: Bate într-un lucru când nu se uită și lasă-l să afle care a fost.
 - id: 10514
-  source: 'c8298a5b'
+  source: '7b11ccc0'
   title: Trei gusturi mititele
   why: Cu porții de șoricel, mâncatul devine descoperire.
   steps:
@@ -152,7 +152,7 @@
   easier: Gustați-le și numiți-le, fără căutare.
   harder: Folosește două fructe diferite și hotărâți care e mai dulce.
 - id: 10517
-  source: 'd0d7a17a'
+  source: 'f7c3911b'
   title: Castron cald, castron rece
   why: Două castroane cu apă arată la fel, așa că doar un deget înmuiat poate alege.
   steps:
@@ -164,7 +164,7 @@
   easier: Pune-i câte o mână în fiecare castron, deodată.
   harder: Să pipăie castroanele doar pe dinafară.
 - id: 10518
-  source: 'd90f74f7'
+  source: '22c73e62'
   title: Dimineață cu ochii închiși
   why: Pentru cei mai mulți copii e o noutate că și ochii închiși deosebesc lumina de întuneric.
   steps:
@@ -176,7 +176,7 @@
   easier: Doar să-și pună mâinile la ochi și să le ia.
   harder: Întreabă ce culoare are dimineața acolo, înăuntru.
 - id: 10519
-  source: 'c9212358'
+  source: '85e63ab7'
   title: Noapte bună, zgomote
   why: Sunetele nopții sunt mai prietenoase când copilul știe ce e fiecare.
   steps:
@@ -189,7 +189,7 @@
   easier: Tu numești sunetele, iar copilul spune „Nani”.
   harder: Hotărâți dacă fiecare vine din casă sau de afară.
 - id: 10520
-  source: '28e26f69'
+  source: '70086604'
   title: Vine picătura
   why: Când așteaptă o singură picătură, toată atenția copilului se adună pe un petic de piele.
   steps:
@@ -215,7 +215,7 @@
   easier: Mergeți spre un miros de neratat, ca de covrigi calzi sau de iarbă tunsă.
   harder: Prindeți un miros din aer și aflați de unde vine.
 - id: 10523
-  source: '6f9fdef4'
+  source: '16672f43'
   title: Ursul se scarpină
   why: Și spatele poate compara suprafețe, iar copilul alege cât de tare se reazemă.
   steps:
@@ -240,7 +240,7 @@
   easier: Începeți cu vocea ta, care emite mereu.
   harder: Roagă-l să te bată pe braț în ritmul inimii.
 - id: 10525
-  source: '10b36af4'
+  source: 'c16d217a'
   title: Mutăm peretele
   why: Un efort uriaș și liniștea de după îl fac pe copil să simtă cum pornesc și se opresc mușchii.
   steps:
@@ -266,7 +266,7 @@
   easier: Ia-l în brațe și rotește-te tu.
   harder: Cere-i să aleagă o ascunzătoare unde nu ajunge vântul.
 - id: 10528
-  source: '666128d9'
+  source: 'ead538c7'
   title: Cocoloșul de sub pătură
   why: Copilul citește podeaua cu tot spatele, ca să găsească o mică umflătură.
   steps:
@@ -279,7 +279,7 @@
   easier: Pune un ghem mare, sub fund.
   harder: Ascunde două cocoloașe sau o singură șosetă subțire.
 - id: 10530
-  source: '0e6d7ba5'
+  source: '8dae7794'
   title: Tramvaiul degetelor
   why: O mână în mișcare simte exact locul în care o suprafață devine alta.
   steps:
@@ -304,7 +304,7 @@
   easier: Folosește o pereche groasă, făcută ghem, de care dă repede.
   harder: Pune uneori câte o șosetă în ambii pantofi sau în niciunul.
 - id: 10534
-  source: 'b88b49e1'
+  source: 'f09570dd'
   title: Gropița care rămâne
   why: 'Lucrurile moi nu sunt toate la fel: unele își revin, altele rămân cum le-ai apăsat.'
   steps:
@@ -317,7 +317,7 @@
   easier: Să apese cu tot pumnul, doar buretele și plastilina.
   harder: Să apese cu ochii închiși și să spună dacă își va reveni.
 - id: 10535
-  source: 'bab9f1d5'
+  source: '81b04f58'
   title: Ninge peste vulpea adormită
   why: Ca să simți că a dispărut o greutate mică, trebuie să ai corpul foarte liniștit.
   steps:
@@ -330,7 +330,7 @@
   easier: Trage zăpada, ca să alunece puțin pe piele.
   harder: Topește două deodată.
 - id: 10536
-  source: 'daa276d0'
+  source: 'aea88420'
   title: Albina vine și pleacă
   why: Un sunet care crește e un sunet care se apropie, iar copilul își dă seama fără să vadă.
   steps:
@@ -343,7 +343,7 @@
   easier: Zboară drept, fără ocolișuri.
   harder: Bâzâie în reprize scurte și mută-te în pauze.
 - id: 10537
-  source: '53899f3d'
+  source: '74e29a01'
   title: Mâini jos, picioare jos, plutim
   why: Ca scândură a unui balansoar foarte jos, copilul simte cum îi trece greutatea de la un capăt la altul.
   steps:
@@ -356,7 +356,7 @@
   easier: Lasă-l să stea moale, iar tu leagănă-l puțin, în ritm egal.
   harder: Mișcă-te foarte încet, iar copilul să strige când simte că stă drept.
 - id: 10539
-  source: '5efd5532'
+  source: '460c8bd8'
   title: Tabloul din baltă
   why: Trebuie să privești altfel ca să nu mai vezi balta, ci ce se oglindește în ea.
   steps:
@@ -369,7 +369,7 @@
   easier: Fă cu mâna, ca să găsească mâna care răspunde.
   harder: Să zărească ceva în apă, apoi să arate lucrul adevărat.
 - id: 10540
-  source: '00ecfc9e'
+  source: '276bac34'
   title: Mănușa habar n-are
   why: Când acoperi o mână, afli câte simțea cealaltă tot timpul.
   steps:
@@ -382,7 +382,7 @@
   easier: Dă-i cuvintele. „E neted sau înțeapă?”
   harder: Cu ochii închiși, poate deosebi pieptenele de lingură prin mănușă?
 - id: 10541
-  source: '2757a61d'
+  source: 'aa68c770'
   title: Ușile urechilor
   why: Copilul descoperă că are propriul buton de volum.
   steps:

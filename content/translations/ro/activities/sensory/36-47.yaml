@@ -1,5 +1,5 @@
 - id: 10601
-  source: 'b5ae4920'
+  source: 'acf952c5'
   title: Ghicim cu picioarele
   why: Picioarele sunt mai încete decât mâinile, deci copilul are timp să observe fiecare indiciu.
   steps:
@@ -38,7 +38,7 @@
   easier: Țârâie până te găsește degetul.
   harder: Țârâie din mers, iar degetul să te urmărească.
 - id: 10604
-  source: 'd5f69b1e'
+  source: '16b5502e'
   title: Îmbucătura misterioasă
   why: Dacă n-o vede înainte, o mâncare cunoscută trebuie recunoscută doar cu gura.
   steps:
@@ -51,7 +51,7 @@
   easier: 'Jucați cu două alimente și întreabă: „Banană sau iaurt?”'
   harder: Cu voia sa, pune două în aceeași lingură.
 - id: 10605
-  source: 'd6807df1'
+  source: '01c3d7d3'
   title: Ploaie, șarpe sau soare?
   why: Copilul preface o senzație de pe spate într-o imagine din minte.
   steps:
@@ -76,7 +76,7 @@
   easier: Alege concurenți vădit netezi sau vădit aspri.
   harder: Faceți concursul pentru cel mai neted lucru, unde diferențele sunt mai fine.
 - id: 10607
-  source: 'd49b3aba'
+  source: 'df6c1563'
   title: Cântarul viu
   why: Aplecarea spre mâna mai grea face dintr-o senzație slabă ceva mare și vizibil.
   steps:
@@ -89,7 +89,7 @@
   easier: Fii tu întâi cântarul și înclină-te mult.
   harder: Așază cântarul pe podea și încarcă-l cât ține ochii închiși.
 - id: 10608
-  source: '1383b4f6'
+  source: 'c966e448'
   title: Toba din piept
   why: Bătăile inimii trec neobservate până când copilul le face dinadins mai puternice.
   steps:
@@ -102,7 +102,7 @@
   easier: Găsește tu bătaia și pune-i mâna sub a ta.
   harder: Să pună o mână pe pieptul său și una pe al tău și să spună care bate mai repede.
 - id: 10609
-  source: '79458a4e'
+  source: '5e660ad5'
   title: Poze prin vizor
   why: Copilul încheagă o imagine întreagă din frânturi văzute pe rând.
   steps:
@@ -127,7 +127,7 @@
   easier: Lasă ușa pe jumătate deschisă și ține-l în brațe.
   harder: Ridică în penumbră câteva degete, să facă la fel.
 - id: 10612
-  source: '0f7391bc'
+  source: '5feb8052'
   title: Călător cu ochii închiși
   why: Corpul știe când un vehicul încetinește sau cotește, fără să se uite afară.
   steps:
@@ -189,7 +189,7 @@
   easier: Târșâie picioarele și respiră zgomotos.
   harder: Mergi pe vârfuri și vino de fiecare dată din altă parte.
 - id: 10622
-  source: 'e60fdd4a'
+  source: 'cc6951d3'
   title: Cu crenguța pe gard
   why: Denivelările urcă prin crenguță și ajung în mână ca un zumzet.
   steps:
@@ -201,7 +201,7 @@
   easier: Țineți-o împreună și mișcați-o încet.
   harder: Copilul închide ochii, iar tu duci vârful pe o suprafață de ghicit.
 - id: 10623
-  source: '4566195e'
+  source: '5d54d122'
   title: Fața din lingură
   why: O oglindire curbată e și cunoscută, și greșită, așa că te face să privești mai atent.
   steps:
@@ -214,7 +214,7 @@
   easier: Să scoată limba, ca să se vadă ușor unde e sus și unde e jos.
   harder: Să facă cu o mână și să afle din ce parte i se răspunde.
 - id: 10624
-  source: '9b58e683'
+  source: '2f465f63'
   title: Cea mai ușoară atingere din lume
   why: Copilul află cât de puțin îi trebuie pielii ca să simtă.
   steps:
@@ -227,7 +227,7 @@
   easier: Mângâie, în loc să atingi scurt.
   harder: Atinge doar firișoarele de păr, fără să ajungi la piele.
 - id: 10625
-  source: 'c4ba66fb'
+  source: '5ed1f9d5'
   title: Se dă de-a dura, alunecă sau tace?
   why: Felul în care se mișcă un lucru într-o cutie spune multe despre forma lui.
   steps:
@@ -240,7 +240,7 @@
   easier: Lasă lingura deoparte.
   harder: Pune doi pasageri deodată.
 - id: 10626
-  source: '6b0e9664'
+  source: '8883b4df'
   title: Camera se învârte mai departe
   why: Câteva secunde după o rotire, copilul simte o mișcare ce nu mai există.
   steps:
@@ -253,7 +253,7 @@
   easier: Să se învârtă stând pe podea.
   harder: Aflați dacă se oprește camera mai repede când se uită țintă la degetul mare.
 - id: 10628
-  source: '64953eb1'
+  source: '1950a2a5'
   title: Cine se furișează până la nas?
   why: Copilul află că nasul simte unele lucruri de mai departe decât pe altele.
   steps:
@@ -279,7 +279,7 @@
   easier: Căutați un lucru tare și unul moale.
   harder: Atinge-i obrazul, iar limba să-ți găsească degetul pe dinăuntru.
 - id: 10631
-  source: 'f95edfae'
+  source: '91a757fd'
   title: Alge spate în spate
   why: Când nu te vede, copilul trebuie să simtă direcția și viteza cu spatele.
   steps:
@@ -292,7 +292,7 @@
   easier: Păstrează un ritm egal, dintr-o parte în alta.
   harder: Leagănă-te atât de puțin încât să nu se vadă din afară.
 - id: 10632
-  source: '717aebe5'
+  source: 'fa2140a8'
   title: Cea mai zgomotoasă îmbucătură
   why: Cu urechile astupate, aproape toate sunetele scad, dar unul crește mult.
   steps:
@@ -305,7 +305,7 @@
   easier: 'Fără mâncare: doar ciocniți ușor dinții.'
   harder: Comparați coaja cu miezul.
 - id: 10633
-  source: 'f95fc53c'
+  source: '9e8e2e90'
   title: Oare încap?
   why: Copiii în creștere știu doar cu aproximație cât sunt de mari, iar verificarea e tare hazlie.
   steps:
@@ -344,7 +344,7 @@
   easier: Lasă vârful să atârne peste altă culoare.
   harder: Dă drumul la trei cameleoni deodată.
 - id: 10637
-  source: '3b4c35d2'
+  source: 'e85d6615'
   title: La vânătoare de ecouri
   why: Aceeași voce se întoarce mare într-un loc și mică în altul.
   steps:
@@ -357,7 +357,7 @@
   easier: Comparați doar baia și hainele.
   harder: Înainte de fiecare strigăt, să ghicească dacă ecoul e acasă acolo.
 - id: 10639
-  source: '87268a04'
+  source: '49f44e25'
   title: Trage peștele!
   why: Micile smucituri dintr-un prosop îi spun mâinii ce se întâmplă la celălalt capăt.
   steps:
@@ -369,7 +369,7 @@
   easier: 'Fără ciugulit: orice smucitură e un pește prins.'
   harder: Întreabă de câte ori ai ciugulit înainte să muști.
 - id: 10641
-  source: 'c1098c2c'
+  source: '6cb03e0d'
   title: Ce parte din mine e asta?
   why: Cineva pe care copilul îl știe pe de rost devine o ghicitoare când e atins cu un singur deget.
   steps:
@@ -381,7 +381,7 @@
   easier: Lasă-l să folosească toată mâna.
   harder: Să răspundă găsind aceeași parte pe corpul său, tot cu ochii închiși.
 - id: 10642
-  source: '1e421abe'
+  source: '80c47d61'
   title: Pe ce calc?
   why: Chiar și prin talpa pantofului, pământul spune dacă e moale, afânat sau în pantă.
   steps:
@@ -394,7 +394,7 @@
   easier: 'Întreabă doar: „Tare sau moale?”'
   harder: Găsește o pantă ușoară și întreabă dacă urcați sau coborâți.
 - id: 10644
-  source: '3fa12751'
+  source: 'a7b87b1a'
   title: Dungi de la șosete
   why: Pielea păstrează modelul lucrului care a apăsat-o, exact cât să-l poți pipăi.
   steps:

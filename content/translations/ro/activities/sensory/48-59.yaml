@@ -12,7 +12,7 @@
   easier: Să-l împingă prin castron, fără să-l ridice.
   harder: Să topească o gropiță într-o parte doar cu degetul mare, ținându-l numai câteva secunde de fiecare dată.
 - id: 10703
-  source: '700558d1'
+  source: '3ca05453'
   title: Același miros!
   why: Copilul compară fiecare miros cu amintirea celui dinainte, fără să trebuiască să le numească.
   steps:
@@ -49,7 +49,7 @@
   easier: Trimite semne simple, ca o cruce sau trei puncte.
   harder: Cere-i să ghicească desenul înainte de ultima linie.
 - id: 10707
-  source: '9d96afb5'
+  source: '202fa6f9'
   title: Brațul ține minte
   why: Mușchii pot ține minte o poziție pe care ochii n-au văzut-o.
   steps:
@@ -61,7 +61,7 @@
   easier: Alege drept în sus sau drept în lateral și săriți peste scuturat.
   harder: Cere celuilalt braț să ia poziția.
 - id: 10708
-  source: 'dab8ea10'
+  source: '65744922'
   title: Busola vie
   why: Copilul știe unde e fiecare lucru din cameră simțind cât s-a rotit.
   steps:
@@ -74,7 +74,7 @@
   easier: Faceți doar sferturi de rotire.
   harder: Rotește-l într-o parte, apoi puțin înapoi.
 - id: 10709
-  source: 'ec585035'
+  source: '53f6ab76'
   title: Nas oprit, nas pornit
   why: Mare parte din gust e de fapt miros, iar copilul poate prinde clipa în care sosește.
   steps:
@@ -100,7 +100,7 @@
   easier: Acoperă-i tu ochii pe rând, iar el să aibă grijă de deget.
   harder: Să-l facă să sară exact de pe o fereastră îndepărtată pe următoarea.
 - id: 10712
-  source: 'b565f3ae'
+  source: 'f82fb815'
   title: Care e piatra mea?
   why: Pietrele par toate la fel, până când degetele ajung să cunoască bine una.
   steps:
@@ -113,7 +113,7 @@
   easier: Folosiți două pietre cu forme foarte diferite.
   harder: Fă o tură fără piatra sa.
 - id: 10713
-  source: '25fd4be9'
+  source: '2fa2e5db'
   title: Stop, până nu dă pe afară!
   why: O sticlă care se umple cântă tot mai subțire, așa că urechile știu până unde a ajuns apa.
   steps:
@@ -126,7 +126,7 @@
   easier: Să țină ochii deschiși, iar tu ascunde cu mâna partea de sus a sticlei.
   harder: Cere exact jumătate.
 - id: 10714
-  source: 'ed11c8ec'
+  source: '7c404548'
   title: Câte păsări s-au așezat?
   why: Unele părți ale pielii știu să numere, iar altele doar ghicesc, după cum va afla copilul.
   steps:
@@ -139,7 +139,7 @@
   easier: Folosește o pasăre sau două, bine depărtate.
   harder: Încercați pe braț, pe gambă și pe talpă și aflați care numără cel mai bine.
 - id: 10716
-  source: '614c9b4d'
+  source: 'da725a0a'
   title: Cu coada ochiului
   why: Copilul vede mult mai mult în lături decât locul la care se uită.
   steps:
@@ -152,7 +152,7 @@
   easier: Flutură toată mâna.
   harder: Înaintează până poate spune câte urechi sunt ridicate.
 - id: 10717
-  source: '6528ae14'
+  source: '72ea6c06'
   title: Brațele care plutesc
   why: După o împingere lungă, mușchii continuă singuri, iar pe dinăuntru pare o vrajă.
   steps:
@@ -165,7 +165,7 @@
   easier: Să împingă până la cincisprezece și doar să observe ce ușoare sunt brațele.
   harder: Să împingă cu un singur braț și să le compare.
 - id: 10718
-  source: 'ba8461ad'
+  source: '292f5f64'
   title: Urechi de căprioară
   why: Cu mâinile căuș, copilul își poate îndrepta auzul așa cum își îndreaptă privirea.
   steps:
@@ -177,7 +177,7 @@
   easier: Împrumută-i mâinile tale, care fac urechi mai mari.
   harder: Găsiți un sunet atât de slab, încât doar urechile de căprioară îl prind.
 - id: 10719
-  source: '8582f9ec'
+  source: '22c10150'
   title: Aparatul foto viu
   why: O priveliște care ține doar trei secunde e privită cu mare atenție.
   steps:
@@ -216,7 +216,7 @@
   easier: Lasă-l să se uite în jos și să vadă cum se agață degetele.
   harder: Să ridice un picior și să simtă cum intră toată echipa în panică.
 - id: 10723
-  source: '85c2cd68'
+  source: 'f9caa154'
   title: Strânsoare de la unu la cinci
   why: Între ușor și tare sunt mai multe trepte, iar copilul poate învăța cum se simte fiecare.
   steps:
@@ -229,7 +229,7 @@
   easier: 'Folosiți doar trei trepte: mic, mijlociu și mare.'
   harder: Cere-i să-ți întoarcă strângerea cu exact o treaptă mai sus.
 - id: 10725
-  source: '1ebf900d'
+  source: '644b938f'
   title: Telefonul din masă
   why: Un sunet prea slab ca să treacă prin aer poate bubui prin lemn.
   steps:
@@ -255,7 +255,7 @@
   easier: Rămâneți pe pante care se văd.
   harder: Căutați un loc atât de drept, încât apa să nu se poată hotărî.
 - id: 10728
-  source: '0bf0b613'
+  source: 'fdc9485a'
   title: Pe urma pașilor
   why: Din câteva scârțâituri și târșâituri, copilul reface un drum întreg.
   steps:
@@ -268,7 +268,7 @@
   easier: Rămâi unde te-ai oprit până arată spre tine.
   harder: Treci prin trei locuri înainte să te întorci.
 - id: 10730
-  source: '5ab87d84'
+  source: 'c739ec49'
   title: Degete încurcate
   why: Cu mâinile încrucișate, ochii nu mai știu care deget e care, dar pipăitul știe.
   steps:
@@ -294,7 +294,7 @@
   easier: Să acopere lucrurile cu toată palma.
   harder: Să-și potrivească palma așa încât cineva din depărtare să pară că merge pe ea.
 - id: 10733
-  source: '61e29a6c'
+  source: '0edafa78'
   title: Mâini desperecheate
   why: Copilul își face palma să-și schimbe nuanța, apoi urmărește cum îi revine culoarea.
   steps:
@@ -307,7 +307,7 @@
   easier: Lasă-l să-ți apese o unghie, să-i dea drumul și să vadă cum revine culoarea.
   harder: Priviți dosul mâinilor și vedeți la cine s-au dezumflat venele.
 - id: 10735
-  source: '60ebb0c5'
+  source: '98f8b3fd'
   title: Marea din pahar
   why: Ca o scoică, lucrurile goale pe dinăuntru adună zgomotul slab al camerei și fiecare sună puțin altfel.
   steps:
@@ -320,7 +320,7 @@
   easier: Folosiți doar paharul și ține-l tu.
   harder: Dă-i paharul la o ureche și caserola la cealaltă și întreabă unde sună mai subțire.
 - id: 10737
-  source: '314ae2eb'
+  source: '92a227b2'
   title: Căciula fantomă
   why: Pielea mai simte o căciulă după ce a plecat și n-o mai simte pe cea care rămâne.
   steps:
@@ -333,7 +333,7 @@
   easier: Ridic-o direct, fără să bați.
   harder: Întreabă dacă e trasă în față, în spate sau într-o parte.
 - id: 10739
-  source: '227566be'
+  source: 'c81427eb'
   title: Zbor de noapte
   why: Copilul simte drumul unei mișcări doar prin umăr și cot.
   steps:
@@ -346,7 +346,7 @@
   easier: Zboară doar în sus și în jos sau dintr-o parte în alta.
   harder: Du-i ambele mâini, pe două rute diferite.
 - id: 10740
-  source: '23d4b99d'
+  source: '650067f6'
   title: Harta zumzetului
   why: Vocea face să vibreze diferite părți ale corpului, iar degetele o pot urmări.
   steps:
@@ -359,7 +359,7 @@
   easier: Tu faci sunetele, iar copilul pipăie.
   harder: Urcați de la gros la subțire și urmăriți zumzetul cu mâna.
 - id: 10741
-  source: '6a545791'
+  source: '9cc0ce55'
   title: Umbrele se ating primele
   why: Umbrele au margini moi, iar copilul poate surprinde două întinzându-se una spre alta.
   steps:
@@ -372,7 +372,7 @@
   easier: Pumnul său stă pe loc, iar al tău se apropie.
   harder: Găsiți partea cea mai clară și pe cea mai pufoasă din umbra unui copac și aflați de la ce vine fiecare.
 - id: 10742
-  source: '713d72af'
+  source: '349edd09'
   title: Pași pe Pământ, pași pe Lună
   why: Corpul se obișnuiește repede cu o povară și se simte ciudat de ușor când scapă de ea.
   steps:

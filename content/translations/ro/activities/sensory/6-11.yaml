@@ -38,7 +38,7 @@
   easier: Bate chiar la marginea câmpului său vizual.
   harder: Bate de două ori la rând în aceeași parte, puțin mai în spate.
 - id: 10204
-  source: 'c95d62a8'
+  source: '7d5affb2'
   title: Baltă pe tăviță
   needs: Stă drept în scaunul de masă
   why: O suprafață pe care bebelușul o știe bine se simte și sună dintr-odată cu totul altfel.
@@ -51,7 +51,7 @@
   easier: Du un firicel de apă până la degetele sale.
   harder: Fă balta într-un colț îndepărtat, ca să aibă de țintit.
 - id: 10205
-  source: 'b2e833ec'
+  source: 'efc522b3'
   title: Bărcuța din poală
   needs: Își ține bine capul
   why: La înclinări lente, bebelușul simte clipa în care nu mai stă drept.
@@ -65,7 +65,7 @@
   easier: Ține-l la piept și înclinați-vă împreună.
   harder: Adaugă un val din față, ridicând ambii genunchi.
 - id: 10206
-  source: 'c92ec33d'
+  source: '4c96697b'
   title: O linguriță dulce, una acrișoară
   needs: Stă drept în fund și mănâncă deja ambele alimente
   why: Două gusturi se deosebesc mai ușor unul după altul decât de la o zi la alta.
@@ -78,7 +78,7 @@
   easier: Pune-i puțin pe degete, să le sugă.
   harder: Pune ambele gusturi în aceeași linguriță și vezi cum încearcă să le dea de cap.
 - id: 10207
-  source: 'e564fb95'
+  source: '057ff46d'
   title: Podeaua din petice
   needs: Se sprijină pe antebrațe când stă pe burtică
   why: Cu altă suprafață sub fiecare mână, bebelușul simte două lucruri deodată.
@@ -91,7 +91,7 @@
   easier: Ține-l în poală, cu câte un material pe fiecare genunchi.
   harder: Întoarce-l invers, ca mâinile să facă schimb de suprafețe.
 - id: 10208
-  source: '5ad5ab59'
+  source: '4d9262b2'
   title: Meteo din prag
   why: Când treci pragul, aerul, lumina și sunetele se schimbă într-o singură secundă.
   steps:
@@ -103,7 +103,7 @@
   easier: Rămâneți înăuntru și crapă puțin ușa.
   harder: Mergeți după colț, unde vântul bate din altă parte.
 - id: 10209
-  source: '6a8ee36e'
+  source: '5a02c24b'
   title: Bărbie, păr, mânecă
   why: Ai mai multe texturi decât orice jucărie și ești mereu la îndemână.
   steps:
@@ -115,7 +115,7 @@
   easier: Strecoară-ți obrazul sub palma sa.
   harder: Oferă-i deodată un braț gol și unul cu mânecă.
 - id: 10210
-  source: '286bb398'
+  source: '50b259fe'
   title: Norul care picură
   needs: Stă în fund cu sprijin
   why: Un fir de apă pare că poate fi apucat, iar bebelușul află că nu e așa.
@@ -128,7 +128,7 @@
   easier: Picură-i pe dosul mâinii.
   harder: Plimbă norul într-o parte cât plouă.
 - id: 10211
-  source: '6a23e97b'
+  source: 'bec3a266'
   title: Coborâm la parter
   needs: Își ține bine capul
   why: Bebelușul simte cum începe și se oprește o coborâre și vede de fiecare dată altceva.
@@ -141,7 +141,7 @@
   easier: Pornește din genunchi și lasă-te doar pe călcâie.
   harder: Coboară până la jumătate, apoi răzgândește-te.
 - id: 10212
-  source: 'ce0779c6'
+  source: '23ba59e2'
   title: Lingura rece, lingura caldă
   needs: Stă în fund cu sprijin
   why: Două linguri care arată la fel pot totuși să ia pielea prin surprindere.
@@ -154,7 +154,7 @@
   easier: Folosește doar lingura caldă, pe mâini și pe tălpi.
   harder: Atinge-i un picior când se uită în altă parte și vezi dacă găsește locul.
 - id: 10214
-  source: '187d2def'
+  source: '35400ab1'
   title: Sărmăluța
   why: Strângerile domoale prin prosop îi arată pe rând fiecare mână și picior.
   steps:
@@ -167,7 +167,7 @@
   easier: Jucați-vă în poală, doar cu picioarele.
   harder: Strânge un picior ascuns și așteaptă să-l scoată afară.
 - id: 10215
-  source: '7b704cc0'
+  source: '421dc520'
   title: Ce am pe genunchi?
   needs: Stă bine în fund
   why: Una e să simți o atingere și alta să-ți dai seama unde e.
@@ -180,7 +180,7 @@
   easier: Lasă-l să vadă unde pui șoseta.
   harder: Pune-i-o pe creștet, unde doar mâna o poate găsi.
 - id: 10217
-  source: 'be7730c5'
+  source: '26b2b131'
   title: Cade încetișor
   needs: Stă în fund cu sprijin
   why: Cele mai multe lucruri cad prea repede pentru ochii unui bebeluș, dar o pânză subțire nu se grăbește.
@@ -193,7 +193,7 @@
   easier: Ține-o de un colț și coboar-o încet.
   harder: Las-o să cadă puțin într-o parte, ca să întoarcă capul.
 - id: 10218
-  source: 'bfa1343e'
+  source: 'ee825c69'
   title: Tălpile aterizează
   needs: Își ține bine capul
   why: Niște tălpi care n-au umblat încă nicăieri află cum e pământul.
@@ -219,7 +219,7 @@
   easier: Doar priviți, cu capacul drept în față.
   harder: Pornește-l într-o parte, unde nu se vede, ca urechile să-l găsească primele.
 - id: 10220
-  source: '7b19d946'
+  source: '1f2292f1'
   title: Întâi nasul
   needs: Stă drept în fund și a început diversificarea
   why: Un miros care vine chiar înaintea gustului devine un indiciu despre ce urmează.
@@ -232,7 +232,7 @@
   easier: Oprește o clipă fiecare linguriță sub nasul său.
   harder: Ascunde castronul cu mâna, ca mirosul să fie singurul indiciu.
 - id: 10221
-  source: 'daf98334'
+  source: 'd1e3f559'
   title: Scoarță, zid, balustradă
   needs: Se întinde după lucruri când e în brațe
   why: Lucrurile mari pe lângă care trece de obicei în brațe se simt fiecare altfel.
@@ -245,7 +245,7 @@
   easier: Lasă-i mâna să stea peste a ta.
   harder: Stai între două suprafețe și mergi la cea spre care se întinde.
 - id: 10224
-  source: '1d68af24'
+  source: '75c8c551'
   title: Vine, vine… s-a dus
   needs: Stă în fund cu sprijin
   why: Ca să urmărești ceva care se apropie, trece și se micșorează, ochii și capul trebuie să lucreze împreună.

@@ -12,7 +12,7 @@
   easier: Ține tu tubul și folosește mâna ta.
   harder: Să mute gaura din palmă pe un deget și să-ți prindă fața în ea.
 - id: 10802
-  source: 'e0f60791'
+  source: 'f6f96517'
   title: Apa care nu se hotărăște
   why: Pielea simte mai degrabă schimbările decât temperatura, așa că două mâini se pot contrazice cu bună-credință.
   steps:
@@ -25,7 +25,7 @@
   easier: Să mute o singură mână din apa rece la mijloc, apoi din cea caldă la mijloc.
   harder: Pune-ți tu mâinile în apă, iar el să ghicească ce va spune fiecare.
 - id: 10803
-  source: '06276947'
+  source: '3084e737'
   title: Stația Cot
   why: O atingere lentă pare s-o ia înainte și aproape toată lumea se păcălește.
   steps:
@@ -38,7 +38,7 @@
   easier: Atinge stația chiar înainte să pornești.
   harder: Coboară dinspre umăr sau mergi repede și vedeți cum e mai ușor de ghicit.
 - id: 10804
-  source: 'fee2cc38'
+  source: '9ccb9293'
   title: Harta sunetelor
   why: Ca să dea fiecărui sunet un loc pe hartă, copilul trebuie să-i asculte direcția și distanța.
   steps:
@@ -77,7 +77,7 @@
   easier: Ține-i tu degetele încrucișate.
   harder: Atinge vârfurile încrucișate cu un deget sau cu două, iar el să ghicească.
 - id: 10808
-  source: '056eef5b'
+  source: '84c1a485'
   title: Brațul intrat la apă
   why: Un umăr se poate mișca pe nesimțite, iar copilul ia urma mișcării care i-a scăpat.
   steps:
@@ -168,7 +168,7 @@
   easier: Să nimerească cu degetul cealaltă palmă.
   harder: Parchează tu o navă într-un loc ciudat și spune cu ce deget să se cupleze.
 - id: 10821
-  source: 'ff828e8a'
+  source: 'd7a77d25'
   title: Mirosul care dispare
   why: Nasul nu mai pomenește de un miros care rămâne, iar copilul poate observa cum se stinge.
   steps:
@@ -181,7 +181,7 @@
   easier: 'Întreabă doar: „Mai tare sau mai slab decât înainte?”'
   harder: Găsiți cea mai scurtă pauză după care revine tot mirosul.
 - id: 10822
-  source: '5f087f4f'
+  source: '8d1ed397'
   title: Sonda din adâncuri
   why: Cu puțin exercițiu, simțul pare să se mute din mână în vârful uneltei.
   steps:
@@ -233,7 +233,7 @@
   easier: Comparați un stâlp cu un nor.
   harder: Hotărâți după alunecare care dintre două clădiri îndepărtate e mai aproape.
 - id: 10827
-  source: '9211a6ab'
+  source: '62ea0ae5'
   title: Ochii stau, lumea tremură
   why: Ochii rămân pe țintă când se întoarce capul, fiindcă trupul simte rotirea și o corectează.
   steps:
@@ -245,7 +245,7 @@
   easier: Doar priviți-vă în ochi în timpul unui „nu” lent.
   harder: Ghiciți dacă merge și cu „da”, apoi încercați.
 - id: 10828
-  source: '9b2d409e'
+  source: '0be6afe8'
   title: Criticul culinar
   why: O îmbucătură are un început, un mijloc și un gust de după, dacă încetinești destul ca să le găsești.
   steps:
@@ -258,7 +258,7 @@
   easier: Dă-i perechi din care să aleagă, ca acru sau dulce.
   harder: Cere o schimbare în rețetă și o cronică nouă.
 - id: 10829
-  source: '973b32fc'
+  source: '108f0f7c'
   title: Prin podea
   why: Când picioarele sunt coborâte destul de încet, podeaua parcă nu mai e unde a lăsat-o copilul.
   steps:
@@ -271,7 +271,7 @@
   easier: Încercați cu un antebraț, cu cotul pe podea.
   harder: Oprește-te pe drum și pune-l să arate cu mâinile cât a mai rămas.
 - id: 10831
-  source: '1880a4cc'
+  source: '61353bfa'
   title: Nimic nu e doar alb
   why: Privit printr-o ferestruică, un lucru alb se dovedește adesea crem, gri sau albăstrui.
   steps:
@@ -284,7 +284,7 @@
   easier: 'Lipește foaia de fiecare lucru și întreabă: „La fel sau altfel?”'
   harder: Cercetați lucrurile care se dau drept negre.
 - id: 10833
-  source: 'eca56d6b'
+  source: 'b3fdb85a'
   title: Unde ți se termină șosetele?
   why: Corpul e mereu atins de lucruri despre care nu mai dă de veste, iar copilul le poate simți din nou.
   steps:
@@ -310,7 +310,7 @@
   easier: Închipuiți-vă că vine la masă mâncarea sa preferată.
   harder: Găsiți o mâncare închipuită care usucă sau răcește gura.
 - id: 10836
-  source: '83978ad4'
+  source: 'abf8b56a'
   title: Când se topesc dungile
   why: Copilul găsește distanța exactă de la care ochii renunță la detalii și încep să le amestece.
   steps:
@@ -323,7 +323,7 @@
   easier: Desenează tu dungile și tot tu fă drumul.
   harder: Adăugați un pătrat portocaliu și vedeți de la ce distanță le mai deosebește.
 - id: 10837
-  source: '068d3018'
+  source: 'e65ab3be'
   title: Musca dispare
   why: Fiecare ochi are un mic loc în care nu vede nimic, iar copilul poate ascunde acolo o muscă.
   steps:
@@ -336,7 +336,7 @@
   easier: Fă musca mai mică și mișcă foaia mai încet.
   harder: Întoarce foaia cu susul în jos și încercați cu celălalt ochi.
 - id: 10838
-  source: '9ecc406d'
+  source: '32230824'
   title: Vederi cu miros
   why: Până și mirosurile slabe, obișnuite, pot aduce înapoi un loc anume.
   steps:
@@ -362,7 +362,7 @@
   easier: Pune-ți mâinile sub ale sale, ca să stea la același nivel.
   harder: Să încerce cu ochii închiși, spunând care deget se mișcă.
 - id: 10840
-  source: '2e1dcc1e'
+  source: '17e18031'
   title: Auzi peretele ca liliacul
   why: O carte tace, dar copilul o poate auzi după cum i se întoarce vocea.
   steps:

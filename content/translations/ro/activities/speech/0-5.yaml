@@ -1,5 +1,5 @@
 - id: 30101
-  source: '8c8f9479'
+  source: 'fde1190b'
   title: Nu mai spune!
   why: Când fiecare gângurit primește răspuns, bebelușul simte pentru prima dată cum e să fii ascultat.
   steps:
@@ -11,7 +11,7 @@
   easier: Ia drept veste un clipit sau o întindere.
   harder: Răspunde scurt la un sunet scurt și lung la unul lung.
 - id: 30102
-  source: 'bf836834'
+  source: 'fc42ce6c'
   title: Un „uuu” pe îndelete
   why: Un singur sunet, rostit foarte rar, îi lasă bebelușului timp să vadă de unde vine vocea.
   steps:
@@ -23,7 +23,7 @@
   easier: Fă doar forma, fără sunet.
   harder: Topește „uuu” într-un „aaa” larg și vezi dacă i se măresc și ochii.
 - id: 30103
-  source: '5f254e37'
+  source: '8a3f3af7'
   title: Oaspete de seamă
   why: Privirea bebelușului alege subiectul, așa că vorbele pe care le aude se potrivesc cu ce vede.
   steps:
@@ -36,7 +36,7 @@
   easier: Stai jos și prezintă-i mâinile tale.
   harder: Întoarce-te la un lucru preferat și spune-i numele chiar înainte să se vadă.
 - id: 30104
-  source: '3a2e3a32'
+  source: 'dbd40f63'
   title: Gata? Hopa sus!
   why: Aceleași câteva cuvinte înainte de fiecare ridicare îi spun bebelușului ce urmează.
   steps:
@@ -49,7 +49,7 @@
   easier: Sari peste pauză și doar însoțește ridicarea cu vorbele.
   harder: Spune cuvintele cu mâinile la spate.
 - id: 30105
-  source: '94f062d5'
+  source: '1372108f'
   title: Dai din picior, fac clic
   needs: Dă din picioare când stă pe spate
   why: O mișcare din picior care primește răspuns devine, încet-încet, un fel de a cere.
@@ -62,7 +62,7 @@
   easier: Fă clic și când dă din mâini.
   harder: Piciorul stâng primește un „clic”, iar dreptul, un „poc”.
 - id: 30106
-  source: 'a920813e'
+  source: 'dd311935'
   title: Gângurit cu codiță
   needs: A început să gângurească
   why: Bebelușul își aude sunetul întorcându-se cu o mică surpriză la capăt.
@@ -75,7 +75,7 @@
   easier: Repetă sunetele întocmai, fără codiță.
   harder: Când se așteaptă să urce codița, las-o să coboare.
 - id: 30107
-  source: 'd3831468'
+  source: '452eb9fa'
   title: Întinderea de dimineață
   why: Cuvintele care țin exact cât o mișcare sunt ușor de observat pentru un nou-născut.
   steps:
@@ -88,7 +88,7 @@
   easier: Comentează doar întinderile.
   harder: Întinde-te apoi și tu, cu exact același cuvânt.
 - id: 30108
-  source: '76eb6b94'
+  source: 'c584c5d9'
   title: Vorbe în palmă
   needs: Își desface mâinile
   why: Vorbirea are pufuri și zumzete, iar o mână mică le poate prinde.
@@ -101,7 +101,7 @@
   easier: Vorbește pe dosul pumnului strâns.
   harder: Stai puțin mai departe decât ajunge, ca să se întindă după sunetul următor.
 - id: 30110
-  source: '04e07ada'
+  source: 'e61cf65e'
   title: Vine văcuța în vizită
   why: Mugetul lung și deschis al vacii seamănă cu sunetele pe care începe să le scoată bebelușul.
   steps:
@@ -114,7 +114,7 @@
   easier: Lasă vaca să vină singură.
   harder: Rămâi la „mmm” până scoate bebelușul un sunet.
 - id: 30111
-  source: '498bcb60'
+  source: '99e671e8'
   title: Oftaturi în amurg
   why: Până și fornăitul unui bebeluș obosit poate fi jumătate dintr-o conversație.
   steps:

@@ -1,5 +1,5 @@
 - id: 30301
-  source: '825cb4de'
+  source: '77a4d84c'
   title: Un, doi și…
   needs: Stă bine în fund
   why: Începutul e atât de cunoscut, încât ultimul cuvânt aproape că se spune singur.
@@ -12,7 +12,7 @@
   easier: O privire spre tine ajunge ca să înceapă cursa.
   harder: Spune doar „Un…” și lasă-i restul.
 - id: 30302
-  source: 'f1cb7538'
+  source: '434b374f'
   title: E pentru tine
   needs: Ține lucruri în mână și înșiră silabe
   why: Un telefon în joacă are toată forma unei conversații, fără să fie nevoie de cuvinte adevărate.
@@ -26,7 +26,7 @@
   easier: Ține-i tu cubul și spuneți-vă doar „alo”.
   harder: Lasă-l să răspundă și să aleagă când ți-l dă.
 - id: 30303
-  source: '46e6774c'
+  source: 'd83fb746'
   title: Cine stă în cutie?
   needs: Imită unele sunete
   why: Sunetele animalelor sunt adesea mai ușoare decât numele lor și sunt la fel de bune ca să le chemi.
@@ -40,7 +40,7 @@
   easier: Folosește un singur animal, care tot fuge înapoi.
   harder: Lasă copilul să strige întâi și trimite animalul potrivit.
 - id: 30304
-  source: '8c2045cb'
+  source: '87641aef'
   title: Taxi, încolo!
   needs: Se întinde sau arată spre lucruri
   why: Un deget mic ajunge să conducă ditamai omul mare.
@@ -54,7 +54,7 @@
   easier: Mergi încotro se uită.
   harder: 'Oprește între două lucruri și întreabă: „La ceas sau la cuier?”'
 - id: 30305
-  source: '9eaaf07f'
+  source: 'f5476e62'
   title: Drum bun, jucării!
   needs: Stă bine în fund
   why: Când îți dă fiecare jucărie și îi face cu mâna, sfârșitul băii devine o mică ceremonie.
@@ -68,7 +68,7 @@
   easier: Strânge tu jucăriile, iar copilul doar face cu mâna.
   harder: Așteaptă și un „pa” pe lângă gest.
 - id: 30306
-  source: '58332b4a'
+  source: 'c0576223'
   title: Strigă-mă și sar
   needs: Spune silabe ca „mama” sau „tata”
   why: Numele tău se dovedește un cuvânt cu efect spectaculos.
@@ -82,7 +82,7 @@
   easier: Sari la orice sunet.
   harder: Ofilește-te în celălalt capăt al camerei, ca să te strige tare.
 - id: 30307
-  source: '468ebbc8'
+  source: 'a0613ab2'
   title: Nu, nu, ursulețule!
   why: E mai ușor să te obișnuiești cu „nu” când i se spune altcuiva.
   steps:
@@ -95,7 +95,7 @@
   easier: Oprește-l tu, iar copilul privește.
   harder: Ursulețul are și idei bune, ca o îmbrățișare, care primesc un „da”.
 - id: 30308
-  source: 'd9549813'
+  source: 'e35db462'
   title: Capacul înțepenit
   needs: Îți dă lucruri
   why: Când cere ajutor, rezultatul vine repede și e tare distractiv.
@@ -109,7 +109,7 @@
   easier: 'Întinde mâna și întreabă: „Te ajut?”'
   harder: Ia caserola, apoi așteaptă să-ți arate sau să-ți spună ce să faci cu ea.
 - id: 30309
-  source: 'e1003e69'
+  source: '604860de'
   title: Pantofule, unde ești?
   why: Copilul îți arată ce cuvinte știe doar întorcând capul.
   steps:
@@ -122,7 +122,7 @@
   easier: Pune un singur lucru și mișcă-l puțin.
   harder: Lasă căciula în spatele său, ca să se întoarcă de tot.
 - id: 30310
-  source: '7c9c35a0'
+  source: 'b6f4bd87'
   title: Vino, vino, stop!
   needs: Străbate camera de-a bușilea sau în picioare
   why: Cu două semne clare din mână, copilul poate și să urmeze, și să dea îndrumări.
@@ -135,7 +135,7 @@
   easier: Folosește doar chemarea.
   harder: Adaugă o bătaie în podea, care înseamnă „stai jos”.
 - id: 30311
-  source: 'ad2e53ee'
+  source: '7eab8318'
   title: Șșș… Trezirea!
   needs: Imită gesturi simple
   why: Un gest păstrează liniștea, un strigăt o strică, iar copilul e stăpân pe amândouă.
@@ -149,7 +149,7 @@
   easier: Jucăria se trezește la fel de bine la o atingere.
   harder: Jucăria rămâne trează până îi spune cineva „nani”.
 - id: 30312
-  source: 'fcf9adbe'
+  source: '627c4972'
   title: Cât de mare ești?
   needs: Stă bine în fund, cu ambele mâini libere
   why: La întrebarea asta, copilul poate răspunde pe deplin cu brațele.
@@ -163,7 +163,7 @@
   easier: Ține-ți palmele deasupra capului său, să se întindă la ele.
   harder: Întreabă de un autobuz, de o firimitură și de un elefant și lasă-l să răspundă înaintea ta.
 - id: 30313
-  source: 'e0bfe31e'
+  source: 'a699a1b7'
   title: Discursul de după masă
   needs: Înșiră multe silabe la rând
   why: Turuind îndelung pe limba lor, cei mici exersează urcușurile și coborâșurile vorbirii adevărate.
@@ -177,7 +177,7 @@
   easier: Începe tu cu o frază pe limba sa.
   harder: Pune o întrebare din public și așteaptă răspunsul.
 - id: 30314
-  source: '7d59fb49'
+  source: '75e5edef'
   title: Cioc, cioc, deschide!
   why: Copilul încearcă „deschide”, un cuvânt care îi va folosi toată ziua.
   steps:
@@ -190,7 +190,7 @@
   easier: Deschide doar la ciocănit.
   harder: 'Oprește-te azi puțin la ușile și capacele adevărate: poate apare cuvântul.'
 - id: 30316
-  source: '6e7ba1c9'
+  source: 'b3135f3b'
   title: Trimite-mi un pupic
   needs: Imită gesturi simple
   why: O bezea e un mesaj întreg, trimis de la distanță cu o mână și un „mua”.
@@ -204,7 +204,7 @@
   easier: Ia tu pupicul din palma sa.
   harder: 'Spune-i cui să-l mai trimită: altcuiva sau unui lucru din cameră.'
 - id: 30318
-  source: 'fc85ddea'
+  source: 'c8cfb076'
   title: Ia uite pe geam!
   needs: Se întinde sau arată spre lucruri
   why: Arătatul înseamnă adesea „povestește-mi despre asta”, iar aici primește mereu răspuns.
@@ -218,7 +218,7 @@
   easier: Numește ce urmărește cu ochii.
   harder: Spune „Văd un câine” și lasă-l să-l găsească.
 - id: 30319
-  source: '08c40ddb'
+  source: '182bcd78'
   title: Unde-o fi, unde-o fi?
   needs: Arată sau se întinde spre lucruri
   why: 'Tu întrebi din umeri, copilul răspunde cu degetul: o discuție întreagă din gesturi.'
@@ -232,7 +232,7 @@
   easier: Las-o să-ți atârne pe o sprânceană și ia râsul drept indiciu.
   harder: Ascunde-o de tot și vezi dacă te întreabă ridicând din umeri.
 - id: 30320
-  source: '33c4e979'
+  source: 'fe5517d0'
   title: Sus, jos, pleosc!
   needs: Stă bine în fund
   why: Cu două cuvinte scurte, copilul poate ridica o cârpă udă și o poate face să cadă.
@@ -246,7 +246,7 @@
   easier: Spune tu „sus” și așteaptă doar când ai ajuns acolo.
   harder: Urcă o treaptă la fiecare „sus”, ca să aleagă cât de mare e pleoscul.
 - id: 30321
-  source: '7d28f5e3'
+  source: 'fcd7ddf7'
   title: Bună, copacule!
   why: Copacii și băncile nu grăbesc niciodată un salut și nu se holbează la cine îl dă.
   steps:
@@ -259,7 +259,7 @@
   easier: Vorbește tu, iar copilul face cu mâna.
   harder: Când ajungeți, nu spune nimic. Copacul vorbește doar dacă i se vorbește.
 - id: 30322
-  source: 'e1e31cd0'
+  source: '4fc8f2ff'
   title: Soneria de pe burtă
   needs: Împunge cu un deget
   why: Când găsește partea corpului pe care o numești, răsplata e un sunet caraghios.
@@ -273,7 +273,7 @@
   easier: Lasă-l să sune la ale tale, care se văd mai ușor.
   harder: Întreabă fără să arăți și pune sonerii și la genunchi, și la urechi.
 - id: 30326
-  source: '4f0c0c83'
+  source: '8ca90cb0'
   title: Aceeași poveste mică
   why: Trei propoziții despre ceva adevărat fac o poveste la care copilul te poate ajuta.
   steps:

@@ -1,5 +1,5 @@
 - id: 30401
-  source: '79cb07a9'
+  source: '7d660998'
   title: E o banană?
   why: Puține lucruri scot un cuvânt mai repede decât un om mare care îl greșește.
   steps:
@@ -12,7 +12,7 @@
   easier: E de ajuns să facă „nu” din cap; găsește tu numele bun.
   harder: Greșește de puțin, de pildă spune-i pantofului șosetă.
 - id: 30402
-  source: 'da36fb80'
+  source: '3b00d830'
   title: Picioare la comandă
   why: Merită să spui cuvinte de acțiune când două picioare lungi le ascultă pe loc.
   steps:
@@ -24,7 +24,7 @@
   easier: Ia o îndoire din genunchi drept comandă de sărit.
   harder: Așteaptă să spună și cine, ca în „Tati, sari!” sau „Mami, sari!”
 - id: 30403
-  source: '532499ae'
+  source: '81ea77f9'
   title: Încarcă măgărușul
   why: Măgărușul n-are degete să arate, deci copilul se ia doar după cuvinte.
   steps:
@@ -36,7 +36,7 @@
   easier: Pune doar două lucruri, aproape.
   harder: Cere două deodată sau ceva din celălalt capăt al camerei.
 - id: 30404
-  source: 'eac94699'
+  source: '7ea347c7'
   title: Prosopelul rătăcit
   why: Arătându-i drumul unui prosopel rătăcit, copilul trece prin numele părților corpului.
   steps:
@@ -49,7 +49,7 @@
   easier: Plutește aproape de locul bun când întrebi.
   harder: Prosopelul întreabă „Acum unde?” și merge doar unde i se spune.
 - id: 30405
-  source: '66c37a63'
+  source: '6c358169'
   title: Încă un vagon
   why: Doi pumni care se ating îi arată copilului cum se agață un cuvânt de altul.
   steps:
@@ -62,7 +62,7 @@
   easier: Pune același cuvânt în ambii pumni.
   harder: Ridică al doilea pumn gol și lasă-l să aleagă ce intră în el.
 - id: 30406
-  source: '3643b030'
+  source: '45f7881c'
   title: Spui numele și sare
   why: Fiecare lucru sare când își aude numele, așa că numitul pare o putere magică.
   steps:
@@ -75,7 +75,7 @@
   easier: Lucrul sare și când îl arată, iar numele îl spui tu.
   harder: Mai pune o șosetă, ca să fie nevoie de „șoseta mare” sau „șoseta mea”.
 - id: 30407
-  source: '36f365e5'
+  source: '5849fea6'
   title: Pune căciula, scoate căciula
   why: Cu un singur cuvânt, copilul schimbă ce faci, ori de câte ori vrea.
   steps:
@@ -88,7 +88,7 @@
   easier: Se atinge pe cap pentru „pune” și arată în lături pentru „scoate”.
   harder: Lasă-l să spună unde s-o pui, de pildă „pe picior” sau „la mine”.
 - id: 30408
-  source: 'f9d9d43a'
+  source: 'd1f9d155'
   title: Șoricelul s-a rătăcit
   why: Să arăți o poză pare o faptă bună când cineva mic trebuie să ajungă acolo.
   steps:
@@ -101,7 +101,7 @@
   easier: Cere cel mai mare lucru de pe pagină.
   harder: Cere ceva mic din fundal sau „un loc ud”.
 - id: 30409
-  source: '94c6c24e'
+  source: '375fbfa9'
   title: Papagalul de pe genunchi
   why: După ce a fost îngânat, i se pare parte din glumă să te îngâne și el.
   steps:
@@ -114,7 +114,7 @@
   easier: Schimbați sunete ca „iuuu” și „poc”.
   harder: Oferă două cuvinte deodată, ca „bună, nasule”.
 - id: 30411
-  source: '0620bf6d'
+  source: 'f5f14576'
   title: Pupă, mângâie, turtește
   why: Perna rămâne aceeași, așa că are de ascultat doar cuvântul care spune ce să facă.
   steps:
@@ -127,7 +127,7 @@
   easier: Folosește doar „mângâie” și „turtește”.
   harder: Ia tu perna și întreabă ce să-i faci.
 - id: 30412
-  source: '545e56ef'
+  source: 'f9ac2730'
   title: Nani, genunchi!
   why: Un cuvânt pe care copilul îl știe deja se poate lega de multe altele, iar fiecare adoarme câte o bucățică din tine.
   steps:
@@ -140,7 +140,7 @@
   easier: Copilul atinge partea, iar tu spui cuvintele.
   harder: Adaugă coatele, degetele mari și sprâncenele.
 - id: 30413
-  source: 'e6765dfa'
+  source: '2e4a41b4'
   title: Cine e sub mână?
   why: Cei mici primesc întrebări toată ziua. Aici le pun ei.
   steps:
@@ -153,7 +153,7 @@
   easier: Descoperă mâna când ți-o atinge.
   harder: Vietatea îți fuge la spate, ca să fie nevoie de „Unde?”
 - id: 30415
-  source: 'e3d5979c'
+  source: '5cd1a32e'
   title: Ce s-a întâmplat?
   why: Când îți spune ceva ce n-ai văzut, copilul începe, de fapt, să povestească.
   steps:
@@ -166,7 +166,7 @@
   easier: 'Întreabă: „A căzut ursulețul?”'
   harder: Continuă cu „Cine l-a împins?” și „Unde a căzut?”
 - id: 30416
-  source: 'cdf003d7'
+  source: 'a650c368'
   title: N-are coadă!
   why: Copilul iubește deja cuvântul „nu”, iar cu încă un cuvânt poate spune ce lipsește.
   steps:
@@ -179,7 +179,7 @@
   easier: Copilul face „nu” din cap, iar tu spui cuvintele.
   harder: Întreabă cine n-are coadă, pentru răspunsuri ca „mingea nu coadă”.
 - id: 30417
-  source: '85a0f0c3'
+  source: '0f498edf'
   title: Poftiți în cărucior!
   why: Magazinul e o paradă de lucruri cu nume, iar cineva trebuie să le anunțe.
   steps:
@@ -192,7 +192,7 @@
   easier: Anunțați doar trei-patru lucruri pe care le știe bine.
   harder: Arată-i ceva ce cumpărați des, fără să-i șoptești.
 - id: 30419
-  source: '00de3103'
+  source: '09b64b92'
   title: Iaurt fără lingură
   why: O mică lipsă într-o rutină știută îi dă copilului ceva ce chiar trebuie spus.
   steps:
@@ -205,7 +205,7 @@
   easier: Lasă lingura la vedere, s-o poată arăta.
   harder: Adu lingura, dar ia-o pentru tine.
 - id: 30420
-  source: '323da649'
+  source: 'c4946622'
   title: Ce vorbești!
   why: Să știi să asculți e jumătate dintr-o discuție, iar copilului îi ajunge un cuvânt împrumutat.
   steps:
@@ -218,7 +218,7 @@
   easier: Un „aaa” cu palmele pe obraji e un răspuns întreg.
   harder: Încheie cu două cuvinte de care să se mire, ca „șosete ude”.
 - id: 30421
-  source: '16ea0fc1'
+  source: '8b81f7cc'
   title: Încet apare poza
   why: Suspansul face numele să țâșnească fără să-l ceară nimeni.
   steps:
@@ -230,7 +230,7 @@
   easier: Descoperă aproape tot și spune primul sunet al cuvântului.
   harder: Începe de la picioare.
 - id: 30423
-  source: '782614fe'
+  source: 'f93a4439'
   title: Poveste cu sunete
   why: Ca să pună sunetul potrivit, copilul trebuie să urmărească unde a ajuns povestea.
   steps:
@@ -243,7 +243,7 @@
   easier: Fă tu întâi fiecare sunet și lasă-l să ți se alăture.
   harder: Fă tu un sunet și întreabă cine a venit.
 - id: 30424
-  source: 'cef32d50'
+  source: 'b302900d'
   title: Ce mai vrei?
   why: Când sunt două lucruri bune la alegere, „încă” are nevoie de un cuvânt lângă el.
   steps:
@@ -256,7 +256,7 @@
   easier: Ia „încă” plus o săltare sau un suflat drept propoziție întreagă.
   harder: Pune la alegere și al treilea lucru, de pildă o strângere în brațe.
 - id: 30426
-  source: 'b120a628'
+  source: 'bab32371'
   title: Șoseta mea!
   why: Cei mici țin mult la ce e al lor, iar aici vorba lor are efect de fiecare dată.
   steps:

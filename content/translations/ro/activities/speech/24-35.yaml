@@ -1,5 +1,5 @@
 - id: 30501
-  source: 'a945c3ff'
+  source: '17ae33f1'
   title: Ursulețul nu nimerește scaunul
   why: Un urs care nu știe să se așeze trebuie să audă „pe” și „sub” de foarte multe ori.
   steps:
@@ -12,7 +12,7 @@
   easier: Rămâi la „pe” și „sub” și lasă copilul să-i arate.
   harder: Ursulețul nu vede gesturile și se mișcă doar la cuvinte.
 - id: 30502
-  source: '77d6af58'
+  source: '4b31645d'
   title: Cine e în poză?
   why: O poză din viața sa îi dă copilului de povestit ceva ce știe foarte bine.
   steps:
@@ -25,7 +25,7 @@
   easier: Roagă-l să arate fiecare persoană pe care o numești.
   harder: Așezați-vă ca în poză și întreabă ce spunea fiecare.
 - id: 30503
-  source: '9bca84fc'
+  source: '483c13bf'
   title: Eu! Eu! Eu!
   why: Copilul trebuie să asculte fiecare ofertă până la capăt, înainte să hotărască dacă o vrea.
   steps:
@@ -38,7 +38,7 @@
   easier: Arată prin mimică ce oferte sunt urâte.
   harder: Răspundeți mai lung, de pildă „O vreau eu” sau „Ia-o tu”.
 - id: 30504
-  source: '8fdb0d5d'
+  source: 'edd44dc3'
   title: Calul, la dans!
   why: Când așteaptă doi artiști, copilul trebuie să spună și cine, și ce.
   steps:
@@ -51,7 +51,7 @@
   easier: Începe cu un singur animal și două figuri la alegere.
   harder: Adăugați și locul, ca în „Porcul sare pe genunchi”.
 - id: 30505
-  source: '9c3aeb69'
+  source: '06442ea6'
   title: Am uitat să citesc
   why: Povestea de azi se face din tot ce îți poate spune copilul despre poze.
   steps:
@@ -64,7 +64,7 @@
   easier: Uită un singur lucru pe fiecare pagină.
   harder: Întreabă ce face ursul și ce spune.
 - id: 30506
-  source: '14536b5f'
+  source: '2e7f41e9'
   title: Cursa pe pagină
   why: Să auzi un cuvânt și să-i găsești poza devine un sport, iar copilul pleacă favorit.
   steps:
@@ -77,7 +77,7 @@
   easier: Alege o pagină cu trei-patru lucruri.
   harder: Întreceți-vă până la „ceva de mâncat” sau „cineva care doarme”.
 - id: 30507
-  source: '4550d2b7'
+  source: '1e31d629'
   title: Mic dejun pe muțește
   why: Pentru câteva minute, vorbesc doar capul, degetele și mângâiatul pe burtă.
   steps:
@@ -90,7 +90,7 @@
   easier: Păstrează mormăitul, ca să te ajuți cu „mmm” și „î-î”.
   harder: Își pune și el vocea în buzunar și îți cere ceva.
 - id: 30508
-  source: '441ac9d3'
+  source: '7c8357fb'
   title: Peștele poartă cizme?
   why: Copilul își închipuie ceva doar din cuvinte, apoi îți spune cum stau lucrurile de fapt.
   steps:
@@ -102,7 +102,7 @@
   easier: Întreabă despre sunete, de pildă dacă pisica face muu.
   harder: Începe cu „Oare vaca…” și lasă-l să termine întrebarea.
 - id: 30509
-  source: 'a4460c24'
+  source: '089c0980'
   title: Salut uriaș, salut pitic
   why: Cuvintele care descriu se prind ușor când fiecare schimbă același salut.
   steps:
@@ -115,7 +115,7 @@
   easier: Oferă doar uriaș sau pitic.
   harder: Salută fără să spui cum și lasă-l să-ți spună.
 - id: 30512
-  source: 'f548119c'
+  source: 'f219eaac'
   title: A fost odată… cineva ca tine
   why: Copilul își dă seama încet-încet despre cine e povestea, apoi te poate ajuta s-o spui.
   steps:
@@ -128,7 +128,7 @@
   easier: Spune-i numele de la început și lasă un singur loc de completat.
   harder: Cere o poveste despre cineva foarte înalt, care seamănă cu tine.
 - id: 30513
-  source: '535aa59b'
+  source: '61519196'
   title: Eu văd, tu vezi
   why: Privind în direcții opuse, fiecare are vești pe care celălalt nu le vede.
   steps:
@@ -141,7 +141,7 @@
   easier: Ține-l în poală, să privească peste umărul tău.
   harder: Înainte să te uiți, întreabă ce culoare are sau ce face.
 - id: 30514
-  source: '892898fa'
+  source: 'fe065341'
   title: Ce fac eu?
   why: Primele cuvinte sunt mai ales nume de lucruri. Jocul acesta cere cuvinte pentru acțiuni.
   steps:
@@ -154,7 +154,7 @@
   easier: Fă și sunetele și dă-i două răspunsuri la alegere.
   harder: Să spună și ce anume mănânci sau speli.
 - id: 30516
-  source: '3a238a75'
+  source: 'ea9c209c'
   title: Bună ziua, domnule Pumn!
   why: E distractiv să exersezi cum te prezinți când cel care întreabă e doar un pumn.
   steps:
@@ -167,7 +167,7 @@
   easier: Domnul Pumn îi ghicește numele, ca să fie de ajuns să dea din cap.
   harder: Trimite un văr timid, care tace până începe copilul.
 - id: 30517
-  source: 'ec974c28'
+  source: '47318c4a'
   title: În reluare
   why: E mai ușor să povestești ce s-a întâmplat când corpul face totul încă o dată.
   steps:
@@ -180,7 +180,7 @@
   easier: Tu povestești cât jucați, iar copilul spune cuvântul cel mai important.
   harder: Întreabă ce a fost chiar înainte și legați cele două scene.
 - id: 30518
-  source: '29dbc9bb'
+  source: 'd82666ba'
   title: Spune-i porumbelului
   why: O pasăre face pe rând lucruri clare, și fiecare încape în două cuvinte.
   steps:
@@ -193,7 +193,7 @@
   easier: Strigați împreună doar acțiunea.
   harder: Spuneți-i unde să meargă, de pildă sub bancă sau în copac.
 - id: 30519
-  source: 'eaca0b7d'
+  source: 'ad1eb1cd'
   title: Eu pot! Tu poți?
   why: Lauda vine cu o propoziție gata făcută, în care încape de fiecare dată alt sfârșit.
   steps:
@@ -206,7 +206,7 @@
   easier: Îți răspunde de fiecare dată cu „Pot!”
   harder: Adăugați cum sau unde, ca în „Eu pot să fug la copac”.
 - id: 30521
-  source: '517d03b8'
+  source: 'fdb0ff6d'
   title: O mână, cealaltă, niciuna
   why: Cuvinte ca „cealaltă” și „amândouă” îi spun copilului cum să prindă următoarea cascadă.
   steps:
@@ -219,7 +219,7 @@
   easier: Folosește doar „una” și „amândouă” și arată-i când le spui.
   harder: Încearcă „Una de-a ta și una de-a mea”.
 - id: 30522
-  source: 'c47e829a'
+  source: '0d72861b'
   title: Tu spui, eu desenez
   why: Fiecare cuvânt al copilului apare pe hârtie după o secundă.
   steps:
@@ -232,7 +232,7 @@
   easier: Atinge-ți nasul sau urechea, ca indiciu.
   harder: 'Întreabă ce îi mai trebuie pisicii: un pat, mâncare, un prieten.'
 - id: 30523
-  source: 'c1d874b6'
+  source: 'd21ac56f'
   title: Spune-le pantofilor unde mergem
   why: Două cuvinte ca „mergem parc” sunt o veste grozavă pentru un pantof care a stat toată noaptea în casă.
   steps:
@@ -245,7 +245,7 @@
   easier: Dă-i două variante, de pildă „La magazin sau în parc?”
   harder: Când se descalță, roagă-l să le amintească pantofilor ce ați făcut.
 - id: 30524
-  source: '378cf80f'
+  source: 'ae701aa3'
   title: Buzunarul cu cuvinte
   why: Nu poți aduce un excavator acasă de la plimbare, dar îi poți aduce numele.
   steps:
@@ -258,7 +258,7 @@
   easier: Luați un singur cuvânt și uitați-vă des la el pe drum.
   harder: Adunați-le câte două, de pildă „cățel murdar”.
 - id: 30525
-  source: '2eba4992'
+  source: 'df69600a'
   title: Spune tu mai departe
   why: Copilul se ia după începutul unei propoziții ca să afle cum se termină.
   steps:
@@ -270,7 +270,7 @@
   easier: Înțepenește arătând spre răspuns.
   harder: Oprește-te mai devreme, la „În parc, noi…”, ca să fie nevoie de mai multe cuvinte.
 - id: 30528
-  source: 'bf54827d'
+  source: 'b0340884'
   title: Face muu și paște iarbă
   why: Copilul își face o imagine din ce spui și găsește numele potrivit.
   steps:
@@ -282,7 +282,7 @@
   easier: Lasă animalele la vedere, să le poată arăta.
   harder: Lasă-l să ascundă unul și să-ți spună un singur lucru despre el.
 - id: 30529
-  source: '114c24a2'
+  source: '3714ac6d'
   title: Căpcăunul „Și”
   why: Un cuvânt mic și lacom îl ajută pe copil să facă cea mai lungă propoziție din viața sa.
   steps:
@@ -295,7 +295,7 @@
   easier: Căpcăunul se satură după două lucruri.
   harder: Gura se cască doar când spune copilul „și”.
 - id: 30531
-  source: '89daf463'
+  source: '3e118ac2'
   title: Cine bate la poartă?
   why: Musafirul nu se vede, așa că doar întrebând poți afla ceva.
   steps:
@@ -308,7 +308,7 @@
   easier: Un singur „Cine?” e de ajuns ca să intre.
   harder: Schimbați locurile, ca să vorbească el în locul animalelor.
 - id: 30532
-  source: 'd97fca5d'
+  source: '1b4fd7cb'
   title: Unde se duce duba?
   why: Când vă întrebați ce fac trecătorii, discuția trece dincolo de ce aveți în față.
   steps:
@@ -321,7 +321,7 @@
   easier: Hotărâți doar dacă fiecare merge repede sau încet.
   harder: Întreabă ce se va întâmpla când ajunge.
 - id: 30533
-  source: '89747517'
+  source: '4b4341a6'
   title: Și apoi? Și apoi?
   why: 'Copilul învață treaba ascultătorului: să facă povestea să curgă.'
   steps:
@@ -334,7 +334,7 @@
   easier: O bătaie pe genunchiul tău aduce propoziția următoare.
   harder: Lasă goluri care cer „cine?”, „ce?” sau „unde?”
 - id: 30534
-  source: '1fd500df'
+  source: '94cba117'
   title: Un mesaj pentru ușă
   why: Copilul duce în minte câteva cuvinte prin cameră și le spune cu voce tare.
   steps:
@@ -347,7 +347,7 @@
   easier: Trimite un singur cuvânt și fă tu vocea ușii.
   harder: Trimite o întrebare, de pildă ce ar vrea podeaua la cină.
 - id: 30535
-  source: '63c9da8c'
+  source: '80c807b3'
   title: Întreabă cartea
   why: Orice poză numește copilul devine răspunsul, de obicei unul caraghios.
   steps:
@@ -360,7 +360,7 @@
   easier: Folosește o carte cu un singur lucru cunoscut pe pagină.
   harder: Întreabă cum e, ca să primești un tractor mare sau unul plin de noroi.
 - id: 30537
-  source: '75563101'
+  source: 'f4248415'
   title: O șosetă, toate șosetele
   why: Cuvinte ca „una”, „încă una” și „toate” hotărăsc câte rufe cad peste tine.
   steps:
@@ -373,7 +373,7 @@
   easier: Ridică un deget pentru „una” și desfă brațele pentru „toate”.
   harder: Strecoară și „două”, „câteva” și „restul”.
 - id: 30538
-  source: 'a60eb2b3'
+  source: '0266ea54'
   title: Ce a făcut ursulețul?
   why: Copilul vede ceva ce tu nu vezi și trebuie să găsească vorbele care să te convingă.
   steps:
@@ -386,7 +386,7 @@
   easier: Roagă-l să-ți arate și spune tu cuvântul.
   harder: Ursulețul face două lucruri la rând.
 - id: 30539
-  source: '2fa6e92f'
+  source: '92feb23f'
   title: Nu orice șosetă
   why: Când toate sunt șosete, mai trebuie un cuvânt ca s-o primești pe cea bună.
   steps:
@@ -399,7 +399,7 @@
   easier: 'Oferă una de-a ta și una de-a sa: mare sau mică.'
   harder: Pune două cu dungi.
 - id: 30541
-  source: 'f24e103a'
+  source: '90fe818e'
   title: Ghicitul în palmă
   why: La acest subiect, singurul expert e copilul, așa că va trebui să-ți spună.
   steps:

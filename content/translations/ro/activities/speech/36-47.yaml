@@ -1,5 +1,5 @@
 - id: 30601
-  source: 'a3524a19'
+  source: '2f83d5d5'
   title: Văd ceva care…
   why: Pentru ghicitoarea asta nu e nevoie de litere, ci doar să asculți ce face un lucru și cum arată.
   steps:
@@ -11,7 +11,7 @@
   easier: Alegeți dintre trei lucruri aflate chiar în față.
   harder: Alege ceva din spatele său, de ghicit fără să se întoarcă.
 - id: 30602
-  source: '7fb0576b'
+  source: 'e65bb2a9'
   title: Portarul zăpăcit
   why: Copilul își spune numele și câteva lucruri despre sine ca să intre la un mare bal.
   steps:
@@ -24,7 +24,7 @@
   easier: Spune-i două nume de pe listă, dintre care unul e al său.
   harder: Cere-i și numele de familie, și prenumele tău.
 - id: 30604
-  source: '675b5a7b'
+  source: 'f0cab4fd'
   title: Papagalul pe dos
   why: Copilul are voie să te contrazică la orice, dacă găsește opusul.
   steps:
@@ -37,7 +37,7 @@
   easier: Mimează fiecare cuvânt, ca să poată arăta opusul înainte să-l spună.
   harder: Dă-i propoziții întregi, ca „Omul înalt e vesel”.
 - id: 30605
-  source: 'ff0735d4'
+  source: '57566458'
   title: Cartea cu spatele
   why: Chiar nu vezi pagina, așa că ai doar cuvintele copilului.
   steps:
@@ -50,7 +50,7 @@
   easier: 'Întreabă: „Aleargă sau doarme?”'
   harder: Întreabă și despre față, și despre mâini.
 - id: 30606
-  source: '5e5efd7f'
+  source: '461bf3aa'
   title: Du-mă la căciulă
   why: Fără degetul care arată, „acolo” trebuie să devină „după ușă”.
   steps:
@@ -63,7 +63,7 @@
   easier: Pune întrebări cu două locuri la alegere.
   harder: Să te ducă acolo fără să numească cea mai apropiată mobilă.
 - id: 30607
-  source: '0dcc3022'
+  source: '767c85b1'
   title: Întreabă-l pe Grivei
   why: Copiii ar avea multe de întrebat un animal, numai să le răspundă.
   steps:
@@ -76,7 +76,7 @@
   easier: Dă-i un început, ca „Unde îți…”
   harder: Încercați un „cine”, un „unde” și un „de ce” până nu pleacă animalul.
 - id: 30608
-  source: 'c2f4534f'
+  source: '5527e18e'
   title: Lanțul lui „de ce”
   why: Întrebarea pe care o auzi toată ziua devine concurs, iar copilul ajunge să și răspundă la ea.
   steps:
@@ -89,7 +89,7 @@
   easier: Întreabă un singur „de ce” și cazi de admirație la răspuns.
   harder: Un simplu „de ce” n-are efect. Trebuie întrebarea întreagă.
 - id: 30609
-  source: 'de397b3a'
+  source: '5376a58c'
   title: Mogâldeața vorbitoare
   why: Nu e voie cu privitul și nici cu pipăitul, așa că rămân întrebările.
   steps:
@@ -102,7 +102,7 @@
   easier: Arată-i întâi trei lucruri, apoi ascunde unul.
   harder: Copilul ascunde ceva și răspunde în locul mogâldeței.
 - id: 30610
-  source: '404521c1'
+  source: 'bfb465ee'
   title: Misiune în șoaptă
   why: La o șoaptă, copiii ascultă mai atent decât la orice voce ridicată.
   steps:
@@ -115,7 +115,7 @@
   easier: Rămâi la misiuni obișnuite, ca atinsul ușii.
   harder: Șoptește de fiecare dată de la un pas mai departe.
 - id: 30613
-  source: '89c50aa0'
+  source: '6a201715'
   title: Cercetaș, raportează!
   why: Copilul vede ceva într-un loc și povestește în altul.
   steps:
@@ -128,7 +128,7 @@
   easier: Trimite-l cu o întrebare de da sau nu, de pildă dacă sunt frunze.
   harder: Cere trei lucruri dintr-un singur drum.
 - id: 30614
-  source: 'ab614085'
+  source: 'c4966633'
   title: Biroul de obiecte pierdute
   why: Funcționarul nu cunoaște jucăriile copilului, așa că un nume nu ajută fără descriere.
   steps:
@@ -141,7 +141,7 @@
   easier: Pune întrebări cu două variante, ca urechi lungi sau rotunde.
   harder: Fii tu clientul și răspunde vag, ca funcționarul să te descoasă.
 - id: 30615
-  source: '7c831eb8'
+  source: '6068f543'
   title: Mimă cu animale
   why: Fiecare răspuns are două jumătăți, cine e și ce face, așa că iese o propoziție.
   steps:
@@ -154,7 +154,7 @@
   easier: Îngăduie sunetele și ghiciți doar animalul.
   harder: Adaugă al treilea lucru de ghicit, de pildă că elefantul e supărat.
 - id: 30616
-  source: '05de7103'
+  source: 'aa4f35fe'
   title: Am și eu!
   why: Un urs și un bebeluș pot fi pereche, atâta timp cât copilul poate spune ce fac amândoi.
   steps:
@@ -167,7 +167,7 @@
   easier: Deschide-i cartea la o pagină unde se vede perechea.
   harder: După fiecare pereche, să spună o deosebire dintre cele două poze.
 - id: 30618
-  source: '29fb3f19'
+  source: '533d2c5c'
   title: Statuia ascultătoare
   why: Copilul trebuie să spună ce parte unde vine, fiindcă nimeni nu are voie să atingă exponatele.
   steps:
@@ -180,7 +180,7 @@
   easier: Fă-l tu întâi statuie, ca să audă câteva comenzi.
   harder: Copilul ia o poziție în spatele tău și te aduce cu vorba în aceeași poziție.
 - id: 30619
-  source: 'af301974'
+  source: 'b48c72c2'
   title: Oprește gândăcelul
   why: Copilul caută printre cuvintele pe care le știe câteva care merg împreună.
   steps:
@@ -193,7 +193,7 @@
   easier: Cere două, dintre lucrurile pe care le vede.
   harder: Gândăcelul s-a obișnuit cu pisicile și câinii și vrea animale de care n-a auzit.
 - id: 30620
-  source: '5e308015'
+  source: '72eb6510'
   title: Și mie! Mie nu!
   why: 'Să spui ceva despre tine și să afli părerea celuilalt: din asta e făcută o discuție.'
   steps:
@@ -206,7 +206,7 @@
   easier: Rămâneți la mâncare.
   harder: Începeți cu „Odată, eu…” și spuneți ceva ce ați făcut.
 - id: 30621
-  source: '5e7a2358'
+  source: '34c7de71'
   title: Ursulețul singur acasă
   why: Un copil care nu-ți spune ce a făcut azi s-ar putea să schimbe vești cu un urs.
   steps:
@@ -219,7 +219,7 @@
   easier: Șoptește-i întrebările, să le spună mai departe.
   harder: Mâine face el vocea ursului, iar tu anchetezi.
 - id: 30622
-  source: 'ea88eabd'
+  source: '40a094e3'
   title: Cum îi zice?
   why: Copilul pornește de la folosul unui lucru și ajunge la numele lui.
   steps:
@@ -232,7 +232,7 @@
   easier: Mimează cum se folosește în timp ce vorbești.
   harder: Pierde și acțiuni. „Trebuie să cum-îi-zice în autobuz.”
 - id: 30624
-  source: 'a9d7f7ee'
+  source: '411c7c94'
   title: Of, am clipit!
   why: După ce s-a terminat, o ispravă poate fi povestită doar la trecut.
   steps:
@@ -245,7 +245,7 @@
   easier: 'Întreabă: „Ai sărit sau te-ai rostogolit?”'
   harder: Ratează un număr din trei mișcări și întreabă care a fost prima.
 - id: 30625
-  source: '39fa4241'
+  source: '3cfbaae5'
   title: Știam că asta o să zici
   why: Ca să te păcălească, copilul trebuie să gândească o propoziție și să-i țină sfârșitul secret.
   steps:
@@ -258,7 +258,7 @@
   easier: Păstrați mereu același început scurt, ca „Îmi place…”
   harder: Gândește el toată propoziția, cu o surpriză și la mijloc, și la sfârșit.
 - id: 30627
-  source: 'e96b7386'
+  source: '1e611bc9'
   title: Doar dacă ai șosete
   why: Copilul verifică prima jumătate a frazei înainte să facă ce spune a doua.
   steps:
@@ -271,7 +271,7 @@
   easier: Pune întâi întrebarea, apoi spune acțiunea.
   harder: Folosește „Dacă nu…” sau lasă-l pe el să strige.
 - id: 30629
-  source: '6301a988'
+  source: '4e92a069'
   title: Fiecare pată are o poveste
   why: Urmele de pe hainele de peste zi amintesc de lucruri care merită povestite.
   steps:
@@ -284,7 +284,7 @@
   easier: Alege o pată pe care ai văzut-o apărând și povestiți împreună.
   harder: Puneți trei pete în ordinea în care au apărut.
 - id: 30630
-  source: 'c35ab8bf'
+  source: 'c9f6ede8'
   title: Turnul de vorbe
   why: E mai ușor să rămâi la un subiect când vezi cum se adună replicile una peste alta.
   steps:
@@ -297,7 +297,7 @@
   easier: Țintiți patru pumni.
   harder: Alegeți pe rând, ca să vorbească și despre subiectul tău.
 - id: 30631
-  source: '1046b2d3'
+  source: '760e4f72'
   title: Marea călătorie a furnicii
   why: O masă pusă e plină de lucruri peste care, pe lângă care și printre care se poate trece.
   steps:
@@ -310,7 +310,7 @@
   easier: Degetul său merge înainte, iar tu spui cuvintele.
   harder: Adaugă „printre”, „de-a lungul” și „de jur împrejur”.
 - id: 30632
-  source: '1a5fd16c'
+  source: '5dd389bd'
   title: Cine a zis asta?
   why: Copilul ghicește cine vorbește doar după ce fel de lucruri spune.
   steps:
@@ -323,7 +323,7 @@
   easier: Fă și vocea și dă-i două persoane la alegere.
   harder: Întreabă cui i s-a spus și ce a răspuns acela.
 - id: 30633
-  source: '15364fba'
+  source: '5d32567c'
   title: Îmi dai voie, Măria Ta?
   why: Ca să treacă pajiștea, îi trebuie de fiecare dată o întrebare întreagă și puțină tocmeală.
   steps:
@@ -336,7 +336,7 @@
   easier: La palat ajunge și „Pot să sar?”
   harder: Măria Sa vrea să știe și de ce.
 - id: 30635
-  source: 'efa50b89'
+  source: 'b5927b35'
   title: Stai, ursule, pentru că…
   why: Ursul acesta nu ia în seamă un „nu”, dar ascultă mereu de un motiv.
   steps:
@@ -349,7 +349,7 @@
   easier: 'Ursul întreabă: „O să se ude?”'
   harder: Ursul găsește o ieșire din primul motiv, așa că mai trebuie unul.
 - id: 30637
-  source: 'b29f74f5'
+  source: 'f62dd038'
   title: Semnele noastre secrete
   why: Copilul află că orice mișcare poate avea un înțeles, dacă doi oameni cad de acord.
   steps:
@@ -362,7 +362,7 @@
   easier: Folosiți un singur semn, pe care vi-l trimiteți pe rând.
   harder: Legați două semne într-un mesaj mai lung.
 - id: 30639
-  source: '18f38865'
+  source: '9502e24e'
   title: Ne vedem în vis
   why: Ca să stabiliți o întâlnire, trebuie să vorbiți pe rând de-adevăratelea, chiar dacă e la miezul nopții.
   steps:
@@ -375,7 +375,7 @@
   easier: Propune două locuri pe care le știe bine.
   harder: Pune-l să repete înțelegerea, ca să nu te rătăcești.
 - id: 30640
-  source: '07de4b01'
+  source: 'b6d184e8'
   title: Scrisoare după dictare
   why: Auzindu-și cuvintele citite întocmai, copilul observă ce a spus și ce a uitat.
   steps:
@@ -388,7 +388,7 @@
   easier: Dă-i începuturi de completat, ca „Azi am…”
   harder: Puneți și o întrebare pentru cititor și duceți scrisoarea, ca să primiți răspuns.
 - id: 30641
-  source: '8a7c7750'
+  source: '533a5c92'
   title: Care dintre noi sunt eu?
   why: Ca să te scoată din încurcătură, copilul trebuie să spună în cuvinte ce vă deosebește.
   steps:
@@ -401,7 +401,7 @@
   easier: Puneți palmele alături și întreabă a cui e mai mare.
   harder: Cere deosebiri care nu se văd în oglindă.
 - id: 30642
-  source: '6773b77d'
+  source: 'c0d6155f'
   title: Se poate sau nu se poate?
   why: Copilul cântărește o propoziție întreagă, apoi o reface ca să aibă noimă.
   steps:
@@ -414,7 +414,7 @@
   easier: Pune cuvântul caraghios la sfârșit.
   harder: Cere două reparații diferite pentru aceeași propoziție.
 - id: 30643
-  source: '0275512d'
+  source: '92e795b9'
   title: Rățușca nu știe povestea
   why: Copilul repovestește o poveste bine știută unor actori care n-au auzit-o niciodată.
   steps:

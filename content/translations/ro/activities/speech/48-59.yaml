@@ -1,5 +1,5 @@
 - id: 30701
-  source: 'f348de19'
+  source: '077a282c'
   title: Păcală spune
   why: Când corpul tău zice una și vocea alta, copilul trebuie să se ia după cuvinte.
   steps:
@@ -12,7 +12,7 @@
   easier: Începe toate comenzile cu „Păcală spune” și păstrează doar gesturile nepotrivite.
   harder: Dă două acțiuni într-o comandă și fă greșit doar una.
 - id: 30702
-  source: '237b7b6c'
+  source: 'd2b7ba84'
   title: Tu ce ai alege?
   why: Nu există răspuns corect, așa că tot farmecul e în motiv.
   steps:
@@ -25,7 +25,7 @@
   easier: Alegeți între lucruri adevărate, ca toboganul și groapa cu nisip.
   harder: Să ghicească ce ar alege altcineva din familie și de ce.
 - id: 30703
-  source: 'f99a55e2'
+  source: 'c2b9b674'
   title: Musafirul de pe Lună
   why: În fiecare explicație mai e un cuvânt de care musafirul n-a auzit.
   steps:
@@ -38,7 +38,7 @@
   easier: Lasă-l să și arate, nu doar să spună.
   harder: Întreabă de lucruri care nu pot fi arătate, ca ziua de naștere sau ziua de marți.
 - id: 30704
-  source: '571a0345'
+  source: 'dae78426'
   title: Lingura de povești
   why: Nimeni nu poate plănui dinainte, așa că fiecare trebuie să asculte ce a adăugat celălalt.
   steps:
@@ -64,7 +64,7 @@
   easier: Jucați cu unul adevărat și unul inventat.
   harder: Născocirea trebuie să fie ceva ce s-ar fi putut întâmpla.
 - id: 30706
-  source: 'a30c4e07'
+  source: 'c33f2914'
   title: Construiește după paravan
   why: Când ridici peretele, se vede imediat cât de bine și-au făcut treaba cuvintele.
   steps:
@@ -77,7 +77,7 @@
   easier: Folosiți doar paharul și un cub.
   harder: Cine ascultă nu are voie să întrebe nimic.
 - id: 30707
-  source: '33cc4ebd'
+  source: '02e0a4dd'
   title: Ghicitori pe trei degete
   why: Trei degete îi dau copilului o rețetă pentru propriile ghicitori.
   steps:
@@ -89,7 +89,7 @@
   easier: Pune tu cele trei întrebări, iar el să răspundă.
   harder: Căutați indicii care se potrivesc la multe lucruri, până la ultimul.
 - id: 30708
-  source: '25d85f68'
+  source: '53299337'
   title: A fost vreo ușă în ziua ta?
   why: O zi întreagă e prea mare de povestit, dar un cuvânt neașteptat poate aduce înapoi o bucată din ea.
   steps:
@@ -102,7 +102,7 @@
   easier: Spune lucruri despre care știi că au fost, ca o geacă sau un cântec.
   harder: 'Încercați lucruri care nu se pot atinge: o surpriză, o greșeală, o așteptare lungă.'
 - id: 30709
-  source: 'de543b82'
+  source: '2aa2f6b9'
   title: Propoziția elastică
   why: Copilul poate măsura o propoziție în pași și o vede cum crește.
   steps:
@@ -115,7 +115,7 @@
   easier: Spune-o odată cu el și faceți pași mari.
   harder: Mergeți cu călcâiul lipit de vârf.
 - id: 30710
-  source: '320619a6'
+  source: '4189f764'
   title: Scuze și iar scuze
   why: Ca să explici imposibilul, îți trebuie un „pentru că” și multă închipuire.
   steps:
@@ -141,7 +141,7 @@
   easier: Folosește „în marș”, „tiptil” și „tropăind”.
   harder: Întreabă ce deosebește două feluri apropiate, ca „tiptil” și „pe furiș”.
 - id: 30713
-  source: 'ba967434'
+  source: 'c455269d'
   title: Când aveai tu patru ani
   why: Copilul are o emisiune, iar invitatul ești tu, la vârsta sa.
   steps:
@@ -154,7 +154,7 @@
   easier: Întrebați pe rând, ca să poată refolosi întrebarea ta.
   harder: La final, gazda le spune spectatorilor trei lucruri despre invitat.
 - id: 30715
-  source: '4fdc04c0'
+  source: 'ca4177fb'
   title: Se caută un monstru
   why: Monstrul există doar în mintea copilului și poate ieși de acolo numai prin cuvinte.
   steps:
@@ -167,7 +167,7 @@
   easier: Lasă-l să vadă cum desenezi.
   harder: Nu întreba nimic în afară de „Altceva?”
 - id: 30716
-  source: 'e21d047b'
+  source: '1c3e2bfa'
   title: Misiune în trei pași
   why: Copilul învață să repete instrucțiunile și să spună când lipsește o parte din ele.
   steps:
@@ -180,7 +180,7 @@
   easier: Trimite doi pași, cu semnal clar.
   harder: Transmite o schimbare de plan când e la jumătate.
 - id: 30718
-  source: '7cdd0f32'
+  source: '49964338'
   title: Încet ca ce?
   why: Bombăneala se preface în căutarea celei mai bune comparații.
   steps:
@@ -193,7 +193,7 @@
   easier: Întreabă „Ce merge foarte încet?” și fă tu propoziția.
   harder: Spuneți doar comparația, iar celălalt ghicește cuvântul lipsă.
 - id: 30719
-  source: '37bdad79'
+  source: 'ca06c1cc'
   title: Fără „da”
   why: Când cel mai ușor răspuns e interzis, copilul trebuie să găsească feluri mai lungi de a aproba.
   steps:
@@ -205,7 +205,7 @@
   easier: Întreabă rar și oprește-te după cinci, ca să câștige.
   harder: Interzice și „nu”, și datul din cap.
 - id: 30721
-  source: '64c3c14f'
+  source: 'e196f40e'
   title: Convinge piciorul
   why: De data asta, copilul e în locul tău și trebuie să răspundă la fiecare obiecție.
   steps:
@@ -218,7 +218,7 @@
   easier: Piciorul cedează la primul motiv.
   harder: Celălalt picior a auzit tot și vrea argumente noi.
 - id: 30722
-  source: '7cfd0700'
+  source: 'ef2f78eb'
   title: Unde am aterizat?
   why: Copilul încheagă un loc din frânturi de descriere, apoi îți descrie și el unul.
   steps:
@@ -244,7 +244,7 @@
   easier: Mimează dorințe simple, ca setea sau somnul.
   harder: Ține mâinile nemișcate, ca doar vocea să dea indicii.
 - id: 30724
-  source: 'e9744b4d'
+  source: '4da125b7'
   title: Ziua de-a-ndoaselea
   why: Pornind de acum și întrebând „ce a fost înainte?”, regăsiți bucăți din zi care se pierduseră.
   steps:
@@ -257,7 +257,7 @@
   easier: Derulați doar până la ultima masă.
   harder: Redați o parte înainte, cu toată viteza, în ordinea bună.
 - id: 30725
-  source: 'ec9b1729'
+  source: '8ed8ed39'
   title: Povestea pe trei perne
   why: Trei locuri dau poveștii trei părți, iar copilul simte la care a ajuns.
   steps:
@@ -269,7 +269,7 @@
   easier: Folosiți ceva ce i s-a întâmplat cu adevărat.
   harder: Adăugați încă un Vai, unde primul plan dă greș.
 - id: 30727
-  source: '98794507'
+  source: '7239ddf4'
   title: În seara asta, tu ești eu
   why: Ca să te joace cum trebuie, copilul trebuie să afle întâi ce ai făcut toată ziua.
   steps:
@@ -282,7 +282,7 @@
   easier: Aflați fiecare o singură veste.
   harder: Întreabă-l ceva ce a uitat să afle. Înainte să răspundă, trebuie să te întrebe în șoaptă, în afara rolului.
 - id: 30729
-  source: 'f15f22c5'
+  source: '58ef46b3'
   title: Are limbă și nu vorbește
   why: Copilul descoperă că lucrurile obișnuite au împrumutat numele părților corpului.
   steps:
@@ -295,7 +295,7 @@
   easier: 'Ridică un lucru și întreabă: „Unde are dinții?”'
   harder: Numește el o parte, ca nasul ușii, iar tu trebuie s-o găsești.
 - id: 30731
-  source: 'dc1de7fe'
+  source: '97ff6347'
   title: Biata hârtie
   why: Copilul îi poate face foii aproape orice, dacă găsește cuvântul potrivit.
   steps:
@@ -308,7 +308,7 @@
   easier: Tu spui cuvântul, iar copilul face.
   harder: Cere-i să arate diferența dintre două cuvinte apropiate, ca „șifonez” și „strivesc”.
 - id: 30732
-  source: '8ed3115a'
+  source: 'b92fbe71'
   title: Întrecerea lăudăroșilor
   why: O laudă bună cere o frază lungă, iar ca s-o întreci, îți trebuie una și mai lungă.
   steps:
@@ -321,7 +321,7 @@
   easier: Spune-i tu de fiecare dată prima jumătate.
   harder: Lăudați-vă cu cât de puțin loc ocupați, cât de încet vorbiți sau mergeți. Asta cere mai multă gândire.
 - id: 30733
-  source: '87d88a47'
+  source: 'fd100d0c'
   title: Fă-o morocănos
   why: Acest vechi joc de societate e despre cuvintele care spun cum se face un lucru.
   steps:
@@ -334,7 +334,7 @@
   easier: Alegeți dintre încet, repede și somnoros.
   harder: Îmbinați două, de pildă politicos și furios.
 - id: 30734
-  source: 'b8751fa0'
+  source: 'b3681cf8'
   title: Emisiune de gătit în cadă
   why: Un prezentator trebuie să spună fiecare pas cu voce tare, în ordine, pentru cei de acasă.
   steps:
@@ -347,7 +347,7 @@
   easier: 'Prezintă și tu emisiunea și tot întreabă: „Ce punem acum?”'
   harder: Gătește apoi tu, după rețeta pe care ți-o spune.
 - id: 30736
-  source: '929db5c6'
+  source: '685f9504'
   title: Povestitorul somnoros
   why: Ca să te pună la curent, copilul are un motiv adevărat să repovestească.
   steps:
@@ -360,7 +360,7 @@
   easier: Răsfoiți pozele înapoi cât îți explică.
   harder: Încercați cu o carte pe care n-o știe.
 - id: 30738
-  source: 'be5ab957'
+  source: '1bac4b6e'
   title: Cuvântul face bip
   why: Să ghicești un cuvânt după cele din jur e tocmai ce fac copiii când dau de unul nou.
   steps:
@@ -373,7 +373,7 @@
   easier: Începe cu propoziția care dezvăluie cel mai mult.
   harder: Strică o acțiune, ca să poți spune „bipăiam” și „am bipăit”.
 - id: 30739
-  source: '7e10f2bf'
+  source: '3adc16cc'
   title: Pune chestia pe chestie
   why: Copilul observă ce lipsește dintr-o cerere și întreabă exact asta.
   steps:
@@ -399,7 +399,7 @@
   easier: Săriți peste prezentare și treceți la întrebări.
   harder: Vino din nou ca un copil foarte mic, căruia trebuie să i se explice altfel.
 - id: 30741
-  source: '11f3aeea'
+  source: 'f2a7aa6a'
   title: Îmi împrumuți coatele?
   why: Ca să-și păstreze urechile și genunchii, copilul trebuie să spună la ce îi folosesc.
   steps:

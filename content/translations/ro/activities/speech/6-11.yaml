@@ -1,5 +1,5 @@
 - id: 30201
-  source: 'bdd4ae55'
+  source: '40afaa68'
   title: Un „ba” pentru un „ba”
   why: E o mare bucurie să te imite cineva, iar bebelușul are de ce să mai spună o dată.
   steps:
@@ -12,7 +12,7 @@
   easier: Imită-i chiotele și vocalele simple.
   harder: Oferă de două ori alt sunet și vezi dacă îl împrumută.
 - id: 30202
-  source: 'd92c7547'
+  source: '1fb7ff1f'
   title: Prrr! Pardon!
   why: Buzele, limba și respirația trebuie să lucreze împreună pentru un zgomot cu adevărat obraznic.
   steps:
@@ -24,7 +24,7 @@
   easier: Ia o limbă scoasă sau un balonaș de salivă drept răspuns întreg.
   harder: Fă două scurte și ascultă câte vin înapoi.
 - id: 30203
-  source: 'c302c4b2'
+  source: '2f863108'
   title: Vântul care așteaptă
   why: Un lucru plăcut se oprește, iar bebelușul află că îl poate cere înapoi.
   steps:
@@ -37,7 +37,7 @@
   easier: Pornește iar de cum se uită la carton.
   harder: Ține cartonul într-o parte, ca să-și mute privirea de la el la tine.
 - id: 30204
-  source: 'd6cc703f'
+  source: '476d8e0a'
   title: Asta sau asta?
   needs: Se întinde după jucării
   why: O privire sau o mână întinsă devine un mesaj când cineva ține seama de ea.
@@ -51,7 +51,7 @@
   easier: Oferă-i o jucărie și o mână goală.
   harder: Stai mai departe, ca mâna întinsă să înceapă să semene cu arătatul.
 - id: 30205
-  source: 'aab8fe04'
+  source: 'dd7dc391'
   title: Mâinile sus, decolăm!
   needs: Stă bine în fund
   why: Brațele ridicate sunt printre primele semne ale unui bebeluș, iar aici țin loc de bilet de avion.
@@ -65,7 +65,7 @@
   easier: Atinge-l ușor pe lângă coaste; adesea brațele se ridică singure.
   harder: Întreabă cu mâinile pe genunchi.
 - id: 30206
-  source: 'f5bf2673'
+  source: '061df048'
   title: Castronul cu ecou
   needs: Stă în fund cu sprijin
   why: Un gângurit care se întoarce mai mare merită încercat iar și iar.
@@ -79,7 +79,7 @@
   easier: Vorbește doar tu în castron și lasă-l să-l bată cu palma.
   harder: Apropie și depărtează castronul în timpul unui gângurit lung, ca să audă cum se schimbă.
 - id: 30207
-  source: '7ab18ac7'
+  source: '91db65d2'
   title: Vocea tremurată
   why: Trucul acesta se face în doi, iar treaba bebelușului e să nu se oprească din sunet.
   steps:
@@ -91,7 +91,7 @@
   easier: Mișcă-i mâna peste gura ta cât cânți.
   harder: Ajută-l să facă tremurul cu dosul propriei mâini.
 - id: 30208
-  source: '8cd66f8e'
+  source: '7df99b17'
   title: Bărcuța cu motor
   needs: Stă în fund cu sprijin
   why: Cu buzele ude, „prrr” iese ușor, iar aici pune ceva în mișcare.
@@ -104,7 +104,7 @@
   easier: Motorul pornește la orice sunet sau strop.
   harder: Mișcă jucăria doar cât ține sunetul său.
 - id: 30209
-  source: '82159dd5'
+  source: '45a24512'
   title: Nu mai e!
   needs: Stă bine în fund și mănâncă bucăți moi cu mâna
   why: O tăviță goală e o veste mare, iar două palme deschise o pot spune.
@@ -118,7 +118,7 @@
   easier: Lasă-l să-ți bată palmele goale.
   harder: Întreabă „Unde e banana?” și ține-ți mâinile jos.
 - id: 30210
-  source: 'c52a721e'
+  source: '6599d6b3'
   title: Pa-pa, piciorule!
   needs: Stă în fund cu sprijin
   why: Despărțirile adevărate trec prea repede ca să apuce să facă pa, dar un picior poate pleca de douăzeci de ori.
@@ -132,7 +132,7 @@
   easier: Piciorul pleacă la orice fluturare din mâini.
   harder: Spune cuvintele fără gest și vezi cine face pa mai întâi.
 - id: 30211
-  source: 'ff7b228e'
+  source: 'f140a3ac'
   title: Unde e lumina?
   why: Bebelușul poate răspunde din ochi la întrebarea asta, cu mult înainte să poată spune cuvântul.
   steps:
@@ -145,7 +145,7 @@
   easier: Întoarce-te cu tot corpul spre lampă când întrebi.
   harder: Pune întrebarea în altă cameră, cu altă lampă.
 - id: 30212
-  source: '17578adf'
+  source: 'c4bf522e'
   title: Căciula care strănută
   why: Un strănut care nu mai vine lasă un loc exact cât vocea unui bebeluș.
   steps:
@@ -158,7 +158,7 @@
   easier: E de ajuns și o foială de bucurie.
   harder: Spuneți pe rând câte un „ha” până cade, în sfârșit, căciula.
 - id: 30213
-  source: '8c34e931'
+  source: '2465b43c'
   title: Hopa, a căzut!
   needs: Stă bine în fund
   why: Cu două silabe ușoare și un înțeles clar, „hopa” e un foarte bun prim cuvânt.
@@ -172,7 +172,7 @@
   easier: Bucurați-vă doar de privirea pe care o schimbați după fiecare căzătură.
   harder: Scapă jucăria mai târziu, ca din întâmplare, și vezi dacă zice ceva.
 - id: 30214
-  source: '7bdf478e'
+  source: 'c1a389b0'
   title: Fiecare mânecă are un sunet
   why: Când aceleași sunete însoțesc mereu aceleași mișcări, bebelușul poate urmări povestea îmbrăcatului.
   steps:
@@ -184,7 +184,7 @@
   easier: Începe cu mânecile și adaugă restul în altă săptămână.
   harder: Trage o mânecă în tăcere și vezi dacă adaugă ce lipsește.
 - id: 30215
-  source: '8873ac06'
+  source: '0411eec4'
   title: Cheamă-mă aproape
   why: Bebelușul te trage spre el doar cu vocea.
   steps:
@@ -197,7 +197,7 @@
   easier: Vino de tot la primul sunet.
   harder: Vino într-un suflet la orice seamănă cu numele tău.
 - id: 30216
-  source: '147796b4'
+  source: '0d4b9f6b'
   title: Câinele face ham
   why: Tu prefaci zgomotele parcului în sunete pe care le poate încerca o gură mică.
   steps:
@@ -210,7 +210,7 @@
   easier: Oprește lângă un sunet pe care te poți baza și rămâneți acolo.
   harder: Aproape de casă, repetă sunetele întâlnite și vezi la care zâmbește.
 - id: 30217
-  source: 'e58f993a'
+  source: '45fcfe94'
   title: Un cuvânt în cinci feluri
   why: Textul acestui mic spectacol are un singur cuvânt, așa că e greu de ratat.
   steps:
@@ -223,7 +223,7 @@
   easier: Ține-o tot timpul la vedere.
   harder: Pune-o deoparte, așteaptă puțin, apoi spune cuvântul și urmărește-i privirea.
 - id: 30218
-  source: '8c1f4787'
+  source: '9d001da3'
   title: Semnul care aduce papa
   needs: Stă drept în fund și a început diversificarea
   why: Bebelușul vede că o mică mișcare a mâinii poate însemna ceva și că până și lingura o înțelege.
@@ -237,7 +237,7 @@
   easier: Ține lingurița la vedere când faci semnul.
   harder: Întreabă „Papa?” și adu lingurița la orice mână dusă spre gură.
 - id: 30219
-  source: 'a0b9278e'
+  source: '418ba32f'
   title: Urmărește degetul
   needs: Stă bine în fund
   why: La început, bebelușii se uită la degetul care arată. Aici află că e vorba de ceva aflat mai încolo.
@@ -251,7 +251,7 @@
   easier: Aterizează de fiecare dată.
   harder: Arată spre ceva din celălalt capăt al camerei.
 - id: 30223
-  source: '2c3f217b'
+  source: 'e4cefa0f'
   title: Am prins unul!
   needs: Stă la tine în poală
   why: Când sunetele sale pot fi prinse din aer, bebelușul are de ce să mai trimită și altele.
@@ -265,7 +265,7 @@
   easier: Dă drumul sunetului imediat.
   harder: Prinde două sunete diferite și dă-le drumul amestecate.
 - id: 30226
-  source: '4f00ee7b'
+  source: '422a6d1a'
   title: De trei ori noapte bună
   why: Trei nume spuse seară de seară în aceeași ordine devin cuvinte pe care bebelușul le așteaptă.
   steps:

@@ -1,5 +1,5 @@
 - id: 30801
-  source: 'ca06d77c'
+  source: 'ee35d74e'
   title: Zece degete, zece întrebări
   why: Când ai doar zece întrebări, fiecare trebuie să pornească de la ce știi deja.
   steps:
@@ -12,7 +12,7 @@
   easier: Alegeți dintre lucrurile pe care le vedeți.
   harder: Poate fi orice pe lume.
 - id: 30802
-  source: '5939ab28'
+  source: '318edc05'
   title: Din fericire, din păcate
   why: Fiecare replică trebuie să răspundă celei dinainte, așa că povestea capătă vrând-nevrând un fir.
   steps:
@@ -38,7 +38,7 @@
   easier: Îngăduie mâinile.
   harder: Interzice și culorile sau îngăduie doar cinci cuvinte la fiecare poză.
 - id: 30804
-  source: '6add3405'
+  source: '20fc97e7'
   title: Varianta lupului
   why: Întâmplările rămân aceleași, dar copilul le povestește așa cum le-a văzut altcineva.
   steps:
@@ -51,7 +51,7 @@
   easier: Fii tu lupul, iar copilul să spună ce treci sub tăcere.
   harder: Cheamă apoi un martor, de pildă omul care a vândut cărămizile.
 - id: 30805
-  source: '236fa380'
+  source: '45f55c9e'
   title: Un cuvânt, două înțelesuri
   why: Descoperirea că un cuvânt poate însemna două lucruri e cheia a jumătate din glumele pe care le va auzi copilul.
   steps:
@@ -64,7 +64,7 @@
   easier: Mimează tu ambele înțelesuri și lasă-l să găsească cuvântul.
   harder: Să tragă cu urechea toată ziua după unul nou, cu care să te încurce.
 - id: 30806
-  source: 'bb0fdef5'
+  source: '97aef3dc'
   title: Marea dezbatere a lingurii
   why: Copilul învață să contrazică politicos, pe un subiect fără nicio însemnătate.
   steps:
@@ -77,7 +77,7 @@
   easier: Adunați împreună motive pentru ambele tabere.
   harder: Treceți la cadă contra duș sau la vară contra iarnă.
 - id: 30807
-  source: '0971e922'
+  source: '5da725a5'
   title: Am răspunsul, caut întrebarea
   why: Într-un concurs pe dos, copilul construiește întrebări care să se potrivească.
   steps:
@@ -90,7 +90,7 @@
   easier: Folosește nume de oameni și de animale pe care le știe.
   harder: Găsiți trei întrebări cu totul diferite pentru același răspuns.
 - id: 30808
-  source: 'dd5fd4a5'
+  source: '70cf8757'
   title: Mâini de împrumut
   why: Unul are vocea, celălalt mâinile, așa că vorbele și gesturile trebuie potrivite.
   steps:
@@ -103,7 +103,7 @@
   easier: Începeți cu replici scurte, ca „Bună”, „Stop!” și „Habar n-am”.
   harder: Mâinile conduc tot timpul, iar vorbitorul explică fiecare mișcare.
 - id: 30810
-  source: 'd4be212a'
+  source: 'd1c84108'
   title: Omul mare, la tablă!
   why: Ca să pui întrebările, trebuie să asculți mai atent decât ca să răspunzi, și e mult mai distractiv.
   steps:
@@ -116,7 +116,7 @@
   easier: Opriți-vă pentru o întrebare după fiecare pagină.
   harder: Întrebările să fie despre lucruri care nu se văd în poze.
 - id: 30812
-  source: 'b3012d46'
+  source: 'd7c7526f'
   title: Două capete, un singur glas
   why: Spunând fiecare al doilea cuvânt, copilul simte ce fel de cuvânt trebuie să urmeze.
   steps:
@@ -129,7 +129,7 @@
   easier: Spune mai multe cuvinte când e rândul tău, iar el să adauge unul.
   harder: Dați așa o rețetă întreagă sau explicați un drum.
 - id: 30813
-  source: '47b2d9ff'
+  source: '0b248562'
   title: Cazul pernei mutate
   why: Un detectiv ascultă fiecare răspuns și scoate din el întrebarea următoare.
   steps:
@@ -142,7 +142,7 @@
   easier: Folosește doi suspecți, dintre care unul minte foarte prost.
   harder: Copilul face vocile și ține minte trei declarații, iar tu anchetezi.
 - id: 30815
-  source: '479b2ef3'
+  source: '625f88e7'
   title: Care e diferența?
   why: Ca să salveze un cuvânt de la gunoi, copilul trebuie să spună ce face el și nu poate face vecinul lui.
   steps:
@@ -168,7 +168,7 @@
   easier: Faceți o singură insulă.
   harder: Luați câte un pasager de pe fiecare insulă.
 - id: 30817
-  source: '3bb2d968'
+  source: '363c58d0'
   title: Dacă, atunci, atunci
   why: Fiecare frază pornește din coada celei dinainte, iar o întâmplare mică ajunge foarte departe.
   steps:
@@ -194,7 +194,7 @@
   easier: Spune-i dinainte ce îi place fiecărui vecin.
   harder: Nu spune cine ești, ca să-și dea seama după salut.
 - id: 30820
-  source: '93619bbe'
+  source: '3502cb2e'
   title: Tenis cu întrebări
   why: 'Răspunzi, apoi întrebi și tu: asta e lovitura care ține o conversație în joc.'
   steps:
@@ -207,7 +207,7 @@
   easier: Îngăduie „Dar tu?” de fiecare dată.
   harder: Fiecare întrebare trebuie să conțină un cuvânt din ultimul răspuns.
 - id: 30821
-  source: '962dc074'
+  source: 'b1b13d04'
   title: Vinde-mi șoseta asta
   why: Ca să convingi un cumpărător nehotărât, trebuie să afli la ce ține.
   steps:
@@ -220,7 +220,7 @@
   easier: Cere trei lucruri bune despre ea și cumpăr-o pe loc.
   harder: Vino ca un pește, care n-are picioare deloc.
 - id: 30824
-  source: '1baa9677'
+  source: '0e1814b7'
   title: Prin geamul trenului
   why: Un mesaj întreg trebuie împărțit în bucăți pe care le pot arăta mâinile.
   steps:
@@ -233,7 +233,7 @@
   easier: Trimite mesaje din două părți, ca „mi-e frig”.
   harder: Mimează o întrebare și primește răspunsul mimat până nu pleacă trenurile.
 - id: 30825
-  source: 'd80669c0'
+  source: 'f914f3f1'
   title: Alo, un sfat, vă rog!
   why: Un sfat bun începe cu destule întrebări ca să afli care e de fapt necazul.
   steps:
@@ -246,7 +246,7 @@
   easier: Explică toată problema și întreabă doar ce să faci.
   harder: Înainte de sfat, să-ți rezume problema, până spui că a înțeles-o bine.
 - id: 30826
-  source: '1f7c3020'
+  source: 'fe3139c1'
   title: Cuvântul tocit
   why: Copilul aude cum prinde viață o poveste searbădă când înlocuiește un cuvânt obosit cu altele mai bune.
   steps:
@@ -259,7 +259,7 @@
   easier: Dă-i două cuvinte la alegere pentru fiecare gol.
   harder: Lăsați cuvântul să se odihnească o masă întreagă și prindeți-vă când îl folosiți.
 - id: 30827
-  source: '49782182'
+  source: '8988168d'
   title: Ceva nu se leagă
   why: Fiecare propoziție sună bine luată singură, așa că trebuie să le țină minte pe cele dinainte ca să te prindă.
   steps:
@@ -272,7 +272,7 @@
   easier: Pune una lângă alta cele două părți care nu se potrivesc.
   harder: Pune-o pe prima chiar la început și pe a doua spre sfârșit.
 - id: 30828
-  source: 'dc2efd0d'
+  source: '50913dec'
   title: Mistere în două rânduri
   why: Cea mai interesantă parte a acestor povești e cea pe care n-o spune nimeni.
   steps:
@@ -285,7 +285,7 @@
   easier: Adaugă al treilea rând, care aproape dezvăluie totul.
   harder: Găsiți altă explicație, în care câinele e nevinovat.
 - id: 30830
-  source: '4b467f8a'
+  source: 'cd8d4503'
   title: Duhul șugubăț
   why: Ca să închidă toate portițele, un copil de cinci ani face unele dintre cele mai lungi fraze ale sale.
   steps:
@@ -311,7 +311,7 @@
   easier: Prezintă alături de el și întreabă ce s-a întâmplat mai departe.
   harder: Șoptește-i o știre de ultimă oră, pe care s-o spună cu vorbele sale.
 - id: 30832
-  source: 'e4be646b'
+  source: '6023644b'
   title: Supa e băutură?
   why: Cuvintele de zi cu zi au margini neclare, iar copilul hotărăște pe unde trec.
   steps:
@@ -324,7 +324,7 @@
   easier: Începe cu cazuri clare, de pildă dacă pisica e om.
   harder: Dă tu o regulă, iar el să găsească un caz care o încalcă.
 - id: 30833
-  source: 'e737d559'
+  source: '9d97149b'
   title: Atelierul de bancuri
   why: Ca să spui un banc, îți trebuie cuvintele exacte, o pauză și un ochi la ascultător.
   steps:
@@ -337,7 +337,7 @@
   easier: Tu pui întrebarea, iar copilul spune poanta.
   harder: Porniți de la sunetul altui animal și căutați cuvinte în care se ascunde, ca „mac” în „macara”.
 - id: 30835
-  source: 'a5aa6aad'
+  source: '1aecb84c'
   title: Un tremur de piftii
   why: Ca să dea nume unui grup întreg, copilul caută singurul cuvânt care îl cuprinde.
   steps:
@@ -350,7 +350,7 @@
   easier: Faceți toate numele din sunete, ca „un măcănit de rațe”.
   harder: Spune doar cuvântul nou, de pildă „un gângurit”, iar el să ghicească grupul.
 - id: 30836
-  source: 'f230deb2'
+  source: 'c0738f10'
   title: E liber aici?
   why: Fiind o vreme altcineva, copilul încearcă să înceapă, să poarte și să încheie o discuție.
   steps:
@@ -363,7 +363,7 @@
   easier: Copilul rămâne cine e și doar tu ești altcineva.
   harder: După aceea, ieșiți din rol și povestiți-vă ce om ciudat ați întâlnit.
 - id: 30838
-  source: 'cccf78a5'
+  source: 'e8c1034c'
   title: Prin casă, cu gândul
   why: Copilul urmează un drum, apoi descrie unul, printr-un loc aflat doar în mintea voastră.
   steps:
