@@ -7,6 +7,9 @@ if (!BUNDLE_ID || !API_URL?.startsWith('https://')) {
   );
 }
 
+const NAME = 'Daily Play';
+const LOCALES = ['en', 'pl', 'uk', 'de', 'es', 'fr', 'it', 'ro'];
+
 /** The reasons that React Native and the Expo modules declare in their own manifests. */
 const ACCESSED_APIS = {
   UserDefaults: ['CA92.1'],
@@ -17,7 +20,7 @@ const ACCESSED_APIS = {
 const COLLECTED_DATA = ['UserID', 'EmailAddress', 'Name', 'Health', 'PurchaseHistory', 'OtherUserContent'];
 
 const config: ExpoConfig = {
-  name: 'Daily Play',
+  name: NAME,
   slug: 'daily-play',
   scheme: 'dailyplay',
   version: '0.1.0',
@@ -26,6 +29,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
   icon: './assets/icon.png',
+  // Each gets an .lproj folder, from which the App Store lists the app's languages.
+  locales: Object.fromEntries(LOCALES.map((locale) => [locale, { ios: { CFBundleDisplayName: NAME } }])),
   ios: {
     bundleIdentifier: BUNDLE_ID,
     usesAppleSignIn: true,
@@ -50,7 +55,7 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-notifications',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: { ios: ['en', 'pl', 'uk', 'de', 'es', 'fr', 'it', 'ro'] } }],
+    ['expo-localization', { supportedLocales: { ios: LOCALES } }],
     [
       'expo-font',
       {

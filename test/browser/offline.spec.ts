@@ -43,7 +43,11 @@ test('with no plan for today, Home says to connect and offers three games that c
   await expect(phone.cards).toHaveCount(3);
   await phone.tickCard(0);
   await expect(phone.cards.first().getByRole('checkbox')).toBeChecked();
+  await phone.tab('Calendar');
+  await expect(phone.text('Connect to see all of this month')).toBeVisible();
   await phone.dev('Turn airplane mode off');
+  await expect(phone.cards).toContainText(['Played as an extra', ...Array(5).fill('Not played')]);
+  await phone.tab('Today');
   await expect(phone.cards).toHaveCount(5);
   await expect.poll(() => home.parent.day(home.child)).toMatchObject({ plays: 1 });
 });

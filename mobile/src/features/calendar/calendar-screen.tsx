@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { monthOf, shiftMonth, type LocalDate } from '@daily-play/domain/dates';
-import { useOnline } from '../../data/contexts';
 import { useChild, useFamily } from '../../data/family';
 import * as resources from '../../data/resources';
 import { useFreshResource } from '../../data/use-resource';
 import { useLanguage } from '../../i18n/language';
 import { capitalised } from '../../i18n/translator';
+import { Awaiting } from '../../ui/awaiting';
 import { Card } from '../../ui/layout';
 import { Pager } from '../../ui/pager';
 import { Text } from '../../ui/text';
@@ -36,22 +36,19 @@ function Calendar() {
   const { t, formatDate } = useLanguage();
   const { today } = useFamily();
   const child = useChild();
-  const isOnline = useOnline();
+
   const { width } = useWindowDimensions();
   const [selected, select] = useState<LocalDate>(today);
   const month = monthOf(selected);
-  const { data, isKnown, error } = useFreshResource(resources.calendar(child.id, month));
+  const resource = useFreshResource(resources.calendar(child.id, month));
+  const { data, isKnown } = resource;
   const days = data?.days ?? [];
   const day = days.find(({ date }) => date === selected);
+  const count = days.filter(({ done, plays }) => done + plays > 0).length;
 
   function page(by: number) {
     const next = shiftMonth(month, by);
     select(next === monthOf(today) ? today : `${next}-01`);
-  }
-  function summary() {
-    if (!isKnown) return t(isOnline && !error ? 'common.loading' : 'calendar.notSaved');
-    const count = days.filter(({ done, plays }) => done + plays > 0).length;
-    return count > 0 ? t('calendar.playedDays', { count }) : t('calendar.fresh');
   }
 
   return (
@@ -67,11 +64,14 @@ function Calendar() {
           next={{ label: t('calendar.next'), disabled: month > monthOf(today), onPress: () => page(1) }}
         />
         <MonthGrid days={days} selected={selected} onSelect={select} />
-        <Text kind="small" color="muted" centred>
-          {summary()}
-        </Text>
+        {isKnown && (
+          <Text kind="small" color="muted" centred>
+            {count > 0 ? t('calendar.playedDays', { count }) : t('calendar.fresh')}
+          </Text>
+        )}
       </Card>
       {day && (isKnown || day.entries.length > 0) && <DayList day={day} />}
+      {!isKnown && <Awaiting resource={resource} title={t('calendar.notSaved')} />}
     </>
   );
 }

@@ -14,6 +14,7 @@ export function DayList({ day: { date, done, entries } }: { day: Calendar['days'
   const { t, formatDate } = useLanguage();
   const { colors } = useTheme();
   const { today } = useFamily();
+  const playedFirst = [...entries].sort((a, b) => Number(b.status === 'done') - Number(a.status === 'done'));
   return (
     <>
       <Row gap="xs" apart wrap>
@@ -29,7 +30,7 @@ export function DayList({ day: { date, done, entries } }: { day: Calendar['days'
       {entries.length === 0 && (
         <Note icon={CalendarDaysIcon} text={t(date > today ? 'calendar.futureDay' : 'calendar.emptyDay')} />
       )}
-      {entries.map(({ itemId, activityId, area, title, status, rating }) => (
+      {playedFirst.map(({ itemId, activityId, area, title, status, rating }) => (
         <ActivityLink
           key={itemId ?? activityId}
           activity={{ id: activityId, area, title }}

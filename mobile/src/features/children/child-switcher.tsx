@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     maxWidth: '100%',
     gap: space.s,
+    paddingVertical: space.xs,
     paddingLeft: space.s,
     paddingRight: space.m,
     borderRadius: radius.pill,
