@@ -1,3 +1,4 @@
+import { transformFileAsync } from '@babel/core';
 import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
 
@@ -9,6 +10,21 @@ const PAGE = `
   LoadSkiaWeb()
     .then(() => import('./mobile/src/features/stages/chart.tsx'))
     .then(({ Chart }) => createRoot(document.body).render(<Chart series={series} color="#1F6B5C" height={96} />));`;
+
+/** What Expo's Babel preset does to animated code. */
+const worklets = {
+  name: 'worklets',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /react-native-(graph|reanimated)\/lib\/.*\.js$/ }, async ({ path }) => ({
+      contents: (
+        await transformFileAsync(path, {
+          plugins: ['react-native-worklets/plugin'],
+          parserOpts: { plugins: ['jsx'] },
+        })
+      ).code,
+      loader: 'jsx',
+    })),
+};
 
 /** Runs in the page: in which third of a picture, from the top, its left and right ends first have something dark. */
 async function endsOfLine(png) {
@@ -27,6 +43,7 @@ test("the iPhone's chart draws a line that rises from bottom left to top right",
   const { outputFiles } = await build({
     stdin: { contents: PAGE, loader: 'tsx', resolveDir: '.' },
     bundle: true,
+    plugins: [worklets],
     write: false,
     jsx: 'automatic',
     loader: { '.js': 'jsx' },
