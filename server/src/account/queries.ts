@@ -70,6 +70,10 @@ export async function describeAccount(db: Db, account: Account): Promise<Me> {
   };
 }
 
+/** The account as it stands after a change. */
+export const describeAfresh = async (db: Db, caller: { userId: string; now: Date }) =>
+  describeAccount(db, await getAccount(db, caller));
+
 export async function updateSettings(db: Db, userId: string, settings: BodyOf<'PATCH /me'>) {
   if (Object.keys(settings).length === 0) return;
   await db

@@ -1,14 +1,14 @@
 import type { Router } from '../http/router';
 import type { Services } from '../services';
 import { exportAccount } from './export';
-import { deleteUser, describeAccount, getAccount, updateSettings } from './queries';
+import { deleteUser, describeAccount, describeAfresh, updateSettings } from './queries';
 
 export function accountRoutes(router: Router, { db, catalogue, appleTokens }: Services) {
   router.signedIn('GET /me', ({ account }) => describeAccount(db, account));
 
   router.signedIn('PATCH /me', async (call) => {
     await updateSettings(db, call.userId, call.body);
-    return describeAccount(db, await getAccount(db, call));
+    return describeAfresh(db, call);
   });
 
   router.signedIn('DELETE /me', async ({ userId }) => {

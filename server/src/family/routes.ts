@@ -1,4 +1,4 @@
-import { describeAccount, getAccount, joinedAdults, requireOwner } from '../account/queries';
+import { describeAfresh, joinedAdults, requireOwner } from '../account/queries';
 import { notFound } from '../http/errors';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
@@ -16,7 +16,7 @@ export function familyRoutes(router: Router, { db }: Services) {
     'POST /family/join',
     async (call) => {
       await db.transaction().execute((tx) => join(tx, call, call.body.code));
-      return describeAccount(db, await getAccount(db, call));
+      return describeAfresh(db, call);
     },
     'guesses',
   );
@@ -27,6 +27,6 @@ export function familyRoutes(router: Router, { db }: Services) {
       throw notFound('adult');
     if (params.id !== call.userId) requireOwner(account);
     await leaveFamily(db, params.id, account.familyId);
-    return describeAccount(db, await getAccount(db, call));
+    return describeAfresh(db, call);
   });
 }

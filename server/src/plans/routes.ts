@@ -8,7 +8,7 @@ import { todayJson } from './today-json';
 export function planRoutes(router: Router, { db, catalogue }: Services) {
   router.selfChecking('GET /today', async (call) => {
     const today = await getToday(db, catalogue(), call, call.query);
-    return call.reply.type('application/json').send(todayJson(today));
+    return call.reply.type('application/json; charset=utf-8').send(todayJson(today));
   });
 
   router.selfChecking('POST /plan-items/:id/done', async (call) => {
