@@ -24,10 +24,13 @@ export function TabScreen({
   const { t } = useLanguage();
   const { run: refresh, isBusy } = useAction(useRefreshAll());
   const page = useRef<ScrollView>(null);
-  const childId = useChild().id;
-  const { today } = useFamily();
-  // Another child's page, or another day's, starts at its top.
-  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [childId, today]);
+  const subject = useChild().id + useFamily().today;
+  const shown = useRef(subject);
+  // Another child's page, or another day's, starts at its top. Scrolling at launch would only force an early layout.
+  useEffect(() => {
+    if (shown.current !== subject) page.current?.scrollTo({ y: 0, animated: false });
+    shown.current = subject;
+  }, [subject]);
 
   return (
     <Screen
