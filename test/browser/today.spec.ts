@@ -32,9 +32,10 @@ test.describe('in Kyiv', () => {
   test.use({ timezoneId: 'Europe/Kyiv' });
 
   test("Home left open moves to the new day's plan at local midnight", async ({ phone, home }) => {
-    await phone.tickCard(0);
+    await phone.page.setViewportSize({ width: 320, height: 568 });
+    await phone.tickCard(4);
     await phone.setClock('2027-01-11T22:30:00Z');
-    await expect(phone.text('Tuesday 12 January')).toBeVisible();
+    await expect(phone.text('Tuesday 12 January')).toBeInViewport();
     await expect(phone.text('0/5 done')).toBeVisible();
     expect((await home.parent.day(home.child, '2027-01-12')).entries).toHaveLength(5);
   });

@@ -1,10 +1,11 @@
 import type { Activity, PlanItem, Today } from '@daily-play/domain/api/shapes';
 import { getOrMake } from '@daily-play/domain/collections';
 
-const serialised = new WeakMap<Activity, Buffer>();
+const serialised = new WeakMap<Activity, Uint8Array>();
 
+/** Not `Buffer.from`, whose small results each keep a shared 8 KB block alive. */
 const activityJson = (activity: Activity) =>
-  getOrMake(serialised, activity, () => Buffer.from(JSON.stringify(activity)));
+  getOrMake(serialised, activity, () => new TextEncoder().encode(JSON.stringify(activity)));
 
 /** Marks the place of a game. JSON never holds this character unescaped. */
 const GAP = '\0';
@@ -24,7 +25,7 @@ export function todayJson({ date, ageMonths, outgrown, plan, babyActivities }: T
     `{"date":"${date}","ageMonths":${ageMonths},"outgrown":${outgrown},` +
     `"plan":${planJson},"babyActivities":[${babyActivities.map(() => GAP)}]}`;
   const activities = [...(plan?.items.map((item) => item.activity) ?? []), ...babyActivities];
-  const parts: Buffer[] = [];
+  const parts: Uint8Array[] = [];
   frame.split(GAP).forEach((text, index) => {
     parts.push(Buffer.from(text));
     if (activities[index]) parts.push(activityJson(activities[index]));
