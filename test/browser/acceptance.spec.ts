@@ -118,6 +118,7 @@ test('10. Lapse: the app asks which child stays, and the other is archived', asy
   await parent.subscribe('2027-01-12T00:00:00Z');
   await parent.addChild(40, { name: 'Leo' });
   await phone.launchAs(parent);
+  await phone.quit();
   await phone.setClock('2027-01-12T09:00:00Z');
   await phone.launch();
   await expect(phone.heading('Which child stays?')).toBeVisible();

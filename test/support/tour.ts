@@ -56,6 +56,7 @@ export async function tour(phone, language, visit) {
   await phone.dev('Go to tomorrow');
   await stop('offline', () => phone.text(words.today.connect).waitFor());
   await phone.dev('Turn airplane mode off');
+  await phone.cards.nth(4).waitFor();
   await phone.dev('Expire the subscription');
   await stop('lapse', () => phone.heading(words.lapse.title).waitFor());
 }

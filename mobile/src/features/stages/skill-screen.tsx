@@ -4,7 +4,7 @@ import type { Activity } from '@daily-play/domain/api/shapes';
 import { useChild, useFamily } from '../../data/family';
 import { useLanguage } from '../../i18n/language';
 import { AreaTile } from '../../ui/area-tile';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Section } from '../../ui/list';
 import { Ornament } from '../../ui/ornament';
 import { Screen } from '../../ui/screen';
@@ -29,18 +29,16 @@ export function SkillScreen() {
     .sort((a, b) => rank(a) - rank(b));
   return (
     <Screen leave="back">
+      <Text kind="title" heading={1}>
+        {skill.label}
+      </Text>
       <Row>
         <Ornament>
-          <AreaTile area={skill.area} />
+          <AreaTile area={skill.area} size={40} />
         </Ornament>
-        <Column fill>
-          <Text kind="title" heading={1}>
-            {skill.label}
-          </Text>
-          <Text kind="small" color="muted">
-            {kindOfSkill(skill, t)}
-          </Text>
-        </Column>
+        <Text kind="small" color="muted">
+          {t(`area.${skill.area}`)} · {kindOfSkill(skill, t)}
+        </Text>
       </Row>
       <Section title={t('stages.games')}>
         {activities.map((activity) => (
