@@ -1,4 +1,5 @@
 import { FREE_AREAS, type Area } from './areas';
+import { getOrMake } from './collections';
 import type { Tier } from './entitlement';
 
 export const SETTINGS = [
@@ -35,6 +36,15 @@ export const playableRank = (
   tier: Tier,
   ageMonths: number,
 ) => (isUnlocked(activity, tier) ? 0 : 2) + (fitsAge(activity, ageMonths) ? 0 : 1);
+
+/** The games that practise each skill, by skill id. */
+export function bySkill<A extends Pick<ActivityFacts, 'skillIds'>>(activities: readonly A[]) {
+  const practising = new Map<number, A[]>();
+  for (const activity of activities) {
+    for (const id of activity.skillIds) getOrMake(practising, id, () => []).push(activity);
+  }
+  return practising;
+}
 
 export const needsMissing = (activity: ActivityFacts, missing: ReadonlySet<string>) =>
   missing.size > 0 && activity.materials.some(({ key }) => missing.has(key));

@@ -15,8 +15,6 @@ type Picker = (
   planning: Planning,
 ) => Pick | null;
 
-export const pickFrom: Picker = (...choice) => pickFresh(...choice) ?? pickRelaxed(...choice);
-
 const NEVER = LOOK_BACK_DAYS + 1;
 const RULED_OUT = -Infinity;
 const LUCKY_DRAWS = 10;

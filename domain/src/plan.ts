@@ -1,7 +1,7 @@
 import { AREAS, FREE_AREAS, type Area } from './areas';
 import { groupBy } from './collections';
 import { dayNumber, type LocalDate } from './dates';
-import { pickFresh, pickFrom, pickRelaxed, type Pick } from './pick';
+import { pickFresh, pickRelaxed, type Pick } from './pick';
 import type { Planning, Pool } from './planning';
 
 export const PLAN_SIZE = 5;
@@ -30,8 +30,10 @@ export function pickPlan(planning: Planning): Pick[] {
 }
 
 /** Another game of the same area that has not been in this plan. */
-export const pickSwap = (planning: Planning, area: Area, inPlan: ReadonlySet<number>) =>
-  pickFrom(planning.pool.get(area) ?? [], inPlan, planning);
+export function pickSwap(planning: Planning, area: Area, inPlan: ReadonlySet<number>) {
+  const ofArea = planning.pool.get(area) ?? [];
+  return pickFresh(ofArea, inPlan, planning) ?? pickRelaxed(ofArea, inPlan, planning);
+}
 
 /** For a place whose game is no longer allowed: a game from the area that the plan has least of. */
 export function pickReplacement(planning: Planning, keptAreas: readonly Area[], inPlan: ReadonlySet<number>) {

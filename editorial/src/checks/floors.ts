@@ -1,4 +1,4 @@
-import { fitsAge } from '@daily-play/domain/activities';
+import { bySkill, fitsAge } from '@daily-play/domain/activities';
 import { FIRST_PLAN_MONTH, LAST_MONTH } from '@daily-play/domain/age';
 import { AREAS, FREE_AREAS } from '@daily-play/domain/areas';
 import { BANDS, bandKey, bandOf } from '@daily-play/domain/bands';
@@ -92,13 +92,10 @@ function* skillFloors({ skills }: Content, activities: readonly WrittenActivity[
       'milestones',
     );
   }
-  const uses = groupBy(
-    activities.flatMap((activity) => activity.skillIds.map((id) => ({ id, activity }))),
-    ({ id }) => id,
-  );
+  const uses = bySkill(activities);
   for (const skill of skills) {
     const practising = (uses.get(skill.id) ?? []).filter(
-      ({ activity }) =>
+      (activity) =>
         activity.minAgeMonths <= skill.ageBandEndMonths && activity.maxAgeMonths >= skill.ageBandStartMonths,
     );
     yield* atLeast(2, practising.length, subjectOf('skills', skill), 'games of its ages practise it');

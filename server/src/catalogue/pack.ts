@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { bySkill } from '@daily-play/domain/activities';
 import type { Library } from '@daily-play/domain/api/shapes';
 import type { Area } from '@daily-play/domain/areas';
-import { groupBy } from '@daily-play/domain/collections';
 import type { Tier } from '@daily-play/domain/entitlement';
 import type { Locale } from '@daily-play/domain/locales';
 import type { Catalogue } from './catalogue';
@@ -12,10 +12,7 @@ export async function packLibrary(catalogue: Catalogue, locale: Locale, tier: Ti
   const edition = catalogue.in(locale);
   const inArea = (one: { area: Area }) => !area || one.area === area;
   const activities = [...catalogue.published.values()].filter(inArea);
-  const uses = groupBy(
-    activities.flatMap(({ id, skillIds }) => skillIds.map((skillId) => ({ id, skillId }))),
-    (use) => use.skillId,
-  );
+  const uses = bySkill(activities);
   const library: Library = {
     activities: edition.activities(activities, tier),
     skills: [...edition.skills.values()]
